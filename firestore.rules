@@ -1,0 +1,189 @@
+rules_version = '2';
+
+// Everything not allowed here is denied. Accounts, secrets, managers, invites and device tokens have no
+// client access at all.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getAccount() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    // A password alone yields a valid token, and a token outlives its revocation by up to an hour.
+    function hasAccess() {
+      return request.auth != null && isAccountOpenToToken(getAccount());
+    }
+
+    function isAccountOpenToToken(account) {
+      return account.status == 'active'
+        && (account.twoFactorEnrollmentId == null
+          || account.twoFactorEnrollmentId == request.auth.token.get('twoFactorEnrollmentId', null));
+    }
+
+    function isOwner(tenantId) {
+      return hasAccess() && request.auth.uid == tenantId;
+    }
+
+    function getTenancy(tenancyId) {
+      return get(/databases/$(database)/documents/tenancies/$(tenancyId)).data;
+    }
+
+    function ownsTenancy(tenancyId) {
+      return isOwner(getTenancy(tenancyId).tenantId);
+    }
+
+    function ownsActiveTenancy(tenancyId) {
+      return ownsTenancy(tenancyId) && getTenancy(tenancyId).status == 'active';
+    }
+
+    function getRequestTenancyId(requestId) {
+      return get(/databases/$(database)/documents/maintenanceRequests/$(requestId)).data.tenancyId;
+    }
+
+    function livesAtProperty(propertyId) {
+      return hasAccess() && propertyId in getAccount().propertyIds;
+    }
+
+    // The app reads a document by id before it exists: an outbox retry, a payment, a receipt.
+    function isMissingDocument() {
+      return hasAccess() && resource == null;
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    // Lengths are patterns because a pattern counts code points, as the forms do, and size() does not.
+    // RE2 limits one repetition to 1000.
+    function isText(value, lengthPattern) {
+      return value is string && !value.matches('\\s+') && value.matches('(?s)' + lengthPattern);
+    }
+
+    function isOwnPhotoUrl(url) {
+      return url is string && url.matches('media://tenants/' + request.auth.uid + '/photos/[A-Za-z0-9-]{1,64}[.]jpg');
+    }
+
+    function isPhoto(photo) {
+      return hasExactKeys(photo, ['id', 'fileUrl', 'width', 'height'])
+        && photo.id is string && photo.id.size() <= 64
+        && isOwnPhotoUrl(photo.fileUrl)
+        && photo.width is int && photo.width > 0 && photo.width <= 2048
+        && photo.height is int && photo.height > 0 && photo.height <= 2048;
+    }
+
+    function isPhotoList(photos) {
+      return photos is list && photos.size() <= 6
+        && (photos.size() < 1 || isPhoto(photos[0]))
+        && (photos.size() < 2 || isPhoto(photos[1]))
+        && (photos.size() < 3 || isPhoto(photos[2]))
+        && (photos.size() < 4 || isPhoto(photos[3]))
+        && (photos.size() < 5 || isPhoto(photos[4]))
+        && (photos.size() < 6 || isPhoto(photos[5]));
+    }
+
+    function isNewRequest(data, requestId) {
+      return hasExactKeys(data, ['tenancyId', 'clientDraftId', 'category', 'title', 'description', 'entryAllowed',
+          'preferredTime', 'isUrgent', 'previousRequestId', 'photos', 'status', 'scheduledFor', 'createdAt', 'updatedAt'])
+        && data.clientDraftId == requestId && requestId.matches('[A-Za-z0-9-]{1,64}')
+        && data.category in ['plumbing', 'electrical', 'appliance', 'heating_cooling', 'pest', 'other']
+        && isText(data.title, '.{3,80}')
+        && isText(data.description, '(.{10,1000}|.{1000}.{1,1000})')
+        && (data.preferredTime == null || isText(data.preferredTime, '.{1,200}'))
+        && data.entryAllowed is bool && data.isUrgent is bool
+        && (data.previousRequestId == null || getRequestTenancyId(data.previousRequestId) == data.tenancyId)
+        && isPhotoList(data.photos)
+        && data.status == 'reported' && data.scheduledFor == null
+        && data.createdAt == request.time && data.updatedAt == request.time;
+    }
+
+    function isNewMessage(data, requestId, messageId) {
+      return hasExactKeys(data, ['requestId', 'senderRole', 'senderId', 'body', 'photoUrl', 'createdAt', 'readAt'])
+        && data.requestId == requestId && messageId.matches('[0-9a-f-]{1,64}')
+        && data.senderRole == 'tenant' && data.senderId == request.auth.uid
+        && isText(data.body, '(.{0,1000}|.{1000}.{1,1000})')
+        && (data.photoUrl == null ? data.body != '' : isOwnPhotoUrl(data.photoUrl))
+        && data.createdAt == request.time && data.readAt == null;
+    }
+
+    function isProfile(data) {
+      return isText(data.fullName, '.{1,100}')
+        && (data.phone == null || isText(data.phone, '.{1,30}'))
+        && data.notificationPreferences.keys().hasOnly(['repairs', 'messages', 'payments', 'documents', 'insurance', 'contact'])
+        && data.notificationPreferences.values().hasOnly([true, false]);
+    }
+
+    match /tenants/{uid} {
+      allow get: if isOwner(uid);
+      allow update: if isOwner(uid) && changesOnly(['fullName', 'phone', 'notificationPreferences'])
+        && isProfile(request.resource.data);
+    }
+
+    match /tenancies/{tenancyId} {
+      allow read: if isOwner(resource.data.tenantId);
+    }
+
+    match /units/{unitId} {
+      allow get: if hasAccess() && unitId in getAccount().unitIds;
+    }
+
+    match /properties/{propertyId} {
+      allow get: if livesAtProperty(propertyId);
+    }
+
+    match /landlordContacts/{propertyId} {
+      allow get: if livesAtProperty(propertyId);
+    }
+
+    match /paymentSettings/{propertyId} {
+      allow get: if livesAtProperty(propertyId);
+    }
+
+    match /maintenanceRequests/{requestId} {
+      allow get: if isMissingDocument();
+      allow read: if ownsTenancy(resource.data.tenancyId);
+      allow create: if ownsActiveTenancy(request.resource.data.tenancyId)
+        && isNewRequest(request.resource.data, requestId);
+
+      match /messages/{messageId} {
+        allow read: if ownsTenancy(getRequestTenancyId(requestId));
+        allow create: if ownsActiveTenancy(getRequestTenancyId(requestId))
+          && isNewMessage(request.resource.data, requestId, messageId);
+      }
+    }
+
+    match /charges/{chargeId} {
+      allow read: if ownsTenancy(resource.data.tenancyId);
+    }
+
+    match /payments/{paymentId} {
+      allow get: if isMissingDocument();
+      allow read: if ownsTenancy(resource.data.tenancyId);
+    }
+
+    match /paymentMethods/{methodId} {
+      allow read: if isOwner(resource.data.tenantId);
+    }
+
+    match /autopays/{tenancyId} {
+      allow get: if ownsTenancy(tenancyId);
+    }
+
+    match /documents/{documentId} {
+      allow get: if isMissingDocument();
+      allow read: if ownsTenancy(resource.data.tenancyId);
+    }
+
+    match /insurancePolicies/{tenancyId} {
+      allow get: if ownsTenancy(tenancyId);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isOwner(resource.data.tenantId);
+      allow update: if isOwner(resource.data.tenantId) && changesOnly(['readAt'])
+        && request.resource.data.readAt == request.time;
+    }
+  }
+}

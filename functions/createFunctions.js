@@ -1,0 +1,26 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createCallables } from './handlers/callables.js';
+import { createPaymentWebhook } from './handlers/paymentWebhook.js';
+import { createSchedules } from './handlers/schedules.js';
+import { createTriggers } from './handlers/triggers.js';
+
+/**
+ * Builds every Cloud Function. An entry exports the result as the group `tenant`.
+ *
+ * @param {object} dependencies
+ * @param {import('firebase-admin/app').App} dependencies.app
+ * @param {() => Date} dependencies.getCurrentTime
+ * @param {import('./providers.js').ServerPaymentGateway} dependencies.paymentGateway
+ * @param {import('./providers.js').ServerMediaStore} dependencies.mediaStore
+ * @param {import('./providers.js').ServerPushService} dependencies.pushService
+ */
+export function createFunctions({ app, ...dependencies }) {
+  const context = { firestore: getFirestore(app), auth: getAuth(app), ...dependencies };
+  return {
+    ...createCallables(context),
+    ...createTriggers(context),
+    ...createSchedules(context),
+    receivePaymentEvent: createPaymentWebhook(context),
+  };
+}

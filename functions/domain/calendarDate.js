@@ -1,0 +1,31 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+
+// A calendar date is a `YYYY-MM-DD` string, so string comparison is chronological.
+
+export const toCalendarDate = (instant) => format(instant, 'yyyy-MM-dd');
+
+export const isCalendarDate = (value) => /^\d{4}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));
+
+export const addCalendarDays = (date, dayCount) => toCalendarDate(addDays(parseISO(date), dayCount));
+
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Returns the first date on or after `date` that falls on `dayOfMonth` (1–28). */
+export function getNextMonthlyDate(date, dayOfMonth) {
+  const candidate = setDate(parseISO(date), dayOfMonth);
+  return toCalendarDate(toCalendarDate(candidate) >= date ? candidate : addMonths(candidate, 1));
+}
+
+export const formatShortDate = (date) => format(parseISO(date), 'MMM d');
+export const formatWeekdayDate = (date) => format(parseISO(date), 'EEE, MMM d');
+export const formatFullDate = (date) => format(parseISO(date), 'MMM d, yyyy');
+export const formatVisitTime = (instant) => format(instant, "EEE, MMM d 'at' h:mm a");
+export const formatDayCount = (dayCount) => (dayCount === 1 ? '1 day' : `${dayCount} days`);

@@ -1,0 +1,33 @@
+import BigNumber from 'bignumber.js';
+
+const formattersByCurrency = new Map();
+
+// Constructing Intl.NumberFormat costs far more than formatting, most of all on Hermes.
+function getCurrencyFormatter(currency) {
+  if (!formattersByCurrency.has(currency)) {
+    const numberFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency });
+    const fractionDigits = numberFormat.resolvedOptions().maximumFractionDigits;
+    formattersByCurrency.set(currency, { numberFormat, fractionDigits });
+  }
+  return formattersByCurrency.get(currency);
+}
+
+/** Formats an integer count of the currency's minor unit. */
+export function formatMoney(cents, currency) {
+  const { numberFormat, fractionDigits } = getCurrencyFormatter(currency);
+  return numberFormat.format(cents / 10 ** fractionDigits);
+}
+
+// A separator before exactly three digits groups thousands; before one or two final digits it is the decimal mark.
+const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+(?=,))(?:[.,](\d{0,2}))?$/;
+
+/** Parses a typed amount such as `1,400` or `$1400.00` to minor units. Returns null if it is ambiguous. */
+export function parseMoney(input, currency) {
+  const match = AMOUNT_PATTERN.exec(input.replace(/\s/g, '').replace(/^[A-Z]{0,3}[$€£¥₱₹]?|[$€£]$/gi, ''));
+  if (!match) return null;
+  const amount = new BigNumber(`${match[1].replace(/[.,]/g, '')}.${match[2] || '0'}`);
+  const cents = amount.shiftedBy(getCurrencyFormatter(currency).fractionDigits).toNumber();
+  return Number.isSafeInteger(cents) ? cents : null;
+}
+
+export const sumCents = (amounts) => amounts.reduce((total, cents) => total + cents, 0);

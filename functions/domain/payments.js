@@ -1,0 +1,44 @@
+/** Payment statuses in which the charges stay reserved. */
+export const UNSETTLED_PAYMENT_STATUSES = ['pending', 'processing'];
+
+const PAYMENT_STATUSES_BY_INTENT_STATUS = {
+  'requires-confirmation': 'pending',
+  processing: 'processing',
+  succeeded: 'succeeded',
+  failed: 'failed',
+  cancelled: 'failed',
+  returned: 'failed',
+  refunded: 'refunded',
+};
+
+const ALLOWED_TRANSITIONS = {
+  pending: ['processing', 'succeeded', 'failed', 'refunded'],
+  processing: ['succeeded', 'failed', 'refunded'],
+  succeeded: ['failed', 'refunded'],
+  failed: [],
+  refunded: [],
+};
+
+/** Returns the status that a provider reading moves the payment to, or null if the reading is stale or repeated. */
+export function getNextPaymentStatus(paymentStatus, intentStatus) {
+  const nextStatus = PAYMENT_STATUSES_BY_INTENT_STATUS[intentStatus];
+  return ALLOWED_TRANSITIONS[paymentStatus].includes(nextStatus) ? nextStatus : null;
+}
+
+/** Returns `returned` or `refunded` for a payment that succeeded and was then reversed, otherwise null. */
+export function getReversal(payment) {
+  if (!payment.reversedAt) return null;
+  return payment.status === 'refunded' ? 'refunded' : 'returned';
+}
+
+export const getReceiptId = (paymentId) => `receipt-${paymentId}`;
+
+export function formatPaymentMethod({ kind, brand, last4 }) {
+  return `${brand ?? (kind === 'bank' ? 'Bank account' : 'Card')} ••${last4}`;
+}
+
+/** Summarizes the labels of charges or payment items in one line. */
+export function formatChargeLabels(items) {
+  const labels = items.map((item) => item.label);
+  return labels.length <= 2 ? labels.join(' and ') : `${labels[0]} and ${labels.length - 1} more`;
+}

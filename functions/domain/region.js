@@ -1,0 +1,1 @@
+export const FUNCTIONS_REGION = 'us-central1';

@@ -1,0 +1,30 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+import { finishAccountDeletions } from '../services/accountDeletion.js';
+import { sendAutopayNotices } from '../services/autopayNotices.js';
+import { runAutopay } from '../services/autopayRuns.js';
+import { sendRentReminders } from '../services/chargeReminders.js';
+import { sendInsuranceReminders } from '../services/insurance.js';
+import { reconcilePayments } from '../services/paymentSettlement.js';
+import { SCHEDULE_OPTIONS } from './options.js';
+
+// Every UTC offset is a multiple of 15 minutes, so this schedule meets 06:00 in every time zone.
+const EVERY_QUARTER_HOUR = '*/15 * * * *';
+
+export const JOBS = {
+  runAutopay,
+  reconcilePayments,
+  sendAutopayNotices,
+  sendRentReminders,
+  sendInsuranceReminders,
+  finishAccountDeletions,
+};
+
+function createSchedule(context, job) {
+  return onSchedule({ ...SCHEDULE_OPTIONS, schedule: EVERY_QUARTER_HOUR }, ({ scheduleTime }) =>
+    job({ ...context, getCurrentTime: () => new Date(scheduleTime) }),
+  );
+}
+
+export function createSchedules(context) {
+  return Object.fromEntries(Object.entries(JOBS).map(([name, job]) => [name, createSchedule(context, job)]));
+}

@@ -1,0 +1,44 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { handleAutopayChange } from '../services/autopayNotices.js';
+import { handlePaymentSettingsChange, handleTenancyChange } from '../services/autopaySettings.js';
+import { handleChargeChange } from '../services/chargeReminders.js';
+import { handleContactChange } from '../services/contacts.js';
+import { handleDocumentChange } from '../services/documents.js';
+import { toRecord } from '../services/firestore.js';
+import { handlePaymentChange } from '../services/paymentOutcomes.js';
+import { handleMessageChange, handleRequestChange } from '../services/requestEvents.js';
+import { TRIGGER_OPTIONS } from './options.js';
+
+export const TRIGGERS = {
+  onRequestWritten: ['maintenanceRequests/{requestId}', handleRequestChange],
+  onMessageWritten: ['maintenanceRequests/{requestId}/messages/{messageId}', handleMessageChange],
+  onChargeWritten: ['charges/{chargeId}', handleChargeChange],
+  onPaymentWritten: ['payments/{paymentId}', handlePaymentChange],
+  onPaymentSettingsWritten: ['paymentSettings/{propertyId}', handlePaymentSettingsChange],
+  onAutopayWritten: ['autopays/{tenancyId}', handleAutopayChange],
+  onTenancyWritten: ['tenancies/{tenancyId}', handleTenancyChange],
+  onDocumentWritten: ['documents/{documentId}', handleDocumentChange],
+  onContactWritten: ['landlordContacts/{propertyId}', handleContactChange],
+};
+
+/**
+ * Calls `service(context, change)` for each create and update. `change.time` and `change.id` derive from
+ * the commit time, so every delivery of one write has the same values.
+ */
+function createTrigger(context, document, service) {
+  return onDocumentWritten({ ...TRIGGER_OPTIONS, document }, async ({ data, params }) => {
+    if (!data.after.exists) return;
+    const time = data.after.updateTime;
+    const id = `${time.seconds}-${time.nanoseconds}`;
+    await service(context, { before: toRecord(data.before), after: toRecord(data.after), params, time, id });
+  });
+}
+
+export function createTriggers(context) {
+  return Object.fromEntries(
+    Object.entries(TRIGGERS).map(([name, [document, service]]) => [
+      name,
+      createTrigger(context, document, service),
+    ]),
+  );
+}

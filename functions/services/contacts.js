@@ -1,0 +1,23 @@
+import { processQuery } from './firestore.js';
+import { notifyTenancy } from './notifications.js';
+
+const CONTACT_FIELDS = ['name', 'phone', 'email', 'officeHours', 'emergencyPhone'];
+
+export async function handleContactChange(context, { before, after, id, time }) {
+  if (CONTACT_FIELDS.every((field) => (before?.[field] ?? null) === (after[field] ?? null))) return;
+  const { firestore } = context;
+  const notifyUnit = (unit) =>
+    processQuery(
+      firestore.collection('tenancies').where('unitId', '==', unit.id).where('status', '==', 'active'),
+      (tenancy) =>
+        notifyTenancy(context, tenancy, {
+          id: `contact-${tenancy.id}-${id}`,
+          kind: 'contact',
+          title: 'Your landlord’s contact details changed',
+          body: 'The new details are on your Home tab.',
+          path: 'home',
+          createdAt: time,
+        }),
+    );
+  await processQuery(firestore.collection('units').where('propertyId', '==', after.id), notifyUnit);
+}

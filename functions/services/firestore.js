@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
+
+const PAGE_SIZE = 100;
+
+export const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+
+/** Returns the document's fields and id, or null. Reads inside `transaction` if one is given. */
+export async function readDocument(reference, transaction) {
+  return toRecord(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+export async function readQuery(query, transaction) {
+  return (await (transaction ? transaction.get(query) : query.get())).docs.map(toRecord);
+}
+
+/** Derives a document id from a value that may be long or contain slashes. */
+export const hashValue = (value) => createHash('sha256').update(value).digest('hex');
+
+/** Yields the query's document snapshots one page at a time. */
+async function* readPages(query) {
+  let page = (await query.limit(PAGE_SIZE).get()).docs;
+  while (page.length > 0) {
+    yield page;
+    page = (await query.startAfter(page.at(-1)).limit(PAGE_SIZE).get()).docs;
+  }
+}
+
+/** Calls `processRecord` for every result. A failure does not stop the others; it is logged and rethrown at the end. */
+export async function processQuery(query, processRecord) {
+  const errors = [];
+  const processSnapshot = async (snapshot) => {
+    try {
+      await processRecord(toRecord(snapshot));
+    } catch (error) {
+      logger.error(`Processing ${snapshot.ref.path} failed`, error);
+      errors.push(error);
+    }
+  };
+  for await (const page of readPages(query)) await Promise.all(page.map(processSnapshot));
+  if (errors.length > 0) throw new AggregateError(errors, `Processing failed for ${errors.length} documents`);
+}
+
+/** Processes each document whose timestamp `fieldName` has passed, including those that an earlier run missed. */
+export function processDueRecords(context, { collectionName, fieldName }, processRecord) {
+  const query = context.firestore
+    .collection(collectionName)
+    .where(fieldName, '<=', context.getCurrentTime())
+    .orderBy(fieldName);
+  return processQuery(query, processRecord);
+}

@@ -1,0 +1,105 @@
+import { addCalendarDays, countDaysBetween, formatDayCount, formatFullDate } from '../domain/calendarDate.js';
+import { AppError } from '../domain/errors.js';
+import { getDueReminderDays, INSURANCE_REMINDER_DAYS } from '../domain/insuranceReminder.js';
+import { getInsurancePath, toFileUrl, validateInsuranceFile } from '../domain/media.js';
+import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
+import { processDueRecords, readDocument } from './firestore.js';
+import { readHome, readOwnActiveHome, readOwnHome } from './homes.js';
+import { notifyTenancy } from './notifications.js';
+
+/** Returns when the first reminder after `today` is due, or null if none is left. */
+function getNextReminderAt({ expiryDate }, today, timeZone) {
+  const dates = INSURANCE_REMINDER_DAYS.map((days) => addCalendarDays(expiryDate, -days));
+  const nextDate = dates.find((date) => date > today);
+  return nextDate ? getReminderInstant(nextDate, timeZone) : null;
+}
+
+/** Makes an uploaded file the current policy and archives the previous one. Idempotent per `uploadId`. */
+export async function saveInsurancePolicy(context, caller, { uploadId, ...fields }) {
+  const { firestore, mediaStore } = context;
+  const { tenancyId } = fields;
+  await readOwnActiveHome(context, caller, tenancyId);
+  const fileUrl = toFileUrl(getInsurancePath(caller.uid, uploadId));
+  const bytes = await mediaStore.read(fileUrl);
+  if (!bytes) throw new AppError('file-missing', `No file was uploaded for uploadId ${uploadId}`);
+  const mimeType = validateInsuranceFile({ header: bytes, byteCount: bytes.length });
+
+  // The tenancy id is the policy's key, so concurrent uploads cannot leave two current policies.
+  const policyReference = firestore.doc(`insurancePolicies/${tenancyId}`);
+  const documentReference = firestore.doc(`documents/insurance-${caller.uid}-${uploadId}`);
+  await firestore.runTransaction(async (transaction) => {
+    const previousPolicy = await readDocument(policyReference, transaction);
+    const existingDocument = await readDocument(documentReference, transaction);
+    if (existingDocument?.isArchived) return;
+    if (previousPolicy && !existingDocument) {
+      transaction.update(firestore.doc(`documents/${previousPolicy.documentId}`), { isArchived: true });
+    }
+    const now = context.getCurrentTime();
+    const title = `${fields.insurer} policy ${fields.policyNumber}`;
+    transaction.set(documentReference, {
+      tenancyId,
+      kind: 'insurance',
+      title,
+      fileUrl,
+      mimeType,
+      paymentId: null,
+      isArchived: false,
+      createdAt: now,
+    });
+    const remindersSent = existingDocument ? (previousPolicy?.remindersSent ?? []) : [];
+    transaction.set(policyReference, {
+      ...fields,
+      documentId: documentReference.id,
+      remindersSent,
+      nextReminderAt: now,
+    });
+  });
+}
+
+/** `documentId` names the policy that the tenant saw, so a late repeat cannot remove its replacement. */
+export async function removeInsurancePolicy(context, caller, { tenancyId, documentId }) {
+  const { firestore, mediaStore } = context;
+  await readOwnHome(context, caller, tenancyId);
+  const policyReference = firestore.doc(`insurancePolicies/${tenancyId}`);
+  const documentReference = firestore.doc(`documents/${documentId}`);
+  const removedDocument = await firestore.runTransaction(async (transaction) => {
+    if ((await readDocument(policyReference, transaction))?.documentId !== documentId) return null;
+    const document = await readDocument(documentReference, transaction);
+    transaction.delete(policyReference).delete(documentReference);
+    return document;
+  });
+  if (removedDocument) await mediaStore.remove(removedDocument.fileUrl);
+}
+
+async function sendInsuranceReminder(context, policy) {
+  const { firestore } = context;
+  const { tenancy, property } = await readHome(context, policy.tenancyId);
+  const today = getZonedDate(context.getCurrentTime(), property.timeZone);
+  const reminderDays = tenancy.status === 'active' ? getDueReminderDays({ ...policy, today }) : null;
+  if (reminderDays) {
+    const daysLeft = countDaysBetween(today, policy.expiryDate);
+    await notifyTenancy(context, tenancy, {
+      id: `${policy.documentId}-${reminderDays}`,
+      kind: 'insurance',
+      title: `Your renters insurance expires ${daysLeft === 0 ? 'today' : `in ${formatDayCount(daysLeft)}`}`,
+      body: `Your ${policy.insurer} policy ends ${formatFullDate(policy.expiryDate)}. Add the new one when you renew.`,
+      path: 'insurance',
+    });
+  }
+  const reference = firestore.doc(`insurancePolicies/${policy.id}`);
+  await firestore.runTransaction(async (transaction) => {
+    if ((await readDocument(reference, transaction))?.documentId !== policy.documentId) return;
+    transaction.update(reference, {
+      nextReminderAt: getNextReminderAt(policy, today, property.timeZone),
+      ...(reminderDays && { remindersSent: [...policy.remindersSent, reminderDays] }),
+    });
+  });
+}
+
+export function sendInsuranceReminders(context) {
+  return processDueRecords(
+    context,
+    { collectionName: 'insurancePolicies', fieldName: 'nextReminderAt' },
+    (policy) => sendInsuranceReminder(context, policy),
+  );
+}
