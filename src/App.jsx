@@ -1,0 +1,46 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogProvider } from './components/ui/Dialog';
+import { ToastHost } from './components/ui/Toast';
+import { AppStoresContext, ServicesContext } from './context/AppContext';
+import { ThemeProvider } from './context/ThemeContext';
+import RootNavigator from './navigation/RootNavigator';
+import RecoveryScreen from './screens/RecoveryScreen';
+import { createAppStores } from './stores/appStores';
+
+/** `services` holds every dependency that does I/O. `children` are provider sheets, drawn above the screens. */
+export default function App({ services, children }) {
+  const [stores] = useState(() => createAppStores(services));
+  useFonts(Ionicons.font);
+
+  useEffect(() => {
+    const started = stores.start();
+    return () => void started.then((stop) => stop());
+  }, [stores]);
+
+  return (
+    <ServicesContext value={services}>
+      <AppStoresContext value={stores}>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              onError={(error) => services.crashReporter.reportError(error)}
+            >
+              <DialogProvider>
+                <RootNavigator />
+                {children}
+              </DialogProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </AppStoresContext>
+    </ServicesContext>
+  );
+}

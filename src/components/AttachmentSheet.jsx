@@ -1,0 +1,68 @@
+import { useRoute } from '@react-navigation/native';
+import { useServices, useTenantStores } from '../context/AppContext';
+import { useAction } from '../hooks/useAction';
+import { useDraftAttachments } from '../hooks/useDraft';
+import { ErrorBanner, ListRow, RowGroup, Sheet, Skeleton } from './ui';
+
+const PERMISSION_ERROR_CODES = ['camera-denied', 'library-denied'];
+
+/** Adds photos, or with `allowsFiles` a policy file, to the draft `draftKey`. */
+export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, allowsFiles = false }) {
+  const { pickers, links } = useServices();
+  const { drafts, userFiles } = useTenantStores();
+  const { name, params } = useRoute();
+  const freeCount = Math.max(1, maxCount - useDraftAttachments(draftKey).length);
+  const target = { key: draftKey, maxCount, route: { name, params } };
+
+  // The sheet stays open behind the picker, because iOS cannot present one while a modal is closing.
+  const attach = useAction(
+    async (addToDraft) => {
+      await addToDraft();
+      onClose();
+    },
+    { isErrorInline: true },
+  );
+
+  const takePhoto = () => drafts.pickPhotos(target, pickers.takePhoto);
+  const choosePhotos = () =>
+    drafts.pickPhotos(target, async () => (await pickers.choosePhotos(freeCount)).slice(0, freeCount));
+  async function chooseFile() {
+    const file = await pickers.chooseFile();
+    if (file) await drafts.addAttachment(target, await userFiles.importPolicyFile(file));
+  }
+
+  function handleClose() {
+    attach.clearError();
+    onClose();
+  }
+
+  const settingsAction = PERMISSION_ERROR_CODES.includes(attach.error?.code) && {
+    actionLabel: 'Open Settings',
+    onPress: links.openSettings,
+  };
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={handleClose}>
+      <ErrorBanner message={attach.errorMessage} {...settingsAction} />
+      {attach.isPending ? (
+        <Skeleton shapes={['row', 'row']} />
+      ) : (
+        <RowGroup>
+          {allowsFiles && (
+            <ListRow
+              icon="document-outline"
+              title="Upload a PDF"
+              subtitle="Or a JPEG or PNG, up to 15 MB"
+              onPress={() => attach.run(chooseFile)}
+            />
+          )}
+          <ListRow icon="camera-outline" title="Take a photo" onPress={() => attach.run(takePhoto)} />
+          <ListRow
+            icon="images-outline"
+            title="Choose from library"
+            onPress={() => attach.run(choosePhotos)}
+          />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

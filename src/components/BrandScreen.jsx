@@ -1,0 +1,38 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../context/ThemeContext';
+import { SPACING } from '../theme/tokens';
+import { HouseIllustration } from './HouseIllustration';
+import { Column, Text } from './ui';
+
+/** A full navy screen for the moments outside a home. `children` are its actions. */
+export function BrandScreen({ title, message, children }) {
+  const insets = useSafeAreaInsets();
+  const padding = { paddingTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom + SPACING.xl };
+  return (
+    <ScrollView
+      style={{ backgroundColor: useColors().night }}
+      contentContainerStyle={[styles.content, padding]}
+    >
+      <Text variant="title" color="accent">
+        Porchlight
+      </Text>
+      <View style={styles.illustration}>
+        <HouseIllustration style={styles.drawing} />
+      </View>
+      <Column gap="sm">
+        <Text variant="hero" color="onBrand" role="heading">
+          {title}
+        </Text>
+        <Text color="onBrandSecondary">{message}</Text>
+      </Column>
+      <Column>{children}</Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.xxl },
+  illustration: { flexGrow: 1, minHeight: 110 },
+  drawing: { position: 'absolute', width: '100%', height: '100%' },
+});

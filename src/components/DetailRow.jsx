@@ -1,0 +1,21 @@
+import { SPACING } from '../theme/tokens';
+import { Row, Text } from './ui';
+
+/** A term and its value, for a RowGroup. */
+export function DetailRow({ term, value, isTotal = false }) {
+  return (
+    <Row
+      accessible
+      isSpread
+      isWrapping
+      style={{ paddingHorizontal: SPACING.lg, paddingVertical: 14, rowGap: 0 }}
+    >
+      <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textSecondary'}>
+        {term}
+      </Text>
+      <Text variant={isTotal ? 'heading' : 'amount'} selectable>
+        {value}
+      </Text>
+    </Row>
+  );
+}

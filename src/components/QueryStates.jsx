@@ -1,0 +1,66 @@
+import { useStore } from 'zustand';
+import { useTenantStores } from '../context/AppContext';
+import { useNow } from '../hooks/useClock';
+import { useIsOffline } from '../hooks/useQuery';
+import { formatDay, formatTime } from '../utils/dates';
+import { Banner, Button, EmptyView, Skeleton } from './ui';
+
+export const isLoaded = (...results) => results.every((result) => result.data !== undefined);
+
+/** Stands in for content whose queries have no data: a skeleton, or why the data is missing. */
+export function QueryPlaceholder({ results, shapes }) {
+  const { resume } = useTenantStores();
+  const isOffline = useIsOffline();
+  if (isOffline) {
+    return (
+      <EmptyView
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title="You're offline"
+        message="This isn’t saved on your phone yet. It will load as soon as you’re connected."
+      />
+    );
+  }
+  if (!results.some((result) => result.hasFailed)) return <Skeleton shapes={shapes} />;
+  return (
+    <EmptyView
+      icon="alert-circle-outline"
+      tone="danger"
+      title="This didn’t load"
+      message="Porchlight’s server didn’t answer. Nothing of yours is lost."
+    >
+      <Button label="Retry" icon="refresh" variant="outline" onPress={resume} />
+    </EmptyView>
+  );
+}
+
+function OfflineBanner({ queryKey }) {
+  const now = useNow();
+  const updatedAt = useStore(useTenantStores().queries, ({ entries }) => entries[queryKey]?.updatedAt);
+  const day = updatedAt && formatDay(updatedAt, now);
+  const updatedText = updatedAt ? ` · last updated ${day === 'Today' ? formatTime(updatedAt) : day}` : '';
+  return <Banner icon="cloud-offline-outline" message={`Offline${updatedText}`} />;
+}
+
+/** Marks cached content that could not be refreshed. */
+export function StaleBanner({ result }) {
+  const { resume } = useTenantStores();
+  const isOffline = useIsOffline();
+  if (result.data === undefined) return null;
+  if (isOffline) return <OfflineBanner queryKey={result.key} />;
+  if (!result.hasFailed) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="refresh"
+      message="This may be out of date."
+      actionLabel="Retry"
+      onPress={resume}
+    />
+  );
+}
+
+/** Ends a paged list while its next page loads. */
+export function NextPageIndicator({ result }) {
+  return useIsOffline() || !result.isLoadingMore ? null : <Skeleton shapes={['row']} />;
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
+import { useStyles } from '../context/ThemeContext';
+import { useNow } from '../hooks/useClock';
+import { useDelivery, useOutboxItems } from '../hooks/useRequests';
+import { useUnreadCount } from '../hooks/useUnread';
+import { RADII } from '../theme/tokens';
+import { formatCount } from '../utils/dates';
+import { describeRequestActivity, getCategory, getStatus } from '../utils/requestPresentation';
+import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
+
+function StageBar({ status }) {
+  const styles = useStyles(createStyles);
+  const stageIndex = REQUEST_STAGES.indexOf(status);
+  return (
+    <Row gap="xs">
+      {REQUEST_STAGES.map((stage, index) => (
+        <View key={stage} style={[styles.stage, index <= stageIndex && styles.reachedStage]} />
+      ))}
+    </Row>
+  );
+}
+
+function describePreview({ lastMessage }, unsentCount, unreadCount) {
+  if (unsentCount > 0) return { lead: 'Not sent yet', text: formatCount(unsentCount, 'message') };
+  if (lastMessage)
+    return { lead: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
+  return unreadCount > 0 ? { lead: 'New', text: 'The status changed' } : null;
+}
+
+export const RequestCard = memo(function RequestCard({ request, style }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const delivery = useDelivery(request.id);
+  const unreadCount = useUnreadCount(({ path }) => path === `requests/${request.id}`);
+  const unsentCount = useOutboxItems(
+    (item) => item.kind === 'message' && item.requestId === request.id,
+  ).length;
+  const { icon, tone } = getCategory(request.category);
+  const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
+  const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now);
+  const content = {
+    title: request.title,
+    subtitle: request.isUrgent && !isClosed ? `Urgent · ${activity}` : activity,
+    subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,
+    badge: request.isQueued ? { label: 'Not sent yet' } : getStatus(request.status),
+  };
+  const preview =
+    (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);
+  return (
+    <Card
+      label={`${describeRow(content)}${unreadCount > 0 ? `, ${unreadCount} unread` : ''}`}
+      onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+      style={style}
+    >
+      <RowContent icon={icon} tone={tone} {...content} />
+      {!request.isQueued && !isClosed && <StageBar status={request.status} />}
+      {preview && (
+        <Row isSpread>
+          <Text variant="secondary" color="text" numberOfLines={1}>
+            <Text variant="secondary" color="text" isBold>
+              {preview.lead}:
+            </Text>{' '}
+            {preview.text}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const createStyles = (colors) => ({
+  stage: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
+  reachedStage: { backgroundColor: colors.accent },
+});

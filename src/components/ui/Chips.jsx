@@ -1,0 +1,45 @@
+import { useStyles } from '../../context/ThemeContext';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A single choice among `options`, each `{ value, label }`. */
+export function Chips({ label, options, value, onChange, isGrid = false }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Row role="radiogroup" aria-label={label} gap="sm" isWrapping>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isGrid && styles.gridChip, isSelected && styles.selected]}
+          >
+            <Text variant="strong" color={isSelected ? 'onAccent' : 'text'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const createStyles = (colors) => ({
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  gridChip: { width: SIZES.touchTarget, paddingHorizontal: 0 },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+});

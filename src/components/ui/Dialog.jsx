@@ -1,0 +1,79 @@
+import { createContext, use, useCallback, useState } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useIsMotionReduced, useStyles } from '../../context/ThemeContext';
+import { RADII, SPACING } from '../../theme/tokens';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+const ConfirmContext = createContext(null);
+
+/** Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to the answer. */
+export const useConfirm = () => use(ConfirmContext);
+
+export function DialogProvider({ children }) {
+  const styles = useStyles(createStyles);
+  const isMotionReduced = useIsMotionReduced();
+  const [prompt, setPrompt] = useState({ isOpen: false });
+  const confirm = useCallback(
+    (options) => new Promise((resolve) => setPrompt({ ...options, resolve, isOpen: true })),
+    [],
+  );
+  const { isOpen, title, message, confirmLabel, cancelLabel = 'Not now', isDestructive = true } = prompt;
+
+  function closeDialog(isConfirmed) {
+    setPrompt({ ...prompt, isOpen: false });
+    prompt.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      <Modal
+        visible={isOpen}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType={isMotionReduced ? 'none' : 'fade'}
+        onRequestClose={() => closeDialog(false)}
+      >
+        <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+          <View
+            role="alertdialog"
+            aria-label={title}
+            onAccessibilityEscape={() => closeDialog(false)}
+            style={styles.dialog}
+          >
+            <Column gap="sm">
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              <Text color="textSecondary">{message}</Text>
+            </Column>
+            <Column gap="sm">
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                onPress={() => closeDialog(true)}
+              />
+              <Button label={cancelLabel} variant="outline" onPress={() => closeDialog(false)} />
+            </Column>
+          </View>
+        </ScrollView>
+      </Modal>
+    </ConfirmContext>
+  );
+}
+
+const createStyles = (colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: SPACING.xl,
+    padding: SPACING.xl,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,143 @@
+import { createContext, use, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import { useColors, useStyles } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+/** A scrolling screen provides the function that keeps a focused field's view above the keyboard. */
+export const RevealFieldContext = createContext(() => {});
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({ label, hint, error, children, ...props }) {
+  useAnnouncement(error);
+  return (
+    <Column gap="sm" {...props}>
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      {error || hint ? (
+        <Text variant="secondary" tone={error ? 'danger' : undefined} isBold={Boolean(error)}>
+          {error || hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function useInputStyle({ isFocused, hasError }) {
+  const styles = useStyles(createStyles);
+  return [styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox];
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  isSecret,
+  multiline,
+  onBlur,
+  style,
+  ...props
+}) {
+  const colors = useColors();
+  const styles = useStyles(createStyles);
+  const revealField = use(RevealFieldContext);
+  const fieldRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const boxStyle = useInputStyle({ isFocused, hasError: Boolean(error) });
+
+  function handleFocus() {
+    setIsFocused(true);
+    revealField(fieldRef.current);
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    revealField(null);
+    onBlur?.();
+  }
+
+  return (
+    <Field ref={fieldRef} collapsable={false} label={isLabelHidden ? null : label} hint={hint} error={error}>
+      <View style={boxStyle}>
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          multiline={multiline}
+          secureTextEntry={isSecret && !isRevealed}
+          placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multilineInput, style]}
+          {...(isSecret && { autoCapitalize: 'none', autoCorrect: false })}
+          {...props}
+        />
+        {isSecret && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={`${isRevealed ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
+            size={22}
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.revealButton}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+/** A TextField bound to a form. The return key moves to `nextName`, or calls `onSubmit` on the last field. */
+export function FormField({ form, name, nextName, onSubmit, ...props }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const returnKeyProps = nextName
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
+    : !props.multiline && { returnKeyType: onSubmit ? 'go' : 'done', onSubmitEditing: () => onSubmit?.() };
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...returnKeyProps}
+      {...props}
+    />
+  );
+}
+
+const createStyles = (colors) => ({
+  box: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalidBox: { borderColor: colors.tones.danger.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontSize: 16,
+    color: colors.text,
+  },
+  multilineInput: { minHeight: 104, maxHeight: 200, textAlignVertical: 'top' },
+  revealButton: { marginRight: -SPACING.md },
+});

@@ -1,0 +1,78 @@
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced, useStyles } from '../../context/ThemeContext';
+import { RADII, SPACING, TRANSITION_MS } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 3000;
+const LONG_TOAST_DURATION_MS = 6000;
+
+/** With `onOpen`, the toast is an incoming notification that can be tapped. */
+export function showToast(text, { detail, isError = false, onOpen } = {}) {
+  const duration = isError || onOpen ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+  showMessage({ message: text, detail, isError, onOpen, duration });
+  AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
+}
+
+function getToastIcon({ isError, onOpen }) {
+  if (isError) return { name: 'alert-circle', tone: 'danger' };
+  return onOpen ? { name: 'notifications', tone: 'accent' } : { name: 'checkmark-circle', tone: 'success' };
+}
+
+function Toast({ message: toast }) {
+  const styles = useStyles(createStyles);
+  const marginTop = useSafeAreaInsets().top + SPACING.sm;
+
+  function handlePress() {
+    hideMessage();
+    toast.onOpen?.();
+  }
+
+  return (
+    <Touchable
+      label={[toast.message, toast.detail].filter(Boolean).join('. ')}
+      onPress={handlePress}
+      style={[styles.toast, { marginTop }]}
+    >
+      <Icon size={22} {...getToastIcon(toast)} />
+      <View style={styles.text}>
+        <Text variant="strong">{toast.message}</Text>
+        {toast.detail ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {toast.detail}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ToastHost() {
+  return (
+    <FlashMessage
+      position="top"
+      animated={!useIsMotionReduced()}
+      animationDuration={TRANSITION_MS}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+const createStyles = (colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.md,
+    padding: 14,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS, TRANSITION_MS } from '../theme/tokens';
+import { useDevice } from './AppContext';
+
+const ColorsContext = createContext(LIGHT_COLORS);
+const ReducedMotionContext = createContext(false);
+
+const styleSheetsByPalette = new Map([LIGHT_COLORS, DARK_COLORS].map((colors) => [colors, new WeakMap()]));
+
+export function ThemeProvider({ children }) {
+  const appearance = useDevice((state) => state.appearance);
+  const systemScheme = useColorScheme();
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return (
+    <ColorsContext value={isDark ? DARK_COLORS : LIGHT_COLORS}>
+      <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+    </ColorsContext>
+  );
+}
+
+export const useColors = () => use(ColorsContext);
+
+export const useIsMotionReduced = () => use(ReducedMotionContext);
+
+export const useTransitionMs = () => (useIsMotionReduced() ? 0 : TRANSITION_MS);
+
+/** Builds `createStyles(colors)` once per palette, for all instances of a component. */
+export function useStyles(createStyles) {
+  const colors = useColors();
+  const styleSheets = styleSheetsByPalette.get(colors);
+  if (!styleSheets.has(createStyles)) styleSheets.set(createStyles, StyleSheet.create(createStyles(colors)));
+  return styleSheets.get(createStyles);
+}

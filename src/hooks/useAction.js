@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+import { showToast } from '../components/ui/Toast';
+import { useServices } from '../context/AppContext';
+import { getErrorMessage, isExpectedError } from '../utils/errorMessages';
+
+/**
+ * Wraps an async action: ignores a second press while it runs, and reports a failure. The failure is a
+ * toast unless `isErrorInline`, in which case the screen shows `errorMessage`.
+ */
+export function useAction(action, { isErrorInline = false, messages } = {}) {
+  const { crashReporter } = useServices();
+  const isRunning = useRef(false);
+  const [state, setState] = useState({ isPending: false, error: null });
+
+  async function run(...parameters) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setState({ isPending: true, error: null });
+    try {
+      await action(...parameters);
+      setState({ isPending: false, error: null });
+    } catch (error) {
+      setState({ isPending: false, error });
+      if (!isExpectedError(error)) crashReporter.reportError(error);
+      if (!isErrorInline) showToast(getErrorMessage(error, messages), { isError: true });
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return {
+    ...state,
+    run,
+    errorMessage: state.error && getErrorMessage(state.error, messages),
+    clearError: () => setState((current) => ({ ...current, error: null })),
+  };
+}

@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+/** Runs `load` whenever `key` changes or `reload` is called, and ignores results that were superseded. */
+export function useAsyncValue(key, load) {
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState({});
+  const requestKey = `${key}#${attempt}`;
+  const runLoad = useEffectEvent(load);
+
+  useEffect(() => {
+    let isCurrent = true;
+    runLoad().then(
+      (value) => isCurrent && setResult({ requestKey, value }),
+      (error) => isCurrent && setResult({ requestKey, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [requestKey]);
+
+  const { value, error } = result.requestKey === requestKey ? result : {};
+  return { value, error, reload: () => setAttempt(attempt + 1) };
+}

@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '../components/ui/Dialog';
+
+const DISCARD_PROMPT = {
+  title: 'Discard your changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+/** Asks before the back button or gesture leaves the screen. Returns a function that leaves without asking. */
+export function useLeaveGuard(isActive, prompt = DISCARD_PROMPT) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isLeaving = useRef(false);
+
+  usePreventRemove(isActive, async ({ data }) => {
+    if (isLeaving.current || (await confirm(prompt))) navigation.dispatch(data.action);
+  });
+
+  return function leaveScreen() {
+    isLeaving.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { useDevice, useTenantStores } from '../context/AppContext';
+import { getTenanciesQuery } from '../services/queries';
+import { selectQueryData } from '../stores/queryStore';
+
+const MAX_QUERY_LIMIT = 10_000;
+
+/** Watches a query, which may be null. `data` is undefined until the cache or the server has supplied it. */
+export function useQuery(query) {
+  const { queries } = useTenantStores();
+  const watchQuery = useEffectEvent(() => (query ? queries.watchQuery(query) : undefined));
+  useEffect(() => watchQuery(), [queries, query?.key, query?.limit]);
+  const data = useStore(queries, ({ entries }) => (query ? selectQueryData(entries, query) : undefined));
+  const hasFailed = useStore(queries, ({ entries }) => entries[query?.key]?.status === 'failed');
+  return { key: query?.key, data, hasFailed };
+}
+
+/** The limit doubles with each page, so reading a whole history costs at most twice its length. */
+export function usePagedQuery(query, { isEnabled = true, isExhaustive = false } = {}) {
+  const { queries } = useTenantStores();
+  const [limits, setLimits] = useState({});
+  const limit = isExhaustive ? MAX_QUERY_LIMIT : (limits[query.key] ?? query.limit);
+  const result = useQuery(isEnabled ? { ...query, limit } : null);
+  const loadedLimit = useStore(queries, ({ entries }) => entries[query.key]?.limit ?? query.limit);
+  const hasMore = result.data?.length >= loadedLimit;
+  const loadMore = () => hasMore && setLimits({ ...limits, [query.key]: loadedLimit * 2 });
+  return { ...result, hasMore, isLoadingMore: hasMore && limit > loadedLimit, loadMore };
+}
+
+/** True with no connection, and also when the phone is connected but Firestore does not answer. */
+export function useIsOffline() {
+  const { queries, uid } = useTenantStores();
+  const isOnline = useDevice((state) => state.isOnline);
+  const { key } = getTenanciesQuery(uid);
+  const isUnreachable = useStore(queries, ({ entries }) => entries[key]?.status === 'unreachable');
+  return !isOnline || isUnreachable;
+}

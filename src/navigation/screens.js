@@ -1,0 +1,69 @@
+import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import EditProfileScreen from '../screens/account/EditProfileScreen';
+import HomesScreen from '../screens/account/HomesScreen';
+import TwoFactorScreen from '../screens/account/TwoFactorScreen';
+import ConfirmInviteScreen from '../screens/auth/ConfirmInviteScreen';
+import CreateAccountScreen from '../screens/auth/CreateAccountScreen';
+import NoHomeScreen from '../screens/auth/NoHomeScreen';
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
+import ScanInviteScreen from '../screens/auth/ScanInviteScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import DocumentViewerScreen from '../screens/documents/DocumentViewerScreen';
+import InsuranceScreen from '../screens/documents/InsuranceScreen';
+import PolicyFormScreen from '../screens/documents/PolicyFormScreen';
+import RentStatementScreen from '../screens/documents/RentStatementScreen';
+import EmergencyScreen from '../screens/home/EmergencyScreen';
+import InboxScreen from '../screens/home/InboxScreen';
+import AutopayScreen from '../screens/pay/AutopayScreen';
+import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
+import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
+import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
+import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
+import NewRequestScreen from '../screens/requests/NewRequestScreen';
+import PhotoViewerScreen from '../screens/requests/PhotoViewerScreen';
+import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
+import TabNavigator from './TabNavigator';
+
+// The first screen of each table is its stack's initial route.
+
+const INVITE_SCREENS = { ScanInvite: ScanInviteScreen, ConfirmInvite: ConfirmInviteScreen };
+
+export const SIGNED_OUT_SCREENS = {
+  Welcome: WelcomeScreen,
+  ...INVITE_SCREENS,
+  CreateAccount: CreateAccountScreen,
+  SignIn: SignInScreen,
+  ResetPassword: ResetPasswordScreen,
+};
+
+export const NO_HOME_SCREENS = {
+  NoHome: NoHomeScreen,
+  ...INVITE_SCREENS,
+  DeleteAccount: DeleteAccountScreen,
+};
+
+export const TENANT_SCREENS = {
+  Tabs: TabNavigator,
+  Inbox: InboxScreen,
+  Emergency: EmergencyScreen,
+  NewRequest: NewRequestScreen,
+  RequestDetail: RequestDetailScreen,
+  PhotoViewer: PhotoViewerScreen,
+  PaymentMethods: PaymentMethodsScreen,
+  ReviewPayment: ReviewPaymentScreen,
+  PaymentResult: PaymentResultScreen,
+  PaymentDetail: PaymentDetailScreen,
+  Autopay: AutopayScreen,
+  DocumentViewer: DocumentViewerScreen,
+  Insurance: InsuranceScreen,
+  PolicyForm: PolicyFormScreen,
+  RentStatement: RentStatementScreen,
+  EditProfile: EditProfileScreen,
+  ChangePassword: ChangePasswordScreen,
+  TwoFactor: TwoFactorScreen,
+  Homes: HomesScreen,
+  ...INVITE_SCREENS,
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,0 +1,108 @@
+// Runs inside the WebView, after pdf.js. `npm run generate` inlines it into the viewer page.
+//
+// From the app: { type: 'chunk', base64 }, { type: 'open' }, { type: 'zoom', zoom }.
+// To the app: { type: 'ready' }, { type: 'position', pageNumber, pageCount }, { type: 'error', reason }.
+
+// iOS refuses a canvas of more than about 16 million pixels, and memory runs out well before that.
+const MAX_CANVAS_PIXELS = 8_000_000;
+// Pinch zoom enlarges the rendered canvas, so pages are drawn with detail to spare.
+const OVERSAMPLING = 1.5;
+
+const container = document.querySelector('main');
+const chunks = [];
+let pdf = null;
+
+const postToApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+const decodeBase64 = (base64) => Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+const getPageNumber = (element) => Number(element.dataset.pageNumber);
+
+/** Serves pdf.js its image decoders from the page, which has no network. */
+class InlineDataFactory {
+  async fetch({ filename }) {
+    const element = document.getElementById(filename);
+    if (!element) throw new Error(`${filename} is not bundled`);
+    return decodeBase64(element.textContent);
+  }
+}
+
+async function renderPage(element) {
+  const page = await pdf.getPage(getPageNumber(element));
+  const { width, height } = page.getViewport({ scale: 1 });
+  element.style.aspectRatio = `${width} / ${height}`;
+  const scale = Math.min(
+    (element.clientWidth * devicePixelRatio * OVERSAMPLING) / width,
+    Math.sqrt(MAX_CANVAS_PIXELS / (width * height)),
+  );
+  const viewport = page.getViewport({ scale });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: viewport.width,
+    height: viewport.height,
+  });
+  await page.render({ canvas, viewport }).promise;
+  // A screen reader reads the canvas's fallback content.
+  canvas.textContent = (await page.getTextContent()).items.map((item) => item.str).join(' ');
+  if (element.dataset.isNear === 'true') element.replaceChildren(canvas);
+}
+
+function reportError(error) {
+  postToApp({ type: 'error', reason: error.name === 'PasswordException' ? 'password' : 'damaged' });
+}
+
+// Only pages near the screen keep a canvas, so memory does not grow with the page count.
+const renderObserver = new IntersectionObserver(
+  (entries) => {
+    for (const { target, isIntersecting } of entries) {
+      target.dataset.isNear = isIntersecting;
+      if (isIntersecting) renderPage(target).catch(reportError);
+      else target.replaceChildren();
+    }
+  },
+  { root: document, rootMargin: '100%' },
+);
+
+function reportPosition() {
+  const scrollRange = document.documentElement.scrollHeight - innerHeight;
+  // The reading line moves down the screen as the document scrolls, so the first and last pages are both reached.
+  const readingLine = scrollRange > 0 ? (scrollY / scrollRange) * innerHeight : 0;
+  const pages = [...container.children];
+  const element = pages.find((page) => page.getBoundingClientRect().bottom >= readingLine) ?? pages.at(-1);
+  postToApp({ type: 'position', pageNumber: getPageNumber(element), pageCount: pdf.numPages });
+}
+
+async function openDocument() {
+  const data = await new Blob(chunks.splice(0)).arrayBuffer();
+  pdf = await globalThis.pdfjsLib.getDocument({
+    data,
+    BinaryDataFactory: InlineDataFactory,
+    useWorkerFetch: false,
+    isEvalSupported: false,
+  }).promise;
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
+    const element = container.appendChild(document.createElement('section'));
+    element.dataset.pageNumber = pageNumber;
+    element.style.aspectRatio = `${width} / ${height}`;
+    renderObserver.observe(element);
+  }
+  addEventListener('scroll', reportPosition, { passive: true });
+  reportPosition();
+}
+
+function applyZoom(zoom) {
+  const scrollFraction = scrollY / document.documentElement.scrollHeight;
+  container.style.width = `${zoom * 100}%`;
+  scrollTo((container.clientWidth - innerWidth) / 2, scrollFraction * document.documentElement.scrollHeight);
+  for (const element of container.querySelectorAll('[data-is-near="true"]'))
+    renderPage(element).catch(reportError);
+}
+
+function handleMessage({ data }) {
+  const message = JSON.parse(data);
+  if (message.type === 'chunk') chunks.push(decodeBase64(message.base64));
+  if (message.type === 'open') openDocument().catch(reportError);
+  if (message.type === 'zoom') applyZoom(message.zoom);
+}
+
+// iOS dispatches the app's messages on the window and Android on the document. Capturing receives both.
+addEventListener('message', handleMessage, true);
+postToApp({ type: 'ready' });

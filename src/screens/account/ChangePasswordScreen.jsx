@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { currentPasswordSchema, newPasswordSchema } from '../../../functions/domain/schemas';
+import { CodeEntry } from '../../components/CodeEntry';
+import { Button, Column, ErrorBanner, FormField, Screen, Sheet, showToast, Text } from '../../components/ui';
+import { useAppStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useProfile } from '../../hooks/useHome';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+const passwordsSchema = v.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
+
+export default function ChangePasswordScreen() {
+  const { security } = useAppStores();
+  const needsCode = useProfile().data?.twoFactorEnabled;
+  const form = useValidatedForm(passwordsSchema, { currentPassword: '', newPassword: '' });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
+
+  async function changePassword(code) {
+    try {
+      await security.changePassword({ ...form.getValues(), code });
+      showToast('Password changed');
+      leaveScreen();
+    } catch (error) {
+      if (error.code !== 'wrong-credentials') throw error;
+      form.setError('currentPassword', { message: 'That isn’t your current password.' });
+    }
+    setIsCodeSheetOpen(false);
+  }
+
+  const change = useAction(() => changePassword(), { isErrorInline: true });
+  const submit = form.handleSubmit(() => (needsCode ? setIsCodeSheetOpen(true) : change.run()));
+
+  return (
+    <Screen
+      title="Change password"
+      footer={<Button label="Change password" isBusy={change.isPending} onPress={submit} />}
+    >
+      <ErrorBanner message={change.errorMessage} />
+      <Column gap="lg">
+        <Text color="textSecondary">
+          You’ll stay signed in on this phone. Other phones will need the new password.
+        </Text>
+        <FormField
+          form={form}
+          name="currentPassword"
+          nextName="newPassword"
+          label="Current password"
+          isSecret
+          autoComplete="current-password"
+        />
+        <FormField
+          form={form}
+          name="newPassword"
+          label="New password"
+          hint="At least 8 characters."
+          isSecret
+          autoComplete="new-password"
+          onSubmit={submit}
+        />
+      </Column>
+      <Sheet isOpen={isCodeSheetOpen} title="Enter your code" onClose={() => setIsCodeSheetOpen(false)}>
+        <Text color="textSecondary">Confirm it’s you with the 6 digits from your authenticator app.</Text>
+        <CodeEntry onSubmit={changePassword} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { isChargePayable, sumRemainingCents } from '../../../functions/domain/charges';
+import { formatMoney } from '../../../functions/domain/money';
+import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
+import { useAppStores, useDevice, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline, useQuery } from '../../hooks/useQuery';
+import { getTenanciesQuery, getUnpaidChargesQuery } from '../../services/queries';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+function MoneyWarnings({ tenancy }) {
+  const charges = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
+  const owedCents = sumRemainingCents(charges.filter(isChargePayable));
+  const processingCents = sumRemainingCents(charges.filter((charge) => charge.activePaymentId));
+  return (
+    <>
+      {owedCents > 0 && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid`}
+          message="Deleting your account doesn’t cancel it."
+        />
+      )}
+      {processingCents > 0 && (
+        <Banner
+          tone="info"
+          icon="time-outline"
+          title={`${formatMoney(processingCents, tenancy.currency)} is processing`}
+          message="That payment will still go through."
+        />
+      )}
+    </>
+  );
+}
+
+function DeletionForm({ isOffline, children }) {
+  const { security } = useAppStores();
+  const [typedWord, setTypedWord] = useState('');
+  const deletion = useAction(security.deleteAccount);
+  const isConfirmed = typedWord.trim().toUpperCase() === CONFIRMATION_WORD;
+  const footer = (
+    <>
+      <Button
+        label="Delete my account"
+        variant="danger"
+        isBusy={deletion.isPending}
+        isDisabled={!isConfirmed || isOffline}
+        onPress={deletion.run}
+      />
+      {isOffline && (
+        <Text variant="secondary" isCentered>
+          You need a connection to delete your account.
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <Screen title="Delete account" footer={footer}>
+      <Text color="textSecondary">This signs you out everywhere and can’t be undone.</Text>
+      {children}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Screen>
+  );
+}
+
+function TenantDeletion({ navigation }) {
+  const tenancies = useQuery(getTenanciesQuery(useTenantStores().uid)).data;
+  return (
+    <DeletionForm isOffline={useIsOffline()}>
+      {tenancies.map((tenancy) => (
+        <MoneyWarnings key={tenancy.id} tenancy={tenancy} />
+      ))}
+      <RowGroup>
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="What’s removed"
+          subtitle="Your sign-in, profile, payment methods, autopay, photos, insurance files and notifications."
+        />
+        <ListRow
+          icon="archive-outline"
+          tone="neutral"
+          title="What your landlord keeps"
+          subtitle="Payments and receipts, as the law requires, and the text of your requests and messages, no longer under your name."
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="download-outline"
+          title="Save your rent statement first"
+          subtitle="You won’t be able to get it afterwards."
+          onPress={() => navigation.navigate('RentStatement')}
+        />
+      </RowGroup>
+    </DeletionForm>
+  );
+}
+
+export default function DeleteAccountScreen({ navigation }) {
+  const isOnline = useDevice((state) => state.isOnline);
+  if (useTenancy()) return <TenantDeletion navigation={navigation} />;
+  return (
+    <DeletionForm isOffline={!isOnline}>
+      <RowGroup>
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="What’s removed"
+          subtitle="Your email address and password. You can create a new account with a later invite."
+        />
+      </RowGroup>
+    </DeletionForm>
+  );
+}

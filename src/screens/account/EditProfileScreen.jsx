@@ -1,0 +1,64 @@
+import { profileSchema } from '../../../functions/domain/schemas';
+import { DetailRow } from '../../components/DetailRow';
+import { Button, Column, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
+import { useServices } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useIsOffline } from '../../hooks/useQuery';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+export default function EditProfileScreen({ route }) {
+  const { profile } = route.params;
+  const { database } = useServices();
+  const isOffline = useIsOffline();
+  const form = useValidatedForm(profileSchema, { fullName: profile.fullName, phone: profile.phone ?? '' });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+
+  const save = useAction(
+    async ({ fullName, phone }) => {
+      await database.updateProfile(profile.id, { fullName, phone: phone || null });
+      showToast('Profile saved');
+      leaveScreen();
+    },
+    { isErrorInline: true },
+  );
+  const submit = form.handleSubmit(save.run);
+
+  return (
+    <Screen
+      title="Profile"
+      footer={
+        <Button
+          label={isOffline ? 'Connect to save' : 'Save'}
+          isDisabled={isOffline}
+          isBusy={save.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <ErrorBanner message={save.errorMessage} />
+      <Column gap="lg">
+        <FormField
+          form={form}
+          name="fullName"
+          nextName="phone"
+          label="Full name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <FormField
+          form={form}
+          name="phone"
+          label="Phone (optional)"
+          hint="So your manager can reach you about a repair."
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmit={submit}
+        />
+        <RowGroup>
+          <DetailRow term="You sign in with" value={profile.email} />
+        </RowGroup>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { Banner, Button, Card, Row, Screen, showToast, Text } from '../../components/ui';
+import { useServices } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+const LEAVE_PROMPT = {
+  title: 'Have you saved your codes?',
+  message: 'They won’t be shown again. Without them, losing your phone locks you out.',
+  confirmLabel: 'Leave anyway',
+  cancelLabel: 'Go back to them',
+};
+
+export function RecoveryCodes({ codes }) {
+  const { sharing } = useServices();
+  const leaveScreen = useLeaveGuard(true, LEAVE_PROMPT);
+  const text = `Porchlight recovery codes\n${codes.join('\n')}`;
+  const share = useAction(() => sharing.shareText(text));
+  const copy = useAction(async () => {
+    await sharing.copyText(text);
+    showToast('Codes copied');
+  });
+  return (
+    <Screen title="Recovery codes" footer={<Button label="I’ve saved them" onPress={leaveScreen} />}>
+      <Banner tone="success" icon="shield-checkmark-outline" title="Two-factor authentication is on" />
+      <Text color="textSecondary">
+        If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they won’t be
+        shown again.
+      </Text>
+      <Card>
+        <Row isWrapping>
+          {codes.map((code) => (
+            <Text key={code} variant="amount" selectable isCentered style={{ flexGrow: 1, minWidth: '45%' }}>
+              {code}
+            </Text>
+          ))}
+        </Row>
+      </Card>
+      <Row isWrapping>
+        <Button
+          label="Copy"
+          icon="copy-outline"
+          variant="outline"
+          onPress={copy.run}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant="outline"
+          onPress={share.run}
+          style={{ flexGrow: 1 }}
+        />
+      </Row>
+    </Screen>
+  );
+}

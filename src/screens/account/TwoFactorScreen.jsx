@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { CodeEntry } from '../../components/CodeEntry';
+import { Button, EmptyView, Screen, Sheet, showToast, Text } from '../../components/ui';
+import { useAppStores, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useProfile } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useQuery';
+import { RecoveryCodes } from './RecoveryCodes';
+import { TwoFactorSetup } from './TwoFactorSetup';
+
+const TITLE = 'Two-factor authentication';
+
+export default function TwoFactorScreen() {
+  const { security } = useAppStores();
+  const { callFunction } = useTenantStores();
+  const isEnabled = useProfile().data?.twoFactorEnabled;
+  const isOffline = useIsOffline();
+  const [setup, setSetup] = useState(null);
+  const [recoveryCodes, setRecoveryCodes] = useState(null);
+  const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
+  const startSetup = useAction(async () => setSetup(await callFunction('startTwoFactorSetup')));
+
+  async function disableTwoFactor(code) {
+    await callFunction('disableTwoFactor', { code });
+    setIsDisableSheetOpen(false);
+    showToast('Two-factor authentication turned off');
+  }
+
+  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} />;
+  if (setup) {
+    return (
+      <Screen title={TITLE}>
+        <TwoFactorSetup
+          {...setup}
+          onConfirm={async (code) => setRecoveryCodes(await security.enableTwoFactor(code))}
+        />
+      </Screen>
+    );
+  }
+
+  const button = isEnabled
+    ? { label: 'Turn off', variant: 'outline', onPress: () => setIsDisableSheetOpen(true) }
+    : { label: 'Set up', isBusy: startSetup.isPending, onPress: startSetup.run };
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button {...button} {...(isOffline && { label: 'Connect to change this', isDisabled: true })} />
+      }
+    >
+      {isEnabled ? (
+        <EmptyView
+          icon="shield-checkmark-outline"
+          tone="success"
+          title="Your account is protected"
+          message="Signing in needs your password and a code from your authenticator app. For new recovery codes, turn this off and set it up again."
+        />
+      ) : (
+        <EmptyView
+          icon="key-outline"
+          title="Add a second lock"
+          message="Signing in will also need a code from an authenticator app, so a stolen password can’t open your records or move your money."
+        />
+      )}
+      <Sheet
+        isOpen={isDisableSheetOpen}
+        title="Turn off two-factor"
+        onClose={() => setIsDisableSheetOpen(false)}
+      >
+        <Text color="textSecondary">Enter the 6 digits from your authenticator app.</Text>
+        <CodeEntry onSubmit={disableTwoFactor} />
+      </Sheet>
+    </Screen>
+  );
+}

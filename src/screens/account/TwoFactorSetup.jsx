@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { CodeEntry } from '../../components/CodeEntry';
+import { Button, Card, SectionHeading, showToast, Text } from '../../components/ui';
+import { useServices } from '../../context/AppContext';
+import { useColors } from '../../context/ThemeContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { RADII, SPACING } from '../../theme/tokens';
+
+export function TwoFactorSetup({ secret, uri, onConfirm }) {
+  const colors = useColors();
+  const { sharing } = useServices();
+  const { openUrl } = useOpenUrl();
+
+  async function copyKey() {
+    await sharing.copyText(secret);
+    showToast('Key copied');
+  }
+
+  return (
+    <>
+      <SectionHeading title="1. Add Porchlight to your authenticator" />
+      <Card>
+        <Button
+          label="Open in authenticator"
+          icon="open-outline"
+          variant="outline"
+          onPress={() => openUrl(uri, 'No authenticator app was found. Install one, or copy the key.')}
+        />
+        <Text variant="secondary" isCentered>
+          Or scan this with another device, or enter the key.
+        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label="QR code for your authenticator app"
+          style={{
+            alignSelf: 'center',
+            padding: SPACING.md,
+            borderRadius: RADII.tile,
+            backgroundColor: colors.paper,
+          }}
+        >
+          <QRCode value={uri} size={148} color={colors.night} backgroundColor={colors.paper} />
+        </View>
+        <Text variant="amount" selectable isCentered>
+          {secret.match(/.{1,4}/g).join(' ')}
+        </Text>
+        <Button label="Copy key" icon="copy-outline" variant="plain" onPress={copyKey} />
+      </Card>
+      <SectionHeading title="2. Enter the code it shows" />
+      <CodeEntry onSubmit={onConfirm} allowsRecoveryCode={false} />
+    </>
+  );
+}

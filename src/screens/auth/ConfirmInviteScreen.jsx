@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import { fullNameSchema } from '../../../functions/domain/schemas';
+import { DetailRow } from '../../components/DetailRow';
+import { Button, EmptyView, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
+import { useAppStores, useSession, useTenancy } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+const nameSchema = v.object({ fullName: fullNameSchema });
+
+export default function ConfirmInviteScreen({ navigation, route }) {
+  const { invite } = route.params;
+  const { session } = useAppStores();
+  const status = useSession((state) => state.status);
+  const hasHome = useTenancy() !== null;
+  const form = useValidatedForm(nameSchema, { fullName: '' });
+
+  const join = useAction(
+    async ({ fullName } = {}) => {
+      await session.joinHome({ code: invite.code, fullName });
+      showToast(`Welcome to ${invite.unitLabel}`);
+      if (hasHome) navigation.popTo('Tabs', { screen: 'Home' });
+    },
+    { isErrorInline: true },
+  );
+
+  const handleConfirm = {
+    'signed-out': () => navigation.navigate('CreateAccount', { invite }),
+    'needs-invite': form.handleSubmit(join.run),
+    ready: join.run,
+  }[status];
+
+  return (
+    <Screen
+      title="Your invite"
+      footer={
+        <>
+          <Button label="Yes, this is my home" isBusy={join.isPending} onPress={handleConfirm} />
+          <Button label="This isn’t my home" variant="plain" onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <ErrorBanner message={join.errorMessage} />
+      <EmptyView
+        icon="home-outline"
+        title="Is this your home?"
+        message="Your landlord has everything set up for you."
+      />
+      <RowGroup>
+        <DetailRow term="Property" value={invite.propertyName} />
+        <DetailRow term="Unit" value={invite.unitLabel} />
+        <DetailRow term="Address" value={invite.addressLine} />
+      </RowGroup>
+      {status === 'needs-invite' && (
+        <FormField
+          form={form}
+          name="fullName"
+          label="Full name"
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmit={handleConfirm}
+        />
+      )}
+    </Screen>
+  );
+}

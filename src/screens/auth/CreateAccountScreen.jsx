@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import { emailSchema, fullNameSchema, newPasswordSchema } from '../../../functions/domain/schemas';
+import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
+import { useAppStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { EmailField } from './EmailField';
+
+const accountSchema = v.object({ fullName: fullNameSchema, email: emailSchema, password: newPasswordSchema });
+
+export default function CreateAccountScreen({ navigation, route }) {
+  const { invite } = route.params;
+  const { session } = useAppStores();
+  const form = useValidatedForm(accountSchema, { fullName: '', email: invite.email, password: '' });
+
+  function openSignIn({ isEmailInUse }) {
+    const { email, fullName } = form.getValues();
+    navigation.navigate('SignIn', { invite, email, fullName: fullName.trim() || null, isEmailInUse });
+  }
+
+  const create = useAction(
+    async ({ fullName, ...credentials }) => {
+      try {
+        await session.createAccount(credentials, { code: invite.code, fullName });
+      } catch (error) {
+        if (error.code !== 'email-in-use') throw error;
+        openSignIn({ isEmailInUse: true });
+      }
+    },
+    { isErrorInline: true },
+  );
+  const submit = form.handleSubmit(create.run);
+
+  return (
+    <Screen
+      title="Create account"
+      footer={<Button label="Create account" isBusy={create.isPending} onPress={submit} />}
+    >
+      <Banner
+        tone="accent"
+        icon="home-outline"
+        title={`Joining ${invite.unitLabel}`}
+        message={invite.addressLine}
+      />
+      <ErrorBanner message={create.errorMessage} />
+      <Column gap="lg">
+        <FormField
+          form={form}
+          name="fullName"
+          nextName="email"
+          label="Full name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <EmailField form={form} nextName="password" />
+        <FormField
+          form={form}
+          name="password"
+          label="Password"
+          hint="At least 8 characters."
+          isSecret
+          autoComplete="new-password"
+          onSubmit={submit}
+        />
+      </Column>
+      <Button
+        label="I already have an account"
+        variant="plain"
+        onPress={() => openSignIn({ isEmailInUse: false })}
+      />
+    </Screen>
+  );
+}

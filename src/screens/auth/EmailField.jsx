@@ -1,0 +1,16 @@
+import { FormField } from '../../components/ui';
+
+export function EmailField(props) {
+  return (
+    <FormField
+      name="email"
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

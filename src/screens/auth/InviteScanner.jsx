@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/ui';
+import { useStyles } from '../../context/ThemeContext';
+import { RADII } from '../../theme/tokens';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+
+/** Asks for the camera when it mounts, and renders nothing unless that is granted. */
+export function InviteScanner({ onScan }) {
+  const styles = useStyles(createStyles);
+  const isFocused = useIsFocused();
+  const [permission] = useCameraPermissions({ request: true });
+  if (!permission?.granted) return null;
+  return (
+    <>
+      <View accessible role="img" aria-label="Camera view for scanning the invite" style={styles.viewfinder}>
+        {isFocused && (
+          <CameraView
+            barcodeScannerSettings={SCANNER_SETTINGS}
+            onBarcodeScanned={({ data }) => onScan(data)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.target} />
+      </View>
+      <Text color="textSecondary" isCentered>
+        Point your camera at the invite’s QR code, or type the code below.
+      </Text>
+    </>
+  );
+}
+
+const createStyles = (colors) => ({
+  viewfinder: {
+    aspectRatio: 1.25,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.large,
+    backgroundColor: colors.night,
+  },
+  target: {
+    height: '70%',
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderRadius: RADII.sheet,
+    borderColor: colors.accent,
+  },
+});

@@ -1,0 +1,39 @@
+import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
+import { useAppStores, useSession } from '../../context/AppContext';
+import { getErrorMessage } from '../../utils/errorMessages';
+
+const JOIN_MESSAGES = { 'invalid-input': 'We need your name to finish. Open your invite once more.' };
+
+export default function NoHomeScreen({ navigation }) {
+  const { session } = useAppStores();
+  const email = useSession((state) => state.user?.email);
+  const joinError = useSession((state) => state.joinError);
+  return (
+    <Screen
+      isRoot
+      title="Join your home"
+      subtitle={email}
+      footer={
+        <Button
+          label="Enter an invite code"
+          icon="qr-code-outline"
+          onPress={() => navigation.navigate('ScanInvite')}
+        />
+      }
+    >
+      <ErrorBanner message={joinError && getErrorMessage(joinError, JOIN_MESSAGES)} />
+      <EmptyView
+        icon="key-outline"
+        title="You’re one step from home"
+        message="Your account isn’t linked to a home yet. Your landlord or manager can send you an invite."
+      >
+        <Button label="Sign out" variant="outline" onPress={session.signOut} />
+        <Button
+          label="Delete account"
+          variant="plainDanger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </EmptyView>
+    </Screen>
+  );
+}

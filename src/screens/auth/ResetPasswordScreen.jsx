@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { emailSchema } from '../../../functions/domain/schemas';
+import { Button, EmptyView, ErrorBanner, Screen, Text } from '../../components/ui';
+import { useServices } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { EmailField } from './EmailField';
+
+const resetSchema = v.object({ email: emailSchema });
+
+export default function ResetPasswordScreen({ navigation, route }) {
+  const { authentication } = useServices();
+  const form = useValidatedForm(resetSchema, { email: route.params.email });
+  const [sentEmail, setSentEmail] = useState(null);
+  const send = useAction(
+    async ({ email }) => {
+      await authentication.sendPasswordReset(email);
+      setSentEmail(email);
+    },
+    { isErrorInline: true },
+  );
+  const submit = form.handleSubmit(send.run);
+
+  if (sentEmail) {
+    return (
+      <Screen title="Reset password" footer={<Button label="Back to sign in" onPress={navigation.goBack} />}>
+        <EmptyView
+          icon="mail-unread-outline"
+          tone="success"
+          title="Check your email"
+          message={`If ${sentEmail} has an account, a link to choose a new password is on its way.`}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Reset password"
+      footer={<Button label="Send reset link" isBusy={send.isPending} onPress={submit} />}
+    >
+      <Text color="textSecondary">We’ll email you a link to choose a new password.</Text>
+      <ErrorBanner message={send.errorMessage} />
+      <EmailField form={form} onSubmit={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { currentPasswordSchema, emailSchema } from '../../../functions/domain/schemas';
+import { Banner, Button, Column, ErrorBanner, FormField, Screen, Text } from '../../components/ui';
+import { useAppStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { EmailField } from './EmailField';
+
+const credentialsSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
+
+export default function SignInScreen({ navigation, route }) {
+  const { invite, email = '', fullName, isEmailInUse } = route.params ?? {};
+  const { session } = useAppStores();
+  const form = useValidatedForm(credentialsSchema, { email, password: '' });
+  const signIn = useAction(
+    (credentials) => session.signIn(credentials, invite && { code: invite.code, fullName }),
+    { isErrorInline: true },
+  );
+  const submit = form.handleSubmit(signIn.run);
+
+  return (
+    <Screen
+      title="Sign in"
+      footer={
+        <Button
+          label={signIn.error?.code === 'timeout' ? 'Try again' : 'Sign in'}
+          isBusy={signIn.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <Column gap="xs">
+        <Text variant="title">Welcome back</Text>
+        <Text color="textSecondary">Use the email you joined Porchlight with.</Text>
+      </Column>
+      {invite && (
+        <Banner
+          tone="accent"
+          icon="home-outline"
+          title={isEmailInUse && 'That email already has an account'}
+          message={`Sign in and we’ll add ${invite.unitLabel} to it.`}
+        />
+      )}
+      <ErrorBanner message={signIn.errorMessage} />
+      <Column gap="lg">
+        <EmailField form={form} nextName="password" />
+        <FormField
+          form={form}
+          name="password"
+          label="Password"
+          isSecret
+          autoComplete="current-password"
+          onSubmit={submit}
+        />
+      </Column>
+      <Button
+        label="Forgot password?"
+        variant="plain"
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+      />
+    </Screen>
+  );
+}

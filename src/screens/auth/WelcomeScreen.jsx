@@ -1,0 +1,27 @@
+import { BrandScreen } from '../../components/BrandScreen';
+import { Banner, Button } from '../../components/ui';
+import { useSession } from '../../context/AppContext';
+
+const SIGN_OUT_MESSAGES = {
+  expired: 'You were signed out. Sign in again to pick up where you left off.',
+  deleted: 'Your account has been deleted.',
+};
+
+export default function WelcomeScreen({ navigation }) {
+  const signOutMessage = SIGN_OUT_MESSAGES[useSession((state) => state.signOutReason)];
+  return (
+    <BrandScreen
+      title="Rent, repairs and paperwork, sorted."
+      message="Your landlord sends the invite. Free for tenants, with no ads."
+    >
+      {signOutMessage && <Banner tone="brand" message={signOutMessage} />}
+      <Button
+        label="Join with an invite"
+        icon="qr-code-outline"
+        variant="accent"
+        onPress={() => navigation.navigate('ScanInvite')}
+      />
+      <Button label="Sign in" variant="brandOutline" onPress={() => navigation.navigate('SignIn')} />
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,135 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
+import { QueryPlaceholder } from '../../components/QueryStates';
+import {
+  Button,
+  EmptyView,
+  HeaderButton,
+  ProgressBar,
+  Screen,
+  ScreenFrame,
+  Skeleton,
+} from '../../components/ui';
+import { ZoomableImage } from '../../components/ZoomableImage';
+import { useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useQuery } from '../../hooks/useQuery';
+import { useMarkRead } from '../../hooks/useUnread';
+import { getDocumentQuery } from '../../services/queries';
+import { isNewDocument } from '../../utils/documentPresentation';
+import { IsolatedWebView } from './IsolatedWebView';
+import { PdfView } from './PdfView';
+import { useDocumentContent } from './useDocumentContent';
+
+const DISPLAY_PROBLEMS = {
+  password: { icon: 'lock-closed-outline', title: 'This PDF is password-protected' },
+  damaged: { icon: 'alert-circle-outline', title: 'This file is damaged' },
+  unsupported: { icon: 'document-outline', title: 'This kind of file can’t be shown here' },
+  'too-large': { icon: 'document-outline', title: 'This file is too large to show here' },
+};
+
+function describeDownloadError(error, isOffline) {
+  if (error.code === 'provider-not-configured')
+    return { title: 'Files aren’t available yet', message: 'Ask your landlord for a copy of this document.' };
+  if (isOffline)
+    return {
+      title: "You're offline",
+      message: 'Open this once while you’re connected and it will be here offline too.',
+    };
+  return { title: 'This didn’t download', message: 'Check your connection and try again.' };
+}
+
+function DocumentView({ document }) {
+  const { userFiles, callFunction } = useTenantStores();
+  const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
+  const [renderProblem, setRenderProblem] = useState(null);
+  const { id: documentId, title } = document;
+
+  const shouldMarkOpened = Boolean(content) && !isOffline && isNewDocument(document);
+  useEffect(() => {
+    // A failed call leaves the New mark, and the next visit clears it.
+    if (shouldMarkOpened) Promise.allSettled([callFunction('markDocumentOpened', { documentId })]);
+  }, [shouldMarkOpened, callFunction, documentId]);
+
+  const share = useAction(() =>
+    content.type === 'receipt'
+      ? userFiles.shareHtmlAsPdf({ html: content.html, title: `Receipt - ${title}` })
+      : userFiles.shareFile({ uri: content.uri, mimeType: content.mimeType, title }),
+  );
+
+  const headerProps = { title, subtitle: formatFullDate(toCalendarDate(document.createdAt)) };
+  if (error) {
+    return (
+      <Screen {...headerProps}>
+        <EmptyView icon="cloud-offline-outline" tone="neutral" {...describeDownloadError(error, isOffline)}>
+          <Button label="Retry" icon="refresh" variant="outline" onPress={reload} />
+        </EmptyView>
+      </Screen>
+    );
+  }
+  if (!content) {
+    return (
+      <Screen {...headerProps}>
+        <ProgressBar label="Downloading" fraction={progress} />
+        <Skeleton shapes={['page']} />
+      </Screen>
+    );
+  }
+  const problem = DISPLAY_PROBLEMS[renderProblem ?? content.type];
+  if (problem) {
+    return (
+      <Screen
+        {...headerProps}
+        footer={<Button label="Share" icon="share-outline" isBusy={share.isPending} onPress={share.run} />}
+      >
+        <EmptyView tone="warning" {...problem} message="You can still share it, or open it in another app." />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame
+      {...headerProps}
+      action={
+        <HeaderButton icon="share-outline" label="Share" isBusy={share.isPending} onPress={share.run} />
+      }
+    >
+      {content.type === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
+      {content.type === 'pdf' && <PdfView {...content} title={title} onError={setRenderProblem} />}
+      {content.type === 'image' && (
+        <View style={{ flex: 1 }}>
+          <ZoomableImage uri={content.uri} label={title} onError={() => setRenderProblem('damaged')} />
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default function DocumentViewerScreen({ route }) {
+  const { documentId } = route.params;
+  const result = useQuery(getDocumentQuery('documents', documentId));
+  useMarkRead(({ path }) => path === `documents/${documentId}`);
+  if (result.data) return <DocumentView document={result.data} />;
+
+  const missingState = documentId.startsWith('receipt-')
+    ? {
+        icon: 'receipt-outline',
+        title: 'Your receipt is being prepared',
+        message: 'It will appear here, and in Documents, as soon as it’s ready.',
+      }
+    : {
+        icon: 'search-outline',
+        tone: 'neutral',
+        title: 'This document isn’t here',
+        message: 'It may have been removed. Your other documents are on the Documents tab.',
+      };
+  return (
+    <Screen title="Document">
+      {result.data === null ? (
+        <EmptyView {...missingState} />
+      ) : (
+        <QueryPlaceholder results={[result]} shapes={['page']} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
+import { InsuranceRow } from '../../components/InsuranceRow';
+import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import {
+  Chips,
+  EmptyView,
+  GroupedRow,
+  HeaderButton,
+  ListRow,
+  ScreenFrame,
+  ScreenList,
+  TextField,
+} from '../../components/ui';
+import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { usePagedQuery, useQuery } from '../../hooks/useQuery';
+import { getDocumentsQuery } from '../../services/queries';
+import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
+
+const FILTERS = [
+  {
+    value: null,
+    label: 'All',
+    emptyTitle: 'No documents yet',
+    emptyMessage: 'Receipts, and anything your landlord shares, will appear here.',
+  },
+  {
+    value: 'receipt',
+    label: 'Receipts',
+    emptyTitle: 'No receipts yet',
+    emptyMessage: 'You get a receipt each time a payment clears.',
+  },
+  {
+    value: 'shared',
+    label: 'Shared',
+    emptyTitle: 'Nothing shared yet',
+    emptyMessage: 'Your lease and notices appear here when your landlord shares them.',
+  },
+  {
+    value: 'insurance',
+    label: 'Insurance',
+    emptyTitle: 'No policy yet',
+    emptyMessage: 'Add your policy above and we’ll remind you before it expires.',
+  },
+];
+
+const DocumentRow = memo(function DocumentRow({ record, groupTitle, isLastInGroup }) {
+  const navigation = useNavigation();
+  const { currency } = useTenancy();
+  return (
+    <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
+      <ListRow
+        title={record.title}
+        {...describeDocument(record, currency)}
+        onPress={() => navigation.navigate('DocumentViewer', { documentId: record.id })}
+      />
+    </GroupedRow>
+  );
+});
+
+const renderRow = ({ item }) => <DocumentRow {...item} />;
+
+function EmptyDocuments({ filter, isSearching }) {
+  if (isSearching)
+    return (
+      <EmptyView
+        icon="search-outline"
+        tone="neutral"
+        title="No matches"
+        message="Try another word from the title, or another filter."
+      />
+    );
+  return <EmptyView icon="folder-open-outline" title={filter.emptyTitle} message={filter.emptyMessage} />;
+}
+
+export default function DocumentsScreen({ navigation }) {
+  const { resume } = useTenantStores();
+  const tenancy = useTenancy();
+  const [kind, setKind] = useState(null);
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+  // Firestore has no text search, so a search reads the whole list once and filters it here.
+  const result = usePagedQuery(getDocumentsQuery(tenancy.id, kind), { isExhaustive: isSearching });
+  // The unfiltered first page is always cached, and stands in until a filter's own query has data.
+  const recentDocuments = useQuery(getDocumentsQuery(tenancy.id)).data;
+
+  const rows = useMemo(() => {
+    const documents = result.data ?? recentDocuments?.filter((document) => document.kind === kind) ?? [];
+    return groupDocumentsByMonth(searchDocuments(documents, searchText));
+  }, [result.data, recentDocuments, kind, searchText]);
+  const isComplete = result.data && !result.isLoadingMore;
+
+  return (
+    <ScreenFrame
+      title="Documents"
+      subtitle="Receipts, lease and insurance"
+      action={
+        <HeaderButton
+          icon="download-outline"
+          label="Rent statement"
+          onPress={() => navigation.navigate('RentStatement')}
+        />
+      }
+    >
+      <ScreenList
+        data={rows}
+        renderItem={renderRow}
+        onRefresh={resume}
+        onEndReached={result.loadMore}
+        header={
+          <>
+            <StaleBanner result={{ ...result, data: result.data ?? (rows.length > 0 ? rows : undefined) }} />
+            <TextField
+              label="Search documents"
+              isLabelHidden
+              icon="search-outline"
+              placeholder="Search by title"
+              value={searchText}
+              onChangeText={setSearchText}
+              autoCorrect={false}
+              returnKeyType="search"
+              clearButtonMode="while-editing"
+            />
+            <Chips label="Document type" options={FILTERS} value={kind} onChange={setKind} />
+            {!isSearching && (kind === null || kind === 'insurance') && <InsuranceRow />}
+          </>
+        }
+        ListEmptyComponent={
+          isComplete ? (
+            <EmptyDocuments filter={FILTERS.find(({ value }) => value === kind)} isSearching={isSearching} />
+          ) : (
+            <QueryPlaceholder results={[result]} />
+          )
+        }
+        ListFooterComponent={rows.length > 0 ? <NextPageIndicator result={result} /> : null}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,147 @@
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { toCalendarDate } from '../../../functions/domain/calendarDate';
+import { getInsurancePath } from '../../../functions/domain/media';
+import { createPolicySchema } from '../../../functions/domain/schemas';
+import { AttachmentSheet } from '../../components/AttachmentSheet';
+import { Thumbnail } from '../../components/Photo';
+import {
+  Button,
+  Column,
+  Field,
+  FormField,
+  ListRow,
+  ProgressBar,
+  RowGroup,
+  Screen,
+  showToast,
+  Text,
+} from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
+import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
+import { useInsurancePolicy } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useQuery';
+import { SIZES } from '../../theme/tokens';
+import { DateField } from './DateField';
+
+const policySchema = createPolicySchema();
+
+const SAVE_MESSAGES = {
+  'provider-not-configured': 'File uploads aren’t available yet. Send your policy to your landlord directly.',
+};
+
+function FileField({ draftKey, attachment, error }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isImage = attachment?.mimeType.startsWith('image/');
+  const preview = isImage
+    ? { leading: <Thumbnail photo={attachment} width={SIZES.iconTile} /> }
+    : { icon: attachment ? 'document-text-outline' : 'cloud-upload-outline' };
+  return (
+    <Field label="Policy file" error={error}>
+      <RowGroup>
+        <ListRow
+          {...preview}
+          title={attachment ? (attachment.displayName ?? 'Photo of your policy') : 'Add a PDF or photo'}
+          subtitle={attachment ? 'Tap to choose another' : 'PDF, JPEG or PNG, up to 15 MB'}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      <AttachmentSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Add your policy"
+        draftKey={draftKey}
+        maxCount={1}
+        allowsFiles
+      />
+    </Field>
+  );
+}
+
+export default function PolicyFormScreen({ navigation }) {
+  const { haptics } = useServices();
+  const { uid, drafts, userFiles, callFunction } = useTenantStores();
+  const tenancyId = useTenancy().id;
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const currentPolicy = useInsurancePolicy().data;
+  const draftKey = `policy:${tenancyId}`;
+  const [attachment] = useDraftAttachments(draftKey);
+  const form = useDraftForm(draftKey, policySchema, {
+    insurer: currentPolicy?.insurer ?? '',
+    policyNumber: '',
+    startDate: '',
+    expiryDate: '',
+  });
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+  const [progress, setProgress] = useState(0);
+
+  const save = useAction(
+    async (fields) => {
+      if (!attachment) return;
+      setProgress(0);
+      await userFiles.uploadAttachment(attachment, getInsurancePath(uid, attachment.id), setProgress);
+      await callFunction('saveInsurancePolicy', { ...fields, tenancyId, uploadId: attachment.id });
+      haptics.playSuccess();
+      showToast('Policy saved');
+      navigation.goBack();
+      await drafts.discardDraft(draftKey);
+    },
+    { messages: SAVE_MESSAGES },
+  );
+
+  const footer = (
+    <>
+      {save.isPending && <ProgressBar label="Uploading policy" fraction={progress} />}
+      <Button
+        label="Save policy"
+        isBusy={save.isPending}
+        isDisabled={isOffline}
+        onPress={form.handleSubmit(save.run)}
+      />
+      {(isOffline || currentPolicy) && (
+        <Text variant="secondary" isCentered>
+          {isOffline
+            ? 'You need a connection to upload. What you enter is kept.'
+            : 'Your old policy stays in Documents.'}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <Screen title={currentPolicy ? 'Replace policy' : 'Add policy'} footer={footer}>
+      <Column gap="lg">
+        <FileField
+          draftKey={draftKey}
+          attachment={attachment}
+          error={form.formState.isSubmitted && !attachment ? 'Add a PDF or a photo of your policy.' : null}
+        />
+        <FormField
+          form={form}
+          name="insurer"
+          nextName="policyNumber"
+          label="Insurer"
+          autoCapitalize="words"
+        />
+        <FormField
+          form={form}
+          name="policyNumber"
+          label="Policy number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <DateField form={form} name="startDate" label="Start date" suggestedDate={today} />
+        <DateField
+          form={form}
+          name="expiryDate"
+          label="Expiry date"
+          suggestedDate={toCalendarDate(addYears(parseISO(startDate || today), 1))}
+        />
+      </Column>
+    </Screen>
+  );
+}

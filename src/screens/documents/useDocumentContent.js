@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { detectMimeType } from '../../../functions/domain/media';
+import { useServices, useTenantStores } from '../../context/AppContext';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useIsOffline } from '../../hooks/useQuery';
+
+// The viewer holds a PDF in memory three times over. A larger file can still be shared.
+const MAX_VIEWABLE_PDF_BYTES = 40 * 1024 * 1024;
+
+/** Downloads a document once and reads it for display. `value.type` is `receipt`, `pdf`, `image` or a problem. */
+export function useDocumentContent(document) {
+  const { files, loadPdfViewerPage } = useServices();
+  const { userFiles } = useTenantStores();
+  const isOffline = useIsOffline();
+  const [progress, setProgress] = useState(0);
+
+  async function loadContent() {
+    const uri = await userFiles.getLocalUri(document.fileUrl, setProgress);
+    if (document.kind === 'receipt') return { type: 'receipt', html: await files.readText(uri) };
+    const { header, byteCount } = await files.inspect(uri);
+    const detectedMimeType = detectMimeType(header);
+    const file = { uri, mimeType: detectedMimeType ?? document.mimeType };
+    if (!detectedMimeType)
+      return { ...file, type: document.mimeType === 'application/pdf' ? 'damaged' : 'unsupported' };
+    if (detectedMimeType !== 'application/pdf') return { ...file, type: 'image' };
+    if (byteCount > MAX_VIEWABLE_PDF_BYTES) return { ...file, type: 'too-large' };
+    const [viewerPage, base64] = await Promise.all([loadPdfViewerPage(), files.readBase64(uri)]);
+    return { ...file, type: 'pdf', viewerPage, base64 };
+  }
+
+  return { ...useAsyncValue(document.fileUrl, loadContent), progress, isOffline };
+}

@@ -1,0 +1,135 @@
+import { AutopayRow } from '../../components/AutopayRow';
+import { EmergencyBanner } from '../../components/EmergencyBanner';
+import { InsuranceRow } from '../../components/InsuranceRow';
+import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import { RequestCard } from '../../components/RequestCard';
+import {
+  Banner,
+  Button,
+  CountBadge,
+  HeaderButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeading,
+} from '../../components/ui';
+import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
+import { useTenancy, useTenantStores } from '../../context/AppContext';
+import {
+  useAutopay,
+  useLandlordContact,
+  useLatestRent,
+  usePaymentSettings,
+  useUnit,
+  useUnpaidCharges,
+} from '../../hooks/useHome';
+import { useOpenRequests } from '../../hooks/useRequests';
+import { useUnreadCount } from '../../hooks/useUnread';
+import { formatCount } from '../../utils/dates';
+import { LandlordCard } from './LandlordCard';
+import { RentCard } from './RentCard';
+
+const MAX_REQUEST_CARDS = 2;
+
+function InboxButton({ onPress }) {
+  const unreadCount = useUnreadCount();
+  return (
+    <HeaderButton
+      icon="notifications-outline"
+      label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
+      onPress={onPress}
+    >
+      <CountBadge count={unreadCount} style={{ position: 'absolute', top: -5, right: -5 }} />
+    </HeaderButton>
+  );
+}
+
+function OpenRequests({ requests, navigation }) {
+  const isActive = useTenancy().status === 'active';
+  const newRequestButton = isActive && (
+    <Button
+      label="New request"
+      icon="add"
+      variant="plain"
+      onPress={() => navigation.navigate('NewRequest')}
+    />
+  );
+  return (
+    <>
+      <SectionHeading
+        title={requests.length > 0 ? formatCount(requests.length, 'open request') : 'Repairs'}
+        action={newRequestButton}
+      />
+      {requests.length === 0 && (
+        <RowGroup>
+          <ListRow
+            icon="checkmark"
+            tone="success"
+            title="No open requests"
+            subtitle={isActive && 'If something breaks, tell your manager here.'}
+          />
+        </RowGroup>
+      )}
+      {requests.slice(0, MAX_REQUEST_CARDS).map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      {requests.length > MAX_REQUEST_CARDS && (
+        <Button
+          label={`See all ${requests.length}`}
+          variant="plain"
+          onPress={() => navigation.navigate('Requests')}
+        />
+      )}
+    </>
+  );
+}
+
+export default function HomeScreen({ navigation }) {
+  const { resume } = useTenantStores();
+  const tenancy = useTenancy();
+  const unit = useUnit().data;
+  const charges = useUnpaidCharges();
+  const latestRent = useLatestRent();
+  const paymentSettings = usePaymentSettings();
+  const requests = useOpenRequests();
+  const contact = useLandlordContact();
+  const autopay = useAutopay().data;
+  const results = [charges, latestRent, paymentSettings, requests, contact];
+
+  return (
+    <Screen
+      title={unit?.label ?? 'Home'}
+      subtitle={unit?.addressLine ?? ' '}
+      action={<InboxButton onPress={() => navigation.navigate('Inbox')} />}
+      onRefresh={resume}
+    >
+      {isLoaded(...results) ? (
+        <>
+          <StaleBanner result={charges} />
+          {tenancy.status === 'ended' && (
+            <Banner
+              title="This tenancy has ended"
+              message="Your receipts, documents and repairs stay here for you."
+              actionLabel="Switch or join a home"
+              onPress={() => navigation.navigate('Homes')}
+            />
+          )}
+          <UnknownPaymentBanner />
+          <RentCard
+            charges={charges.data}
+            latestRent={latestRent.data[0]}
+            isOnlineEnabled={paymentSettings.data?.onlineEnabled}
+          />
+          {autopay?.enabled && <AutopayRow autopay={autopay} />}
+          <OpenRequests requests={requests.data} navigation={navigation} />
+          <InsuranceRow />
+          <SectionHeading title="Your landlord" />
+          <LandlordCard contact={contact.data} />
+        </>
+      ) : (
+        <QueryPlaceholder results={results} shapes={['balance', 'heading', 'row', 'row', 'heading', 'row']} />
+      )}
+      <EmergencyBanner />
+    </Screen>
+  );
+}

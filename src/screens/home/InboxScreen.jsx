@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { NotificationBanner } from '../../components/NotificationBanner';
+import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
+import { useAppStores, useServices, useTenantStores } from '../../context/AppContext';
+import { useNow } from '../../hooks/useClock';
+import { usePagedQuery, useQuery } from '../../hooks/useQuery';
+import { getNotificationsQuery, getUnreadNotificationsQuery } from '../../services/queries';
+import { formatDay } from '../../utils/dates';
+import { groupRows } from '../../utils/groupedRows';
+
+const KIND_ICONS = {
+  repairs: { icon: 'construct-outline', tone: 'info' },
+  messages: { icon: 'chatbubble-outline', tone: 'info' },
+  payments: { icon: 'card-outline', tone: 'success' },
+  documents: { icon: 'document-text-outline', tone: 'accent' },
+  insurance: { icon: 'shield-checkmark-outline', tone: 'warning' },
+  contact: { icon: 'business-outline', tone: 'accent' },
+  security: { icon: 'lock-closed-outline', tone: 'danger' },
+};
+
+const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLastInGroup }) {
+  const { database } = useServices();
+  const { openLink } = useAppStores();
+
+  function openNotification() {
+    if (!record.readAt) database.markNotificationsRead([record.id]);
+    openLink(record);
+  }
+
+  return (
+    <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
+      <ListRow
+        {...(KIND_ICONS[record.kind] ?? KIND_ICONS.contact)}
+        title={record.title}
+        subtitle={record.body}
+        badge={record.readAt ? undefined : { label: 'New', tone: 'gold' }}
+        onPress={openNotification}
+      />
+    </GroupedRow>
+  );
+});
+
+const renderRow = ({ item }) => <NotificationRow {...item} />;
+
+export default function InboxScreen() {
+  const { database } = useServices();
+  const { uid, resume } = useTenantStores();
+  const now = useNow();
+  const notifications = usePagedQuery(getNotificationsQuery(uid));
+  const unreadIds = useQuery(getUnreadNotificationsQuery(uid)).data?.map(({ id }) => id) ?? [];
+  const markAllButton = unreadIds.length > 0 && (
+    <HeaderButton
+      icon="checkmark-done"
+      label="Mark all as read"
+      onPress={() => database.markNotificationsRead(unreadIds)}
+    />
+  );
+  return (
+    <ScreenFrame title="Inbox" action={markAllButton}>
+      <ScreenList
+        data={groupRows(notifications.data ?? [], ({ createdAt }) => formatDay(createdAt, now))}
+        renderItem={renderRow}
+        onRefresh={resume}
+        onEndReached={notifications.loadMore}
+        header={
+          <>
+            <StaleBanner result={notifications} />
+            <NotificationBanner reason="See these on your lock screen as they happen." />
+          </>
+        }
+        ListEmptyComponent={
+          notifications.data ? (
+            <EmptyView
+              icon="notifications-outline"
+              title="Nothing new"
+              message="Repair updates, payments and shared documents will appear here."
+            />
+          ) : (
+            <QueryPlaceholder results={[notifications]} />
+          )
+        }
+        ListFooterComponent={<NextPageIndicator result={notifications} />}
+      />
+    </ScreenFrame>
+  );
+}

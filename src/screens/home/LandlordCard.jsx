@@ -1,0 +1,46 @@
+import { Button, Card, Row, RowContent } from '../../components/ui';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+
+const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' };
+
+export function LandlordCard({ contact }) {
+  const { callPhone, sendEmail } = useOpenUrl();
+  const { name, phone, email, officeHours } = contact ?? {};
+  const details = [phone, email, officeHours].filter(Boolean).join('\n');
+  return (
+    <Card>
+      {details ? (
+        <RowContent icon="business-outline" title={name ?? 'Your landlord'} subtitle={details} />
+      ) : (
+        <RowContent
+          icon="business-outline"
+          tone="neutral"
+          title="Contact details not provided yet"
+          subtitle={name ?? 'You can message your manager inside any request.'}
+        />
+      )}
+      {(phone || email) && (
+        <Row isWrapping>
+          {phone && (
+            <Button
+              label="Call"
+              icon="call-outline"
+              variant="outline"
+              onPress={() => callPhone(phone)}
+              style={BUTTON_STYLE}
+            />
+          )}
+          {email && (
+            <Button
+              label="Email"
+              icon="mail-outline"
+              variant="outline"
+              onPress={() => sendEmail(email)}
+              style={BUTTON_STYLE}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}

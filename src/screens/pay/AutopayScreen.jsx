@@ -1,0 +1,179 @@
+import { dequal } from 'dequal/lite';
+import { useState } from 'react';
+import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import {
+  Banner,
+  Button,
+  EmptyView,
+  RowGroup,
+  Screen,
+  SectionHeading,
+  Sheet,
+  showToast,
+  SwitchRow,
+  useConfirm,
+} from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
+import { useAutopay, usePaymentMethods, usePaymentSettings } from '../../hooks/useHome';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useIsOffline } from '../../hooks/useQuery';
+import { useMarkRead } from '../../hooks/useUnread';
+import { describeLateness } from '../../utils/autopayPresentation';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { AutopayConsent } from './autopay/AutopayConsent';
+import { AutopaySettings } from './autopay/AutopaySettings';
+import { NextDebitCard } from './autopay/NextDebitCard';
+import { SkipControl } from './autopay/SkipControl';
+
+const TURN_OFF_PROMPT = {
+  title: 'Turn off autopay?',
+  message: 'You’ll pay each month yourself. We’ll remind you 3 days before rent is due.',
+  confirmLabel: 'Turn off',
+  cancelLabel: 'Keep it on',
+};
+
+function AutopayForm({ result, methods }) {
+  const autopay = result.data;
+  const { haptics } = useServices();
+  const { callFunction } = useTenantStores();
+  const { id: tenancyId, dueDay } = useTenancy();
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+  const [edits, setEdits] = useState({});
+  const [isConsentOpen, setIsConsentOpen] = useState(false);
+
+  const isEnabled = Boolean(autopay?.enabled);
+  const findMethodId = (methodId) => methods.find(({ id }) => id === methodId)?.id;
+  const savedSettings = {
+    methodId:
+      findMethodId(autopay?.methodId) ?? (methods.find((method) => method.isDefault) ?? methods[0]).id,
+    dayOfMonth: autopay?.dayOfMonth ?? null,
+    maxAmountCents: autopay?.maxAmountCents ?? null,
+  };
+  const settings = {
+    ...savedSettings,
+    ...edits,
+    methodId: findMethodId(edits.methodId) ?? savedSettings.methodId,
+  };
+  const hasChanges = !dequal(settings, savedSettings);
+  const latenessWarning = describeLateness({ dayOfMonth: settings.dayOfMonth, dueDay, today: useToday() });
+  useLeaveGuard(hasChanges);
+
+  const turnOff = useAction(async () => {
+    if (!(await confirm(TURN_OFF_PROMPT))) return;
+    await callFunction('disableAutopay', { tenancyId });
+    setEdits({});
+  });
+
+  function handleSaved() {
+    setIsConsentOpen(false);
+    setEdits({});
+    haptics.playSuccess();
+    showToast('Autopay saved');
+  }
+
+  const reviewButton = (!isEnabled || hasChanges) && (
+    <Button
+      label={isEnabled ? 'Review changes' : 'Review and turn on'}
+      isDisabled={isOffline}
+      onPress={() => setIsConsentOpen(true)}
+    />
+  );
+  return (
+    <Screen title="Autopay" footer={reviewButton}>
+      <StaleBanner result={result} />
+      {isEnabled && <NextDebitCard autopay={autopay} />}
+      <RowGroup>
+        <SwitchRow
+          title={isEnabled ? 'Autopay is on' : 'Autopay is off'}
+          subtitle={!isEnabled && 'You’ll see the first payment before you agree.'}
+          value={isEnabled}
+          isDisabled={isOffline}
+          isBusy={turnOff.isPending}
+          onChange={(isOn) => (isOn ? setIsConsentOpen(true) : turnOff.run())}
+        />
+      </RowGroup>
+      <SectionHeading title="Settings" />
+      <AutopaySettings
+        settings={settings}
+        methods={methods}
+        onChange={(changes) => setEdits({ ...edits, ...changes })}
+      />
+      {latenessWarning && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          title="This day pays rent late"
+          message={latenessWarning}
+        />
+      )}
+      <Banner
+        tone="accent"
+        icon="notifications-outline"
+        message="We’ll tell you the amount 3 days ahead, and sooner if it changes."
+      />
+      {autopay?.nextRunDate && !hasChanges && <SkipControl autopay={autopay} />}
+      <Sheet isOpen={isConsentOpen} title="Review autopay" onClose={() => setIsConsentOpen(false)}>
+        <AutopayConsent
+          settings={settings}
+          isEnabled={isEnabled}
+          warning={latenessWarning}
+          onSaved={handleSaved}
+        />
+      </Sheet>
+    </Screen>
+  );
+}
+
+export default function AutopayScreen({ navigation }) {
+  const tenancy = useTenancy();
+  const autopay = useAutopay();
+  const methods = usePaymentMethods();
+  const paymentSettings = usePaymentSettings();
+  useMarkRead(({ path }) => path === 'autopay');
+
+  if (!isLoaded(autopay, methods, paymentSettings)) {
+    return (
+      <Screen title="Autopay">
+        <QueryPlaceholder
+          results={[autopay, methods, paymentSettings]}
+          shapes={['balance', 'row', 'heading', 'row']}
+        />
+      </Screen>
+    );
+  }
+  if (!autopay.data?.enabled && (tenancy.status !== 'active' || !paymentSettings.data?.onlineEnabled)) {
+    const reason =
+      tenancy.status === 'active'
+        ? getErrorMessage({ code: 'online-payments-off' })
+        : 'This tenancy has ended';
+    return (
+      <Screen title="Autopay">
+        <EmptyView icon="repeat" tone="neutral" title="Autopay is off" message={`${reason}.`} />
+      </Screen>
+    );
+  }
+  if (methods.data.length === 0) {
+    return (
+      <Screen
+        title="Autopay"
+        footer={
+          <Button
+            label="Add a payment method"
+            icon="add"
+            onPress={() => navigation.navigate('PaymentMethods')}
+          />
+        }
+      >
+        <EmptyView
+          icon="repeat"
+          title="Autopay is off"
+          message="Autopay needs a bank account or a card. Add one and never miss a due date."
+        />
+      </Screen>
+    );
+  }
+  return <AutopayForm result={autopay} methods={methods.data} />;
+}

@@ -1,0 +1,30 @@
+import { formatMoney } from '../../../functions/domain/money';
+import { DetailRow } from '../../components/DetailRow';
+import { Column, RowGroup, Text } from '../../components/ui';
+import { SPACING } from '../../theme/tokens';
+
+export function AmountHeading({ caption, amount, children }) {
+  return (
+    <Column gap="xs" style={{ alignItems: 'center', paddingVertical: SPACING.md }}>
+      <Text variant="secondary" isCentered>
+        {caption}
+      </Text>
+      <Text variant="display">{amount}</Text>
+      {children}
+    </Column>
+  );
+}
+
+export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCents, currency }) {
+  const surchargeTerm =
+    surchargeCents > 0 ? `Card surcharge${surchargeRate ? ` (${surchargeRate})` : ''}` : 'Surcharge';
+  return (
+    <RowGroup>
+      {items.map(({ chargeId, label, amountCents }) => (
+        <DetailRow key={chargeId} term={label} value={formatMoney(amountCents, currency)} />
+      ))}
+      <DetailRow term={surchargeTerm} value={formatMoney(surchargeCents, currency)} />
+      <DetailRow term="Total" value={formatMoney(totalCents, currency)} isTotal />
+    </RowGroup>
+  );
+}

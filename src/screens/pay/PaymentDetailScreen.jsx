@@ -1,0 +1,69 @@
+import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
+import { formatMoney } from '../../../functions/domain/money';
+import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
+import { DetailRow } from '../../components/DetailRow';
+import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import { Badge, Banner, EmptyView, RowGroup, Screen } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
+import { useMarkRead } from '../../hooks/useUnread';
+import { getDocumentQuery } from '../../services/queries';
+import { getPaymentState } from '../../utils/paymentPresentation';
+import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
+import { ReceiptButton } from './ReceiptButton';
+
+function describeStatus({ status, failureReason }) {
+  if (status === 'succeeded') return null;
+  if (status === 'failed') return `${failureReason} The charges went back to your balance.`;
+  if (status === 'refunded') return 'This payment was refunded, and its charges went back to your balance.';
+  return 'We’ll tell you as soon as this clears. Bank payments take a few days.';
+}
+
+export default function PaymentDetailScreen({ route }) {
+  const { paymentId } = route.params;
+  const result = useQuery(getDocumentQuery('payments', paymentId));
+  const payment = result.data;
+  useMarkRead(({ path }) => path === `payments/${paymentId}`);
+
+  if (!payment) {
+    return (
+      <Screen title="Payment details">
+        {payment === null ? (
+          <EmptyView
+            icon="search-outline"
+            tone="neutral"
+            title="This payment isn’t here"
+            message="Your payments are listed on the Pay tab."
+          />
+        ) : (
+          <QueryPlaceholder results={[result]} shapes={['balance', 'row', 'row']} />
+        )}
+      </Screen>
+    );
+  }
+  const state = getPaymentState(payment);
+  const statusMessage = describeStatus(payment);
+  return (
+    <Screen title="Payment details" footer={payment.paidAt && <ReceiptButton paymentId={paymentId} />}>
+      <StaleBanner result={result} />
+      <AmountHeading
+        caption={formatChargeLabels(payment.items)}
+        amount={formatMoney(payment.totalCents, payment.currency)}
+      >
+        <Badge label={state.label} tone={state.tone} />
+      </AmountHeading>
+      {statusMessage && <Banner tone={state.tone} message={statusMessage} />}
+      <PaymentBreakdown {...payment} />
+      <RowGroup>
+        <DetailRow term="Method" value={formatPaymentMethod(payment.method)} />
+        <DetailRow
+          term={payment.source === 'autopay' ? 'Started by autopay' : 'Started'}
+          value={formatFullDate(toCalendarDate(payment.createdAt))}
+        />
+        {payment.paidDate && <DetailRow term="Cleared" value={formatFullDate(payment.paidDate)} />}
+        {payment.reversedDate && (
+          <DetailRow term={state.label} value={formatFullDate(payment.reversedDate)} />
+        )}
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,159 @@
+import { useState } from 'react';
+import { calculateQuote } from '../../../functions/domain/charges';
+import { formatMoney } from '../../../functions/domain/money';
+import { formatPaymentMethod } from '../../../functions/domain/payments';
+import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import {
+  EmptyView,
+  ErrorBanner,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeading,
+  showToast,
+  Skeleton,
+} from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useQuery';
+import { SPACING } from '../../theme/tokens';
+import {
+  describeSurcharge,
+  describeSurchargeRate,
+  getMethodIcon,
+  getMethodTypeLabel,
+} from '../../utils/paymentPresentation';
+import { MethodOptionsSheet } from './MethodOptionsSheet';
+
+const ADD_MESSAGES = {
+  'provider-not-configured': 'Paying in the app isn’t available yet. Ask your landlord how to pay.',
+};
+
+/** With a `quote` the row chooses the method for a payment; without one it opens the method's options. */
+function MethodRow({ method, quote, onChoose, onOpenOptions }) {
+  const { currency } = useTenancy();
+  const title = formatPaymentMethod(method);
+  const content = {
+    icon: getMethodIcon(method),
+    title,
+    badge: method.isDefault ? { label: 'Default', tone: 'accent' } : undefined,
+  };
+  const subtitle = quote
+    ? `${formatMoney(quote.totalCents, currency)} · ${describeSurcharge(quote.surchargeCents, currency)}`
+    : getMethodTypeLabel(method);
+  return (
+    <Row gap="xs" style={{ paddingRight: SPACING.xs }}>
+      <ListRow
+        {...content}
+        role="button"
+        subtitle={subtitle}
+        onPress={quote ? onChoose : onOpenOptions}
+        style={{ flex: 1, paddingRight: 0 }}
+      />
+      <IconButton icon="ellipsis-vertical" size={20} label={`Options for ${title}`} onPress={onOpenOptions} />
+    </Row>
+  );
+}
+
+export default function PaymentMethodsScreen({ navigation, route }) {
+  const chargeIds = route.params?.chargeIds;
+  const { paymentGateway } = useServices();
+  const { callFunction } = useTenantStores();
+  const { currency } = useTenancy();
+  const isOffline = useIsOffline();
+  const methods = usePaymentMethods();
+  const charges = useUnpaidCharges();
+  const settings = usePaymentSettings();
+  const [options, setOptions] = useState({ isOpen: false });
+
+  const openReview = (methodId) =>
+    navigation.navigate('ReviewPayment', { chargeIds, methodId }, { pop: true });
+
+  const add = useAction(
+    async (openProviderSheet) => {
+      const result = await openProviderSheet();
+      if (!result) return;
+      const { methodId } = await callFunction('addPaymentMethod', result);
+      if (chargeIds) openReview(methodId);
+      else showToast('Payment method added');
+    },
+    { isErrorInline: true, messages: ADD_MESSAGES },
+  );
+
+  if (!isLoaded(methods, charges, settings)) {
+    return (
+      <Screen title="Payment method">
+        <QueryPlaceholder results={[methods, charges, settings]} />
+      </Screen>
+    );
+  }
+
+  const paymentSettings = settings.data;
+  const selectedCharges = charges.data.filter(({ id }) => chargeIds?.includes(id));
+  const getQuote = (paymentMethod) =>
+    chargeIds &&
+    paymentSettings &&
+    calculateQuote({ charges: selectedCharges, paymentMethod, paymentSettings });
+  const surchargeRate = paymentSettings && describeSurchargeRate(paymentSettings, currency);
+  const sortedMethods = [...methods.data].sort((left, right) => left.createdAt - right.createdAt);
+
+  return (
+    <Screen title="Payment method">
+      <StaleBanner result={methods} />
+      <ErrorBanner message={add.errorMessage} />
+      {sortedMethods.length === 0 ? (
+        <EmptyView
+          icon="wallet-outline"
+          title="No payment method yet"
+          message="Add a bank account or a card. Paying by bank is always free."
+        />
+      ) : (
+        <>
+          <SectionHeading title={chargeIds ? 'Choose how to pay' : 'Saved'} />
+          <RowGroup>
+            {sortedMethods.map((method) => (
+              <MethodRow
+                key={method.id}
+                method={method}
+                quote={getQuote(method)}
+                onChoose={() => openReview(method.id)}
+                onOpenOptions={() => setOptions({ isOpen: true, method })}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <SectionHeading title={isOffline ? 'Connect to add a method' : 'Add a method'} />
+      {add.isPending ? (
+        <Skeleton shapes={['row', 'row']} />
+      ) : (
+        <RowGroup>
+          <ListRow
+            icon="business-outline"
+            tone="success"
+            title="Add a bank account"
+            subtitle="No surcharge. Clears in a few days."
+            isDisabled={isOffline}
+            onPress={() => add.run(paymentGateway.linkBank)}
+          />
+          <ListRow
+            icon="card-outline"
+            tone="info"
+            title="Add a card"
+            subtitle={
+              surchargeRate
+                ? `Credit cards cost ${surchargeRate} extra. Debit cards are free.`
+                : 'No surcharge. Clears at once.'
+            }
+            isDisabled={isOffline}
+            onPress={() => add.run(paymentGateway.addCard)}
+          />
+        </RowGroup>
+      )}
+      <MethodOptionsSheet {...options} onClose={() => setOptions({ ...options, isOpen: false })} />
+    </Screen>
+  );
+}

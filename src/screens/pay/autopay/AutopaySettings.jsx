@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { formatMoney, parseMoney } from '../../../../functions/domain/money';
+import { formatPaymentMethod } from '../../../../functions/domain/payments';
+import { Button, Chips, ListRow, RadioRow, RowGroup, Sheet, Text, TextField } from '../../../components/ui';
+import { useTenancy } from '../../../context/AppContext';
+import { describeAutopayDay } from '../../../utils/autopayPresentation';
+import { getMethodIcon, getMethodTypeLabel } from '../../../utils/paymentPresentation';
+
+const DAY_OPTIONS = Array.from({ length: 28 }, (value, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
+
+function LimitForm({ maxAmountCents, onSave }) {
+  const { currency } = useTenancy();
+  const [text, setText] = useState(maxAmountCents === null ? '' : formatMoney(maxAmountCents, currency));
+  const [error, setError] = useState(null);
+
+  function saveLimit() {
+    const cents = parseMoney(text, currency);
+    if (text.trim() && !cents) setError('Enter an amount above zero, like 1,400 or 1400.50.');
+    else onSave(cents);
+  }
+
+  return (
+    <>
+      <TextField
+        label="Limit"
+        hint="Above this, including any surcharge, we take nothing and tell you. Leave it empty for no limit."
+        error={error}
+        value={text}
+        onChangeText={setText}
+        inputMode="decimal"
+        returnKeyType="done"
+        onSubmitEditing={saveLimit}
+      />
+      <Button label="Use this limit" onPress={saveLimit} />
+    </>
+  );
+}
+
+/** The three settings and their sheets. `onChange` receives the changed fields. */
+export function AutopaySettings({ settings, methods, onChange }) {
+  const navigation = useNavigation();
+  const { currency, dueDay } = useTenancy();
+  const [openSheet, setOpenSheet] = useState(null);
+  const { methodId, dayOfMonth, maxAmountCents } = settings;
+  const selectedMethod = methods.find(({ id }) => id === methodId);
+  const getSheetProps = (name) => ({ isOpen: openSheet === name, onClose: () => setOpenSheet(null) });
+
+  function applyChange(changes) {
+    setOpenSheet(null);
+    onChange(changes);
+  }
+
+  function openPaymentMethods() {
+    setOpenSheet(null);
+    navigation.navigate('PaymentMethods');
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={getMethodIcon(selectedMethod)}
+          title="Method"
+          subtitle={formatPaymentMethod(selectedMethod)}
+          onPress={() => setOpenSheet('method')}
+        />
+        <ListRow
+          icon="calendar-outline"
+          title="Day of the month"
+          subtitle={describeAutopayDay(dayOfMonth)}
+          onPress={() => setOpenSheet('day')}
+        />
+        <ListRow
+          icon="hand-left-outline"
+          title="Never take more than"
+          subtitle={maxAmountCents === null ? 'No limit' : formatMoney(maxAmountCents, currency)}
+          onPress={() => setOpenSheet('limit')}
+        />
+      </RowGroup>
+      <Sheet title="Method" {...getSheetProps('method')}>
+        <RowGroup role="radiogroup">
+          {methods.map((method) => (
+            <RadioRow
+              key={method.id}
+              icon={getMethodIcon(method)}
+              title={formatPaymentMethod(method)}
+              subtitle={getMethodTypeLabel(method)}
+              isSelected={method.id === methodId}
+              onPress={() => applyChange({ methodId: method.id })}
+            />
+          ))}
+        </RowGroup>
+        <Button label="Add a method" icon="add" variant="plain" onPress={openPaymentMethods} />
+      </Sheet>
+      <Sheet title="Day of the month" {...getSheetProps('day')}>
+        <RowGroup>
+          <RadioRow
+            title={describeAutopayDay(null)}
+            subtitle={`Rent is due on day ${dueDay}`}
+            isSelected={dayOfMonth === null}
+            onPress={() => applyChange({ dayOfMonth: null })}
+          />
+        </RowGroup>
+        <Text variant="label">Or choose a day</Text>
+        <Chips
+          label="Day of the month"
+          isGrid
+          options={DAY_OPTIONS}
+          value={dayOfMonth}
+          onChange={(day) => applyChange({ dayOfMonth: day })}
+        />
+      </Sheet>
+      <Sheet title="Never take more than" {...getSheetProps('limit')}>
+        <LimitForm
+          maxAmountCents={maxAmountCents}
+          onSave={(cents) => applyChange({ maxAmountCents: cents })}
+        />
+      </Sheet>
+    </>
+  );
+}

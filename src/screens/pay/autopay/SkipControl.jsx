@@ -1,0 +1,51 @@
+import { formatWeekdayDate } from '../../../../functions/domain/calendarDate';
+import { Banner, Button, useConfirm } from '../../../components/ui';
+import { useTenantStores } from '../../../context/AppContext';
+import { useAction } from '../../../hooks/useAction';
+import { useToday } from '../../../hooks/useClock';
+import { useIsOffline } from '../../../hooks/useQuery';
+
+export function SkipControl({ autopay }) {
+  const { callFunction } = useTenantStores();
+  const confirm = useConfirm();
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const { id: tenancyId, nextRunDate, skippedRunDate } = autopay;
+  const update = useAction((runDate, isSkipped) =>
+    callFunction('setAutopaySkipped', { tenancyId, runDate, isSkipped }),
+  );
+
+  async function skipPayment() {
+    const isConfirmed = await confirm({
+      title: `Skip ${formatWeekdayDate(nextRunDate)}?`,
+      message:
+        'Nothing will be taken that day. Your rent is still due, and anything left unpaid goes into the next autopay.',
+      confirmLabel: 'Skip this payment',
+      isDestructive: false,
+    });
+    if (isConfirmed) update.run(nextRunDate, true);
+  }
+
+  if (skippedRunDate >= today) {
+    return (
+      <Banner
+        tone="info"
+        icon="play-skip-forward-outline"
+        title={`${formatWeekdayDate(skippedRunDate)} is skipped`}
+        message="Your rent is still due."
+        actionLabel="Undo skip"
+        isBusy={update.isPending}
+        onPress={() => update.run(skippedRunDate, false)}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Skip the next payment"
+      variant="outline"
+      isDisabled={isOffline}
+      isBusy={update.isPending}
+      onPress={skipPayment}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useController } from 'react-hook-form';
+import { REQUEST_CATEGORIES } from '../../../functions/domain/requests';
+import { Field, Icon, Row, Text, Touchable } from '../../components/ui';
+import { useStyles } from '../../context/ThemeContext';
+import { RADII, SPACING } from '../../theme/tokens';
+import { getCategory } from '../../utils/requestPresentation';
+
+export function CategoryField({ form }) {
+  const styles = useStyles(createStyles);
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'category' });
+  return (
+    <Field label="What needs fixing?" error={fieldState.error?.message}>
+      <Row role="radiogroup" aria-label="What needs fixing?" gap="sm" isWrapping>
+        {REQUEST_CATEGORIES.map((category) => {
+          const { label, icon } = getCategory(category);
+          const isSelected = category === value;
+          const tone = isSelected ? 'accent' : undefined;
+          return (
+            <Touchable
+              key={category}
+              role="radio"
+              label={label}
+              aria-checked={isSelected}
+              onPress={() => onChange(category)}
+              style={[styles.tile, isSelected && styles.selectedTile]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={22} tone={tone} />
+              <Text variant="caption" tone={tone}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const createStyles = (colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedTile: { borderColor: colors.tones.accent.text, backgroundColor: colors.tones.accent.fill },
+});

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
+import { messageBodySchema } from '../../../functions/domain/schemas';
+import { AttachmentSheet } from '../../components/AttachmentSheet';
+import { Field, IconButton, Row } from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useColors, useStyles } from '../../context/ThemeContext';
+import { useAction } from '../../hooks/useAction';
+import { showDraftError, useDraftAttachments } from '../../hooks/useDraft';
+import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
+import { DraftPhoto } from './DraftPhoto';
+
+export function Composer({ requestId }) {
+  const colors = useColors();
+  const styles = useStyles(createStyles);
+  const { haptics } = useServices();
+  const { drafts, outbox } = useTenantStores();
+  const tenancy = useTenancy();
+  const draftKey = `message:${requestId}`;
+  const text = useStore(drafts, (state) => state.drafts[draftKey]?.fields.body ?? '');
+  const attachments = useDraftAttachments(draftKey);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { output: body, issues } = v.safeParse(messageBodySchema, text);
+
+  const send = useAction(async () => {
+    const { id } = drafts.getDraft(draftKey);
+    await outbox.enqueueItem({
+      kind: 'message',
+      id,
+      requestId,
+      tenancyId: tenancy.id,
+      fields: { body },
+      attachments,
+    });
+    await drafts.releaseDraft(draftKey);
+    haptics.playTap();
+  });
+
+  return (
+    <Field error={issues?.[0].message}>
+      {attachments.map((attachment) => (
+        <DraftPhoto
+          key={attachment.id}
+          draftKey={draftKey}
+          attachment={attachment}
+          removeLabel="Remove photo"
+        />
+      ))}
+      <Row gap="sm" style={styles.row}>
+        <IconButton
+          icon="camera-outline"
+          label="Attach a photo"
+          size={26}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.attachButton}
+        />
+        <TextInput
+          aria-label="Message your manager"
+          placeholder="Message your manager"
+          placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+          multiline
+          value={text}
+          onChangeText={(nextText) => drafts.saveFields(draftKey, { body: nextText }).catch(showDraftError)}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send message"
+          color="onAccent"
+          size={22}
+          isDisabled={Boolean(issues) || (!body && attachments.length === 0)}
+          onPress={send.run}
+          style={styles.sendButton}
+        />
+      </Row>
+      <AttachmentSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Attach a photo"
+        draftKey={draftKey}
+        maxCount={1}
+      />
+    </Field>
+  );
+}
+
+const createStyles = (colors) => ({
+  row: { alignItems: 'flex-end' },
+  attachButton: { marginLeft: -SPACING.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    maxHeight: 120,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderWidth: 1,
+    borderRadius: SIZES.touchTarget / 2,
+    borderColor: colors.inputBorder,
+    fontSize: 16,
+    color: colors.text,
+  },
+  sendButton: { borderRadius: RADII.pill, backgroundColor: colors.accent },
+});

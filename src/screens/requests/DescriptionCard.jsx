@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { Thumbnail } from '../../components/Photo';
+import { Badge, Banner, Card, Column, Row, Text, Touchable } from '../../components/ui';
+import { getCategory } from '../../utils/requestPresentation';
+import { QueuedPhoto } from './QueuedPhoto';
+
+export function DescriptionCard({ request }) {
+  const navigation = useNavigation();
+  const { id, photos, attachments = [], previousRequestId } = request;
+  const facts = [
+    getCategory(request.category).label,
+    request.entryAllowed ? 'OK to enter' : 'Only when I’m home',
+    request.preferredTime,
+  ];
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row isSpread isWrapping>
+          <Text variant="strong">{request.title}</Text>
+          {request.isUrgent && <Badge label="Urgent" tone="danger" />}
+        </Row>
+        <Text selectable>{request.description}</Text>
+      </Column>
+      {photos.length + attachments.length > 0 && (
+        <Row gap="sm" isWrapping style={{ alignItems: 'flex-start' }}>
+          {photos.map((photo, index) => (
+            <Touchable
+              key={photo.fileUrl}
+              label={`Open photo ${index + 1} of ${photos.length}`}
+              onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
+            >
+              <Thumbnail photo={photo} />
+            </Touchable>
+          ))}
+          {attachments.map((attachment, index) => (
+            <QueuedPhoto
+              key={attachment.id}
+              itemId={id}
+              requestId={id}
+              attachment={attachment}
+              name={`photo ${index + 1}`}
+            />
+          ))}
+        </Row>
+      )}
+      <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      {previousRequestId && (
+        <Banner
+          icon="link-outline"
+          actionLabel="See the original request"
+          onPress={() => navigation.push('RequestDetail', { requestId: previousRequestId })}
+        />
+      )}
+    </Card>
+  );
+}

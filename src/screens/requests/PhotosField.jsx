@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { LIMITS } from '../../../functions/domain/schemas';
+import { AttachmentSheet } from '../../components/AttachmentSheet';
+import { Field, IconButton, Row } from '../../components/ui';
+import { useStyles } from '../../context/ThemeContext';
+import { useDraftAttachments } from '../../hooks/useDraft';
+import { RADII, SIZES } from '../../theme/tokens';
+import { DraftPhoto } from './DraftPhoto';
+
+export function PhotosField({ draftKey }) {
+  const styles = useStyles(createStyles);
+  const attachments = useDraftAttachments(draftKey);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Field label={`Photos · ${attachments.length} of ${LIMITS.photoCount}`}>
+      <Row gap="sm" isWrapping>
+        {attachments.map((attachment, index) => (
+          <DraftPhoto
+            key={attachment.id}
+            draftKey={draftKey}
+            attachment={attachment}
+            removeLabel={`Remove photo ${index + 1}`}
+          />
+        ))}
+        {attachments.length < LIMITS.photoCount && (
+          <IconButton
+            icon="camera-outline"
+            label="Add photos"
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.addButton}
+          />
+        )}
+      </Row>
+      <AttachmentSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Add photos"
+        draftKey={draftKey}
+        maxCount={LIMITS.photoCount}
+      />
+    </Field>
+  );
+}
+
+const createStyles = (colors) => ({
+  addButton: {
+    width: SIZES.thumbnail,
+    height: SIZES.thumbnail,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.tile,
+    borderColor: colors.inputBorder,
+  },
+});

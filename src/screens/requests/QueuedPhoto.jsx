@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Thumbnail } from '../../components/Photo';
+import { Button, Column, Icon, ProgressBar, Text, Touchable } from '../../components/ui';
+import { useTenantStores } from '../../context/AppContext';
+import { useStyles } from '../../context/ThemeContext';
+import { SPACING } from '../../theme/tokens';
+
+/** A photo in the outbox: its upload progress, or Retry and Remove once its attempts are used up. */
+export function QueuedPhoto({ itemId, requestId, attachment, name }) {
+  const styles = useStyles(createStyles);
+  const { outbox } = useTenantStores();
+  const upload = useStore(outbox, ({ uploads }) => uploads[attachment.id]);
+  return (
+    <Column gap="xs">
+      <Thumbnail photo={attachment}>
+        {upload?.progress !== undefined && (
+          <ProgressBar label={`Uploading ${name}`} fraction={upload.progress} style={styles.progress} />
+        )}
+        {upload?.errorCode && (
+          <Touchable
+            label={`Retry ${name}`}
+            onPress={() => outbox.retryRequest(requestId)}
+            style={styles.retry}
+          >
+            <Icon name="refresh" tone="danger" />
+            <Text variant="caption" tone="danger" isBold>
+              Retry
+            </Text>
+          </Touchable>
+        )}
+      </Thumbnail>
+      {upload?.errorCode && (
+        <Button
+          label="Remove"
+          aria-label={`Remove ${name}`}
+          variant="plainDanger"
+          onPress={() => outbox.removeAttachment(itemId, attachment)}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** Explains the one upload failure that retrying cannot fix. Returns null for any other. */
+export function useUploadProblem(attachments) {
+  const isUnavailable = useStore(useTenantStores().outbox, ({ uploads }) =>
+    attachments.some(({ id }) => uploads[id]?.errorCode === 'provider-not-configured'),
+  );
+  return isUnavailable ? 'Photo uploads aren’t available yet. Remove the photos to send the rest' : null;
+}
+
+const createStyles = (colors) => ({
+  progress: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
+  retry: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 0.94,
+    backgroundColor: colors.tones.danger.fill,
+  },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner, Button, Card, Row, RowContent, useConfirm } from '../../components/ui';
+import { useTenantStores } from '../../context/AppContext';
+import { useLandlordContact } from '../../hooks/useHome';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useDelivery } from '../../hooks/useRequests';
+import { useUploadProblem } from './QueuedPhoto';
+
+const DISCARD_PROMPT = {
+  title: 'Discard this request?',
+  message: 'Your manager hasn’t seen it. It will be removed from this phone.',
+  confirmLabel: 'Discard request',
+  cancelLabel: 'Keep it',
+};
+
+function UrgentCallBanner() {
+  const navigation = useNavigation();
+  const { callPhone } = useOpenUrl();
+  const contact = useLandlordContact().data;
+  const phone = contact?.emergencyPhone ?? contact?.phone;
+  return (
+    <Banner
+      tone="danger"
+      icon="call-outline"
+      title="This urgent request hasn’t reached your manager"
+      actionLabel={phone ? `Call ${phone}` : 'Get emergency help'}
+      onPress={() => (phone ? callPhone(phone) : navigation.navigate('Emergency'))}
+    />
+  );
+}
+
+export function QueuedRequestCard({ request }) {
+  const navigation = useNavigation();
+  const { outbox } = useTenantStores();
+  const confirm = useConfirm();
+  const { detail, needsAttention, isSending } = useDelivery(request.id);
+  const uploadProblem = useUploadProblem(request.attachments);
+
+  async function discardRequest() {
+    if (!(await confirm(DISCARD_PROMPT))) return;
+    navigation.goBack();
+    await outbox.discardItem(request.id);
+  }
+
+  return (
+    <Card>
+      <RowContent
+        icon="cloud-upload-outline"
+        tone={needsAttention ? 'danger' : 'neutral'}
+        title="Not sent yet"
+        subtitle={`${uploadProblem ?? detail}. It’s saved on this phone.`}
+      />
+      {request.isUrgent && <UrgentCallBanner />}
+      <Row isWrapping>
+        <Button
+          label="Try again"
+          variant="outline"
+          isBusy={isSending}
+          onPress={() => outbox.retryRequest(request.id)}
+          style={{ flexGrow: 1 }}
+        />
+        <Button label="Discard" variant="outline" onPress={discardRequest} style={{ flexGrow: 1 }} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { QueryPlaceholder } from '../../components/QueryStates';
+import { EmptyView, HeaderButton, Screen, ScreenFrame } from '../../components/ui';
+import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useParties } from '../../hooks/useHome';
+import { useQuery } from '../../hooks/useQuery';
+import { useOutboxItems } from '../../hooks/useRequests';
+import { useMarkRead } from '../../hooks/useUnread';
+import { getDocumentQuery } from '../../services/queries';
+import { getStatus, toQueuedRequest } from '../../utils/requestPresentation';
+import { Composer } from './Composer';
+import { Thread } from './Thread';
+
+function ShareRecordButton({ request }) {
+  const { recordExports } = useTenantStores();
+  const parties = useParties();
+  const share = useAction(() => recordExports.shareRepairRecord({ request, parties }));
+  return (
+    <HeaderButton
+      icon="share-outline"
+      label="Share repair record"
+      isBusy={share.isPending}
+      onPress={share.run}
+    />
+  );
+}
+
+/** Keeps the last queued version on screen between the outbox's removal of it and its first snapshot. */
+function useQueuedRequest(requestId) {
+  const [item] = useOutboxItems(({ id }) => id === requestId);
+  const [lastItem, setLastItem] = useState(item);
+  if (item && item !== lastItem) setLastItem(item);
+  return lastItem && toQueuedRequest(lastItem);
+}
+
+export default function RequestDetailScreen({ route }) {
+  const { requestId } = route.params;
+  const isActive = useTenancy().status === 'active';
+  const result = useQuery(getDocumentQuery('maintenanceRequests', requestId));
+  const queuedRequest = useQueuedRequest(requestId);
+  const request = result.data ?? queuedRequest;
+  useMarkRead(({ path }) => path === `requests/${requestId}`);
+
+  if (!request) {
+    return (
+      <Screen title="Request">
+        {result.data === null ? (
+          <EmptyView
+            icon="search-outline"
+            tone="neutral"
+            title="This request isn’t here"
+            message="It may have been removed. Your other requests are on the Requests tab."
+          />
+        ) : (
+          <QueryPlaceholder results={[result]} shapes={['row', 'balance', 'bubble']} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame
+      title={request.title}
+      subtitle={request.isQueued ? 'Waiting to send' : getStatus(request.status).label}
+      action={!request.isQueued && <ShareRecordButton request={request} />}
+      footer={isActive && <Composer requestId={requestId} />}
+    >
+      <Thread request={request} requestResult={result} />
+    </ScreenFrame>
+  );
+}

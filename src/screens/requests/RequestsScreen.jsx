@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import { RequestCard } from '../../components/RequestCard';
+import { Banner, Button, Chips, EmptyView, ScreenFrame, ScreenList } from '../../components/ui';
+import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useUnit } from '../../hooks/useHome';
+import { usePagedQuery } from '../../hooks/useQuery';
+import { useOpenRequests } from '../../hooks/useRequests';
+import { getClosedRequestsQuery } from '../../services/queries';
+import { SPACING } from '../../theme/tokens';
+
+const EMPTY_STATES = {
+  open: {
+    icon: 'construct-outline',
+    title: 'No open requests',
+    message: 'If something breaks, send a request and follow it here until it’s fixed.',
+  },
+  closed: {
+    icon: 'archive-outline',
+    title: 'No closed requests',
+    message: 'Resolved and cancelled requests stay here for your records.',
+  },
+};
+
+const CARD_STYLE = { marginBottom: SPACING.md };
+
+const renderCard = ({ item }) => <RequestCard request={item} style={CARD_STYLE} />;
+
+const formatFilterLabel = (name, { data, hasMore }) =>
+  data?.length ? `${name} ${data.length}${hasMore ? '+' : ''}` : name;
+
+function UnreadableItemsBanner() {
+  const { outbox } = useTenantStores();
+  const hasUnreadableItems = useStore(outbox, (state) => state.unreadableIds.length > 0);
+  if (!hasUnreadableItems) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title="Something wasn’t sent"
+      message="A request or message saved on this phone was damaged. Please send it again."
+      actionLabel="Dismiss"
+      onPress={outbox.discardUnreadableItems}
+    />
+  );
+}
+
+export default function RequestsScreen({ navigation }) {
+  const { resume } = useTenantStores();
+  const tenancy = useTenancy();
+  const unit = useUnit().data;
+  const [filter, setFilter] = useState('open');
+  const results = { open: useOpenRequests(), closed: usePagedQuery(getClosedRequestsQuery(tenancy.id)) };
+  const result = results[filter];
+  const options = [
+    { value: 'open', label: formatFilterLabel('Open', results.open) },
+    { value: 'closed', label: formatFilterLabel('Closed', results.closed) },
+  ];
+
+  return (
+    <ScreenFrame
+      title="Requests"
+      subtitle={`Repairs at ${unit?.label ?? 'your home'}`}
+      footer={
+        tenancy.status === 'active' && (
+          <Button label="New request" icon="add" onPress={() => navigation.navigate('NewRequest')} />
+        )
+      }
+    >
+      <ScreenList
+        data={result.data ?? []}
+        renderItem={renderCard}
+        onRefresh={resume}
+        onEndReached={result.loadMore}
+        header={
+          <>
+            <StaleBanner result={result} />
+            <UnreadableItemsBanner />
+            {tenancy.status === 'ended' && (
+              <Banner message="This tenancy has ended, so its requests are read-only." />
+            )}
+            <Chips label="Show requests" options={options} value={filter} onChange={setFilter} />
+          </>
+        }
+        ListEmptyComponent={
+          result.data ? <EmptyView {...EMPTY_STATES[filter]} /> : <QueryPlaceholder results={[result]} />
+        }
+        ListFooterComponent={<NextPageIndicator result={result} />}
+      />
+    </ScreenFrame>
+  );
+}

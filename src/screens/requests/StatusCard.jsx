@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatVisitTime } from '../../../functions/domain/calendarDate';
+import { Banner, Button, Card, showToast, Text, useConfirm } from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useUnit } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useQuery';
+import { getStatus, getVisitTime } from '../../utils/requestPresentation';
+import { StatusTimeline } from './StatusTimeline';
+
+const VISIT_DURATION_MS = 60 * 60 * 1000;
+
+const CANCEL_PROMPT = {
+  title: 'Cancel this request?',
+  message: 'Your manager will see that it’s no longer needed.',
+  confirmLabel: 'Yes, cancel it',
+  cancelLabel: 'Keep it',
+};
+
+function VisitBanner({ title, visitTime }) {
+  const { calendar } = useServices();
+  const unit = useUnit().data;
+  const addToCalendar = useAction(() =>
+    calendar.addEvent({
+      title: `Repair visit: ${title}`,
+      location: [unit?.label, unit?.addressLine].filter(Boolean).join(', '),
+      startDate: new Date(visitTime),
+      endDate: new Date(visitTime + VISIT_DURATION_MS),
+    }),
+  );
+  return (
+    <Banner
+      tone="info"
+      icon="calendar-outline"
+      title={formatVisitTime(visitTime)}
+      actionLabel="Add to calendar"
+      onPress={addToCalendar.run}
+    />
+  );
+}
+
+export function StatusCard({ request }) {
+  const navigation = useNavigation();
+  const { callFunction } = useTenantStores();
+  const confirm = useConfirm();
+  const isActive = useTenancy().status === 'active';
+  const isOffline = useIsOffline();
+  const status = getStatus(request.status);
+  const visitTime = getVisitTime(request);
+  useAnnouncement(`Status: ${status.label}`);
+
+  const cancel = useAction(async () => {
+    if (!(await confirm(CANCEL_PROMPT))) return;
+    await callFunction('updateRequestStatus', { requestId: request.id, status: 'cancelled' });
+    showToast('Request cancelled');
+  });
+
+  return (
+    <Card>
+      <StatusTimeline request={request} />
+      {visitTime && <VisitBanner title={request.title} visitTime={visitTime} />}
+      <Text color="textSecondary">{status.nextStep}</Text>
+      {isActive && request.status === 'reported' && (
+        <Button
+          label={isOffline ? 'Connect to cancel' : 'Cancel request'}
+          variant="outline"
+          isDisabled={isOffline}
+          isBusy={cancel.isPending}
+          onPress={cancel.run}
+        />
+      )}
+      {isActive && request.status === 'resolved' && (
+        <Button
+          label="Still not fixed"
+          icon="refresh"
+          variant="outline"
+          onPress={() => navigation.navigate('NewRequest', { previousRequest: request })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query as createFirestoreQuery,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+import { parseRecord } from './records';
+import { applyTimeout } from './timeout';
+
+function toRecord(collectionName, snapshot) {
+  const data = snapshot.data({ serverTimestamps: 'estimate' });
+  return parseRecord(collectionName, { ...data, id: snapshot.id });
+}
+
+/** A create that the server has not confirmed belongs to the outbox, not to a query's result. */
+const isConfirmed = (snapshot) =>
+  snapshot.exists() && !(snapshot.metadata.hasPendingWrites && snapshot.get('createdAt') === null);
+
+function toResult({ collectionName, documentId }, snapshot) {
+  if (documentId) return isConfirmed(snapshot) ? toRecord(collectionName, snapshot) : null;
+  return snapshot.docs.filter(isConfirmed).map((document) => toRecord(collectionName, document));
+}
+
+export function createDatabase(firestore) {
+  function toReference(query) {
+    if (query.documentId) return doc(firestore, query.collectionName, query.documentId);
+    return createFirestoreQuery(
+      collection(firestore, query.path),
+      ...query.filters.map((filter) => where(...filter)),
+      ...(query.order ? [orderBy(...query.order)] : []),
+      ...(query.limit ? [limit(query.limit)] : []),
+    );
+  }
+
+  const isOnServer = async (reference) => isConfirmed(await applyTimeout(getDocFromServer(reference)));
+
+  /** Creates the document unless an earlier attempt did. Resolves only after the server has it. */
+  async function createOnce(path, data) {
+    const reference = doc(firestore, path);
+    // This read fails fast when the server is unreachable. A write would wait in the SDK's queue instead,
+    // where discarding the outbox item could not stop it.
+    if (await isOnServer(reference)) return;
+    try {
+      await applyTimeout(setDoc(reference, { ...data, createdAt: serverTimestamp() }));
+    } catch (error) {
+      // The rules deny a second create, so a denial can mean that an earlier attempt has just arrived.
+      if (error.code !== 'permission-denied' || !(await isOnServer(reference))) throw error;
+    }
+  }
+
+  return {
+    /** Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable`, never `onData`. */
+    watchQuery: (query, { onData, onUnreachable, onError }) =>
+      onSnapshot(
+        toReference(query),
+        { includeMetadataChanges: true },
+        (snapshot) => (snapshot.metadata.fromCache ? onUnreachable() : onData(toResult(query, snapshot))),
+        onError,
+      ),
+
+    /** Reads every result of a list query from the server, whatever its page size. */
+    readAll: async (query) =>
+      toResult(query, await applyTimeout(getDocsFromServer(toReference({ ...query, limit: null })))),
+
+    createRequest: (id, fields) =>
+      createOnce(`maintenanceRequests/${id}`, {
+        ...fields,
+        clientDraftId: id,
+        status: 'reported',
+        scheduledFor: null,
+        updatedAt: serverTimestamp(),
+      }),
+
+    createMessage: (id, fields) =>
+      createOnce(`maintenanceRequests/${fields.requestId}/messages/${id}`, {
+        ...fields,
+        senderRole: 'tenant',
+        readAt: null,
+      }),
+
+    updateProfile: (uid, changes) => applyTimeout(updateDoc(doc(firestore, 'tenants', uid), changes)),
+
+    markNotificationsRead(ids) {
+      const batch = writeBatch(firestore);
+      for (const id of ids) batch.update(doc(firestore, 'notifications', id), { readAt: serverTimestamp() });
+      return batch.commit();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getRandomBytes } from 'expo-crypto';
+import { hideAsync } from 'expo-splash-screen';
+import { Appearance, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { v4 as createUuid } from 'uuid';
+import { calendar } from './calendar';
+import { connectivity } from './connectivity';
+import NativeDatePicker from './NativeDatePicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { links } from './links';
+import { notifications } from './notifications';
+import { loadPdfViewerPage } from './pdfViewerPage';
+import { pickers } from './pickers';
+import { sharing } from './sharing';
+
+/** Returns every service that the phone itself provides. */
+export function createDeviceServices() {
+  return {
+    asyncStorage: AsyncStorage,
+    calendar,
+    connectivity,
+    files,
+    haptics,
+    links,
+    notifications,
+    pickers,
+    sharing,
+    loadPdfViewerPage,
+    DatePicker: NativeDatePicker,
+    WebView,
+    appVersion: Constants.expoConfig.version,
+    platform: Platform.OS,
+    getCurrentTime: Date.now,
+    // uuid's default random source is a global `crypto`, which Hermes lacks.
+    createId: () => createUuid({ random: getRandomBytes(16) }),
+    hideSplashScreen: hideAsync,
+    setColorScheme: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  };
+}

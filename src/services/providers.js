@@ -1,0 +1,34 @@
+import { createUnconfiguredProvider } from '../../functions/domain/errors';
+
+/**
+ * @typedef {object} PushService
+ * @property {() => Promise<string>} register Resolves to this device's token.
+ * @property {(handler: (push: {title: string, body: string, data: object}) => void) => () => void} onReceive
+ *   Calls `handler` for each push that arrives in the foreground. Returns the unsubscribe function.
+ * @property {() => Promise<void>} unregister Invalidates the token.
+ *
+ * @typedef {object} MediaStore
+ * @property {(file: {uri: string, mimeType: string}, path: string, options?: {onProgress: (fraction: number) => void}) => Promise<{url: string}>} upload
+ *   Overwrites `path`. `url` is `media://` followed by `path`.
+ * @property {(url: string) => Promise<void>} remove Idempotent.
+ * @property {(path: string) => Promise<string>} getUrl Resolves to a URL that a plain GET can download.
+ *
+ * @typedef {object} PaymentGateway
+ * @property {() => Promise<?{providerRef: string}>} linkBank Shows the provider's sheet. Resolves to null if it is dismissed.
+ * @property {() => Promise<?{providerRef: string}>} addCard Shows the provider's sheet. Resolves to null if it is dismissed.
+ * @property {(intentId: string) => Promise<void>} confirm Debits at most once per intent.
+ * @property {(intentId: string) => Promise<{status: string}>} getStatus
+ */
+
+export const unconfiguredMediaStore = createUnconfiguredProvider('MediaStore', [
+  'upload',
+  'remove',
+  'getUrl',
+]);
+
+export const unconfiguredPaymentGateway = createUnconfiguredProvider('PaymentGateway', [
+  'linkBank',
+  'addCard',
+  'confirm',
+  'getStatus',
+]);

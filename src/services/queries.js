@@ -1,0 +1,92 @@
+import { UNPAID_CHARGE_STATUSES } from '../../functions/domain/charges';
+import { CLOSED_REQUEST_STATUSES } from '../../functions/domain/requests';
+import { LIST_PAGE_SIZE, THREAD_PAGE_SIZE } from '../config/constants';
+
+// A query is plain data. Its `key` names its listener and its cache entry, and leaves out `limit` so that
+// a longer page replaces a shorter one.
+
+const MAX_UNREAD_NOTIFICATIONS = 50;
+const NEWEST_FIRST = ['createdAt', 'desc'];
+
+export function getDocumentQuery(collectionName, documentId) {
+  return documentId ? { key: `${collectionName}/${documentId}`, collectionName, documentId } : null;
+}
+
+function createListQuery(path, { filters = [], order, limit }) {
+  const key = `${path}?${JSON.stringify([filters, order])}`;
+  return { key, collectionName: path.split('/').at(-1), path, filters, order, limit };
+}
+
+function createTenancyQuery(collectionName, tenancyId, { filters = [], ...options }) {
+  return createListQuery(collectionName, {
+    filters: [['tenancyId', '==', tenancyId], ...filters],
+    ...options,
+  });
+}
+
+export const getTenanciesQuery = (uid) =>
+  createListQuery('tenancies', { filters: [['tenantId', '==', uid]] });
+
+export const getPaymentMethodsQuery = (uid) =>
+  createListQuery('paymentMethods', { filters: [['tenantId', '==', uid]] });
+
+export const getNotificationsQuery = (uid) =>
+  createListQuery('notifications', {
+    filters: [['tenantId', '==', uid]],
+    order: NEWEST_FIRST,
+    limit: LIST_PAGE_SIZE,
+  });
+
+export const getUnreadNotificationsQuery = (uid) =>
+  createListQuery('notifications', {
+    filters: [
+      ['tenantId', '==', uid],
+      ['readAt', '==', null],
+    ],
+    order: NEWEST_FIRST,
+    limit: MAX_UNREAD_NOTIFICATIONS,
+  });
+
+// `not-in` keeps a request visible when its status is one that this release does not know.
+export const getOpenRequestsQuery = (tenancyId) =>
+  createTenancyQuery('maintenanceRequests', tenancyId, {
+    filters: [['status', 'not-in', CLOSED_REQUEST_STATUSES]],
+  });
+
+export const getClosedRequestsQuery = (tenancyId) =>
+  createTenancyQuery('maintenanceRequests', tenancyId, {
+    filters: [['status', 'in', CLOSED_REQUEST_STATUSES]],
+    order: ['updatedAt', 'desc'],
+    limit: LIST_PAGE_SIZE,
+  });
+
+export const getMessagesQuery = (requestId) =>
+  createListQuery(`maintenanceRequests/${requestId}/messages`, {
+    order: NEWEST_FIRST,
+    limit: THREAD_PAGE_SIZE,
+  });
+
+export const getUnpaidChargesQuery = (tenancyId) =>
+  createTenancyQuery('charges', tenancyId, {
+    filters: [['status', 'in', UNPAID_CHARGE_STATUSES]],
+    order: ['dueDate', 'asc'],
+  });
+
+export const getLatestRentQuery = (tenancyId) =>
+  createTenancyQuery('charges', tenancyId, {
+    filters: [['kind', '==', 'rent']],
+    order: ['dueDate', 'desc'],
+    limit: 1,
+  });
+
+export const getAllChargesQuery = (tenancyId) => createTenancyQuery('charges', tenancyId, {});
+
+export const getPaymentsQuery = (tenancyId) =>
+  createTenancyQuery('payments', tenancyId, { order: NEWEST_FIRST, limit: LIST_PAGE_SIZE });
+
+export const getDocumentsQuery = (tenancyId, kind) =>
+  createTenancyQuery('documents', tenancyId, {
+    filters: kind ? [['kind', '==', kind]] : [],
+    order: NEWEST_FIRST,
+    limit: LIST_PAGE_SIZE,
+  });

@@ -1,0 +1,58 @@
+import { toCalendarDate } from '../../functions/domain/calendarDate';
+import { detectMimeType } from '../../functions/domain/media';
+import { renderRentStatement } from '../../functions/domain/printing/rentStatement';
+import { renderRepairRecord } from '../../functions/domain/printing/repairRecord';
+import { getCategory } from '../utils/requestPresentation';
+import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
+
+/** Builds the tenant's records from the full history on the server, and shares them as PDF. */
+export function createRecordExports({ database, files, getCurrentTime }, userFiles) {
+  /** Resolves to null for a photo that cannot be retrieved; the record then says so in its place. */
+  async function readPhotoDataUri(fileUrl) {
+    try {
+      const uri = await userFiles.getLocalUri(fileUrl);
+      return `data:${detectMimeType((await files.inspect(uri)).header)};base64,${await files.readBase64(uri)}`;
+    } catch {
+      return null;
+    }
+  }
+
+  return {
+    async shareRepairRecord({ request, parties }) {
+      const messages = (await database.readAll(getMessagesQuery(request.id))).reverse();
+      const fileUrls = [
+        ...request.photos.map((photo) => photo.fileUrl),
+        ...messages.map((message) => message.photoUrl),
+      ];
+      const photoEntries = fileUrls
+        .filter(Boolean)
+        .map(async (fileUrl) => [fileUrl, await readPhotoDataUri(fileUrl)]);
+      const html = renderRepairRecord({
+        request,
+        categoryLabel: getCategory(request.category).label,
+        messages,
+        photoDataUris: Object.fromEntries(await Promise.all(photoEntries)),
+        parties,
+        now: getCurrentTime(),
+      });
+      await userFiles.shareHtmlAsPdf({ html, title: `Repair record - ${request.title}` });
+    },
+
+    async shareRentStatement({ tenancy, year, parties }) {
+      const [charges, payments] = await Promise.all([
+        database.readAll(getAllChargesQuery(tenancy.id)),
+        database.readAll(getPaymentsQuery(tenancy.id)),
+      ]);
+      const today = toCalendarDate(getCurrentTime());
+      const html = renderRentStatement({
+        tenancy,
+        charges: charges.map((charge) => ({ ...charge, dueDate: charge.dueDate ?? today })),
+        payments,
+        year,
+        parties,
+        today,
+      });
+      await userFiles.shareHtmlAsPdf({ html, title: `Rent statement - ${year ?? 'whole tenancy'}` });
+    },
+  };
+}

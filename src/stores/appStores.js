@@ -1,0 +1,74 @@
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { createLocalStore } from '../services/localStore';
+import { createSecurityActions } from './securityActions';
+import { createSessionStore } from './sessionStore';
+
+const APPEARANCE_KEY = 'appearance';
+const APPEARANCES = ['system', 'light', 'dark'];
+const CLOCK_INTERVAL_MS = 60_000;
+
+/** Creates the stores that outlive a sign-in. `device.pendingLink` waits until a navigator can open it. */
+export function createAppStores(services) {
+  const localStore = createLocalStore(services.asyncStorage);
+  const device = createStore(() => ({
+    isOnline: true,
+    isForeground: true,
+    now: services.getCurrentTime(),
+    appearance: 'system',
+    pendingLink: null,
+  }));
+  const session = createSessionStore({ services, localStore, isOnline: () => device.getState().isOnline });
+
+  const updateClock = () => device.setState({ now: services.getCurrentTime() });
+  const openLink = (pendingLink) => device.setState({ pendingLink });
+
+  function applyAppearance(appearance) {
+    device.setState({ appearance });
+    services.setColorScheme(appearance);
+  }
+
+  function handleConnectivity(isOnline) {
+    const hasReconnected = isOnline && !device.getState().isOnline;
+    device.setState({ isOnline });
+    if (hasReconnected) session.resume();
+  }
+
+  function handleAppState(appState) {
+    device.setState({ isForeground: appState === 'active' });
+    if (appState !== 'active') return;
+    updateClock();
+    session.resume();
+  }
+
+  return {
+    device,
+    session,
+    security: createSecurityActions(services, session),
+    openLink,
+
+    setAppearance(appearance) {
+      applyAppearance(appearance);
+      return localStore.set(APPEARANCE_KEY, appearance);
+    },
+
+    /** Resolves to the function that stops every subscription. */
+    async start() {
+      // An unreadable store leaves the app usable online, and nothing in it is deleted.
+      await localStore.load().catch(services.crashReporter.reportError);
+      if (APPEARANCES.includes(localStore.get(APPEARANCE_KEY)))
+        applyAppearance(localStore.get(APPEARANCE_KEY));
+      const clockTimer = setInterval(updateClock, CLOCK_INTERVAL_MS);
+      const appStateSubscription = AppState.addEventListener('change', handleAppState);
+      const stopFunctions = [
+        () => clearInterval(clockTimer),
+        () => appStateSubscription.remove(),
+        services.connectivity.subscribe(handleConnectivity),
+        services.links.onOpen((url) => openLink({ url })),
+        services.notifications.onOpen(openLink),
+        session.start(),
+      ];
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+  };
+}

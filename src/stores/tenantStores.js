@@ -1,0 +1,77 @@
+import { createRecordExports } from '../services/recordExports';
+import { createUserFiles } from '../services/userFiles';
+import { createCheckoutStore } from './checkoutStore';
+import { createDraftStore } from './draftStore';
+import { createOutboxStore } from './outboxStore';
+import { createPushStore } from './pushStore';
+import { createQueryStore } from './queryStore';
+import { createUserStorage } from './userStorage';
+
+/** Creates the stores of one signed-in tenant. They read the phone at once and use the network after `start`. */
+export function createTenantStores({ uid, services, localStore, isOnline, onAccessDenied }) {
+  const getStorage = (area) => createUserStorage(localStore, uid, area);
+  const userFiles = createUserFiles(services, uid);
+  let isStarted = false;
+
+  async function callFunction(name, input) {
+    try {
+      return await services.callFunction(name, input);
+    } catch (error) {
+      if (error.code === 'access-denied') onAccessDenied();
+      throw error;
+    }
+  }
+
+  const { database, getCurrentTime } = services;
+  const queries = createQueryStore({
+    database,
+    getCurrentTime,
+    storage: getStorage('cache'),
+    onAccessDenied,
+  });
+  const outbox = createOutboxStore({
+    uid,
+    services,
+    storage: getStorage('outbox'),
+    userFiles,
+    isOnline,
+    onAccessDenied,
+  });
+  const queuedIds = outbox.getState().items.map((item) => item.id);
+  const drafts = createDraftStore({ services, storage: getStorage('drafts'), userFiles, queuedIds });
+  const checkout = createCheckoutStore({ services, storage: getStorage('payments'), callFunction });
+  const push = createPushStore({ services, callFunction });
+
+  return {
+    uid,
+    callFunction,
+    userFiles,
+    recordExports: createRecordExports(services, userFiles),
+    queries,
+    outbox,
+    drafts,
+    checkout,
+    push,
+
+    start() {
+      isStarted = true;
+      queries.start();
+      outbox.start();
+      checkout.checkUnknownPayments();
+      push.start();
+    },
+
+    /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
+    async resume() {
+      if (!isStarted) return;
+      queries.retryFailedQueries();
+      await Promise.all([outbox.sendAll(), checkout.checkUnknownPayments(), push.refreshPermission()]);
+    },
+
+    stop() {
+      isStarted = false;
+      queries.stop();
+      outbox.stop();
+    },
+  };
+}

@@ -1,0 +1,15 @@
+const KEYPAD_LETTERS = ['ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
+const PHONE_PATTERN = /(\+?[\d(][\dA-Z\s().-]*[\dA-Z])(?![a-z])(?:[\s,]*(?:[Ee]xt\.?|x|#)\s*(\d+))?/;
+
+const toKeypadDigit = (letter) => KEYPAD_LETTERS.findIndex((letters) => letters.includes(letter)) + 2;
+
+/** Returns a `tel:` URL for the first number in `phone`, or null. An extension is dialled after a pause. */
+export function toPhoneUrl(phone) {
+  const match = PHONE_PATTERN.exec(phone.replace(/[\u2010-\u2015]/g, '-').replace(/\s(EXT|X)\b/, ' x'));
+  if (!match) return null;
+  const [, number, extension] = match;
+  return `tel:${number.replace(/[A-Z]/g, toKeypadDigit).replace(/[^+\d]/g, '')}${extension ? `,${extension}` : ''}`;
+}
+
+/** Encodes the address, so that it cannot add headers such as `?bcc=` to the URL. */
+export const toEmailUrl = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;

@@ -1,0 +1,58 @@
+import { LIMITS } from '../../functions/domain/schemas';
+
+const UNKNOWN_OUTCOME_MESSAGE = 'We couldn’t reach Porchlight. Check your connection and try again.';
+
+const ERROR_MESSAGES = {
+  offline: "You're offline",
+  timeout: 'This is taking too long. Check your connection and try again.',
+  'outcome-unknown': UNKNOWN_OUTCOME_MESSAGE,
+  unavailable: UNKNOWN_OUTCOME_MESSAGE,
+  'not-signed-in': 'Sign in again to continue.',
+  'access-denied': 'Sign in again to continue.',
+  forbidden: 'That’s no longer available on your account.',
+  'invalid-input': 'Something you entered wasn’t accepted. Check it and try again.',
+  'provider-not-configured': 'This isn’t available in Porchlight yet.',
+  'storage-full': 'Your phone is out of storage. Free some space and try again.',
+
+  'wrong-credentials': 'Incorrect email or password',
+  'email-in-use': 'That email already has an account.',
+  'weak-password': 'Choose a longer password that’s harder to guess.',
+  'rate-limited': 'Too many tries. Wait 15 minutes and try again.',
+
+  'not-found': 'Code not recognised',
+  expired: 'Ask your manager for a new invite',
+  'already-used': 'Invite already used',
+  'tenancy-ended': 'This tenancy has ended, so it can’t be changed.',
+
+  'invalid-transition':
+    'Your manager has just picked this up, so it wasn’t cancelled. Send them a message instead.',
+  'camera-denied': 'Porchlight can’t use your camera. Allow it in Settings.',
+  'library-denied': 'Porchlight can’t open your photos. Allow it in Settings.',
+  'calendar-denied': 'Porchlight can’t open your calendar. Allow it in Settings.',
+  'photo-unreadable': 'That photo couldn’t be read. Try another one.',
+  'photo-too-large': 'That photo is over 10 MB even after resizing. Try another one.',
+
+  'online-payments-off': "Your landlord doesn't accept online payments",
+  'charge-unavailable': 'One of these charges has changed or is already being paid. Nothing was charged.',
+  'amount-changed': 'The amount has changed. Nothing was charged. Check the new total.',
+  'method-unavailable': 'That payment method can’t be used. Choose another one.',
+  'too-many-methods': `You can save up to ${LIMITS.paymentMethodCount} payment methods. Remove one first.`,
+  'schedule-changed': 'The date of your next payment has changed. Check it and try again.',
+
+  'file-type-unsupported': 'That file isn’t a PDF, JPEG or PNG. Choose another one.',
+  'file-too-large': 'That file is over 15 MB. Choose a smaller one, or take a photo.',
+  'file-missing': 'That file is no longer there. Choose it again.',
+
+  'wrong-code': 'That code isn’t right.',
+  'code-already-used': 'That code was already used. Wait for the next one.',
+  'account-locked': 'Too many wrong codes. Try again in 15 minutes.',
+  'two-factor-state-changed':
+    'Two-factor authentication was changed on another phone. Go back and try again.',
+};
+
+/** Returns the tenant's words for an error. `overrides` rewords codes for one screen. */
+export function getErrorMessage(error, overrides = {}) {
+  return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? 'That didn’t work. Please try again.';
+}
+
+export const isExpectedError = (error) => error.code in ERROR_MESSAGES;
