@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+// The dev entry runs in Expo Go and in a browser, so it needs none of the native build settings.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+};

@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import App from '../src/App';
+import { createDeviceServices } from '../src/services/device/deviceServices';
+import { createDevServices } from './createDevServices';
+import { GatewaySheets } from './fakes/app/GatewaySheets';
+import { createPreviewServices } from './preview/previewServices';
+import { LOOPBACK_HOST, PROFILES } from './profiles';
+
+function createBrowserServices() {
+  const profile = Object.values(PROFILES).find(({ ports }) => String(ports.preview) === window.location.port);
+  return createDevServices({
+    profile,
+    host: LOOPBACK_HOST,
+    deviceServices: { ...createDeviceServices(), ...createPreviewServices() },
+  });
+}
+
+function createPhoneServices() {
+  const [host] = Constants.expoConfig.hostUri.split(':');
+  return createDevServices({ profile: PROFILES.dev, host, deviceServices: createDeviceServices() });
+}
+
+const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+
+registerRootComponent(() => createElement(App, { services }, createElement(GatewaySheets)));

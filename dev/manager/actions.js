@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
+import { toCalendarDate } from '../../functions/domain/calendarDate.js';
+import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
+import { readDocument, readQuery } from '../../functions/services/firestore.js';
+import { readHome } from '../../functions/services/homes.js';
+import { FAKE_WEBHOOK_SIGNATURE } from '../fakes/server/paymentGateway.js';
+import { getManagerId } from './recordBuilders.js';
+
+/** What a manager, the payment provider and the scheduler do to existing records. */
+export function createManagerActions(context) {
+  const { firestore, mediaStore, paymentGateway, functions, getCurrentTime, callFunction } = context;
+
+  async function getRequestManager(requestId) {
+    const request = await readDocument(firestore.doc(`maintenanceRequests/${requestId}`));
+    return { uid: getManagerId((await readHome(context, request.tenancyId)).property.id) };
+  }
+
+  /** Resolves to the webhook's HTTP status. */
+  async function sendPaymentEvent(paymentId, signature = FAKE_WEBHOOK_SIGNATURE) {
+    let status;
+    const request = { headers: { 'x-signature': signature }, body: { idempotencyKey: paymentId } };
+    await functions.receivePaymentEvent(request, { sendStatus: (code) => (status = code) });
+    return status;
+  }
+
+  return {
+    sendPaymentEvent,
+
+    readRecord: (path) => readDocument(firestore.doc(path)),
+
+    /** Lists the records of a collection whose fields equal `fields`. */
+    listRecords: (path, fields = {}) =>
+      readQuery(
+        Object.entries(fields).reduce(
+          (query, [name, value]) => query.where(name, '==', value),
+          firestore.collection(path),
+        ),
+      ),
+
+    updateRecord: (path, fields) => firestore.doc(path).set(fields, { merge: true }),
+
+    async advanceRequest(requestId, status, scheduledFor) {
+      await callFunction(await getRequestManager(requestId), 'updateRequestStatus', {
+        requestId,
+        status,
+        scheduledFor,
+      });
+    },
+
+    async sendMessage(requestId, body, fields = {}) {
+      const message = {
+        requestId,
+        senderRole: 'manager',
+        senderId: 'manager',
+        body,
+        photoUrl: null,
+        createdAt: FieldValue.serverTimestamp(),
+        readAt: null,
+      };
+      return (
+        await firestore.collection(`maintenanceRequests/${requestId}/messages`).add({ ...message, ...fields })
+      ).id;
+    },
+
+    async readThread(requestId) {
+      await callFunction(await getRequestManager(requestId), 'markThreadRead', { requestId });
+    },
+
+    async addCharge({ tenancyId }, fields = {}) {
+      const charge = {
+        tenancyId,
+        kind: 'rent',
+        label: 'Rent',
+        amountCents: 120_000,
+        dueDate: toCalendarDate(getCurrentTime()),
+        status: 'open',
+      };
+      return (await firestore.collection('charges').add({ ...charge, ...fields })).id;
+    },
+
+    async shareDocument({ uid, tenancyId }, { bytes, ...fields }) {
+      const mimeType = fields.mimeType ?? detectMimeType(bytes) ?? 'application/octet-stream';
+      const { url } = await mediaStore.upload(
+        { bytes, mimeType },
+        `${getMediaPrefix(uid, 'shared')}${randomUUID()}`,
+      );
+      const document = {
+        tenancyId,
+        kind: 'shared',
+        fileUrl: url,
+        mimeType,
+        paymentId: null,
+        createdAt: getCurrentTime(),
+      };
+      return (await firestore.collection('documents').add({ ...document, ...fields })).id;
+    },
+
+    /** Applies `settle`, `fail`, `return` or `refund` at the provider, and delivers its event. */
+    async applyPaymentOutcome(paymentId, outcomeName, failureReason) {
+      if (!(await paymentGateway.applyOutcome(paymentId, outcomeName, failureReason))) {
+        throw new Error(`Payment ${paymentId} is not in a status that allows ${outcomeName}`);
+      }
+      await sendPaymentEvent(paymentId);
+    },
+
+    runJob: (jobName, time = getCurrentTime()) =>
+      functions[jobName].run({ scheduleTime: new Date(time).toISOString() }),
+  };
+}

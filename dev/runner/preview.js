@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { copyFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import serveStatic from 'serve-static';
+import { LOOPBACK_HOST } from '../profiles.js';
+import { requireProgram, ROOT_DIRECTORY, runProcess, SetupError } from './processes.js';
+
+export function findChromium() {
+  const names = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : ['chromium', 'chromium-browser', 'google-chrome'];
+  return requireProgram(names, 'Install Chromium, or set CHROMIUM_PATH.');
+}
+
+/** Serves the QR decoder locally, so that scanning in the preview needs no internet. */
+export function copyScannerDecoder() {
+  const decoderPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
+  copyFileSync(decoderPath, join(ROOT_DIRECTORY, 'dev/public/zxing_reader.wasm'));
+}
+
+/** Builds the browser preview once and serves it on the profile's port. */
+export async function servePreviewBuild(profile, addCleanup) {
+  copyScannerDecoder();
+  const outputDirectory = join(ROOT_DIRECTORY, 'dev/.local', `preview-${profile.name}`);
+  const exitCode = await runProcess(
+    'npx',
+    ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
+  );
+  if (exitCode !== 0) throw new SetupError('The browser preview did not build.');
+  const serveFile = serveStatic(outputDirectory);
+  const server = createServer((request, response) =>
+    serveFile(request, response, () => response.writeHead(404).end()),
+  );
+  await once(server.listen(profile.ports.preview, LOOPBACK_HOST), 'listening');
+  addCleanup(() => server.close());
+}

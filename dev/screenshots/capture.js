@@ -1,0 +1,65 @@
+import { join } from 'node:path';
+import { DEFAULT_MAX_FONT_SCALE, MAX_FONT_SCALES, TYPOGRAPHY } from '../../src/theme/tokens.js';
+import { PHONE_VIEWPORT } from '../browser/launch.js';
+
+const LARGE_PHONE = { name: '390', viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { name: '320', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+const VARIANTS = [
+  { phone: LARGE_PHONE, colorScheme: 'light' },
+  { phone: LARGE_PHONE, colorScheme: 'dark' },
+  { phone: LARGE_PHONE, colorScheme: 'light', hasLargeText: true },
+  { phone: SMALL_PHONE, colorScheme: 'light' },
+  { phone: SMALL_PHONE, colorScheme: 'dark' },
+];
+
+/** Doubles each text style up to the limit that the theme sets for it, as the system setting does on a phone. */
+function createLargeTextCss() {
+  const rules = Object.entries(TYPOGRAPHY).map(([variant, { fontSize, lineHeight }]) => {
+    const scale = MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+    const selector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
+    return `${selector} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
+  });
+  return `${rules.join('\n')} input, textarea, select { font-size: ${16 * DEFAULT_MAX_FONT_SCALE}px !important; }`;
+}
+
+// Layout events, list measurement and the resulting renders each take a frame.
+const SETTLING_FRAME_COUNT = 6;
+
+function waitForLayout(page) {
+  return page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
+  }, SETTLING_FRAME_COUNT);
+}
+
+/** Returns `capture(name)`, which writes the page's current state in every variant. */
+export async function createCapture(page, outputDirectory) {
+  const session = await page.context().newCDPSession(page);
+
+  async function applyVariant({ phone, colorScheme }) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+    await page.setViewportSize(phone.viewport);
+    await page.emulateMedia({ colorScheme });
+    await waitForLayout(page);
+  }
+
+  await applyVariant(VARIANTS[0]);
+  return async function capture(name, { scrollToText } = {}) {
+    for (const variant of VARIANTS) {
+      const styleTag = variant.hasLargeText && (await page.addStyleTag({ content: createLargeTextCss() }));
+      await applyVariant(variant);
+      if (scrollToText) {
+        await page
+          .getByText(scrollToText)
+          .filter({ visible: true })
+          .last()
+          .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+        await waitForLayout(page);
+      }
+      const suffix = `${variant.phone.name}-${variant.hasLargeText ? 'large-text' : variant.colorScheme}`;
+      await page.screenshot({ path: join(outputDirectory, `${name}.${suffix}.png`) });
+      if (styleTag) await styleTag.evaluate((element) => element.remove());
+    }
+    await applyVariant(VARIANTS[0]);
+  };
+}

@@ -1,0 +1,77 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { formatInviteLink } from '../../functions/domain/inviteCode.js';
+import { createAppDriver } from '../browser/appDriver.js';
+import { createCameraArguments } from '../browser/fakeCamera.js';
+import { launchBrowser } from '../browser/launch.js';
+import { createManagerConsole } from '../manager/console.js';
+import { getPreviewUrl, PROFILES } from '../profiles.js';
+import { runWithoutTriggers, startEmulators } from '../runner/emulators.js';
+import { servePreviewBuild } from '../runner/preview.js';
+import { ROOT_DIRECTORY, runCommand } from '../runner/processes.js';
+import { seedBuilding } from '../seed/building.js';
+import { TEST_INVITES } from '../seed/logins.js';
+import { createCapture } from './capture.js';
+import * as accountScenes from './scenes/account.js';
+import * as documentScenes from './scenes/documents.js';
+import * as joiningScenes from './scenes/joining.js';
+import * as paymentScenes from './scenes/payments.js';
+import * as repairScenes from './scenes/repairs.js';
+import * as stateScenes from './scenes/states.js';
+
+// Usage: npm run screenshots [-- <pattern>], where the pattern selects scenes by name.
+// Scenes share the seeded building, so those that only look run before those that change it.
+const SCENES = {
+  ...joiningScenes,
+  ...stateScenes,
+  ...documentScenes,
+  ...repairScenes,
+  ...paymentScenes,
+  ...accountScenes,
+};
+
+const profile = PROFILES.tools;
+const outputDirectory = join(ROOT_DIRECTORY, 'screenshots');
+
+async function runScene(browser, [name, scene], fixtures) {
+  const context = await browser.newContext({
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-write'],
+  });
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error));
+  try {
+    const capture = await createCapture(page, outputDirectory);
+    await page.goto(getPreviewUrl(profile));
+    await scene({ ...fixtures, app: createAppDriver(page), capture });
+  } catch (error) {
+    errors.push(error);
+    await page.screenshot({ path: join(outputDirectory, `failed-${name}.png`) });
+  }
+  await context.close();
+  console.log(name, errors.length > 0 ? errors : 'done');
+  return errors.length === 0;
+}
+
+await runCommand(async (addCleanup) => {
+  const scenePattern = new RegExp(process.argv[2] ?? '', 'i');
+  mkdirSync(outputDirectory, { recursive: true });
+  await startEmulators(profile, addCleanup);
+  const manager = createManagerConsole(profile);
+  const [seed] = await Promise.all([
+    runWithoutTriggers(profile, () => seedBuilding(manager)),
+    servePreviewBuild(profile, addCleanup),
+  ]);
+  const browser = await launchBrowser(
+    await createCameraArguments(formatInviteLink(TEST_INVITES.used), 'screenshot-camera'),
+  );
+  addCleanup(() => browser.close());
+
+  const results = [];
+  for (const scene of Object.entries(SCENES).filter(([name]) => scenePattern.test(name))) {
+    results.push(await runScene(browser, scene, { ...seed, manager, profile, outputDirectory }));
+  }
+  return results.every(Boolean) ? 0 : 1;
+});

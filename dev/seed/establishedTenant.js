@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import {
+  addCalendarDays,
+  formatWeekdayDate,
+  getNextMonthlyDate,
+  toCalendarDate,
+} from '../../functions/domain/calendarDate.js';
+import { getInsurancePath } from '../../functions/domain/media.js';
+import { notifyTenant } from '../../functions/services/notifications.js';
+import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../fakes/testCards.js';
+import { createLeasePdf, createNoticePdf, createPolicyPdf } from './pdfs.js';
+import { formatRentLabel, seedPayment, seedRentHistory } from './rentHistory.js';
+import { CLOSED_REPAIRS, OPEN_REPAIRS, seedRepair } from './repairHistory.js';
+
+export async function seedPolicy(manager, tenant, { daysLeft }) {
+  const uploadId = randomUUID();
+  const expiryDate = addCalendarDays(toCalendarDate(manager.getCurrentTime()), daysLeft);
+  const startDate = addCalendarDays(expiryDate, -364);
+  await manager.mediaStore.upload({ bytes: await createPolicyPdf() }, getInsurancePath(tenant.uid, uploadId));
+  await manager.callFunction(tenant, 'saveInsurancePolicy', {
+    tenancyId: tenant.tenancyId,
+    uploadId,
+    insurer: 'Harbor Mutual',
+    policyNumber: 'HM-204817',
+    startDate,
+    expiryDate,
+  });
+  await manager.updateRecord(`documents/insurance-${tenant.uid}-${uploadId}`, {
+    createdAt: parseISO(startDate),
+  });
+}
+
+async function seedCharges(manager, tenant, { monthCount, nextDueDate }) {
+  const now = manager.getCurrentTime();
+  const today = toCalendarDate(now);
+  const cardId = await manager.addPaymentMethod(tenant, describeTestCard(TEST_CARDS.credit));
+  const bankId = await manager.addPaymentMethod(tenant, TEST_BANK_ACCOUNT);
+  await seedRentHistory(manager, tenant, { monthCount, nextDueDate, bankId, cardId });
+  await manager.addCharge(tenant, {
+    label: formatRentLabel(nextDueDate),
+    dueDate: nextDueDate,
+    nextReminderAt: addDays(parseISO(nextDueDate), -3),
+  });
+  await manager.addCharge(tenant, {
+    kind: 'other',
+    label: 'Water',
+    amountCents: 4850,
+    dueDate: addCalendarDays(today, -2),
+  });
+  const chargeId = await manager.addCharge(tenant, {
+    kind: 'other',
+    label: 'Parking',
+    amountCents: 7500,
+    dueDate: addCalendarDays(today, -1),
+  });
+  await seedPayment(manager, tenant, { chargeId, methodId: bankId, paidAt: addDays(now, -1) });
+  return { cardId, bankId };
+}
+
+async function seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate }) {
+  const rows = [
+    {
+      daysAgo: 1,
+      kind: 'messages',
+      title: 'Kitchen sink is leaking',
+      body: 'Manager: The plumber will call first.',
+      path: `requests/${sinkId}`,
+    },
+    {
+      daysAgo: 1,
+      kind: 'documents',
+      title: 'Your landlord shared a document',
+      body: 'Boiler inspection notice',
+      path: `documents/${noticeId}`,
+    },
+    {
+      daysAgo: 2,
+      kind: 'repairs',
+      title: 'Kitchen sink is leaking',
+      body: 'Your manager has received your request.',
+      path: `requests/${sinkId}`,
+      isRead: true,
+    },
+    {
+      daysAgo: 5,
+      kind: 'payments',
+      title: `New charge: ${formatRentLabel(nextDueDate)}`,
+      body: `$1,200.00 is due ${formatWeekdayDate(nextDueDate)}.`,
+      path: 'pay',
+      isRead: true,
+    },
+  ];
+  for (const { daysAgo, isRead, ...row } of rows) {
+    const id = randomUUID();
+    const createdAt = addDays(manager.getCurrentTime(), -daysAgo);
+    await notifyTenant(manager, { id, tenantId: tenant.uid, tenancyId: tenant.tenancyId, createdAt, ...row });
+    if (isRead) await manager.updateRecord(`notifications/${id}`, { readAt: createdAt });
+  }
+}
+
+/** Creates a tenant with `yearCount` years of rent and repairs, and a rent that is due in about five days. */
+export async function seedEstablishedTenant(manager, { yearCount = 1, ...options } = {}) {
+  const now = manager.getCurrentTime();
+  const dueDay = Math.min(addDays(now, 5).getDate(), 28);
+  const nextDueDate = getNextMonthlyDate(toCalendarDate(now), dueDay);
+  const monthCount = yearCount * 12;
+  const startTime = subMonths(parseISO(nextDueDate), monthCount);
+  const tenant = await manager.createTenant({
+    ...options,
+    terms: { dueDay, startDate: toCalendarDate(startTime) },
+  });
+
+  const closedRepairs = Array.from({ length: yearCount }, (value, year) =>
+    CLOSED_REPAIRS.map((repair) => ({ ...repair, daysAgo: repair.daysAgo + year * 365 })),
+  ).flat();
+  const [methodIds, [sinkId], noticeId] = await Promise.all([
+    seedCharges(manager, tenant, { monthCount, nextDueDate }),
+    Promise.all([...OPEN_REPAIRS, ...closedRepairs].map((repair) => seedRepair(manager, tenant, repair))),
+    manager.shareDocument(tenant, {
+      title: 'Boiler inspection notice',
+      bytes: await createNoticePdf(),
+      createdAt: addDays(now, -1),
+    }),
+    manager.shareDocument(tenant, {
+      title: 'Lease agreement',
+      bytes: await createLeasePdf(),
+      createdAt: startTime,
+      openedAt: startTime,
+    }),
+    seedPolicy(manager, tenant, { daysLeft: 263 }),
+  ]);
+  await seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate });
+  return { ...tenant, ...methodIds, sinkId };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import { toCalendarDate } from '../../functions/domain/calendarDate.js';
+import { calculateQuote } from '../../functions/domain/charges.js';
+import { readHome, readPaymentSettings } from '../../functions/services/homes.js';
+import { reservePayment } from '../../functions/services/paymentReservation.js';
+import { ensureProviderIntent, synchronizePayment } from '../../functions/services/paymentSettlement.js';
+import { storeReceipt } from '../../functions/services/receipts.js';
+
+const BANK_CLEARING_DAYS = 3;
+
+export const formatRentLabel = (dueDate) => `${format(parseISO(dueDate), 'MMMM')} rent`;
+
+/** Pays a charge through the real payment code at the time `paidAt`. `outcomes` are what the provider does next. */
+export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt, outcomes = [] }) {
+  let now = paidAt;
+  const context = { ...manager, getCurrentTime: () => now };
+  const home = await readHome(context, tenant.tenancyId);
+  const charges = [await manager.readRecord(`charges/${chargeId}`)];
+  const method = await manager.readRecord(`paymentMethods/${methodId}`);
+  const quote = calculateQuote({
+    charges,
+    paymentMethod: method,
+    paymentSettings: await readPaymentSettings(context, home.property.id),
+  });
+  const batch = manager.firestore.batch();
+  const payment = reservePayment(context, batch, {
+    paymentId: randomUUID(),
+    source: 'manual',
+    home,
+    charges,
+    method,
+    quote,
+  });
+  await batch.commit();
+  await manager.paymentGateway.confirm(await ensureProviderIntent(context, payment));
+  let settledPayment = await synchronizePayment(context, payment.id);
+  for (const outcome of outcomes) {
+    now = addDays(now, BANK_CLEARING_DAYS);
+    await manager.paymentGateway.applyOutcome(payment.id, outcome);
+    settledPayment = await synchronizePayment(context, payment.id);
+  }
+  if (settledPayment.paidAt) await storeReceipt(context, payment.id);
+  return payment.id;
+}
+
+/** Bills and pays the `monthCount` rents before `nextDueDate`: by bank, with one card payment and one return a year. */
+export async function seedRentHistory(
+  manager,
+  tenant,
+  { monthCount, nextDueDate, bankId, cardId, amountCents = 120_000 },
+) {
+  async function seedMonth(monthsAgo) {
+    const dueDate = toCalendarDate(subMonths(parseISO(nextDueDate), monthsAgo));
+    const chargeId = await manager.addCharge(tenant, {
+      label: formatRentLabel(dueDate),
+      dueDate,
+      amountCents,
+    });
+    const paidAt = addHours(parseISO(dueDate), 9);
+    const byBank = { chargeId, methodId: bankId, paidAt, outcomes: ['settle'] };
+    if (monthsAgo % 12 !== 3) return seedPayment(manager, tenant, byBank);
+    await seedPayment(manager, tenant, { ...byBank, outcomes: ['settle', 'return'] });
+    return seedPayment(manager, tenant, { chargeId, methodId: cardId, paidAt: addDays(paidAt, 7) });
+  }
+  await Promise.all(Array.from({ length: monthCount }, (value, index) => seedMonth(index + 1)));
+}
