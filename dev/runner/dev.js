@@ -19,10 +19,18 @@ await runCommand(async (addCleanup) => {
   );
 
   copyScannerDecoder();
-  const metroArguments = ['expo', 'start', 'dev', '--go', '--port', String(profile.ports.preview)];
+  const metroArguments = [
+    'expo',
+    'start',
+    'dev',
+    '--go',
+    isLan ? '--lan' : '--localhost',
+    '--port',
+    String(profile.ports.preview),
+  ];
   // Headless mode skips a DevTools download, but also hides the QR code that a phone needs.
   const metro = startProcess('npx', metroArguments, {
-    env: isLan ? {} : { EXPO_UNSTABLE_HEADLESS: '1', REACT_NATIVE_PACKAGER_HOSTNAME: LOOPBACK_HOST },
+    env: isLan ? {} : { EXPO_UNSTABLE_HEADLESS: '1' },
   });
   addCleanup(() => stopProcessTree(metro));
   const [exitCode] = await once(metro, 'exit');

@@ -26,8 +26,8 @@ export async function servePreviewBuild(profile, addCleanup) {
   const outputDirectory = join(ROOT_DIRECTORY, 'dev/.local', `preview-${profile.name}`);
   const exitCode = await runProcess(
     'npx',
-    ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    { cwd: join(ROOT_DIRECTORY, 'dev'), stdio: ['ignore', 'ignore', 'inherit'] },
   );
   if (exitCode !== 0) throw new SetupError('The browser preview did not build.');
   const serveFile = serveStatic(outputDirectory);

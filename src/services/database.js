@@ -1,6 +1,8 @@
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -58,6 +60,9 @@ export function createDatabase(firestore) {
   }
 
   return {
+    /** On React Native the SDK cannot see connectivity, and would wait out a backoff of up to a minute. */
+    setOnline: (isOnline) => (isOnline ? enableNetwork(firestore) : disableNetwork(firestore)),
+
     /** Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable`, never `onData`. */
     watchQuery: (query, { onData, onUnreachable, onError }) =>
       onSnapshot(

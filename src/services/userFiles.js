@@ -7,8 +7,10 @@ import {
   validateInsuranceFile,
 } from '../../functions/domain/media';
 import { toFileName } from '../utils/fileName';
+import { applyTimeout } from './timeout';
 
 const PDF_MIME_TYPE = 'application/pdf';
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** Manages one user's files on the phone: attachments not yet sent, downloads and exports. */
 export function createUserFiles({ files, pickers, mediaStore, sharing, createId }, uid) {
@@ -61,7 +63,10 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
     async uploadAttachment(attachment, path, onProgress) {
       const uri = await files.getUri(attachment.fileName);
       if (!uri) throw new AppError('file-missing', `Attachment ${attachment.id} is not on the device`);
-      const { url } = await mediaStore.upload({ uri, mimeType: attachment.mimeType }, path, { onProgress });
+      const upload = mediaStore.upload({ uri, mimeType: attachment.mimeType }, path, { onProgress });
+      const { url } = await applyTimeout(upload, UPLOAD_TIMEOUT_MS).catch((error) => {
+        throw error.code === 'provider-not-configured' ? error : new AppError('upload-failed', error.message);
+      });
       await files.copy(uri, getDownloadName(url));
       return url;
     },

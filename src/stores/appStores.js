@@ -29,9 +29,10 @@ export function createAppStores(services) {
   }
 
   function handleConnectivity(isOnline) {
-    const hasReconnected = isOnline && !device.getState().isOnline;
+    if (isOnline === device.getState().isOnline) return;
     device.setState({ isOnline });
-    if (hasReconnected) session.resume();
+    services.database.setOnline(isOnline);
+    if (isOnline) session.resume();
   }
 
   function handleAppState(appState) {

@@ -2,12 +2,10 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../functions/domain/errors';
 import { getMediaPrefix } from '../../functions/domain/media';
-import { applyTimeout } from '../services/timeout';
 import { getBackoffDelayMs } from './backoff';
 import { outboxItemSchema, writeOutboxItem } from './outboxItems';
 
 const UPLOAD_ATTEMPT_COUNT = 3;
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 function readStoredItems(storage) {
   const entries = storage.list();
@@ -60,10 +58,7 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT && isStarted && isOnline(); attempt += 1) {
       try {
         reportProgress(0);
-        const fileUrl = await applyTimeout(
-          userFiles.uploadAttachment(attachment, path, reportProgress),
-          UPLOAD_TIMEOUT_MS,
-        );
+        const fileUrl = await userFiles.uploadAttachment(attachment, path, reportProgress);
         await updateAttachments(itemId, (all) =>
           all.map((other) => (other.id === attachment.id ? { ...other, fileUrl } : other)),
         );

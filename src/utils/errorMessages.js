@@ -41,6 +41,7 @@ const ERROR_MESSAGES = {
 
   'file-type-unsupported': 'That file isn’t a PDF, JPEG or PNG. Choose another one.',
   'file-too-large': 'That file is over 15 MB. Choose a smaller one, or take a photo.',
+  'upload-failed': 'That didn’t upload. Check your connection and try again.',
   'file-missing': 'That file is no longer there. Choose it again.',
 
   'wrong-code': 'That code isn’t right.',

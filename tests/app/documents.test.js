@@ -1,0 +1,175 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { Platform } from 'react-native';
+import {
+  expectNoText,
+  expectText,
+  fill,
+  findControl,
+  findNativeView,
+  manager,
+  openHome,
+  openThread,
+  press,
+  restartApp,
+  waitForRecords,
+} from '../support/app/driver';
+import { addCacheFile, phone, setConnected } from '../support/app/phone';
+import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
+
+async function chooseFile(name, bytes) {
+  phone.pickerResult = { assets: [{ name, uri: addCacheFile(bytes) }] };
+  await press('Add a PDF or photo', 'Upload a PDF');
+}
+
+async function chooseDate(label, date) {
+  await press(label);
+  fireEvent(await findNativeView('DateTimePicker'), 'valueChange', {}, date);
+  if (Platform.OS === 'ios') await press('Use this date');
+}
+
+async function fillPolicy({ fileName = 'policy.pdf', daysLeft = 200 } = {}) {
+  await press('Renters insurance', 'Add policy');
+  await chooseFile(fileName, PDF_BYTES);
+  await expectText(fileName);
+  await fill({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
+  await chooseDate('Start date', addDays(new Date(), -100));
+  await chooseDate('Expiry date', addDays(new Date(), daysLeft));
+}
+
+async function openSharedDocument(fields) {
+  const tenant = await manager.createTenant();
+  await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES, ...fields });
+  await openHome(tenant);
+  await press('Documents', /^Lease, .*New$/);
+}
+
+const waitForSharedFile = () =>
+  waitFor(() => phone.sharedFiles[0] ?? Promise.reject(new Error('No file has been shared')));
+
+describe('insurance', () => {
+  test('check 10: a PDF that expires in 30 days gets the 30-day reminder once', async () => {
+    const { uid, tenancyId } = await openHome();
+    await fillPolicy({ daysLeft: 30 });
+    await press('Save policy');
+    await expectText('30 days left');
+    await manager.runJob('sendInsuranceReminders');
+    await manager.runJob('sendInsuranceReminders');
+    expect(await manager.listRecords('notifications', { tenantId: uid, kind: 'insurance' })).toHaveLength(1);
+    expect(await manager.readRecord(`insurancePolicies/${tenancyId}`)).toMatchObject({ remindersSent: [30] });
+  });
+
+  test.each(['POLICY.PDF', 'my policy 2027'])(
+    'D1: a PDF named %j is accepted by content',
+    async (fileName) => {
+      const { tenancyId } = await openHome();
+      await fillPolicy({ fileName });
+      await press('Save policy');
+      expect(await waitForRecords('documents', { tenancyId })).toMatchObject([
+        { mimeType: 'application/pdf' },
+      ]);
+    },
+  );
+
+  test.each([
+    [/^That file isn’t a PDF/, Buffer.from('my policy')],
+    [/^That file is over 15 MB/, OVERSIZED_PDF_BYTES],
+  ])('D2: a bad file is refused with %p', async (message, bytes) => {
+    await openHome();
+    await press('Renters insurance', 'Add policy');
+    await chooseFile('policy.pdf', bytes);
+    await expectText(message);
+  });
+
+  test('an expiry before the start is refused', async () => {
+    await openHome();
+    await fillPolicy({ daysLeft: -200 });
+    await press('Save policy');
+    await expectText('Choose an expiry date after the start date.');
+  });
+
+  test('a failed upload keeps the typed fields and can be repeated', async () => {
+    await openHome();
+    await fillPolicy();
+    phone.blockedRequests = /uploadMedia/;
+    await press('Save policy');
+    await expectText(/^That didn’t upload/);
+    phone.blockedRequests = null;
+    await press('Save policy');
+    await expectText('Active', 'HM-204817');
+  });
+});
+
+describe('viewer', () => {
+  test('opening a shared document clears its New mark', async () => {
+    await openSharedDocument();
+    await findNativeView('WebView');
+    await press('Back');
+    await expectNoText('New');
+  });
+
+  test('an opened document opens again offline', async () => {
+    await openSharedDocument();
+    await findNativeView('WebView');
+    setConnected(false);
+    await restartApp();
+    await press('Documents', 'Lease');
+    expect(await findNativeView('WebView')).toBeTruthy();
+  });
+
+  test('the WebView refuses to navigate', async () => {
+    await openSharedDocument();
+    expect(
+      (await findNativeView('WebView')).props.onShouldStartLoadWithRequest({ url: 'https://example.com' }),
+    ).toBe(false);
+  });
+
+  test('a password-protected PDF says so and can still be shared', async () => {
+    await openSharedDocument();
+    fireEvent(await findNativeView('WebView'), 'message', {
+      nativeEvent: { data: '{"type":"error","reason":"password"}' },
+    });
+    await expectText('This PDF is password-protected');
+    await press('Share');
+    expect(await waitForSharedFile()).toMatchObject({ name: 'Lease.pdf', mimeType: 'application/pdf' });
+  });
+
+  test('an unsupported file says so and offers Share', async () => {
+    await openSharedDocument({ bytes: Buffer.from('a,b'), mimeType: 'text/csv' });
+    await expectText('This kind of file can’t be shown here');
+    expect(await findControl('Share')).toBeOnTheScreen();
+  });
+});
+
+test('search finds a document beyond the loaded page', async () => {
+  const tenant = await manager.createTenant();
+  for (const title of ['Lease', ...Array(13).fill('Notice')])
+    await manager.shareDocument(tenant, { title, bytes: PDF_BYTES });
+  await openHome(tenant);
+  await press('Documents');
+  await fill({ 'Search documents': ' LEASE' });
+  await expectText('Lease');
+  expect(screen.queryByText('Notice')).toBeNull();
+});
+
+describe('records', () => {
+  test('the rent statement covers charges that no screen has loaded', async () => {
+    const tenant = await manager.createTenant();
+    await manager.addCharge(tenant, { label: 'First rent', dueDate: '2019-01-01', status: 'paid' });
+    await manager.addCharge(tenant);
+    await openHome(tenant);
+    await press('Documents', 'Rent statement', 'Share as PDF');
+    expect(await waitForSharedFile()).toMatchObject({
+      name: 'Rent statement - whole tenancy.pdf',
+      text: expect.stringContaining('First rent'),
+    });
+  });
+
+  test('the repair record holds the description and the thread', async () => {
+    const { requestId } = await openThread();
+    await manager.sendMessage(requestId, 'Use <no> tools & wait');
+    await expectText('Use <no> tools & wait');
+    await press('Share repair record');
+    expect((await waitForSharedFile()).text).toMatch(/Drips from the pipe.*Use &lt;no&gt; tools &amp; wait/s);
+  });
+});

@@ -1,0 +1,98 @@
+import { waitFor } from '@testing-library/react-native';
+import {
+  createTestServices,
+  expectText,
+  findControl,
+  manager,
+  openHome,
+  press,
+  quitApp,
+  launchApp,
+  restartApp,
+} from '../support/app/driver';
+import { phone, setConnected } from '../support/app/phone';
+
+test('a tenant with nothing yet sees the empty states', async () => {
+  await openHome(await manager.createTenant({ property: { contact: null } }));
+  await expectText('No open requests', 'Contact details not provided yet', 'None on file');
+});
+
+test('Call and Email open the phone’s own apps', async () => {
+  await openHome();
+  await press('Call', 'Email');
+  expect(phone.openedUrls).toEqual(['tel:5550100142', 'mailto:office@alder.example']);
+});
+
+test('emergency help calls the landlord’s emergency line or emergency services', async () => {
+  await openHome();
+  await press(/Get help now/, 'Call the emergency line', 'Call 911');
+  expect(phone.openedUrls).toEqual(['tel:5550100199', 'tel:911']);
+});
+
+describe('a returning tenant with $1,200 due', () => {
+  beforeEach(async () => {
+    const tenant = await manager.createTenant();
+    await manager.addCharge(tenant);
+    await openHome(tenant);
+    await quitApp();
+  });
+
+  test('P7: a cold start offline shows the cached amount marked Offline', async () => {
+    setConnected(false);
+    launchApp();
+    await expectText('Pay $1,200.00', /^Offline/);
+  });
+
+  test('Home fills while every request, Firebase Auth’s included, is unanswered', async () => {
+    phone.stalledRequests = /./;
+    launchApp();
+    await expectText('Pay $1,200.00', 'Alder Property Group');
+  });
+
+  test('a tab that was never opened works offline', async () => {
+    setConnected(false);
+    launchApp();
+    await press(/^Pay(,|$)/);
+    await expectText('Balance due', 'You need a connection to pay.');
+  });
+});
+
+test('malformed manager documents leave every tab usable', async () => {
+  const tenant = await manager.createTenant();
+  await manager.updateRecord(`landlordContacts/${tenant.propertyId}`, {
+    name: { first: 'Al' },
+    phone: 5550100,
+  });
+  await manager.updateRecord(`tenancies/${tenant.tenancyId}`, {
+    dueDay: 31,
+    currency: 'dollars',
+    startDate: 'soon',
+  });
+  await manager.addCharge(tenant, { label: null, amountCents: '12', dueDate: 7 });
+  await manager.addRequest(tenant, {
+    status: 'waiting_for_parts',
+    category: 'roof',
+    photos: 'none',
+    scheduledFor: 'Tuesday',
+  });
+  await manager.updateRecord(`documents/${tenant.uid}`, { tenancyId: tenant.tenancyId, createdAt: 'today' });
+  await openHome(tenant);
+  await press('Pay', 'Documents', 'Document', 'Back', 'Requests', 'Kitchen sink is leaking');
+  await expectText(/^Your manager updated this request/);
+});
+
+test('a render error shows the recovery screen and is reported', async () => {
+  await openHome();
+  const reportError = jest.fn();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // React cannot render an object as text.
+  await restartApp(() => ({
+    ...createTestServices(),
+    appVersion: {},
+    crashReporter: { setUser() {}, reportError },
+  }));
+  await press('Account');
+  await findControl('Reopen Porchlight');
+  await waitFor(() => expect(reportError).toHaveBeenCalledTimes(1));
+  consoleError.mockRestore();
+});

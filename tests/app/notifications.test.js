@@ -1,0 +1,79 @@
+import { waitFor } from '@testing-library/react-native';
+import { NOTIFICATION_KINDS } from '../../functions/domain/notificationKinds';
+import {
+  expectNoText,
+  expectText,
+  findControl,
+  manager,
+  openHome,
+  openThread,
+  press,
+  queryControl,
+  restartApp,
+  waitForRecords,
+} from '../support/app/driver';
+import { phone } from '../support/app/phone';
+
+const createTap = (data) => ({ notification: { request: { content: { data } } } });
+
+test('check 5: scheduling a request sends a push, and the thread shows the message and the status', async () => {
+  const { uid, requestId } = await openThread();
+  await press(/Turn on notifications$/, 'Back');
+  await waitForRecords('deviceTokens', { tenantId: uid });
+  await manager.advanceRequest(requestId, 'scheduled', Date.UTC(2031, 0, 28, 16));
+  await press(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
+  await expectText(/^Scheduled for Tue, Jan 28 at 10:00 AM ·/, /^A visit is booked/);
+});
+
+test('every notification kind has an Android channel before permission is asked', async () => {
+  await openHome();
+  expect(phone.channels).toEqual(Object.keys(NOTIFICATION_KINDS));
+});
+
+test('a tapped notification opens its screen from a cold start', async () => {
+  const { uid, tenancyId, requestId } = await openThread();
+  phone.launchNotification = createTap({ tenantId: uid, tenancyId, path: `requests/${requestId}` });
+  await restartApp();
+  expect(await findControl('Cancel request')).toBeOnTheScreen();
+});
+
+test('A3: a notification for another tenant opens nothing', async () => {
+  const { uid } = await openHome();
+  phone.emit('notification-tap', createTap({ tenantId: 'someone-else', path: 'insurance' }));
+  await press('Account');
+  phone.emit('notification-tap', createTap({ tenantId: uid, path: 'autopay' }));
+  await press('Back');
+  await expectText('Profile, security and alerts');
+});
+
+describe('with permission denied', () => {
+  beforeEach(() => {
+    phone.notificationPermission = { granted: false, canAskAgain: false };
+  });
+
+  test('a manager’s message badges the tab until it is opened from the inbox', async () => {
+    const { requestId } = await openThread();
+    await press('Back', 'Home');
+    await manager.sendMessage(requestId, 'We come on Tuesday.');
+    await findControl('Requests, 1 unread');
+    await press('Inbox, 1 unread', /Manager: We come on Tuesday.*New$/, 'Back', 'Back');
+    await waitFor(() => expect(queryControl('Requests')).toHaveAccessibleName('Requests'));
+  });
+
+  test('Account links to settings, and rechecks on return', async () => {
+    await openHome();
+    await press('Account', /^Notifications are off.*Open Settings$/);
+    expect(phone.openedUrls).toEqual(['settings']);
+    phone.notificationPermission = { granted: true };
+    phone.emit('app-state', 'active');
+    await expectNoText('Notifications are off');
+  });
+});
+
+test('signing out unregisters the device', async () => {
+  phone.notificationPermission = { granted: true };
+  const { uid } = await openHome();
+  await waitForRecords('deviceTokens', { tenantId: uid });
+  await press('Account', 'Sign out', 'Yes, sign out');
+  await waitForRecords('deviceTokens', { tenantId: uid }, 0);
+});

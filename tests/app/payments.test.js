@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../../dev/fakes/testCards';
+import {
+  expectText,
+  fill,
+  findControl,
+  findNativeView,
+  manager,
+  openHome,
+  press,
+  queryControl,
+  restartApp,
+  waitForRecords,
+} from '../support/app/driver';
+import { phone, setConnected } from '../support/app/phone';
+
+const CREDIT_CARD = describeTestCard(TEST_CARDS.credit);
+const PAY_TAB = /^Pay(,|$)/;
+
+/** Signs in as a tenant who owes $1,200.00 today. The first of `methods` is the default. */
+async function openHomeAsPayer(methods, property) {
+  const tenant = await manager.createTenant({ property });
+  const chargeId = await manager.addCharge(tenant, { label: 'March rent' });
+  const methodIds = [];
+  for (const method of methods) methodIds.push(await manager.addPaymentMethod(tenant, method));
+  return { ...(await openHome(tenant)), chargeId, methodIds };
+}
+
+test('check 7: with online payments off the Pay tab shows the notice and no Pay button', async () => {
+  await openHomeAsPayer([], { paymentSettings: { onlineEnabled: false } });
+  await press(PAY_TAB);
+  await expectText("Your landlord doesn't accept online payments", 'March rent');
+  expect(screen.queryByLabelText(/^Pay \$/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('check 8: Review shows a $35.10 surcharge for the card and $0 for the bank', async () => {
+  await openHomeAsPayer([CREDIT_CARD, TEST_BANK_ACCOUNT]);
+  await press(PAY_TAB, 'Pay $1,200.00', 'Visa ••4242');
+  await expectText('$35.10', 'Confirm $1,235.10');
+  await press('Change payment method', 'Checking ••6789');
+  await expectText('$0.00', 'Confirm $1,200.00');
+});
+
+test('check 9: after two taps from Home, Documents lists a receipt linked to the payment', async () => {
+  const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await expectText('Payment received');
+  await press('Done', 'Documents', /^March rent, Receipt/);
+  const [payment] = await manager.listRecords('payments', { tenancyId });
+  expect((await findNativeView('WebView')).props.source.html).toContain(payment.providerIntentId);
+  expect(await manager.listRecords('documents', { tenancyId })).toMatchObject([{ paymentId: payment.id }]);
+});
+
+test('a new debit card goes straight to Review with no surcharge', async () => {
+  await openHomeAsPayer([]);
+  await press('Pay $1,200.00', 'Add a card');
+  await fill({ 'Card number': TEST_CARDS.debit, Expiry: '08/31', 'Security code': '123' });
+  await press('Save card');
+  await expectText('Debit card', 'Confirm $1,200.00');
+});
+
+test('only the selected charges are paid', async () => {
+  const payer = await openHomeAsPayer([TEST_BANK_ACCOUNT]);
+  await manager.addCharge(payer, { kind: 'other', label: 'Water', amountCents: 4850 });
+  await press(PAY_TAB, 'March rent', 'Pay $48.50', 'Checking ••6789', 'Confirm $48.50');
+  await expectText('Payment on its way');
+  await press('Done');
+  await expectText('$48.50 is processing');
+});
+
+test('a declined card shows the reason and offers another method', async () => {
+  await openHomeAsPayer([describeTestCard(TEST_CARDS.declined), TEST_BANK_ACCOUNT]);
+  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await expectText('Your card was declined. Your charges are still open.');
+  await press('Try another method', 'Checking ••6789');
+  await expectText('Confirm $1,200.00');
+});
+
+test('P8: a change while Review is open shows the new total and charges nothing', async () => {
+  const { propertyId, tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  await press('Pay $1,200.00');
+  await findControl('Confirm $1,235.10');
+  await manager.updateRecord(`paymentSettings/${propertyId}`, { cardSurchargePercent: 3 });
+  await expectText(/^The total changed from \$1,235\.10/, 'Confirm $1,236.30');
+  expect(await manager.listRecords('payments', { tenancyId })).toEqual([]);
+});
+
+test('P3: an unknown outcome is re-read after a restart and never resent', async () => {
+  const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  phone.blockedRequests = /confirmPayment/;
+  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await expectText('Checking your payment');
+  await restartApp();
+  await press(/checking your last payment/);
+  phone.blockedRequests = null;
+  phone.emit('app-state', 'active');
+  await expectText('Payment received');
+  expect(phone.requestedUrls.filter((url) => /createPaymentIntent|confirmIntent/.test(url))).toHaveLength(2);
+  expect(await manager.listRecords('payments', { tenancyId })).toHaveLength(1);
+});
+
+test('a lost reservation response releases the charge without a debit', async () => {
+  await openHomeAsPayer([CREDIT_CARD]);
+  phone.lostResponses = /createPaymentIntent/;
+  await press('Pay $1,200.00', 'Confirm $1,235.10', 'Done');
+  expect(await findControl('Pay $1,200.00')).toBeOnTheScreen();
+});
+
+test('offline, paying is disabled and says why', async () => {
+  await openHomeAsPayer([CREDIT_CARD]);
+  setConnected(false);
+  await expectText('You need a connection to pay.');
+  expect(queryControl('Pay $1,200.00')).toBeDisabled();
+});
+
+describe('autopay', () => {
+  test('check 11: deleting the card that autopay uses shows autopay as off', async () => {
+    const payer = await openHomeAsPayer([CREDIT_CARD]);
+    await manager.enableAutopay(payer, { methodId: payer.methodIds[0] });
+    await press(PAY_TAB);
+    await findControl(/^Autopay, .*, On$/);
+    await press('Payment methods', 'Options for Visa ••4242', 'Remove', 'Yes, remove it');
+    await expectText('No payment method yet');
+    await press('Back');
+    expect(await findControl(/^Autopay, .*, Off$/)).toBeOnTheScreen();
+  });
+
+  test('P9: a typed limit and the debit that was shown are stored', async () => {
+    const tenant = await manager.createTenant();
+    await manager.addPaymentMethod(tenant, CREDIT_CARD);
+    await openHome(tenant);
+    await press(PAY_TAB, 'Autopay', 'Never take more than');
+    await fill({ Limit: '1,400' });
+    await press('Use this limit', 'Review and turn on', 'Agree and turn on');
+    expect(await waitForRecords('autopays', { tenancyId: tenant.tenancyId })).toMatchObject([
+      { maxAmountCents: 140_000, consent: { maxAmountCents: 140_000 } },
+    ]);
+  });
+
+  test('a day after the due day warns that rent would be late', async () => {
+    await openHomeAsPayer([TEST_BANK_ACCOUNT]);
+    await press(PAY_TAB, 'Autopay', 'Day of the month', '5');
+    await expectText(/4 days late\.$/);
+  });
+});

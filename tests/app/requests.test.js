@@ -1,0 +1,144 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createPickerResult,
+  expectNoText,
+  expectText,
+  fill,
+  fillRequest,
+  findControl,
+  manager,
+  openHome,
+  openThread,
+  press,
+  queryControl,
+  sendMessage,
+  sendRequest,
+  waitForRecords,
+} from '../support/app/driver';
+import { phone } from '../support/app/phone';
+
+test('check 3: a request with 2 photos is listed as reported, with both photos', async () => {
+  await openHome();
+  await sendRequest({ photoCount: 2 });
+  await press('Back', 'Requests', /^Kitchen sink is leaking, .*Reported$/);
+  await findControl('Open photo 2 of 2');
+  await waitFor(() => expect(screen.UNSAFE_getAllByType('ExpoImage')).toHaveLength(2));
+});
+
+test('a large photo is stored at 2048 pixels on its long edge', async () => {
+  const { tenancyId } = await openHome();
+  await sendRequest({ photoCount: 1 });
+  expect(await waitForRecords('maintenanceRequests', { tenancyId })).toMatchObject([
+    { photos: [{ width: 1536, height: 2048 }] },
+  ]);
+});
+
+test('no more than six photos are attached', async () => {
+  await openHome();
+  phone.pickerResult = createPickerResult(8);
+  await press('New request', 'Add photos', 'Choose from library');
+  await expectText('Photos · 6 of 6');
+  expect(queryControl('Add photos')).toBeNull();
+});
+
+test('an empty form names each problem', async () => {
+  await openHome();
+  await press('New request', 'Send request');
+  await expectText(
+    'Choose what needs fixing.',
+    'Give it a title of at least 3 characters.',
+    'Describe the problem in at least 10 characters.',
+  );
+});
+
+test('a denied camera explains itself and links to settings', async () => {
+  await openHome();
+  phone.isCameraGranted = false;
+  await press('New request', 'Add photos', 'Take a photo', /can’t use your camera.*Open Settings/);
+  expect(phone.openedUrls).toEqual(['settings']);
+});
+
+test('check 6: cancelling a reported request sets it to cancelled and removes the button', async () => {
+  await openThread();
+  await press('Cancel request', 'Yes, cancel it');
+  await expectText('This request was cancelled, so no one will visit.');
+  expect(queryControl('Cancel request')).toBeNull();
+});
+
+test('R7: a tenant whose cancel loses to the manager is told so', async () => {
+  const { requestId } = await openThread();
+  await press('Cancel request');
+  await manager.advanceRequest(requestId, 'acknowledged');
+  await press('Yes, cancel it');
+  await expectText(/^Your manager has just picked this up/);
+});
+
+test('a visit can be added to the calendar', async () => {
+  const { requestId } = await openThread();
+  const visitTime = Date.UTC(2031, 0, 28, 16);
+  await manager.advanceRequest(requestId, 'scheduled', visitTime);
+  await press(/Add to calendar/);
+  await waitFor(() =>
+    expect(phone.calendarEvents).toMatchObject([
+      { startDate: new Date(visitTime), location: 'Apt 4B, 218 Alder Street' },
+    ]),
+  );
+});
+
+test('Still not fixed sends a prefilled follow-up that links to the original', async () => {
+  const { requestId } = await openThread({ status: 'resolved' });
+  await press('Still not fixed', 'Send request');
+  expect(await waitForRecords('maintenanceRequests', { previousRequestId: requestId })).toMatchObject([
+    { title: 'Still not fixed: Kitchen sink is leaking' },
+  ]);
+});
+
+test('discarding a draft starts the next request empty', async () => {
+  await openHome();
+  await fillRequest({ photoCount: 1 });
+  await press('Discard this draft', 'Discard draft', 'New request');
+  expect(await findControl('Title')).toHaveDisplayValue('');
+});
+
+describe('thread', () => {
+  test('a message goes from Sent to Seen', async () => {
+    const { requestId } = await openThread();
+    await sendMessage('Is there any news?');
+    await expectText(/· Sent$/);
+    await manager.readThread(requestId);
+    await expectText(/· Seen$/);
+  });
+
+  test('a manager’s message appears and is marked as read', async () => {
+    const { requestId } = await openThread();
+    await manager.sendMessage(requestId, 'The plumber will call first.');
+    await expectText('The plumber will call first.');
+    await waitForRecords(`maintenanceRequests/${requestId}/messages`, { readAt: null }, 0);
+  });
+
+  test('a message can be just a photo', async () => {
+    const { requestId, uid } = await openThread();
+    phone.pickerResult = createPickerResult(1);
+    await press('Attach a photo', 'Take a photo', 'Send message');
+    const [message] = await waitForRecords(`maintenanceRequests/${requestId}/messages`);
+    expect(message.photoUrl).toMatch(`media://tenants/${uid}/photos/`);
+  });
+
+  test('a message over the limit is refused and kept', async () => {
+    await openThread();
+    await fill({ 'Message your manager': 'a'.repeat(2001) });
+    await expectText('Keep this to 2000 characters. You have 2001.');
+    expect(queryControl('Send message')).toBeDisabled();
+  });
+
+  test('earlier messages load on request', async () => {
+    const tenant = await manager.createTenant();
+    const requestId = await manager.addRequest(tenant);
+    for (let index = 0; index < 31; index += 1)
+      await manager.sendMessage(requestId, `Update ${index}`, { senderRole: 'system' });
+    await openHome(tenant);
+    await press('Kitchen sink is leaking', 'Show earlier messages');
+    await expectText(/^Update 0 /);
+    await expectNoText('Show earlier messages');
+  });
+});

@@ -1,0 +1,60 @@
+import { createLocalStore } from '../../src/services/localStore';
+import { createCheckoutStore } from '../../src/stores/checkoutStore';
+import { createUserStorage } from '../../src/stores/userStorage';
+import { CREDIT_CARD } from '../support/backend';
+import { testFaultSchedules } from '../support/faults';
+import { createFaultyBackend } from '../support/faultyBackend';
+import { createMemoryStorage } from '../support/memoryStorage';
+
+/** Starts the app's checkout store from what is on the phone, as a launch does. */
+async function launchCheckout(backend, payer, asyncStorage) {
+  const localStore = createLocalStore(asyncStorage);
+  await localStore.load();
+  const callFunction = (name, input) =>
+    backend
+      .callFunction(payer, name, input)
+      .catch((error) => Promise.reject({ code: error.details?.code ?? 'outcome-unknown' }));
+  const checkout = createCheckoutStore({
+    services: {
+      createId: () => crypto.randomUUID(),
+      paymentGateway: backend.faults.wrapObject(backend.paymentGateway),
+    },
+    storage: createUserStorage(localStore, payer.uid, 'payments'),
+    callFunction,
+  });
+  await checkout.checkUnknownPayments();
+  return checkout;
+}
+
+describe('a tenant who pays again after every restart is debited once, with one receipt, after', () => {
+  testFaultSchedules({
+    maxStepIndex: 16,
+    async runSchedule(stepIndexes) {
+      const backend = createFaultyBackend();
+      const payer = await backend.createPayer(CREDIT_CARD);
+      const asyncStorage = backend.faults.wrapObject(createMemoryStorage());
+      const input = {
+        tenancyId: payer.tenancyId,
+        chargeIds: [payer.chargeId],
+        methodId: payer.methodId,
+        expectedTotalCents: payer.totalCents,
+      };
+      const pay = async () => (await launchCheckout(backend, payer, asyncStorage)).submitPayment(input);
+
+      const interruptions = [];
+      for (const stepIndex of stepIndexes)
+        interruptions.push(await backend.faults.interruptAt(stepIndex, pay));
+      await backend.faults.interruptAt(Infinity, pay);
+      await backend.deliverTriggers();
+
+      expect(backend.listDebits()).toEqual([123_510]);
+      expect(await backend.readRecord(`charges/${payer.chargeId}`)).toMatchObject({
+        status: 'paid',
+        paidCents: 120_000,
+        activePaymentId: null,
+      });
+      expect(await backend.listRecords('documents')).toHaveLength(1);
+      return interruptions;
+    },
+  });
+});

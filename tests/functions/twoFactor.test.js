@@ -1,0 +1,88 @@
+import { enableTwoFactor } from '../../dev/seed/building';
+import { createBackend, getRefusalCode } from '../support/backend';
+import { generateCode, generateWrongCode } from '../support/totp';
+
+const NOW = Date.parse('2027-02-20T15:00Z');
+
+let backend;
+let tenant;
+let enrollment;
+
+beforeEach(async () => {
+  backend = createBackend({ now: NOW });
+  tenant = await backend.createTenant();
+  enrollment = await enableTwoFactor(backend, tenant);
+});
+
+const verify = (code) => getRefusalCode(backend.callFunction(tenant, 'verifyTwoFactorCode', { code }));
+const callVerified = (name, data) =>
+  getRefusalCode(backend.callFunction({ ...tenant, token: enrollment.token }, name, data));
+const readAccessState = async () => (await backend.callFunction(tenant, 'getAccessState')).state;
+
+async function sendWrongCodes(count, code = generateWrongCode(NOW)) {
+  for (let index = 0; index < count; index += 1) await verify(code);
+}
+
+test('a password-only token needs the code step', async () => {
+  expect(await readAccessState()).toBe('needs-code');
+});
+
+test('a used code cannot be replayed', async () => {
+  expect([await verify(generateCode(NOW)), await verify(generateCode(NOW))]).toEqual([
+    'accepted',
+    'code-already-used',
+  ]);
+});
+
+test('a recovery code works once', async () => {
+  const [code] = enrollment.recoveryCodes;
+  expect([await verify(code), await verify(code)]).toEqual(['accepted', 'wrong-code']);
+});
+
+test('recovery codes are not stored in the clear', async () => {
+  const storedText = JSON.stringify(await backend.readRecord(`twoFactorSecrets/${tenant.uid}`));
+  expect(storedText).not.toContain(enrollment.recoveryCodes[0].replaceAll('-', ''));
+  expect(storedText).not.toContain(enrollment.recoveryCodes[0]);
+});
+
+test('set-up cannot be restarted to replace or read the secret', async () => {
+  expect(await callVerified('startTwoFactorSetup')).toBe('two-factor-state-changed');
+});
+
+test('a correct code resets the count of wrong ones', async () => {
+  await sendWrongCodes(4);
+  await verify(generateCode(NOW));
+  expect(await verify(generateWrongCode(NOW))).toBe('wrong-code');
+});
+
+test.each([
+  [14, 'account-locked'],
+  [15, 'accepted'],
+])('%d minutes after five wrong codes, a correct one is %s', async (minuteCount, expected) => {
+  await sendWrongCodes(5);
+  expect(await verify(generateCode(backend.setTime(NOW + minuteCount * 60_000)))).toBe(expected);
+});
+
+test('wrong recovery codes lock the account too', async () => {
+  await sendWrongCodes(5, 'AAAA-BBBB-CCCC');
+  expect(await verify(enrollment.recoveryCodes[0])).toBe('account-locked');
+});
+
+test('the tenant is notified of a lockout once', async () => {
+  await sendWrongCodes(7);
+  expect(await backend.readInbox(tenant, /locked/)).toHaveLength(1);
+});
+
+test('A2: of twenty parallel wrong codes, four are refused as wrong and the fifth locks the account', async () => {
+  const results = await Promise.all(Array.from({ length: 20 }, () => verify(generateWrongCode(NOW))));
+  expect(results.filter((result) => result === 'wrong-code')).toHaveLength(4);
+  expect(await verify(generateCode(NOW))).toBe('account-locked');
+});
+
+test.each([
+  ['a correct code', generateCode(NOW), 'ready'],
+  ['a wrong code', generateWrongCode(NOW), 'needs-code'],
+])('turning it off with %s', async (name, code, expectedState) => {
+  await callVerified('disableTwoFactor', { code });
+  expect(await readAccessState()).toBe(expectedState);
+});

@@ -1,0 +1,93 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { getOwnedDocuments, getVerdict, SERVER_ONLY_COLLECTIONS, setUpRulesEnvironment } from './fixtures';
+
+const getFirestore = setUpRulesEnvironment();
+
+const READERS = [
+  { name: 'its owner', owner: 'owner', uid: 'owner', expected: 'allowed' },
+  { name: 'its owner after the tenancy ended', owner: 'former', uid: 'former', expected: 'allowed' },
+  {
+    name: 'its owner after the code step',
+    owner: 'protected',
+    uid: 'protected',
+    claims: { twoFactorEnrollmentId: 'current' },
+    expected: 'allowed',
+  },
+  { name: 'another tenant', owner: 'owner', uid: 'other', expected: 'denied' },
+  { name: 'a user with no account', owner: 'owner', uid: 'stranger', expected: 'denied' },
+  { name: 'a signed-out client', owner: 'owner', uid: null, expected: 'denied' },
+  { name: 'a password-only token with 2FA on', owner: 'protected', uid: 'protected', expected: 'denied' },
+  {
+    name: 'a token from an earlier enrollment',
+    owner: 'protected',
+    uid: 'protected',
+    claims: { twoFactorEnrollmentId: 'old' },
+    expected: 'denied',
+  },
+  { name: 'an account that is being deleted', owner: 'deleting', uid: 'deleting', expected: 'denied' },
+  { name: 'a deleted account', owner: 'deleted', uid: 'deleted', expected: 'denied' },
+];
+
+describe.each(Object.entries(getOwnedDocuments('owner')))('%s', (path, data) => {
+  test.each(READERS)('reading as $name is $expected', async ({ owner, uid, claims, expected }) => {
+    expect(await getVerdict(getDoc(doc(getFirestore(uid, claims), path.replace('owner', owner))))).toBe(
+      expected,
+    );
+  });
+
+  test('its owner cannot add a field', async () => {
+    expect(await getVerdict(updateDoc(doc(getFirestore('owner'), path), { status: 'paid' }))).toBe('denied');
+  });
+
+  test('its owner cannot create a copy', async () => {
+    expect(await getVerdict(setDoc(doc(getFirestore('owner'), `${path}-copy`), data))).toBe('denied');
+  });
+
+  test('its owner cannot delete it', async () => {
+    expect(await getVerdict(deleteDoc(doc(getFirestore('owner'), path)))).toBe('denied');
+  });
+
+  test('another tenant cannot list its collection', async () => {
+    expect(
+      await getVerdict(getDocs(collection(getFirestore('other'), path.split('/').slice(0, -1).join('/')))),
+    ).toBe('denied');
+  });
+});
+
+describe.each([
+  ...['maintenanceRequests', 'charges', 'payments', 'documents'].map((name) => [
+    name,
+    'tenancyId',
+    'owner-tenancy',
+  ]),
+  ...['tenancies', 'paymentMethods', 'notifications'].map((name) => [name, 'tenantId', 'owner']),
+])('querying %s by %s', (name, field, value) => {
+  test.each([
+    ['owner', 'allowed'],
+    ['other', 'denied'],
+  ])('as %s is %s', async (uid, expected) => {
+    expect(
+      await getVerdict(getDocs(query(collection(getFirestore(uid), name), where(field, '==', value)))),
+    ).toBe(expected);
+  });
+});
+
+describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {
+  test('a tenant cannot read their own document', async () => {
+    expect(await getVerdict(getDoc(doc(getFirestore('owner'), name, 'owner')))).toBe('denied');
+  });
+
+  test.each(['owner', 'stranger'])('%s cannot write their own document', async (uid) => {
+    expect(await getVerdict(setDoc(doc(getFirestore(uid), name, uid), { status: 'active' }))).toBe('denied');
+  });
+});

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { LOOPBACK_HOST, PROFILES } from '../../dev/profiles';
+
+/** One document per readable collection, all belonging to the tenant `uid`. */
+export function getOwnedDocuments(uid) {
+  const tenancyId = `${uid}-tenancy`;
+  return {
+    [`tenants/${uid}`]: {
+      fullName: 'Maya',
+      phone: null,
+      email: 'maya@tenant.example',
+      twoFactorEnabled: false,
+      notificationPreferences: {},
+    },
+    [`tenancies/${tenancyId}`]: { tenantId: uid, status: uid === 'former' ? 'ended' : 'active' },
+    [`units/${uid}-unit`]: { label: '4B' },
+    [`properties/${uid}-property`]: { name: 'Alder Court' },
+    [`landlordContacts/${uid}-property`]: { name: 'Alder' },
+    [`paymentSettings/${uid}-property`]: { onlineEnabled: true },
+    [`maintenanceRequests/${uid}-request`]: { tenancyId, status: 'reported' },
+    [`maintenanceRequests/${uid}-request/messages/first`]: { senderId: uid, readAt: null },
+    [`charges/${uid}`]: { tenancyId },
+    [`payments/${uid}`]: { tenancyId, tenantId: uid },
+    [`paymentMethods/${uid}`]: { tenantId: uid },
+    [`autopays/${tenancyId}`]: { tenancyId },
+    [`documents/${uid}`]: { tenancyId },
+    [`insurancePolicies/${tenancyId}`]: { tenancyId },
+    [`notifications/${uid}`]: { tenantId: uid, readAt: null },
+  };
+}
+
+export const SERVER_ONLY_COLLECTIONS = [
+  'accounts',
+  'twoFactorSecrets',
+  'managers',
+  'invites',
+  'inviteLookups',
+  'deviceTokens',
+];
+
+const ACCOUNTS = {
+  owner: {},
+  other: {},
+  former: {},
+  protected: { twoFactorEnrollmentId: 'current' },
+  deleting: { status: 'deleting' },
+  deleted: { status: 'deleted' },
+};
+
+/** Registers the suite's setup. Returns `getFirestore(uid, claims)`, where a null `uid` is signed out. */
+export function setUpRulesEnvironment() {
+  let environment;
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    const firestore = {
+      host: LOOPBACK_HOST,
+      port: PROFILES.test.ports.firestore,
+      rules: readFileSync('firestore.rules', 'utf8'),
+    };
+    environment = await initializeTestEnvironment({
+      projectId: `demo-${randomUUID().slice(0, 18)}`,
+      firestore,
+    });
+    await environment.withSecurityRulesDisabled(async (context) => {
+      const database = context.firestore();
+      const batch = writeBatch(database);
+      for (const [uid, fields] of Object.entries(ACCOUNTS)) {
+        const account = {
+          status: 'active',
+          twoFactorEnrollmentId: null,
+          propertyIds: [`${uid}-property`],
+          unitIds: [`${uid}-unit`],
+          ...fields,
+        };
+        const documents = { ...getOwnedDocuments(uid), [`accounts/${uid}`]: account };
+        for (const [path, data] of Object.entries(documents)) batch.set(doc(database, path), data);
+      }
+      await batch.commit();
+    });
+  });
+
+  afterAll(() => environment.cleanup());
+
+  const clients = new Map();
+  return function getFirestore(uid, claims) {
+    const key = JSON.stringify([uid, claims]);
+    if (!clients.has(key))
+      clients.set(
+        key,
+        (uid
+          ? environment.authenticatedContext(uid, claims)
+          : environment.unauthenticatedContext()
+        ).firestore(),
+      );
+    return clients.get(key);
+  };
+}
+
+/** Resolves to `allowed` or `denied`. */
+export function getVerdict(operation) {
+  return operation.then(
+    () => 'allowed',
+    (error) => (error.code === 'permission-denied' ? 'denied' : Promise.reject(error)),
+  );
+}

@@ -1,0 +1,31 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Gives the React Native sandbox Node's fetch, and a manager console that runs outside it. */
+module.exports = class AppEnvironment extends TestEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.customExportConditions = ['node', 'require', 'react-native'];
+    // Jest runs setupFiles before setup(), so this is assigned in the constructor.
+    this.global.nodeFetch = fetch;
+  }
+
+  async setup() {
+    await super.setup();
+    const { createManagerConsole } = require('../../../dev/manager/console.js');
+    const { PROFILES } = require('../../../dev/profiles.js');
+    const { enableAutopay, enableTwoFactor } = require('../../../dev/seed/building.js');
+    const profile = PROFILES.test;
+    const manager = createManagerConsole(profile);
+    this.global.managerConsole = {
+      ...manager,
+      profile,
+      enableAutopay: (...parameters) => enableAutopay(manager, ...parameters),
+      enableTwoFactor: (...parameters) => enableTwoFactor(manager, ...parameters),
+    };
+  }
+
+  async teardown() {
+    await this.global.managerConsole?.firestore.terminate();
+    await super.teardown();
+  }
+};

@@ -1,0 +1,82 @@
+import { installNetwork } from './network';
+import {
+  addCacheFile as mockAddCacheFile,
+  phone as mockPhone,
+  subscribeToPhone as mockSubscribe,
+} from './phone';
+
+// Only modules with native code are mocked. The app's own device services run unchanged on top of them.
+
+installNetwork();
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
+jest.mock('expo-notifications', () => require('./mocks/notifications'));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    listener({ isConnected: mockPhone.isConnected });
+    return mockSubscribe('connectivity', listener).remove;
+  },
+}));
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ granted: mockPhone.isCameraGranted }],
+}));
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: mockPhone.isCameraGranted }),
+  launchCameraAsync: async () => mockPhone.pickerResult,
+  launchImageLibraryAsync: async () => mockPhone.pickerResult,
+  getPendingResultAsync: async () => mockPhone.pendingPickerResult,
+}));
+
+jest.mock('expo-linking', () => ({
+  openURL: async (url) => mockPhone.openedUrls.push(url),
+  openSettings: async () => mockPhone.openedUrls.push('settings'),
+  getInitialURL: async () => mockPhone.launchUrl,
+  addEventListener: (eventName, listener) => mockSubscribe(eventName, listener),
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, { mimeType }) =>
+    mockPhone.sharedFiles.push({
+      name: uri.split('/').at(-1),
+      mimeType,
+      text: String(mockPhone.files.get(uri)),
+    }),
+}));
+
+jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+  createEventInCalendarAsync: async (event) => mockPhone.calendarEvents.push(event),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => mockPhone.pickerResult }));
+jest.mock('expo-print', () => ({ printToFileAsync: async ({ html }) => ({ uri: mockAddCacheFile(html) }) }));
+jest.mock('expo-asset', () => ({
+  Asset: { loadAsync: async () => [{ localUri: mockAddCacheFile('<html>') }] },
+}));
+jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// There is no layout engine, so lists are told that the screen is 900 points high and each row 100.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));

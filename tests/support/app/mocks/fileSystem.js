@@ -1,0 +1,53 @@
+import { phone } from '../phone';
+
+// The part of expo-file-system that the app uses, over the phone's map of files.
+
+const joinUri = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
+export const Paths = {
+  get document() {
+    return phone.documentDirectory;
+  },
+};
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = joinUri(parts);
+  }
+  listUris = () => [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  get exists() {
+    return this.listUris().length > 0;
+  }
+  create() {}
+  delete = () => this.listUris().forEach((uri) => phone.files.delete(uri));
+}
+
+export class File {
+  static async downloadFileAsync(url, destination) {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`UnableToDownload: status ${response.status}`);
+    phone.files.set(destination.uri, Buffer.from(await response.arrayBuffer()));
+    return destination;
+  }
+
+  constructor(...parts) {
+    this.uri = joinUri(parts);
+    this.parentDirectory = new Directory(this.uri.replace(/\/[^/]*$/, ''));
+  }
+  get exists() {
+    return phone.files.has(this.uri);
+  }
+  get size() {
+    return this.readBytes().length;
+  }
+  readBytes() {
+    if (!this.exists) throw new Error(`No file at ${this.uri}`);
+    return phone.files.get(this.uri);
+  }
+  open = () => ({ readBytes: (count) => this.readBytes().subarray(0, count), close() {} });
+  base64 = async () => this.readBytes().toString('base64');
+  text = async () => this.readBytes().toString();
+  delete = () => phone.files.delete(this.uri);
+  copy = async (destination) => phone.files.set(destination.uri, this.readBytes());
+  move = async (destination) => this.copy(destination).then(this.delete);
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+
+/** The state of the simulated phone. The native module mocks read it, and tests set it. */
+export const phone = new EventEmitter().setMaxListeners(0);
+
+export function resetPhone() {
+  Object.assign(phone, {
+    address: randomUUID(),
+    isConnected: true,
+    /** Requests whose URL matches fail. `lostResponses` reach the server first, and `stalledRequests` never end. */
+    blockedRequests: null,
+    lostResponses: null,
+    stalledRequests: null,
+    requestedUrls: [],
+    files: new Map(),
+    documentDirectory: 'file:///container-1/Documents',
+    isCameraGranted: true,
+    notificationPermission: { granted: false, canAskAgain: true },
+    launchNotification: null,
+    launchUrl: null,
+    pickerResult: null,
+    pendingPickerResult: null,
+    openedUrls: [],
+    sharedFiles: [],
+    calendarEvents: [],
+    channels: [],
+  });
+}
+
+export function setConnected(isConnected) {
+  phone.isConnected = isConnected;
+  phone.emit('connectivity', { isConnected });
+}
+
+/** Adds a file to the cache directory, where pickers leave theirs, and returns its URI. */
+export function addCacheFile(bytes) {
+  const uri = `file:///cache/${randomUUID()}`;
+  phone.files.set(uri, Buffer.from(bytes));
+  return uri;
+}
+
+/** Does what iOS does to an app's container on update, and purges the cache directory. */
+export function moveDocumentDirectory() {
+  const documentEntries = [...phone.files].filter(([uri]) => uri.startsWith(phone.documentDirectory));
+  phone.files = new Map(
+    documentEntries.map(([uri, bytes]) => [uri.replace('container-1', 'container-2'), bytes]),
+  );
+  phone.documentDirectory = phone.documentDirectory.replace('container-1', 'container-2');
+}
+
+export function subscribeToPhone(eventName, listener) {
+  phone.on(eventName, listener);
+  return { remove: () => phone.off(eventName, listener) };
+}
+
+resetPhone();

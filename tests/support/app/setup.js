@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { AccessibilityInfo, AppState } from 'react-native';
+import { quitApp } from './driver';
+import { resetPhone, subscribeToPhone } from './phone';
+
+configure({ asyncUtilTimeout: 20_000 });
+setLogLevel('silent');
+
+AppState.addEventListener = (eventName, listener) => subscribeToPhone('app-state', listener);
+AccessibilityInfo.isReduceMotionEnabled = async () => true;
+
+beforeEach(async () => {
+  // State changes arrive from a real network, outside any act() scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  resetPhone();
+  await AsyncStorage.clear();
+});
+
+afterEach(quitApp);

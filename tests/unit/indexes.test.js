@@ -1,0 +1,29 @@
+import { indexes } from '../../firestore.indexes.json';
+import * as queries from '../../src/services/queries';
+
+// The emulator runs any query without an index, so this compares each of the app's queries with the file.
+// The server's one composite query, a tenancy's unpaid charges by due date, is also one of the app's.
+
+const DIRECTIONS = { asc: 'ASCENDING', desc: 'DESCENDING' };
+
+const { getDocumentQuery, ...listQueryBuilders } = queries;
+const listQueries = [
+  ...Object.values(listQueryBuilders).map((getQuery) => getQuery('id')),
+  queries.getDocumentsQuery('id', 'receipt'),
+];
+
+/** Firestore serves equality filters alone, or an order alone, from its automatic single-field indexes. */
+const needsCompositeIndex = ({ filters, order }) =>
+  filters.length > 0 && (Boolean(order) || filters.some(([, operator]) => !['==', 'in'].includes(operator)));
+
+const toIndex = ({ collectionName, filters, order }) => ({
+  collectionGroup: collectionName,
+  queryScope: 'COLLECTION',
+  fields: [...filters.map(([field]) => [field, 'asc']), ...(order ? [order] : [])].map(
+    ([fieldPath, direction]) => ({ fieldPath, order: DIRECTIONS[direction] }),
+  ),
+});
+
+test('firestore.indexes.json holds exactly the composite indexes that the queries need', () => {
+  expect(new Set(indexes)).toEqual(new Set(listQueries.filter(needsCompositeIndex).map(toIndex)));
+});

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { validateInsuranceFile } from '../../functions/domain/media';
+import { emailSchema, profileSchema, requestFormSchema } from '../../functions/domain/schemas';
+import { toEmailUrl, toPhoneUrl } from '../../src/utils/contactLinks';
+import { searchDocuments } from '../../src/utils/documentPresentation';
+import { toFileName } from '../../src/utils/fileName';
+import { JPEG_BYTES, OVERSIZED_PDF_BYTES, PDF_BYTES, PNG_BYTES } from '../support/files';
+
+const validateFile = (bytes) => validateInsuranceFile({ header: bytes, byteCount: bytes.length });
+
+test.each([
+  ['application/pdf', PDF_BYTES],
+  ['application/pdf', Buffer.concat([Buffer.from('\ufeff\r\n'), PDF_BYTES])],
+  ['image/jpeg', JPEG_BYTES],
+  ['image/png', PNG_BYTES],
+])('%s is recognised by content', (expected, bytes) => expect(validateFile(bytes)).toBe(expected));
+
+test.each([
+  ['file-type-unsupported', Buffer.from('my policy')],
+  ['file-type-unsupported', Buffer.alloc(0)],
+  ['file-too-large', OVERSIZED_PDF_BYTES],
+])('D2: a file is refused with %s', (code, bytes) => {
+  expect(() => validateFile(bytes)).toThrow(expect.objectContaining({ code }));
+});
+
+test.each([
+  [`${'a'.repeat(77)}💧💧💧`, true],
+  [`${'a'.repeat(78)}💧💧💧`, false],
+  ['   ', false],
+])('R6: the form’s answer for the title %j is %s', (title, expected) => {
+  expect(v.is(requestFormSchema.entries.title, title)).toBe(expected);
+});
+
+test('an email is trimmed and lowercased', () => {
+  expect(v.parse(emailSchema, " O'Neil+rent@Example.COM ")).toBe("o'neil+rent@example.com");
+});
+
+test.each(['', '(555) 010-0142', '+44 20 7946 0958', '555.010.0142 ext. 4'])(
+  'the phone number %j is accepted',
+  (phone) => {
+    expect(v.is(profileSchema.entries.phone, phone)).toBe(true);
+  },
+);
+
+test.each([
+  ['(555) 010-0142', 'tel:5550100142'],
+  ['+1 555–010–0142', 'tel:+15550100142'],
+  ['555-010-0142 ext. 12', 'tel:5550100142,12'],
+  ['555-010-0142 Ext 12', 'tel:5550100142,12'],
+  ['Office: 555-010-0142 or 555-010-0143', 'tel:5550100142'],
+  ['555-010-0142 (24 hours)', 'tel:5550100142'],
+  ['1-800-FIX-LEAK', 'tel:18003495325'],
+  ['911', 'tel:911'],
+  ['ask at the desk', null],
+])('%j dials %s', (phone, expected) => expect(toPhoneUrl(phone)).toBe(expected));
+
+test('an email address cannot add headers to its link', () => {
+  expect(toEmailUrl('office@alder.example?bcc=x')).toBe('mailto:office@alder.example%3Fbcc%3Dx');
+});
+
+test.each([
+  ['../../etc/passwd', 'etc passwd.pdf'],
+  ['Lease.PDF', 'Lease.PDF'],
+  ['100% #1?', '100 1.pdf'],
+  ['...', 'Document.pdf'],
+])('the title %j is shared as %j', (title, expected) => expect(toFileName(title, 'pdf')).toBe(expected));
+
+test('search ignores case, accents, spacing and word order', () => {
+  const documents = [{ title: 'Résumé of the lease' }, { title: 'Lease' }];
+  expect(searchDocuments(documents, '  LEASE  resume ')).toEqual([documents[0]]);
+});
