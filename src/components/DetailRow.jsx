@@ -13,7 +13,7 @@ export function DetailRow({ term, value, isTotal = false }) {
       <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textSecondary'}>
         {term}
       </Text>
-      <Text variant={isTotal ? 'heading' : 'amount'} selectable>
+      <Text variant={isTotal ? 'heading' : 'amount'} selectable style={{ flexGrow: 1, textAlign: 'right' }}>
         {value}
       </Text>
     </Row>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { useInsurancePolicy } from '../hooks/useHome';
 import { getInsuranceStatus } from '../utils/insuranceStatus';
@@ -6,9 +7,10 @@ import { ListRow, RowGroup } from './ui';
 
 export function InsuranceRow() {
   const navigation = useNavigation();
+  const hasEnded = useTenancy().status === 'ended';
   const policy = useInsurancePolicy().data;
   const status = getInsuranceStatus(policy, useToday());
-  if (policy === undefined) return null;
+  if (policy === undefined || (policy === null && hasEnded)) return null;
   return (
     <RowGroup>
       <ListRow

@@ -19,7 +19,7 @@ export function ZoomableImage({ uri, label, onZoomChange, onError }) {
     >
       <Image
         source={{ uri }}
-        alt={label}
+        accessibilityLabel={label}
         onError={onError}
         accessible
         contentFit="contain"

@@ -141,7 +141,8 @@ describe('two-factor authentication', () => {
     const tenant = await openHome();
     await press('Account', 'Two-factor authentication', 'Set up', 'Open in authenticator');
     await fill({ [CODE_FIELD]: generateCode(Date.now(), /secret=(\w+)/.exec(phone.openedUrls[0])[1]) });
-    expect(await screen.findAllByText(/^\w{4}-\w{4}-\w{4}$/)).toHaveLength(8);
+    await expectText('Recovery codes');
+    expect(screen.getAllByText(/^\w{4}-\w{4}-\w{4}$/)).toHaveLength(8);
     await expectStillSignedIn(tenant);
   });
 
@@ -238,6 +239,7 @@ describe('deletion', () => {
     await press('Account', 'Delete account');
     setConnected(isConnected);
     await fill({ 'Type DELETE to confirm': word });
-    await waitFor(() => expect(queryControl('Delete my account')).toBeDisabled());
+    await expectText(isConnected ? 'Delete my account' : 'You need a connection to delete your account.');
+    expect(queryControl('Delete my account')).toBeDisabled();
   });
 });

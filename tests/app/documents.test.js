@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Platform } from 'react-native';
 import {
@@ -13,6 +13,7 @@ import {
   press,
   restartApp,
   waitForRecords,
+  waitUntil,
 } from '../support/app/driver';
 import { addCacheFile, phone, setConnected } from '../support/app/phone';
 import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
@@ -44,8 +45,7 @@ async function openSharedDocument(fields) {
   await press('Documents', /^Lease, .*New$/);
 }
 
-const waitForSharedFile = () =>
-  waitFor(() => phone.sharedFiles[0] ?? Promise.reject(new Error('No file has been shared')));
+const waitForSharedFile = () => waitUntil('a shared file', () => phone.sharedFiles[0]);
 
 describe('insurance', () => {
   test('check 10: a PDF that expires in 30 days gets the 30-day reminder once', async () => {

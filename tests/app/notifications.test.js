@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { NOTIFICATION_KINDS } from '../../functions/domain/notificationKinds';
 import {
   expectNoText,
@@ -8,7 +7,6 @@ import {
   openHome,
   openThread,
   press,
-  queryControl,
   restartApp,
   waitForRecords,
 } from '../support/app/driver';
@@ -22,7 +20,7 @@ test('check 5: scheduling a request sends a push, and the thread shows the messa
   await waitForRecords('deviceTokens', { tenantId: uid });
   await manager.advanceRequest(requestId, 'scheduled', Date.UTC(2031, 0, 28, 16));
   await press(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
-  await expectText(/^Scheduled for Tue, Jan 28 at 10:00 AM ·/, /^A visit is booked/);
+  await expectText(/· Scheduled for Tue, Jan 28 at 10:00 AM$/, /^A visit is booked/);
 });
 
 test('every notification kind has an Android channel before permission is asked', async () => {
@@ -57,7 +55,7 @@ describe('with permission denied', () => {
     await manager.sendMessage(requestId, 'We come on Tuesday.');
     await findControl('Requests, 1 unread');
     await press('Inbox, 1 unread', /Manager: We come on Tuesday.*New$/, 'Back', 'Back');
-    await waitFor(() => expect(queryControl('Requests')).toHaveAccessibleName('Requests'));
+    expect(await findControl(/^Requests$/)).toBeOnTheScreen();
   });
 
   test('Account links to settings, and rechecks on return', async () => {

@@ -22,7 +22,7 @@ test('check 3: a request with 2 photos is listed as reported, with both photos',
   await sendRequest({ photoCount: 2 });
   await press('Back', 'Requests', /^Kitchen sink is leaking, .*Reported$/);
   await findControl('Open photo 2 of 2');
-  await waitFor(() => expect(screen.UNSAFE_getAllByType('ExpoImage')).toHaveLength(2));
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType('ExpoImage').length).toBe(2));
 });
 
 test('a large photo is stored at 2048 pixels on its long edge', async () => {
@@ -138,7 +138,7 @@ describe('thread', () => {
       await manager.sendMessage(requestId, `Update ${index}`, { senderRole: 'system' });
     await openHome(tenant);
     await press('Kitchen sink is leaking', 'Show earlier messages');
-    await expectText(/^Update 0 /);
+    await expectText(/· Update 0$/);
     await expectNoText('Show earlier messages');
   });
 });

@@ -38,11 +38,11 @@ export async function captureRequestDetail({ app, capture, maya, manager }) {
   await app.press(/^Closed/);
   await capture('requests-closed');
   await app.press('Mailbox key sticks');
-  await app.waitForText(/^Cancelled ·/);
+  await app.waitForText(/· Cancelled$/);
   await capture('request-detail-cancelled');
   await app.press('Back');
   await app.press('Hall light flickers');
-  await app.waitForText(/^Resolved ·/);
+  await app.waitForText(/· Resolved$/);
   await capture('request-detail-resolved');
   await app.press('Still not fixed');
   await capture('new-request-follow-up');

@@ -1,7 +1,7 @@
 import { markup } from './html.js';
 
 const STYLESHEET = markup`
-  @page { margin: 18mm 16mm; }
+  @page { margin: 18mm 16mm; @bottom-center { content: "Page " counter(page) " of " counter(pages); color: #526077; font: 8pt sans-serif; } }
   * { box-sizing: border-box; }
   body { margin: 0; color: #0d1b32; background: #fff; font: 14px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
   @media screen { body { padding: 24px 20px; } }
@@ -25,11 +25,15 @@ const STYLESHEET = markup`
   .warning { margin: 16px 0 0; padding: 10px 14px; border: 1px solid #a81e1e; border-radius: 6px; color: #a81e1e; background: #fdeaea; }
   figure { display: inline-block; width: 48%; margin: 0 1% 12px 0; vertical-align: top; }
   img { display: block; max-width: 100%; max-height: 70mm; margin: 4px 0; border-radius: 4px; }
-  footer { margin-top: 24px; color: #526077; font-size: .85em; break-inside: avoid; break-before: avoid; }
+  .total { break-before: avoid; }
+  .note { margin: 0 0 20px; color: #526077; font-size: .85em; }
 `;
 
-/** Renders a complete page that runs no script and loads nothing. `facts` is a list of `[term, value]` pairs. */
-export function renderPage({ title, subtitle, warning, facts, content, footer }) {
+/**
+ * Renders a complete page that runs no script and loads nothing. `facts` is a list of `[term, value]` pairs.
+ * `note` goes above the content, where it cannot be left alone on a last page.
+ */
+export function renderPage({ title, subtitle, warning, facts, note, content }) {
   const factItems = facts
     .filter(([, value]) => value)
     .map(([term, value]) => markup`<div><dt>${term}</dt><dd><bdi>${value}</bdi></dd></div>`);
@@ -39,7 +43,7 @@ export function renderPage({ title, subtitle, warning, facts, content, footer })
 <title>${title}</title><style>${STYLESHEET}</style></head><body>
 <header><h1>${title}</h1><span class="secondary">${subtitle}</span></header>
 ${warning && markup`<p class="warning">${warning}</p>`}
-<dl>${factItems}</dl>${content}<footer>${footer}</footer></body></html>`.source;
+<dl>${factItems}</dl><p class="note">${note}</p>${content}</body></html>`.source;
 }
 
 export function listPartyFacts({ tenantName, landlordName, unitLabel, addressLine }) {

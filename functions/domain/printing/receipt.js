@@ -28,6 +28,6 @@ export function renderReceipt({ payment, parties }) {
 ${payment.items.map((item) => renderRow(item.label, item.amountCents))}
 ${payment.surchargeCents > 0 && renderRow('Card surcharge', payment.surchargeCents)}
 ${renderRow('Total', payment.totalCents, 'total')}</tbody></table>`,
-    footer: `Issued by Porchlight. Amounts are in ${payment.currency}. Payment reference: ${payment.providerIntentId}`,
+    note: `Issued by Porchlight. Amounts are in ${payment.currency}. Payment reference: ${payment.providerIntentId}`,
   });
 }

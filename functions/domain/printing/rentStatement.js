@@ -6,11 +6,12 @@ import { listPartyFacts, renderPage } from './layout.js';
 
 /** `year` is null for the whole tenancy. `charges` and `payments` are the tenancy's full history. */
 export function renderRentStatement({ tenancy, charges, payments, year, parties, today }) {
-  const { openingCents, entries, closingCents } = buildLedger({ charges, payments, year });
+  const dueCharges = charges.filter((charge) => charge.dueDate <= today);
+  const { openingCents, entries, closingCents } = buildLedger({ charges: dueCharges, payments, year });
   const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
   const renderEntry = ({ date, label, detail, deltaCents, uncountedCents, balanceCents }) =>
     markup`<tr><td class="nowrap">${formatFullDate(date)}</td>
-<td><bdi>${label}</bdi>${uncountedCents && ` (${formatAmount(uncountedCents)}, not counted)`}${date > today && ' (not yet due)'}
+<td><bdi>${label}</bdi>${uncountedCents && ` (${formatAmount(uncountedCents)}, not counted)`}
 ${detail && markup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
 <td class="amount">${deltaCents > 0 && formatAmount(deltaCents)}</td>
 <td class="amount">${deltaCents < 0 && formatAmount(-deltaCents)}</td>
@@ -29,6 +30,6 @@ ${detail && markup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
     ],
     content: markup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
 ${renderBalance('Opening balance', openingCents)}${entries.map(renderEntry)}${renderBalance('Closing balance', closingCents, 'total')}</tbody></table>`,
-    footer: `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. Charges appear on their due date and payments on the day they cleared. A negative balance is rent paid ahead of its due date.`,
+    note: `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. Charges appear once they are due, and payments on the day they cleared. A negative balance is rent paid ahead of its due date.`,
   });
 }

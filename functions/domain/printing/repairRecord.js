@@ -45,6 +45,6 @@ export function renderRepairRecord({ request, categoryLabel, messages, photoData
     content: markup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
 ${request.photos.length > 0 && markup`<h2>Photos</h2>${request.photos.map(renderFigure)}`}
 <h2>History</h2><table><thead><tr><th>Time</th><th>From</th><th>Entry</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`,
-    footer: `Prepared from the tenant’s Porchlight account. Times were recorded by the server and are shown in the local time of the tenant’s phone (UTC${format(now, 'xxx')} when prepared). Request reference: ${request.id}`,
+    note: `Prepared from the tenant’s Porchlight account. Times were recorded by the server and are shown in the local time of the tenant’s phone (UTC${format(now, 'xxx')} when prepared). Request reference: ${request.id}`,
   });
 }

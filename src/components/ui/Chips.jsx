@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 export function Chips({ label, options, value, onChange, isGrid = false }) {
   const styles = useStyles(createStyles);
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" isWrapping>
+    <Row role="radiogroup" aria-label={label} gap="sm" isWrapping style={isGrid && styles.grid}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,6 +40,7 @@ const createStyles = (colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  grid: { justifyContent: 'center' },
   gridChip: { width: SIZES.touchTarget, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 });

@@ -71,6 +71,8 @@ const createStyles = (colors) => ({
   dialog: {
     width: '100%',
     maxWidth: 380,
+    borderWidth: 1,
+    borderColor: colors.border,
     gap: SPACING.xl,
     padding: SPACING.xl,
     borderRadius: RADII.sheet,

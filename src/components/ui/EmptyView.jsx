@@ -7,24 +7,32 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-/** A lit doorway that holds the state's icon. */
-function DoorwayIllustration({ icon, tone }) {
+/** A small house that holds the state's icon. */
+function StateIllustration({ icon, tone }) {
   const colors = useColors();
   const { fill, text } = colors.tones[tone];
   return (
     <View aria-hidden style={styles.illustration}>
       <Svg width={168} height={128} viewBox="0 0 168 128" style={StyleSheet.absoluteFill}>
         <Circle cx={84} cy={64} r={58} fill={fill} />
-        <Path d="M52 116V62a32 32 0 0 1 64 0v54z" fill={colors.card} stroke={text} strokeWidth={2} />
-        <Rect x={36} y={115} width={96} height={5} rx={2.5} fill={text} />
         <Path
-          d="M22 30l2.500 6.500L31 39l-6.500 2.500L22 48l-2.500-6.500L13 39l6.500-2.500z"
-          fill={colors.accent}
+          d="M46 114V62l38-30 38 30v52z"
+          fill={colors.card}
+          stroke={text}
+          strokeWidth={2}
+          strokeLinejoin="round"
         />
         <Path
-          d="M150 62l1.800 4.700 4.700 1.800-4.700 1.800L150 75l-1.800-4.700-4.700-1.800 4.700-1.800z"
-          fill={colors.accent}
+          d="M35 69l49-39 49 39M107 46V33"
+          fill="none"
+          stroke={text}
+          strokeWidth={6}
+          strokeLinecap="round"
+          strokeLinejoin="round"
         />
+        <Rect x={32} y={113} width={104} height={4} rx={2} fill={text} />
+        <Path d="M22 30l2.5 6.5L31 39l-6.5 2.5L22 48l-2.5-6.5L13 39l6.5-2.5z" fill={colors.accent} />
+        <Path d="M150 62l1.8 4.7 4.7 1.8-4.7 1.8L150 75l-1.8-4.7-4.7-1.8 4.7-1.8z" fill={colors.accent} />
         <Circle cx={138} cy={20} r={2.5} fill={colors.accent} />
       </Svg>
       <View>
@@ -38,7 +46,7 @@ function DoorwayIllustration({ icon, tone }) {
 export function EmptyView({ icon, tone = 'accent', title, message, children }) {
   return (
     <FadeIn style={styles.container}>
-      <DoorwayIllustration icon={icon} tone={tone} />
+      <StateIllustration icon={icon} tone={tone} />
       <Column gap="xs">
         <Text variant="heading" role="heading" isCentered>
           {title}
@@ -63,6 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxxl,
   },
-  illustration: { width: 168, height: 128, alignItems: 'center', paddingTop: 58 },
+  illustration: { width: 168, height: 128, alignItems: 'center', paddingTop: 63 },
   actions: { minWidth: 200, maxWidth: '100%' },
 });

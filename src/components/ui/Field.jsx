@@ -30,7 +30,10 @@ export function Field({ label, hint, error, children, ...props }) {
 
 export function useInputStyle({ isFocused, hasError }) {
   const styles = useStyles(createStyles);
-  return [styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox];
+  const colors = useColors();
+  const restingColor = isFocused ? colors.primary : colors.inputBorder;
+  const borderColor = hasError ? colors.tones.danger.text : restingColor;
+  return [styles.box, { borderColor }, isFocused && { boxShadow: `0 0 0 1px ${borderColor}` }];
 }
 
 export function TextField({
@@ -125,11 +128,9 @@ const createStyles = (colors) => ({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADII.card,
-    borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalidBox: { borderColor: colors.tones.danger.text },
+
   input: {
     flex: 1,
     minWidth: 0,

@@ -27,13 +27,11 @@ export function RecoveryCodes({ codes }) {
         shown again.
       </Text>
       <Card>
-        <Row isWrapping>
-          {codes.map((code) => (
-            <Text key={code} variant="amount" selectable isCentered style={{ flexGrow: 1, minWidth: '45%' }}>
-              {code}
-            </Text>
-          ))}
-        </Row>
+        {codes.map((code) => (
+          <Text key={code} variant="amount" selectable isCentered style={{ letterSpacing: 1.5 }}>
+            {code}
+          </Text>
+        ))}
       </Card>
       <Row isWrapping>
         <Button

@@ -1,5 +1,6 @@
 import { CodeEntry } from '../../components/CodeEntry';
-import { Button, Column, IconTile, Screen, Text } from '../../components/ui';
+import { Intro } from '../../components/Intro';
+import { Button, Screen } from '../../components/ui';
 import { useAppStores, useSession } from '../../context/AppContext';
 
 export default function CodeStepScreen() {
@@ -7,13 +8,11 @@ export default function CodeStepScreen() {
   const email = useSession((state) => state.user?.email);
   return (
     <Screen isRoot title="One more step" subtitle={email}>
-      <IconTile name="key-outline" size={56} />
-      <Column gap="xs">
-        <Text variant="title">Enter your code</Text>
-        <Text color="textSecondary">
-          Open your authenticator app and enter the 6 digits it shows for Porchlight.
-        </Text>
-      </Column>
+      <Intro
+        icon="key-outline"
+        title="Enter your code"
+        message="Your authenticator app shows 6 digits for Porchlight."
+      />
       <CodeEntry onSubmit={security.passCodeStep} />
       <Button label="Sign out" variant="plain" onPress={session.signOut} />
     </Screen>

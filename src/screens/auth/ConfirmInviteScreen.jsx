@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { fullNameSchema } from '../../../functions/domain/schemas';
 import { DetailRow } from '../../components/DetailRow';
-import { Button, EmptyView, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
+import { Intro } from '../../components/Intro';
+import { Button, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
 import { useAppStores, useSession, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -41,7 +42,7 @@ export default function ConfirmInviteScreen({ navigation, route }) {
       }
     >
       <ErrorBanner message={join.errorMessage} />
-      <EmptyView
+      <Intro
         icon="home-outline"
         title="Is this your home?"
         message="Your landlord has everything set up for you."

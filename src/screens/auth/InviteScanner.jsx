@@ -1,18 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
+import { Intro } from '../../components/Intro';
 import { Text } from '../../components/ui';
 import { useStyles } from '../../context/ThemeContext';
 import { RADII } from '../../theme/tokens';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
-/** Asks for the camera when it mounts, and renders nothing unless that is granted. */
+/** Asks for the camera when it mounts, and points to the manual field if that is denied. */
 export function InviteScanner({ onScan }) {
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const [permission] = useCameraPermissions({ request: true });
-  if (!permission?.granted) return null;
+  if (!permission) return null;
+  if (!permission.granted)
+    return (
+      <Intro
+        icon="keypad-outline"
+        title="Type your code"
+        message="It’s printed beside the QR code on your invite."
+      />
+    );
   return (
     <>
       <View accessible role="img" aria-label="Camera view for scanning the invite" style={styles.viewfinder}>

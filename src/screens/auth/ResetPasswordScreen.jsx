@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { emailSchema } from '../../../functions/domain/schemas';
-import { Button, EmptyView, ErrorBanner, Screen, Text } from '../../components/ui';
+import { Intro } from '../../components/Intro';
+import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -39,7 +40,11 @@ export default function ResetPasswordScreen({ navigation, route }) {
       title="Reset password"
       footer={<Button label="Send reset link" isBusy={send.isPending} onPress={submit} />}
     >
-      <Text color="textSecondary">We’ll email you a link to choose a new password.</Text>
+      <Intro
+        icon="mail-outline"
+        title="Forgot it?"
+        message="We’ll email you a link to choose a new password."
+      />
       <ErrorBanner message={send.errorMessage} />
       <EmailField form={form} onSubmit={submit} />
     </Screen>

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { currentPasswordSchema, emailSchema } from '../../../functions/domain/schemas';
-import { Banner, Button, Column, ErrorBanner, FormField, Screen, Text } from '../../components/ui';
+import { Intro } from '../../components/Intro';
+import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -29,10 +30,7 @@ export default function SignInScreen({ navigation, route }) {
         />
       }
     >
-      <Column gap="xs">
-        <Text variant="title">Welcome back</Text>
-        <Text color="textSecondary">Use the email you joined Porchlight with.</Text>
-      </Column>
+      <Intro icon="home-outline" title="Welcome back" message="Use the email you joined with." />
       {invite && (
         <Banner
           tone="accent"

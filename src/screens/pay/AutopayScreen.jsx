@@ -11,6 +11,7 @@ import {
   Sheet,
   showToast,
   SwitchRow,
+  Text,
   useConfirm,
 } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -109,12 +110,10 @@ function AutopayForm({ result, methods }) {
           message={latenessWarning}
         />
       )}
-      <Banner
-        tone="accent"
-        icon="notifications-outline"
-        message="We’ll tell you the amount 3 days ahead, and sooner if it changes."
-      />
       {autopay?.nextRunDate && !hasChanges && <SkipControl autopay={autopay} />}
+      <Text variant="secondary" isCentered>
+        We’ll tell you the amount 3 days ahead, and sooner if it changes.
+      </Text>
       <Sheet isOpen={isConsentOpen} title="Review autopay" onClose={() => setIsConsentOpen(false)}>
         <AutopayConsent
           settings={settings}

@@ -7,7 +7,7 @@ import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList }
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
-import { usePaymentSettings, useUnit, useUnpaidCharges } from '../../hooks/useHome';
+import { usePaymentMethods, usePaymentSettings, useUnit, useUnpaidCharges } from '../../hooks/useHome';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';
@@ -46,6 +46,7 @@ export default function PayScreen({ navigation }) {
   const results = [charges, paymentSettings, payments];
   const isReady = isLoaded(...results);
   const isOnlineEnabled = Boolean(paymentSettings.data?.onlineEnabled);
+  const hasMethods = usePaymentMethods().data?.length > 0;
   useMarkRead(({ kind }) => kind === 'payments');
 
   const header = isReady ? (
@@ -64,11 +65,13 @@ export default function PayScreen({ navigation }) {
       title="Pay"
       subtitle={`Rent and charges for ${unit?.label ?? 'your home'}`}
       action={
-        <HeaderButton
-          icon="wallet-outline"
-          label="Payment methods"
-          onPress={() => navigation.navigate('PaymentMethods')}
-        />
+        (isOnlineEnabled || hasMethods) && (
+          <HeaderButton
+            icon="wallet-outline"
+            label="Payment methods"
+            onPress={() => navigation.navigate('PaymentMethods')}
+          />
+        )
       }
     >
       <ScreenList

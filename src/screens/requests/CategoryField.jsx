@@ -42,7 +42,7 @@ export function CategoryField({ form }) {
 const createStyles = (colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '31.4%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -58,7 +58,7 @@ export function Composer({ requestId }) {
         />
         <TextInput
           aria-label="Message your manager"
-          placeholder="Message your manager"
+          placeholder="Write a message"
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
           multiline

@@ -34,7 +34,7 @@ function DayDivider({ record }) {
 function SystemMessage({ record }) {
   return (
     <Badge
-      label={`${record.body} · ${formatTime(record.createdAt)}`}
+      label={`${formatTime(record.createdAt)} · ${record.body}`}
       style={useStyles(createStyles).system}
     />
   );

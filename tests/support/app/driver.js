@@ -66,6 +66,32 @@ export function waitForSync() {
   return waitFor(() => expect([...new Set(liveQueryKeys.values())]).toEqual([true]));
 }
 
+/**
+ * Resolves to the first truthy result of `getResult`. A failing matcher would format the component tree on
+ * every poll, which starves the app's own network callbacks, so the screen is described only on timeout.
+ */
+export function waitUntil(description, getResult) {
+  const error = new Error(`Timed out waiting for ${description}`);
+  function describeTimeout() {
+    const texts = screen.queryAllByText(/\w/).map(({ props }) => props.children);
+    error.message += `\nOn screen: ${texts
+      .flat()
+      .filter((child) => typeof child === 'string')
+      .join(' | ')}`;
+    return error;
+  }
+  return waitFor(
+    () => {
+      const result = getResult();
+      if (!result) throw error;
+      return result;
+    },
+    { onTimeout: describeTimeout },
+  );
+}
+
+const hasText = (text) => screen.queryAllByText(text).length > 0;
+
 const escapePattern = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** A string matches a whole accessible name, or its first comma-separated part. */
@@ -76,10 +102,9 @@ export const queryControl = (name) => screen.queryAllByLabelText(toNamePattern(n
 
 /** Waits until the control exists and is enabled. */
 export function findControl(name) {
-  return waitFor(() => {
-    const control = screen.getAllByLabelText(toNamePattern(name)).at(-1);
-    expect(control).toBeEnabled();
-    return control;
+  return waitUntil(`an enabled control named ${name}`, () => {
+    const control = queryControl(name);
+    return !control?.props.accessibilityState?.disabled && control;
   });
 }
 
@@ -93,12 +118,12 @@ export async function fill(valuesByLabel) {
 }
 
 export async function expectText(...texts) {
-  for (const text of texts) expect((await screen.findAllByText(text)).length).toBeGreaterThan(0);
+  for (const text of texts) await waitUntil(`the text ${text}`, () => hasText(text));
 }
 
-export const expectNoText = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+export const expectNoText = (text) => waitUntil(`the text ${text} to disappear`, () => !hasText(text));
 
-export const findNativeView = (type) => waitFor(() => screen.UNSAFE_getByType(type));
+export const findNativeView = (type) => waitUntil(`a ${type}`, () => screen.UNSAFE_queryByType(type));
 
 export async function submitSignIn({ email, password }) {
   await press('Sign in');

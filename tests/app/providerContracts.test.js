@@ -1,0 +1,74 @@
+import { waitFor } from '@testing-library/react-native';
+import { describeTestCard, TEST_CARDS } from '../../dev/fakes/testCards';
+import { createTestServices, manager } from '../support/app/driver';
+import { addCacheFile } from '../support/app/phone';
+
+// The app side of any provider must pass these. `manager` holds the matching server side.
+
+let services;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+/** Operates the provider's sheet: enters `details`, or dismisses it for null. */
+const finishSheet = (details) => services.paymentGateway.sheetStore.getState().resolve(details);
+
+describe('MediaStore', () => {
+  const createPath = () => `tenants/contract/photos/${services.createId()}.jpg`;
+  const upload = (path) =>
+    services.mediaStore.upload({ uri: addCacheFile('photo'), mimeType: 'image/jpeg' }, path);
+
+  test('an upload downloads unchanged from its URL', async () => {
+    const path = createPath();
+    await upload(path);
+    expect(await (await fetch(await services.mediaStore.getUrl(path))).text()).toBe('photo');
+  });
+
+  test('a removed file is gone for the server too', async () => {
+    const { url } = await upload(createPath());
+    await services.mediaStore.remove(url);
+    expect(await manager.mediaStore.read(url)).toBeNull();
+  });
+});
+
+describe('PaymentGateway', () => {
+  test('a dismissed sheet resolves to null', async () => {
+    const result = services.paymentGateway.linkBank();
+    finishSheet(null);
+    expect(await result).toBeNull();
+  });
+
+  test('the app can confirm an intent that the server created for its card', async () => {
+    const card = services.paymentGateway.addCard();
+    finishSheet(describeTestCard(TEST_CARDS.credit));
+    const { intentId } = await manager.paymentGateway.createIntent({
+      ...(await card),
+      idempotencyKey: services.createId(),
+      amountCents: 100,
+      currency: 'USD',
+    });
+    await services.paymentGateway.confirm(intentId);
+    expect(await services.paymentGateway.getStatus(intentId)).toMatchObject({ status: 'succeeded' });
+  });
+});
+
+describe('PushService', () => {
+  const push = { title: 'Title', body: 'Body', channelId: 'repairs', data: { path: 'home' } };
+
+  test('a registered device receives a push', async () => {
+    const handler = jest.fn();
+    const unsubscribe = services.pushService.onReceive(handler);
+    await manager.pushService.send([{ token: await services.pushService.register() }], push);
+    await waitFor(() =>
+      expect(handler).toHaveBeenCalledWith(expect.objectContaining({ title: 'Title', data: push.data })),
+    );
+    unsubscribe();
+  });
+
+  test('an unregistered token is reported as dead', async () => {
+    const token = await services.pushService.register();
+    await services.pushService.unregister();
+    expect(await manager.pushService.send([{ token }], push)).toEqual({ deadTokens: [token] });
+  });
+});
