@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useDevice, useTenantStores } from '../context/AppContext';
-import { getTenanciesQuery } from '../services/queries';
-import { selectQueryData } from '../stores/queryStore';
+import { isServerUnreachable, selectQueryData } from '../stores/queryStore';
 
 const MAX_QUERY_LIMIT = 10_000;
 
@@ -32,7 +31,6 @@ export function usePagedQuery(query, { isEnabled = true, isExhaustive = false } 
 export function useIsOffline() {
   const { queries, uid } = useTenantStores();
   const isOnline = useDevice((state) => state.isOnline);
-  const { key } = getTenanciesQuery(uid);
-  const isUnreachable = useStore(queries, ({ entries }) => entries[key]?.status === 'unreachable');
+  const isUnreachable = useStore(queries, (state) => isServerUnreachable(state, uid));
   return !isOnline || isUnreachable;
 }

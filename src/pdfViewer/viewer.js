@@ -11,6 +11,7 @@ const OVERSAMPLING = 1.5;
 const container = document.querySelector('main');
 const chunks = [];
 let pdf = null;
+let reportedPageNumber = null;
 
 const postToApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
 const decodeBase64 = (base64) => Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
@@ -66,7 +67,9 @@ function reportPosition() {
   const readingLine = scrollRange > 0 ? (scrollY / scrollRange) * innerHeight : 0;
   const pages = [...container.children];
   const element = pages.find((page) => page.getBoundingClientRect().bottom >= readingLine) ?? pages.at(-1);
-  postToApp({ type: 'position', pageNumber: getPageNumber(element), pageCount: pdf.numPages });
+  if (getPageNumber(element) === reportedPageNumber) return;
+  reportedPageNumber = getPageNumber(element);
+  postToApp({ type: 'position', pageNumber: reportedPageNumber, pageCount: pdf.numPages });
 }
 
 async function openDocument() {

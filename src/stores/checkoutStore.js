@@ -1,4 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { applyTimeout } from '../services/timeout';
+
+// Long enough for a bank's own verification step.
+const CONFIRMATION_TIMEOUT_MS = 5 * 60_000;
 
 /**
  * Submits payments. A payment's id is stored before anything is sent and stays stored until the server
@@ -39,7 +43,9 @@ export function createCheckoutStore({ services, storage, callFunction }) {
       try {
         const { intentId } = await callFunction('createPaymentIntent', { ...input, paymentId });
         // Whatever the gateway answers here, only the server's own reading settles the payment.
-        await Promise.allSettled([services.paymentGateway.confirm(intentId)]);
+        await Promise.allSettled([
+          applyTimeout(services.paymentGateway.confirm(intentId), CONFIRMATION_TIMEOUT_MS),
+        ]);
       } catch (error) {
         if (error.code !== 'outcome-unknown') {
           await finishPayment(paymentId, 'not-started');

@@ -129,6 +129,10 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     const discardedItems =
       item.kind === 'request' ? store.getState().items.filter(({ requestId }) => requestId === id) : [item];
     await Promise.all(discardedItems.map(removeItem));
+    // Only an item with an unfinished upload is certain not to be on the server, with references to its photos.
+    const fileUrls = item.attachments.map(({ fileUrl }) => fileUrl);
+    if (!fileUrls.every(Boolean))
+      Promise.allSettled(fileUrls.filter(Boolean).map(services.mediaStore.remove));
     sendRequestItems(item.requestId);
   }
 

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
+import { getTenanciesQuery } from '../services/queries';
 import { getBackoffDelayMs } from './backoff';
 import { createQueryCache } from './queryCache';
 
@@ -12,6 +13,10 @@ function reuseUnchanged(previous, next) {
     dequal(previousById.get(record.id), record) ? previousById.get(record.id) : record,
   );
 }
+
+/** The tenancies query is watched for the whole session, so its listener stands for the connection. */
+export const isServerUnreachable = ({ entries }, uid) =>
+  entries[getTenanciesQuery(uid).key]?.status === 'unreachable';
 
 /** Returns a query's data, or undefined. A document that was never opened is served from any list that has it. */
 export function selectQueryData(entries, query) {

@@ -4,7 +4,7 @@ import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
 import { createOutboxStore } from './outboxStore';
 import { createPushStore } from './pushStore';
-import { createQueryStore } from './queryStore';
+import { createQueryStore, isServerUnreachable } from './queryStore';
 import { createUserStorage } from './userStorage';
 
 /** Creates the stores of one signed-in tenant. They read the phone at once and use the network after `start`. */
@@ -42,7 +42,20 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
   const checkout = createCheckoutStore({ services, storage: getStorage('payments'), callFunction });
   const push = createPushStore({ services, callFunction });
 
+  /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
+  async function resume() {
+    if (!isStarted) return;
+    queries.retryFailedQueries();
+    await Promise.all([outbox.sendAll(), checkout.checkUnknownPayments(), push.refreshPermission()]);
+  }
+
+  // With a weak signal the phone never reports a disconnection, so only Firestore shows that the server is back.
+  queries.subscribe((state, previousState) => {
+    if (isServerUnreachable(previousState, uid) && !isServerUnreachable(state, uid)) resume();
+  });
+
   return {
+    resume,
     uid,
     callFunction,
     userFiles,
@@ -59,13 +72,6 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
       outbox.start();
       checkout.checkUnknownPayments();
       push.start();
-    },
-
-    /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
-    async resume() {
-      if (!isStarted) return;
-      queries.retryFailedQueries();
-      await Promise.all([outbox.sendAll(), checkout.checkUnknownPayments(), push.refreshPermission()]);
     },
 
     stop() {

@@ -86,6 +86,17 @@ test('R4: with a connection but no Firestore, a request says Not sent yet and ca
   expect(await findControl('Try again')).not.toBeBusy();
 });
 
+test('a request whose photo failed on a weak signal sends by itself when the server answers again', async () => {
+  const { tenancyId } = await openHome();
+  phone.blockedRequests = /google\.firestore|uploadMedia/;
+  await restartApp();
+  await sendRequest({ photoCount: 1 });
+  await findControl('Retry photo 1');
+  await expectText(/^Sends when you’re online/);
+  phone.blockedRequests = null;
+  expect(await waitForRecords('maintenanceRequests', { tenancyId })).toHaveLength(1);
+});
+
 test('messages written under an unsent request follow it in order', async () => {
   const { tenancyId } = await openHome();
   setConnected(false);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { calculateQuote } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatPaymentMethod } from '../../../functions/domain/payments';
@@ -72,12 +72,20 @@ export default function PaymentMethodsScreen({ navigation, route }) {
   const openReview = (methodId) =>
     navigation.navigate('ReviewPayment', { chargeIds, methodId }, { pop: true });
 
+  // Review reads the method from its listener, which can deliver it after the callable has answered.
+  const [addedMethodId, setAddedMethodId] = useState(null);
+  const isAddedMethodListed = methods.data?.some(({ id }) => id === addedMethodId);
+  const reviewAddedMethod = useEffectEvent(() => openReview(addedMethodId));
+  useEffect(() => {
+    if (isAddedMethodListed) reviewAddedMethod();
+  }, [isAddedMethodListed]);
+
   const add = useAction(
     async (openProviderSheet) => {
       const result = await openProviderSheet();
       if (!result) return;
       const { methodId } = await callFunction('addPaymentMethod', result);
-      if (chargeIds) openReview(methodId);
+      if (chargeIds) setAddedMethodId(methodId);
       else showToast('Payment method added');
     },
     { isErrorInline: true, messages: ADD_MESSAGES },

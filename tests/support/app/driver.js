@@ -74,11 +74,12 @@ export function waitUntil(description, getResult) {
   const error = new Error(`Timed out waiting for ${description}`);
   function describeTimeout() {
     const texts = screen.queryAllByText(/\w/).map(({ props }) => props.children);
-    error.message += `\nOn screen: ${texts
-      .flat()
-      .filter((child) => typeof child === 'string')
-      .join(' | ')}`;
-    return error;
+    return new Error(
+      `${error.message}\nOn screen: ${texts
+        .flat()
+        .filter((child) => typeof child === 'string')
+        .join(' | ')}`,
+    );
   }
   return waitFor(
     () => {

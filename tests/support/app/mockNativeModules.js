@@ -66,7 +66,10 @@ jest.mock('expo-print', () => ({ printToFileAsync: async ({ html }) => ({ uri: m
 jest.mock('expo-asset', () => ({
   Asset: { loadAsync: async () => [{ localUri: mockAddCacheFile('<html>') }] },
 }));
-jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: require('../../../app.json').expo },
+}));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));

@@ -1,35 +1,77 @@
-import NodeXmlHttpRequest from 'xhr2';
 import { phone } from './phone';
 
-const isBlocked = (url) => !phone.isConnected || Boolean(phone.blockedRequests?.test(url));
+async function fetchFromPhone(url, options = {}) {
+  phone.requestedUrls.push(url);
+  if (phone.stalledRequests?.test(url)) await new Promise(() => {});
+  if (!phone.isConnected || phone.blockedRequests?.test(url)) throw new TypeError('Network request failed');
+  // Each phone has its own address, as the invite rate limit sees it.
+  const response = await globalThis.nodeFetch(url, {
+    ...options,
+    headers: { ...options.headers, 'X-Forwarded-For': phone.address },
+  });
+  if (phone.lostResponses?.test(url)) throw new TypeError('Network request failed');
+  return response;
+}
+
+const READY_STATES = { opened: 1, loading: 3, done: 4 };
+
+/**
+ * Like React Native's, this exposes `responseText` while it is still arriving. Firestore streams its snapshots
+ * that way, and stalls for seconds on an implementation that waits for the end of the response.
+ */
+class StreamingXmlHttpRequest {
+  status = 0;
+  responseText = '';
+  responseType = '';
+  withCredentials = false;
+  upload = {};
+  requestHeaders = {};
+  responseHeaders = new Map();
+  controller = new AbortController();
+
+  open(method, url) {
+    Object.assign(this, { method, url, readyState: READY_STATES.opened });
+  }
+  setRequestHeader(name, value) {
+    this.requestHeaders[name] = value;
+  }
+  getResponseHeader = (name) => this.responseHeaders.get(name) ?? null;
+  getAllResponseHeaders = () => [...this.responseHeaders].map((header) => header.join(': ')).join('\r\n');
+  abort = () => this.controller.abort();
+
+  setReadyState(readyState) {
+    this.readyState = readyState;
+    if (!this.controller.signal.aborted) this.onreadystatechange?.();
+  }
+
+  async send(body) {
+    const { method, requestHeaders: headers, controller } = this;
+    try {
+      const response = await fetchFromPhone(this.url, {
+        method,
+        headers,
+        body: body || undefined,
+        signal: controller.signal,
+      });
+      Object.assign(this, { status: response.status, responseHeaders: response.headers });
+      const decoder = new TextDecoder();
+      for await (const chunk of response.body) {
+        this.responseText += decoder.decode(chunk, { stream: true });
+        this.setReadyState(READY_STATES.loading);
+      }
+    } catch {
+      this.status = 0;
+    }
+    this.setReadyState(READY_STATES.done);
+    (this.status === 0 ? this.onerror : this.onload)?.();
+  }
+}
 
 /** Gives the sandbox a real network that follows the phone's state. */
 export function installNetwork() {
-  globalThis.self = globalThis;
-
-  globalThis.fetch = async (url, options = {}) => {
-    phone.requestedUrls.push(url);
-    if (phone.stalledRequests?.test(url)) await new Promise(() => {});
-    if (isBlocked(url)) throw new TypeError('Network request failed');
-    // Each phone has its own address, as the invite rate limit sees it.
-    const response = await globalThis.nodeFetch(url, {
-      ...options,
-      headers: { ...options.headers, 'X-Forwarded-For': phone.address },
-    });
-    if (phone.lostResponses?.test(url)) throw new TypeError('Network request failed');
-    return response;
-  };
-
-  globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
-    open(method, url, ...parameters) {
-      phone.requestedUrls.push(url);
-      // Nothing listens on loopback port 1, so the request fails as it would with no signal.
-      super.open(method, isBlocked(url) ? 'http://127.0.0.1:1/' : url, ...parameters);
-    }
-
-    send(body) {
-      // xhr2 warns when a GET has an empty body.
-      super.send(body || null);
-    }
-  };
+  Object.assign(globalThis, {
+    self: globalThis,
+    fetch: fetchFromPhone,
+    XMLHttpRequest: StreamingXmlHttpRequest,
+  });
 }
