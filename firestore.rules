@@ -43,7 +43,7 @@ service cloud.firestore {
       return hasAccess() && propertyId in getAccount().propertyIds;
     }
 
-    // The app reads a document by id before it exists: an outbox retry, a payment, a receipt.
+    // The app reads a document by id before it exists: a new request, an unknown payment. A link can also name a removed one.
     function isMissingDocument() {
       return hasAccess() && resource == null;
     }
@@ -168,7 +168,7 @@ service cloud.firestore {
     }
 
     match /autopays/{tenancyId} {
-      allow get: if ownsTenancy(tenancyId);
+      allow read: if ownsTenancy(resource.data.tenancyId);
     }
 
     match /documents/{documentId} {
@@ -177,7 +177,7 @@ service cloud.firestore {
     }
 
     match /insurancePolicies/{tenancyId} {
-      allow get: if ownsTenancy(tenancyId);
+      allow read: if ownsTenancy(resource.data.tenancyId);
     }
 
     match /notifications/{notificationId} {

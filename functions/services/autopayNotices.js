@@ -3,7 +3,7 @@ import { formatMoney } from '../domain/money.js';
 import { formatPaymentMethod } from '../domain/payments.js';
 import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
 import { CHANGED_AMOUNT_NOTICE_DAYS, REGULAR_NOTICE_DAYS } from './autopayFields.js';
-import { readNextDebit } from './autopayRuns.js';
+import { quoteNextDebit, readUnpaidCharges } from './autopayRuns.js';
 import { processDueRecords, readDocument } from './firestore.js';
 import { readHome, readPaymentSettings } from './homes.js';
 import { notifyTenancy } from './notifications.js';
@@ -26,7 +26,12 @@ export async function sendAutopayNotice(context, home, autopay) {
   );
   if (daysAhead > CHANGED_AMOUNT_NOTICE_DAYS) return;
   const paymentSettings = await readPaymentSettings(context, property.id);
-  const { quote, method, isOverLimit } = await readNextDebit(context, { autopay, paymentSettings });
+  const unpaidCharges = await readUnpaidCharges(context, [tenancy.id]);
+  const { quote, method, isOverLimit } = await quoteNextDebit(context, {
+    autopay,
+    paymentSettings,
+    unpaidCharges,
+  });
   const isRegularNotice = daysAhead <= REGULAR_NOTICE_DAYS;
   const previousCents = autopay.lastDebitCents ?? autopay.consent.baseCents + autopay.consent.surchargeCents;
   if (quote.totalCents === 0 || (!isRegularNotice && quote.totalCents === previousCents)) return;

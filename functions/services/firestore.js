@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 
-const PAGE_SIZE = 100;
+// A page's ids fit one `in` filter, which takes at most 30 values.
+const PAGE_SIZE = 30;
 
 export const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 
@@ -12,6 +13,12 @@ export async function readDocument(reference, transaction) {
 
 export async function readQuery(query, transaction) {
   return (await (transaction ? transaction.get(query) : query.get())).docs.map(toRecord);
+}
+
+/** Resolves to one record, or null, for each of `ids`. */
+export async function readDocuments(collection, ids, transaction) {
+  if (ids.length === 0) return [];
+  return (await transaction.getAll(...ids.map((id) => collection.doc(id)))).map(toRecord);
 }
 
 /** Derives a document id from a value that may be long or contain slashes. */
@@ -26,26 +33,32 @@ async function* readPages(query) {
   }
 }
 
-/** Calls `processRecord` for every result. A failure does not stop the others; it is logged and rethrown at the end. */
-export async function processQuery(query, processRecord) {
+/**
+ * Calls `processRecord(record, pageData)` for every result, where `pageData` is what `readPageData(ids)` read
+ * once for the record's page. A failure does not stop the others; it is logged and rethrown at the end.
+ */
+export async function processQuery(query, processRecord, readPageData) {
   const errors = [];
-  const processSnapshot = async (snapshot) => {
+  const processSnapshot = async (snapshot, pageData) => {
     try {
-      await processRecord(toRecord(snapshot));
+      await processRecord(toRecord(snapshot), pageData);
     } catch (error) {
       logger.error(`Processing ${snapshot.ref.path} failed`, error);
       errors.push(error);
     }
   };
-  for await (const page of readPages(query)) await Promise.all(page.map(processSnapshot));
+  for await (const page of readPages(query)) {
+    const pageData = await readPageData?.(page.map(({ id }) => id));
+    await Promise.all(page.map((snapshot) => processSnapshot(snapshot, pageData)));
+  }
   if (errors.length > 0) throw new AggregateError(errors, `Processing failed for ${errors.length} documents`);
 }
 
 /** Processes each document whose timestamp `fieldName` has passed, including those that an earlier run missed. */
-export function processDueRecords(context, { collectionName, fieldName }, processRecord) {
+export function processDueRecords(context, { collectionName, fieldName, readPageData }, processRecord) {
   const query = context.firestore
     .collection(collectionName)
     .where(fieldName, '<=', context.getCurrentTime())
     .orderBy(fieldName);
-  return processQuery(query, processRecord);
+  return processQuery(query, processRecord, readPageData);
 }

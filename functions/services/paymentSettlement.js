@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { applyPaidCents } from '../domain/charges.js';
 import { getNextPaymentStatus } from '../domain/payments.js';
 import { getZonedDate } from '../domain/timeZone.js';
-import { processDueRecords, readDocument, toRecord } from './firestore.js';
+import { processDueRecords, readDocument, readDocuments } from './firestore.js';
 
 const DEFAULT_FAILURE_REASON = 'The payment was not completed.';
 
@@ -43,14 +43,14 @@ function applyReading({ firestore, getCurrentTime }, paymentId, reading) {
     const payment = await readDocument(reference, transaction);
     const nextStatus = getNextPaymentStatus(payment.status, reading.status);
     if (nextStatus && nextStatus !== 'processing') {
-      const snapshots = await transaction.getAll(
-        ...payment.chargeIds.map((id) => firestore.doc(`charges/${id}`)),
-      );
-      snapshots.forEach((snapshot, index) => {
-        const charge = toRecord(snapshot);
+      const charges = await readDocuments(firestore.collection('charges'), payment.chargeIds, transaction);
+      charges.forEach((charge, index) => {
         const { amountCents } = payment.items[index];
         if (charge)
-          transaction.update(snapshot.ref, getChargeChanges({ payment, nextStatus, charge, amountCents }));
+          transaction.update(
+            firestore.doc(`charges/${charge.id}`),
+            getChargeChanges({ payment, nextStatus, charge, amountCents }),
+          );
       });
     }
     const changes = {

@@ -1,6 +1,6 @@
 import { calculateQuote, isChargePayable } from '../domain/charges.js';
 import { AppError } from '../domain/errors.js';
-import { readDocument, toRecord } from './firestore.js';
+import { readDocument, readDocuments } from './firestore.js';
 import { readOwnHome, readPaymentSettings } from './homes.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
@@ -15,8 +15,7 @@ async function readOwnPayment({ firestore }, caller, paymentId, transaction) {
 }
 
 async function readPayableCharges({ firestore }, transaction, { tenancyId, chargeIds }) {
-  const references = chargeIds.map((chargeId) => firestore.doc(`charges/${chargeId}`));
-  const charges = (await transaction.getAll(...references)).map(toRecord);
+  const charges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
   const index = charges.findIndex((charge) => charge?.tenancyId !== tenancyId || !isChargePayable(charge));
   if (index >= 0) throw new AppError('charge-unavailable', `Charge ${chargeIds[index]} is not payable`);
   return charges;

@@ -1,6 +1,8 @@
 import { useTenancy, useTenantStores } from '../context/AppContext';
 import {
+  getAutopayQuery,
   getDocumentQuery,
+  getInsurancePolicyQuery,
   getLatestRentQuery,
   getPaymentMethodsQuery,
   getUnpaidChargesQuery,
@@ -28,9 +30,15 @@ export const useLatestRent = () => useQuery(getLatestRentQuery(useTenancy().id))
 
 export const usePaymentMethods = () => useQuery(getPaymentMethodsQuery(useTenantStores().uid));
 
-export const useAutopay = () => useQuery(getDocumentQuery('autopays', useTenancy().id));
+/** `data` is the query's only result, or null if it has none. */
+function useOptionalRecord(query) {
+  const result = useQuery(query);
+  return { ...result, data: result.data && (result.data[0] ?? null) };
+}
 
-export const useInsurancePolicy = () => useQuery(getDocumentQuery('insurancePolicies', useTenancy().id));
+export const useAutopay = () => useOptionalRecord(getAutopayQuery(useTenancy().id));
+
+export const useInsurancePolicy = () => useOptionalRecord(getInsurancePolicyQuery(useTenancy().id));
 
 /** Returns the names that head a record or a payment. */
 export function useParties() {

@@ -79,6 +79,13 @@ export const getLatestRentQuery = (tenancyId) =>
     limit: 1,
   });
 
+export const getAutopayQuery = (tenancyId) => createTenancyQuery('autopays', tenancyId, {});
+
+export const getInsurancePolicyQuery = (tenancyId) => createTenancyQuery('insurancePolicies', tenancyId, {});
+
+export const getReceiptQuery = (tenancyId, paymentId) =>
+  createTenancyQuery('documents', tenancyId, { filters: [['paymentId', '==', paymentId]] });
+
 export const getAllChargesQuery = (tenancyId) => createTenancyQuery('charges', tenancyId, {});
 
 export const getPaymentsQuery = (tenancyId) =>

@@ -65,11 +65,9 @@ describe.each(Object.entries(getOwnedDocuments('owner')))('%s', (path, data) => 
 });
 
 describe.each([
-  ...['maintenanceRequests', 'charges', 'payments', 'documents'].map((name) => [
-    name,
-    'tenancyId',
-    'owner-tenancy',
-  ]),
+  ...['maintenanceRequests', 'charges', 'payments', 'documents', 'autopays', 'insurancePolicies'].map(
+    (name) => [name, 'tenancyId', 'owner-tenancy'],
+  ),
   ...['tenancies', 'paymentMethods', 'notifications'].map((name) => [name, 'tenantId', 'owner']),
 ])('querying %s by %s', (name, field, value) => {
   test.each([

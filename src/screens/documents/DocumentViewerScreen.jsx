@@ -110,23 +110,15 @@ export default function DocumentViewerScreen({ route }) {
   const result = useQuery(getDocumentQuery('documents', documentId));
   useMarkRead(({ path }) => path === `documents/${documentId}`);
   if (result.data) return <DocumentView document={result.data} />;
-
-  const missingState = documentId.startsWith('receipt-')
-    ? {
-        icon: 'receipt-outline',
-        title: 'Your receipt is being prepared',
-        message: 'It will appear here, and in Documents, as soon as it’s ready.',
-      }
-    : {
-        icon: 'search-outline',
-        tone: 'neutral',
-        title: 'This document isn’t here',
-        message: 'It may have been removed. Your other documents are on the Documents tab.',
-      };
   return (
     <Screen title="Document">
       {result.data === null ? (
-        <EmptyView {...missingState} />
+        <EmptyView
+          icon="search-outline"
+          tone="neutral"
+          title="This document isn’t here"
+          message="It may have been removed. Your other documents are on the Documents tab."
+        />
       ) : (
         <QueryPlaceholder results={[result]} shapes={['page']} />
       )}

@@ -27,8 +27,7 @@ function ShareRecordButton({ request }) {
 }
 
 /** Keeps the last queued version on screen between the outbox's removal of it and its first snapshot. */
-function useQueuedRequest(requestId) {
-  const [item] = useOutboxItems(({ id }) => id === requestId);
+function useQueuedRequest(item) {
   const [lastItem, setLastItem] = useState(item);
   if (item && item !== lastItem) setLastItem(item);
   return lastItem && toQueuedRequest(lastItem);
@@ -37,8 +36,9 @@ function useQueuedRequest(requestId) {
 export default function RequestDetailScreen({ route }) {
   const { requestId } = route.params;
   const isActive = useTenancy().status === 'active';
-  const result = useQuery(getDocumentQuery('maintenanceRequests', requestId));
-  const queuedRequest = useQueuedRequest(requestId);
+  const [outboxItem] = useOutboxItems(({ id }) => id === requestId);
+  const result = useQuery(getDocumentQuery('maintenanceRequests', requestId), { isWatched: !outboxItem });
+  const queuedRequest = useQueuedRequest(outboxItem);
   const request = result.data ?? queuedRequest;
   useMarkRead(({ path }) => path === `requests/${requestId}`);
 

@@ -79,7 +79,7 @@ function ThreadPlaceholder({ isLoading }) {
 export function Thread({ request, requestResult }) {
   const isOffline = useIsOffline();
   // The rules read the parent request, so its messages cannot be watched until it is on the server.
-  const result = usePagedQuery(getMessagesQuery(request.id), { isEnabled: !request.isQueued });
+  const result = usePagedQuery(getMessagesQuery(request.id), { isWatched: !request.isQueued });
   const messages = result.data ?? NO_MESSAGES;
   const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
   const rows = useMemo(() => buildThreadRows(messages, queuedItems), [messages, queuedItems]);
