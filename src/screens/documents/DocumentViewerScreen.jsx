@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
-import { QueryPlaceholder } from '../../components/QueryStates';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
   Button,
   EmptyView,
@@ -111,17 +111,12 @@ export default function DocumentViewerScreen({ route }) {
   useMarkRead(({ path }) => path === `documents/${documentId}`);
   if (result.data) return <DocumentView document={result.data} />;
   return (
-    <Screen title="Document">
-      {result.data === null ? (
-        <EmptyView
-          icon="search-outline"
-          tone="neutral"
-          title="This document isn’t here"
-          message="It may have been removed. Your other documents are on the Documents tab."
-        />
-      ) : (
-        <QueryPlaceholder results={[result]} shapes={['page']} />
-      )}
-    </Screen>
+    <RecordPlaceholder
+      result={result}
+      title="Document"
+      recordName="document"
+      tabName="Documents"
+      shapes={['page']}
+    />
   );
 }

@@ -2,8 +2,9 @@ import { formatFullDate, toCalendarDate } from '../../../functions/domain/calend
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
 import { DetailRow } from '../../components/DetailRow';
-import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import { Badge, Banner, EmptyView, RowGroup, Screen } from '../../components/ui';
+import { StaleBanner } from '../../components/QueryStates';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { Badge, Banner, RowGroup, Screen } from '../../components/ui';
 import { useQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getDocumentQuery } from '../../services/queries';
@@ -26,18 +27,13 @@ export default function PaymentDetailScreen({ route }) {
 
   if (!payment) {
     return (
-      <Screen title="Payment details">
-        {payment === null ? (
-          <EmptyView
-            icon="search-outline"
-            tone="neutral"
-            title="This payment isn’t here"
-            message="Your payments are listed on the Pay tab."
-          />
-        ) : (
-          <QueryPlaceholder results={[result]} shapes={['balance', 'row', 'row']} />
-        )}
-      </Screen>
+      <RecordPlaceholder
+        result={result}
+        title="Payment details"
+        recordName="payment"
+        tabName="Pay"
+        shapes={['balance', 'row', 'row']}
+      />
     );
   }
   const state = getPaymentState(payment);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { QueryPlaceholder } from '../../components/QueryStates';
-import { EmptyView, HeaderButton, Screen, ScreenFrame } from '../../components/ui';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { HeaderButton, ScreenFrame } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useParties } from '../../hooks/useHome';
@@ -44,18 +44,13 @@ export default function RequestDetailScreen({ route }) {
 
   if (!request) {
     return (
-      <Screen title="Request">
-        {result.data === null ? (
-          <EmptyView
-            icon="search-outline"
-            tone="neutral"
-            title="This request isn’t here"
-            message="It may have been removed. Your other requests are on the Requests tab."
-          />
-        ) : (
-          <QueryPlaceholder results={[result]} shapes={['row', 'balance', 'bubble']} />
-        )}
-      </Screen>
+      <RecordPlaceholder
+        result={result}
+        title="Request"
+        recordName="request"
+        tabName="Requests"
+        shapes={['row', 'balance', 'bubble']}
+      />
     );
   }
   return (
