@@ -67,10 +67,11 @@ export async function startEmulators(profile, addCleanup, { host = LOOPBACK_HOST
   child.stderr.pipe(log);
 
   await new Promise((resolve, reject) => {
-    const fail = () => reject(new SetupError(`The Firebase emulators did not start. See ${logPath}.`));
-    child.on('exit', fail);
+    const rejectStartup = () =>
+      reject(new SetupError(`The Firebase emulators did not start. See ${logPath}.`));
+    child.on('exit', rejectStartup);
     createInterface({ input: child.stdout }).on('line', (line) => {
-      if (line.includes('Failed to load function definition')) fail();
+      if (line.includes('Failed to load function definition')) rejectStartup();
       if (line.includes('All emulators ready')) resolve();
     });
   });

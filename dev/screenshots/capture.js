@@ -32,7 +32,7 @@ function waitForLayout(page) {
   }, SETTLING_FRAME_COUNT);
 }
 
-/** Returns `capture(name)`, which writes the page's current state in every variant. */
+/** Returns `captureState(name)`, which writes the page's current state in every variant. */
 export async function createCapture(page, outputDirectory) {
   const session = await page.context().newCDPSession(page);
 

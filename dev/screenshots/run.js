@@ -20,7 +20,7 @@ import * as repairScenes from './scenes/repairs.js';
 import * as stateScenes from './scenes/states.js';
 
 // Usage: npm run screenshots [-- <pattern>], where the pattern selects scenes by name.
-// Scenes share the seeded building, so those that only look run before those that change it.
+// Scenes share the seeded building, so the modules that only look run before those that change it.
 const SCENES = {
   ...joiningScenes,
   ...stateScenes,
@@ -43,9 +43,9 @@ async function runScene(browser, [name, scene], fixtures) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error));
   try {
-    const capture = await createCapture(page, outputDirectory);
+    const captureState = await createCapture(page, outputDirectory);
     await page.goto(getPreviewUrl(profile));
-    await scene({ ...fixtures, app: createAppDriver(page), capture });
+    await scene({ ...fixtures, app: createAppDriver(page), captureState });
   } catch (error) {
     errors.push(error);
     await page.screenshot({ path: join(outputDirectory, `failed-${name}.png`) });

@@ -9,7 +9,7 @@ const DEFINITIONS = `<defs>
 <radialGradient id="shade" r=".75"><stop offset=".55" stop-opacity="0"/><stop offset="1" stop-opacity=".5"/></radialGradient>
 <filter id="blur"><feGaussianBlur stdDeviation="9"/></filter></defs>`;
 
-const repeat = (count, draw) => Array.from({ length: count }, (value, index) => draw(index)).join('');
+const repeatDrawing = (count, draw) => Array.from({ length: count }, (value, index) => draw(index)).join('');
 const drawDrop = (x, y, scale) =>
   `<path transform="translate(${x} ${y}) scale(${scale})" d="M0-22C10-6 14 0 14 8a14 14 0 0 1-28 0c0-8 4-14 14-30z" fill="#9fd4f5" stroke="#fff" stroke-width="2"/>`;
 
@@ -21,14 +21,14 @@ const DRAWINGS = {
 <rect x="308" y="130" width="84" height="34" rx="6" fill="url(#pipe)"/><rect x="308" y="256" width="84" height="34" rx="6" fill="url(#pipe)"/>
 ${drawDrop(422, 418, 1)}${drawDrop(422, 474, 0.7)}<ellipse cx="425" cy="535" rx="170" ry="32" fill="#7fa9bd" opacity=".75"/><ellipse cx="425" cy="532" rx="60" ry="10" fill="none" stroke="#fff" stroke-width="3" opacity=".7"/>`,
   wetCabinet: `<rect width="800" height="600" fill="#c7a87c"/><rect width="800" height="220" fill="url(#wood)"/>
-${repeat(5, (index) => `<path d="M0 ${270 + index * 70}h800" stroke="#a98a5f" stroke-width="3"/>`)}
+${repeatDrawing(5, (index) => `<path d="M0 ${270 + index * 70}h800" stroke="#a98a5f" stroke-width="3"/>`)}
 <path d="M120 400c40-90 200-80 300-70s260 20 250 110-190 110-310 100S90 490 120 400z" fill="#5f4526" opacity=".6" filter="url(#blur)"/>
 <path d="M300 170h230l-26 250c-50 30-130 30-178 0z" fill="#3f7fbf"/><ellipse cx="415" cy="170" rx="115" ry="34" fill="#2c5f94" stroke="#79aee0" stroke-width="8"/>
 <ellipse cx="415" cy="180" rx="92" ry="20" fill="#9fd4f5"/>${drawDrop(415, 80, 1)}`,
   radiator: `<rect width="800" height="600" fill="#cfd8d2"/><rect y="520" width="800" height="80" fill="#8d6b48"/><rect y="490" width="800" height="34" fill="#f4f2ec"/>
 <rect x="150" y="-20" width="500" height="130" fill="#dbeaf6" stroke="#f4f2ec" stroke-width="22"/>
 <rect x="150" y="215" width="540" height="26" fill="#b3b0a7"/><rect x="150" y="430" width="540" height="26" fill="#b3b0a7"/>
-${repeat(9, (index) => `<rect x="${140 + index * 58}" y="180" width="48" height="310" rx="24" fill="url(#enamel)"/>`)}
+${repeatDrawing(9, (index) => `<rect x="${140 + index * 58}" y="180" width="48" height="310" rx="24" fill="url(#enamel)"/>`)}
 <rect x="684" y="430" width="20" height="110" fill="#b87346"/><rect x="672" y="380" width="44" height="60" rx="10" fill="url(#enamel)"/>`,
 };
 

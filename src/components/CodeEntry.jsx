@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useServices } from '../context/AppContext';
 import { useStyles } from '../context/ThemeContext';
 import { useAction } from '../hooks/useAction';
 import { RADII, SPACING } from '../theme/tokens';
 import { formatCountdown } from '../utils/dates';
-import { Banner, Button, Column, ErrorBanner, Row, Text, TextField } from './ui';
+import { Banner, Button, Column, ErrorBanner, RevealFieldContext, Row, Text, TextField } from './ui';
 
 const CODE_LENGTH = 6;
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (value, index) => index);
@@ -13,8 +13,10 @@ const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (value, index) => inde
 /** One input drawn as six boxes, so that paste and autofill fill them all. */
 function CodeBoxes({ value, onChange }) {
   const styles = useStyles(createStyles);
+  const revealField = use(RevealFieldContext);
+  const boxesRef = useRef(null);
   return (
-    <View>
+    <View ref={boxesRef} collapsable={false}>
       <Row aria-hidden gap="sm">
         {DIGIT_INDEXES.map((index) => (
           <View key={index} style={[styles.box, index === value.length && styles.activeBox]}>
@@ -30,6 +32,8 @@ function CodeBoxes({ value, onChange }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         caretHidden
+        onFocus={() => revealField(boxesRef.current)}
+        onBlur={() => revealField(null)}
         style={styles.input}
       />
     </View>

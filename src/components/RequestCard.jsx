@@ -30,7 +30,7 @@ function describePreview({ lastMessage }, unsentCount, unreadCount) {
   return unreadCount > 0 ? { lead: 'New', text: 'The status changed' } : null;
 }
 
-export const RequestCard = memo(function RequestCard({ request, style }) {
+export const RequestCard = memo(function RequestCard({ request }) {
   const navigation = useNavigation();
   const now = useNow();
   const delivery = useDelivery(request.id);
@@ -53,7 +53,6 @@ export const RequestCard = memo(function RequestCard({ request, style }) {
     <Card
       label={`${describeRow(content)}${unreadCount > 0 ? `, ${unreadCount} unread` : ''}`}
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
-      style={style}
     >
       <RowContent icon={icon} tone={tone} {...content} />
       {!request.isQueued && !isClosed && <StageBar status={request.status} />}

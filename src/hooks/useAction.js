@@ -12,7 +12,7 @@ export function useAction(action, { isErrorInline = false, messages } = {}) {
   const isRunning = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
 
-  async function run(...parameters) {
+  async function runAction(...parameters) {
     if (isRunning.current) return;
     isRunning.current = true;
     setState({ isPending: true, error: null });
@@ -30,7 +30,7 @@ export function useAction(action, { isErrorInline = false, messages } = {}) {
 
   return {
     ...state,
-    run,
+    run: runAction,
     errorMessage: state.error && getErrorMessage(state.error, messages),
     clearError: () => setState((current) => ({ ...current, error: null })),
   };

@@ -12,11 +12,11 @@ const DISCARD_PROMPT = {
 /** Asks before the back button or gesture leaves the screen. Returns a function that leaves without asking. */
 export function useLeaveGuard(isActive, prompt = DISCARD_PROMPT) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isLeaving = useRef(false);
 
   usePreventRemove(isActive, async ({ data }) => {
-    if (isLeaving.current || (await confirm(prompt))) navigation.dispatch(data.action);
+    if (isLeaving.current || (await askConfirmation(prompt))) navigation.dispatch(data.action);
   });
 
   return function leaveScreen() {

@@ -5,6 +5,7 @@ export function startCrashReporter(apiKey) {
   let uid;
   const client = Bugsnag.start({
     apiKey,
+    logger: null,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     onError(event) {

@@ -32,14 +32,14 @@ export function createAppStores(services) {
     if (isOnline === device.getState().isOnline) return;
     device.setState({ isOnline });
     services.database.setOnline(isOnline);
-    if (isOnline) session.resume();
+    if (isOnline) session.resumeWork();
   }
 
   function handleAppState(appState) {
     device.setState({ isForeground: appState === 'active' });
     if (appState !== 'active') return;
     updateClock();
-    session.resume();
+    session.resumeWork();
   }
 
   return {

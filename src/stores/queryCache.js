@@ -6,11 +6,11 @@ const MAX_ENTRY_COUNT = 150;
 const MAX_TOTAL_CHARACTERS = 1_000_000;
 
 function parseStoredEntry({ collectionName, data, updatedAt }) {
-  const parse = (record) => parseRecord(collectionName, record);
+  const parseCachedRecord = (record) => parseRecord(collectionName, record);
   return {
     collectionName,
     updatedAt: Number(updatedAt) || 0,
-    data: Array.isArray(data) ? data.map(parse) : data && parse(data),
+    data: Array.isArray(data) ? data.map(parseCachedRecord) : data && parseCachedRecord(data),
   };
 }
 

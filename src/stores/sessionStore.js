@@ -148,7 +148,7 @@ export function createSessionStore({ services, localStore, isOnline }) {
   }
 
   /** `invite` is stored first, so that a launch after a dropped connection finishes joining. */
-  async function authenticate(signInMethod, credentials, invite) {
+  async function signInWithInvite(signInMethod, credentials, invite) {
     await persistValue(PENDING_INVITE_KEY, invite);
     await signInMethod(credentials);
   }
@@ -159,8 +159,9 @@ export function createSessionStore({ services, localStore, isOnline }) {
     signOut,
     resolveAccess,
     changeCredentials,
-    signIn: (credentials, invite) => authenticate(authentication.signIn, credentials, invite),
-    createAccount: (credentials, invite) => authenticate(authentication.createAccount, credentials, invite),
+    signIn: (credentials, invite) => signInWithInvite(authentication.signIn, credentials, invite),
+    createAccount: (credentials, invite) =>
+      signInWithInvite(authentication.createAccount, credentials, invite),
 
     async joinHome(invite) {
       const { tenancyId } = await callFunction('redeemInvite', invite);
@@ -181,7 +182,7 @@ export function createSessionStore({ services, localStore, isOnline }) {
       };
     },
 
-    resume: () =>
-      getState().status === 'check-failed' ? resolveAccess() : getState().tenantStores?.resume(),
+    resumeWork: () =>
+      getState().status === 'check-failed' ? resolveAccess() : getState().tenantStores?.resumeWork(),
   };
 }

@@ -43,7 +43,7 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
   const push = createPushStore({ services, callFunction });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
-  async function resume() {
+  async function resumeWork() {
     if (!isStarted) return;
     queries.retryFailedQueries();
     await Promise.all([outbox.sendAll(), checkout.checkUnknownPayments(), push.refreshPermission()]);
@@ -51,11 +51,11 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
 
   // With a weak signal the phone never reports a disconnection, so only Firestore shows that the server is back.
   queries.subscribe((state, previousState) => {
-    if (isServerUnreachable(previousState, uid) && !isServerUnreachable(state, uid)) resume();
+    if (isServerUnreachable(previousState, uid) && !isServerUnreachable(state, uid)) resumeWork();
   });
 
   return {
-    resume,
+    resumeWork,
     uid,
     callFunction,
     userFiles,

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { describeTestCard, TEST_CARDS } from '../../dev/fakes/testCards';
 import { SIZES } from '../../src/theme/tokens';
 import {
-  fill,
+  fillFields,
   findControl,
   launchApp,
   manager,
   openHome,
-  press,
+  pressControl,
   sendRequest,
   submitSignIn,
 } from '../support/app/driver';
@@ -37,14 +37,14 @@ async function auditPath(...names) {
   for (const name of names) {
     await findControl(name);
     expect(listInaccessibleControls()).toEqual([]);
-    await press(name);
+    await pressControl(name);
   }
 }
 
 test('every control is accessible before sign-in', async () => {
   launchApp();
   await auditPath('Sign in', 'Forgot password?', 'Back', 'Back', 'Join with an invite');
-  await fill({ 'Invite code': (await manager.createInvite()).code });
+  await fillFields({ 'Invite code': (await manager.createInvite()).code });
   await auditPath('Continue', 'Yes, this is my home', 'Create account');
 });
 

@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectText,
-  fill,
+  fillFields,
   fillRequest,
   findControl,
   launchApp,
   manager,
   openHome,
-  press,
+  pressControl,
   queryControl,
   restartApp,
   sendRequest,
@@ -32,7 +32,7 @@ async function reachCodeStep() {
 
 async function openHomeWithTwoFactor() {
   const tenant = await reachCodeStep();
-  await fill({ [CODE_FIELD]: generateCode() });
+  await fillFields({ [CODE_FIELD]: generateCode() });
   await waitForHome();
   return tenant;
 }
@@ -46,18 +46,18 @@ async function expectStillSignedIn(tenant) {
 }
 
 async function deleteAccount() {
-  await press('Delete account');
-  await fill({ 'Type DELETE to confirm': 'DELETE' });
-  await press('Delete my account');
+  await pressControl('Delete account');
+  await fillFields({ 'Type DELETE to confirm': 'DELETE' });
+  await pressControl('Delete my account');
   await expectText('Your account has been deleted.');
 }
 
 describe('profile', () => {
   test('an edited name and phone are saved', async () => {
     const { uid } = await openHome();
-    await press('Account', 'Maya Ortiz');
-    await fill({ 'Full name': ' Maya Ortiz-Lee ', 'Phone (optional)': '555 010 0100' });
-    await press('Save');
+    await pressControl('Account', 'Maya Ortiz');
+    await fillFields({ 'Full name': ' Maya Ortiz-Lee ', 'Phone (optional)': '555 010 0100' });
+    await pressControl('Save');
     await expectText('Profile saved');
     expect(await manager.readRecord(`tenants/${uid}`)).toMatchObject({
       fullName: 'Maya Ortiz-Lee',
@@ -67,23 +67,23 @@ describe('profile', () => {
 
   test('leaving with unsaved typing asks first', async () => {
     await openHome();
-    await press('Account', 'Maya Ortiz');
-    await fill({ 'Full name': 'May' });
-    await press('Back');
+    await pressControl('Account', 'Maya Ortiz');
+    await fillFields({ 'Full name': 'May' });
+    await pressControl('Back');
     await expectText('Discard your changes?');
   });
 
   test('a notification switch is stored', async () => {
     const { email } = await openHome();
-    await press('Account', 'Messages');
+    await pressControl('Account', 'Messages');
     await waitForRecords('tenants', { email, 'notificationPreferences.messages': false });
   });
 
   test('the chosen appearance survives a restart', async () => {
     await openHome();
-    await press('Account', 'Appearance', 'Dark');
+    await pressControl('Account', 'Appearance', 'Dark');
     await restartApp();
-    await press('Account');
+    await pressControl('Account');
     expect(await findControl('Appearance, Dark')).toBeOnTheScreen();
   });
 });
@@ -93,14 +93,14 @@ describe('signing out', () => {
     await openHome();
     setConnected(false);
     await sendRequest();
-    await press('Back', 'Account', 'Sign out');
+    await pressControl('Back', 'Account', 'Sign out');
     await expectText('You have 1 unsent item');
   });
 
   test('A3: leaves none of the tenant’s data, drafts or files for the next tenant', async () => {
     const { uid } = await openHome();
     await fillRequest({ title: 'Private draft', photoCount: 1 });
-    await press('Back', 'Account', 'Sign out', 'Sign out and discard');
+    await pressControl('Back', 'Account', 'Sign out', 'Sign out and discard');
     await submitSignIn(await manager.createTenant({ unit: { label: 'Apt 9Z' } }));
     await expectText('Apt 9Z');
     const storedText = JSON.stringify([
@@ -117,21 +117,21 @@ describe('moving', () => {
     await manager.addRequest(tenant);
     await manager.updateRecord(`tenancies/${tenant.tenancyId}`, { status: 'ended' });
     await expectText('This tenancy has ended');
-    await press('Kitchen sink is leaking');
+    await pressControl('Kitchen sink is leaking');
     await expectText(/^Drips from the pipe/);
     expect(queryControl('Message your manager')).toBeNull();
   });
 
   test('a tenant joins a second home and switches back', async () => {
     await openHome();
-    await press('Account', 'Your homes', 'Join another home');
-    await fill({
+    await pressControl('Account', 'Your homes', 'Join another home');
+    await fillFields({
       'Invite code': (await manager.createInvite({ unit: { label: 'Apt 7A', addressLine: '9 Birch Road' } }))
         .code,
     });
-    await press('Continue', 'Yes, this is my home');
+    await pressControl('Continue', 'Yes, this is my home');
     await expectText('No open requests', '9 Birch Road');
-    await press('Account', 'Your homes', 'Apt 4B');
+    await pressControl('Account', 'Your homes', 'Apt 4B');
     await expectText('No open requests', '218 Alder Street');
   });
 });
@@ -139,8 +139,8 @@ describe('moving', () => {
 describe('two-factor authentication', () => {
   test('enabling it shows recovery codes and keeps this phone signed in', async () => {
     const tenant = await openHome();
-    await press('Account', 'Two-factor authentication', 'Set up', 'Open in authenticator');
-    await fill({ [CODE_FIELD]: generateCode(Date.now(), /secret=(\w+)/.exec(phone.openedUrls[0])[1]) });
+    await pressControl('Account', 'Two-factor authentication', 'Set up', 'Open in authenticator');
+    await fillFields({ [CODE_FIELD]: generateCode(Date.now(), /secret=(\w+)/.exec(phone.openedUrls[0])[1]) });
     await expectText('Recovery codes');
     expect(screen.getAllByText(/^\w{4}-\w{4}-\w{4}$/)).toHaveLength(8);
     await expectStillSignedIn(tenant);
@@ -154,15 +154,15 @@ describe('two-factor authentication', () => {
 
   test('A1: a code pasted with a space is accepted', async () => {
     await reachCodeStep();
-    await fill({ [CODE_FIELD]: generateCode().replace(/^.../, '$& ') });
+    await fillFields({ [CODE_FIELD]: generateCode().replace(/^.../, '$& ') });
     await expectText('Alder Property Group');
   });
 
   test('a recovery code signs in', async () => {
     const { recoveryCodes } = await reachCodeStep();
-    await press('Use a recovery code');
-    await fill({ 'Recovery code': recoveryCodes[0].toLowerCase() });
-    await press('Verify');
+    await pressControl('Use a recovery code');
+    await fillFields({ 'Recovery code': recoveryCodes[0].toLowerCase() });
+    await pressControl('Verify');
     await expectText('Alder Property Group');
   });
 
@@ -175,17 +175,17 @@ describe('two-factor authentication', () => {
       /1 try/,
       /^You can try again in 1[45]:\d\d/,
     ]) {
-      await fill({ [CODE_FIELD]: generateWrongCode() });
+      await fillFields({ [CODE_FIELD]: generateWrongCode() });
       await expectText(expectedText);
     }
   });
 
   test('a password change does not lock this phone out', async () => {
     const tenant = await openHomeWithTwoFactor();
-    await press('Account', 'Change password');
-    await fill({ 'Current password': tenant.password, 'New password': 'another password' });
-    await press('Change password');
-    await fill({ [CODE_FIELD]: generateCode(Date.now() + 30_000) });
+    await pressControl('Account', 'Change password');
+    await fillFields({ 'Current password': tenant.password, 'New password': 'another password' });
+    await pressControl('Change password');
+    await fillFields({ [CODE_FIELD]: generateCode(Date.now() + 30_000) });
     await expectText('Password changed');
     await expectStillSignedIn(tenant);
   });
@@ -203,7 +203,7 @@ describe('two-factor authentication', () => {
 describe('deletion', () => {
   test('check 12: after an account with 2FA is deleted, its credentials no longer sign in', async () => {
     const tenant = await openHomeWithTwoFactor();
-    await press('Account');
+    await pressControl('Account');
     await deleteAccount();
     await submitSignIn(tenant);
     await expectText('Incorrect email or password');
@@ -212,7 +212,7 @@ describe('deletion', () => {
   test('it wipes the phone even if the response is lost', async () => {
     const { uid } = await openHome();
     phone.lostResponses = /deleteAccount/;
-    await press('Account');
+    await pressControl('Account');
     await deleteAccount();
     await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain(uid));
   });
@@ -227,7 +227,7 @@ describe('deletion', () => {
 
   test('it mentions an unpaid balance', async () => {
     await manager.addCharge(await openHome());
-    await press('Account', 'Delete account');
+    await pressControl('Account', 'Delete account');
     await expectText('You have $1,200.00 unpaid');
   });
 
@@ -236,9 +236,9 @@ describe('deletion', () => {
     ['DELETE', false],
   ])('it is disabled with %j typed and connected: %s', async (word, isConnected) => {
     await openHome();
-    await press('Account', 'Delete account');
+    await pressControl('Account', 'Delete account');
     setConnected(isConnected);
-    await fill({ 'Type DELETE to confirm': word });
+    await fillFields({ 'Type DELETE to confirm': word });
     await expectText(isConnected ? 'Delete my account' : 'You need a connection to delete your account.');
     expect(queryControl('Delete my account')).toBeDisabled();
   });

@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import {
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   findControl,
   findNativeView,
   manager,
   openHome,
   openThread,
-  press,
+  pressControl,
   restartApp,
   waitForRecords,
   waitUntil,
@@ -20,20 +20,20 @@ import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
 
 async function chooseFile(name, bytes) {
   phone.pickerResult = { assets: [{ name, uri: addCacheFile(bytes) }] };
-  await press('Add a PDF or photo', 'Upload a PDF');
+  await pressControl('Add a PDF or photo', 'Upload a PDF');
 }
 
 async function chooseDate(label, date) {
-  await press(label);
+  await pressControl(label);
   fireEvent(await findNativeView('DateTimePicker'), 'valueChange', {}, date);
-  if (Platform.OS === 'ios') await press('Use this date');
+  if (Platform.OS === 'ios') await pressControl('Use this date');
 }
 
 async function fillPolicy({ fileName = 'policy.pdf', daysLeft = 200 } = {}) {
-  await press('Renters insurance', 'Add policy');
+  await pressControl('Renters insurance', 'Add policy');
   await chooseFile(fileName, PDF_BYTES);
   await expectText(fileName);
-  await fill({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
+  await fillFields({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
   await chooseDate('Start date', addDays(new Date(), -100));
   await chooseDate('Expiry date', addDays(new Date(), daysLeft));
 }
@@ -42,7 +42,7 @@ async function openSharedDocument(fields) {
   const tenant = await manager.createTenant();
   await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES, ...fields });
   await openHome(tenant);
-  await press('Documents', /^Lease, .*New$/);
+  await pressControl('Documents', /^Lease, .*New$/);
 }
 
 const waitForSharedFile = () => waitUntil('a shared file', () => phone.sharedFiles[0]);
@@ -51,7 +51,7 @@ describe('insurance', () => {
   test('check 10: a PDF that expires in 30 days gets the 30-day reminder once', async () => {
     const { uid, tenancyId } = await openHome();
     await fillPolicy({ daysLeft: 30 });
-    await press('Save policy');
+    await pressControl('Save policy');
     await expectText('30 days left');
     await manager.runJob('sendInsuranceReminders');
     await manager.runJob('sendInsuranceReminders');
@@ -64,7 +64,7 @@ describe('insurance', () => {
     async (fileName) => {
       const { tenancyId } = await openHome();
       await fillPolicy({ fileName });
-      await press('Save policy');
+      await pressControl('Save policy');
       expect(await waitForRecords('documents', { tenancyId })).toMatchObject([
         { mimeType: 'application/pdf' },
       ]);
@@ -76,7 +76,7 @@ describe('insurance', () => {
     [/^That file is over 15 MB/, OVERSIZED_PDF_BYTES],
   ])('D2: a bad file is refused with %p', async (message, bytes) => {
     await openHome();
-    await press('Renters insurance', 'Add policy');
+    await pressControl('Renters insurance', 'Add policy');
     await chooseFile('policy.pdf', bytes);
     await expectText(message);
   });
@@ -84,7 +84,7 @@ describe('insurance', () => {
   test('an expiry before the start is refused', async () => {
     await openHome();
     await fillPolicy({ daysLeft: -200 });
-    await press('Save policy');
+    await pressControl('Save policy');
     await expectText('Choose an expiry date after the start date.');
   });
 
@@ -92,10 +92,10 @@ describe('insurance', () => {
     await openHome();
     await fillPolicy();
     phone.blockedRequests = /uploadMedia/;
-    await press('Save policy');
+    await pressControl('Save policy');
     await expectText(/^That didn’t upload/);
     phone.blockedRequests = null;
-    await press('Save policy');
+    await pressControl('Save policy');
     await expectText('Active', 'HM-204817');
   });
 });
@@ -104,7 +104,7 @@ describe('viewer', () => {
   test('opening a shared document clears its New mark', async () => {
     await openSharedDocument();
     await findNativeView('WebView');
-    await press('Back');
+    await pressControl('Back');
     await expectNoText('New');
   });
 
@@ -113,7 +113,7 @@ describe('viewer', () => {
     await findNativeView('WebView');
     setConnected(false);
     await restartApp();
-    await press('Documents', 'Lease');
+    await pressControl('Documents', 'Lease');
     expect(await findNativeView('WebView')).toBeTruthy();
   });
 
@@ -130,7 +130,7 @@ describe('viewer', () => {
       nativeEvent: { data: '{"type":"error","reason":"password"}' },
     });
     await expectText('This PDF is password-protected');
-    await press('Share');
+    await pressControl('Share');
     expect(await waitForSharedFile()).toMatchObject({ name: 'Lease.pdf', mimeType: 'application/pdf' });
   });
 
@@ -146,8 +146,8 @@ test('search finds a document beyond the loaded page', async () => {
   for (const title of ['Lease', ...Array(13).fill('Notice')])
     await manager.shareDocument(tenant, { title, bytes: PDF_BYTES });
   await openHome(tenant);
-  await press('Documents');
-  await fill({ 'Search documents': ' LEASE' });
+  await pressControl('Documents');
+  await fillFields({ 'Search documents': ' LEASE' });
   await expectText('Lease');
   expect(screen.queryByText('Notice')).toBeNull();
 });
@@ -158,7 +158,7 @@ describe('records', () => {
     await manager.addCharge(tenant, { label: 'First rent', dueDate: '2019-01-01', status: 'paid' });
     await manager.addCharge(tenant);
     await openHome(tenant);
-    await press('Documents', 'Rent statement', 'Share as PDF');
+    await pressControl('Documents', 'Rent statement', 'Share as PDF');
     expect(await waitForSharedFile()).toMatchObject({
       name: 'Rent statement - whole tenancy.pdf',
       text: expect.stringContaining('First rent'),
@@ -169,7 +169,7 @@ describe('records', () => {
     const { requestId } = await openThread();
     await manager.sendMessage(requestId, 'Use <no> tools & wait');
     await expectText('Use <no> tools & wait');
-    await press('Share repair record');
+    await pressControl('Share repair record');
     expect((await waitForSharedFile()).text).toMatch(/Drips from the pipe.*Use &lt;no&gt; tools &amp; wait/s);
   });
 });

@@ -5,7 +5,7 @@ import {
   findControl,
   manager,
   openHome,
-  press,
+  pressControl,
   quitApp,
   launchApp,
   restartApp,
@@ -19,13 +19,13 @@ test('a tenant with nothing yet sees the empty states', async () => {
 
 test('Call and Email open the phone’s own apps', async () => {
   await openHome();
-  await press('Call', 'Email');
+  await pressControl('Call', 'Email');
   expect(phone.openedUrls).toEqual(['tel:5550100142', 'mailto:office@alder.example']);
 });
 
 test('emergency help calls the landlord’s emergency line or emergency services', async () => {
   await openHome();
-  await press(/Get help now/, 'Call the emergency line', 'Call 911');
+  await pressControl(/Get help now/, 'Call the emergency line', 'Call 911');
   expect(phone.openedUrls).toEqual(['tel:5550100199', 'tel:911']);
 });
 
@@ -52,7 +52,7 @@ describe('a returning tenant with $1,200 due', () => {
   test('a tab that was never opened works offline', async () => {
     setConnected(false);
     launchApp();
-    await press(/^Pay(,|$)/);
+    await pressControl(/^Pay(,|$)/);
     await expectText('Balance due', 'You need a connection to pay.');
   });
 });
@@ -77,7 +77,7 @@ test('malformed manager documents leave every tab usable', async () => {
   });
   await manager.updateRecord(`documents/${tenant.uid}`, { tenancyId: tenant.tenancyId, createdAt: 'today' });
   await openHome(tenant);
-  await press('Pay', 'Documents', 'Document', 'Back', 'Requests', 'Kitchen sink is leaking');
+  await pressControl('Pay', 'Documents', 'Document', 'Back', 'Requests', 'Kitchen sink is leaking');
   await expectText(/^Your manager updated this request/);
 });
 
@@ -91,7 +91,7 @@ test('a render error shows the recovery screen and is reported', async () => {
     appVersion: {},
     crashReporter: { setUser() {}, reportError },
   }));
-  await press('Account');
+  await pressControl('Account');
   await findControl('Reopen Porchlight');
   await waitFor(() => expect(reportError).toHaveBeenCalledTimes(1));
   consoleError.mockRestore();

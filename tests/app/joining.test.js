@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { formatInviteLink } from '../../functions/domain/inviteCode';
 import {
   expectText,
-  fill,
+  fillFields,
   findNativeView,
   launchApp,
   manager,
   openHome,
-  press,
+  pressControl,
   restartApp,
   submitSignIn,
   waitForHome,
@@ -18,21 +18,21 @@ const NEW_ACCOUNT = { 'Full name': 'Alex Kim', Password: 'a long password' };
 
 async function scanInvite(code, scanCount = 1) {
   launchApp();
-  await press('Join with an invite');
+  await pressControl('Join with an invite');
   const camera = await findNativeView('CameraView');
   for (let index = 0; index < scanCount; index += 1)
     fireEvent(camera, 'barcodeScanned', { data: formatInviteLink(code) });
 }
 
 async function typeInvite(code) {
-  await fill({ 'Invite code': code });
-  await press('Continue');
+  await fillFields({ 'Invite code': code });
+  await pressControl('Continue');
 }
 
 async function createAccount() {
-  await press('Yes, this is my home');
-  await fill(NEW_ACCOUNT);
-  await press('Create account');
+  await pressControl('Yes, this is my home');
+  await fillFields(NEW_ACCOUNT);
+  await pressControl('Create account');
 }
 
 test('check 1: scanning an invite and creating an account opens Home with the unit and the landlord', async () => {
@@ -44,7 +44,7 @@ test('check 1: scanning an invite and creating an account opens Home with the un
 test('check 2: an expired code asks for a new invite and opens no account step', async () => {
   const { code } = await manager.createInvite({ invitedAt: Date.now() - 15 * 86_400_000 });
   launchApp();
-  await press('Join with an invite');
+  await pressControl('Join with an invite');
   await typeInvite(code);
   await expectText('Ask your manager for a new invite');
   expect(screen.queryByText('Is this your home?')).toBeNull();
@@ -61,7 +61,7 @@ test.each([
 test('with the camera denied only the manual field is shown', async () => {
   phone.isCameraGranted = false;
   launchApp();
-  await press('Join with an invite');
+  await pressControl('Join with an invite');
   await expectText('Invite code');
   expect(screen.UNSAFE_queryByType('CameraView')).toBeNull();
 });
@@ -93,8 +93,8 @@ test('an email that is in use leads to Sign In and keeps the invite', async () =
   await scanInvite((await manager.createInvite({ email: user.email })).code);
   await createAccount();
   await expectText('That email already has an account');
-  await fill({ Password: user.password });
-  await press('Sign in');
+  await fillFields({ Password: user.password });
+  await pressControl('Sign in');
   await expectText('Alder Property Group');
 });
 
@@ -102,10 +102,10 @@ test('a signed-in person with no home can enter a code', async () => {
   const { code } = await manager.createInvite();
   launchApp();
   await submitSignIn(await manager.createUser());
-  await press('Enter an invite code');
+  await pressControl('Enter an invite code');
   await typeInvite(` ${code.slice(0, 4).toLowerCase()}-${code.slice(4)} `);
-  await fill({ 'Full name': 'Casey' });
-  await press('Yes, this is my home');
+  await fillFields({ 'Full name': 'Casey' });
+  await pressControl('Yes, this is my home');
   await expectText('Alder Property Group');
 });
 
@@ -137,9 +137,9 @@ describe('signing in', () => {
   test('a reset link is sent to the typed address', async () => {
     const { email } = await manager.createUser();
     launchApp();
-    await press('Sign in', 'Forgot password?');
-    await fill({ Email: email });
-    await press('Send reset link');
+    await pressControl('Sign in', 'Forgot password?');
+    await fillFields({ Email: email });
+    await pressControl('Send reset link');
     await expectText('Check your email');
     const { projectId, ports } = manager.profile;
     const { oobCodes } = await (

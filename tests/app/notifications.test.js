@@ -6,7 +6,7 @@ import {
   manager,
   openHome,
   openThread,
-  press,
+  pressControl,
   restartApp,
   waitForRecords,
 } from '../support/app/driver';
@@ -16,10 +16,10 @@ const createTap = (data) => ({ notification: { request: { content: { data } } } 
 
 test('check 5: scheduling a request sends a push, and the thread shows the message and the status', async () => {
   const { uid, requestId } = await openThread();
-  await press(/Turn on notifications$/, 'Back');
+  await pressControl(/Turn on notifications$/, 'Back');
   await waitForRecords('deviceTokens', { tenantId: uid });
   await manager.advanceRequest(requestId, 'scheduled', Date.UTC(2031, 0, 28, 16));
-  await press(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
+  await pressControl(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
   await expectText(/· Scheduled for Tue, Jan 28 at 10:00 AM$/, /^A visit is booked/);
 });
 
@@ -38,9 +38,9 @@ test('a tapped notification opens its screen from a cold start', async () => {
 test('A3: a notification for another tenant opens nothing', async () => {
   const { uid } = await openHome();
   phone.emit('notification-tap', createTap({ tenantId: 'someone-else', path: 'insurance' }));
-  await press('Account');
+  await pressControl('Account');
   phone.emit('notification-tap', createTap({ tenantId: uid, path: 'autopay' }));
-  await press('Back');
+  await pressControl('Back');
   await expectText('Profile, security and alerts');
 });
 
@@ -51,16 +51,16 @@ describe('with permission denied', () => {
 
   test('a manager’s message badges the tab until it is opened from the inbox', async () => {
     const { requestId } = await openThread();
-    await press('Back', 'Home');
+    await pressControl('Back', 'Home');
     await manager.sendMessage(requestId, 'We come on Tuesday.');
     await findControl('Requests, 1 unread');
-    await press('Inbox, 1 unread', /Manager: We come on Tuesday.*New$/, 'Back', 'Back');
+    await pressControl('Inbox, 1 unread', /Manager: We come on Tuesday.*New$/, 'Back', 'Back');
     expect(await findControl(/^Requests$/)).toBeOnTheScreen();
   });
 
   test('Account links to settings, and rechecks on return', async () => {
     await openHome();
-    await press('Account', /^Notifications are off.*Open Settings$/);
+    await pressControl('Account', /^Notifications are off.*Open Settings$/);
     expect(phone.openedUrls).toEqual(['settings']);
     phone.notificationPermission = { granted: true };
     phone.emit('app-state', 'active');
@@ -72,6 +72,6 @@ test('signing out unregisters the device', async () => {
   phone.notificationPermission = { granted: true };
   const { uid } = await openHome();
   await waitForRecords('deviceTokens', { tenantId: uid });
-  await press('Account', 'Sign out', 'Yes, sign out');
+  await pressControl('Account', 'Sign out', 'Yes, sign out');
   await waitForRecords('deviceTokens', { tenantId: uid }, 0);
 });

@@ -10,7 +10,7 @@ import {
   manager,
   openHome,
   openThread,
-  press,
+  pressControl,
   quitApp,
   restartApp,
   sendMessage,
@@ -59,7 +59,7 @@ test('R2: a retry after a lost acknowledgement leaves one request, still acknowl
   const [request] = await waitForRecords('maintenanceRequests', { tenancyId: tenant.tenancyId });
   await manager.advanceRequest(request.id, 'acknowledged');
   await restartApp();
-  await press('Kitchen sink is leaking');
+  await pressControl('Kitchen sink is leaking');
   await sendMessage('Thank you');
   // The message is queued behind the request, so its arrival shows that the retry has finished.
   await expectText(/· Sent$/);
@@ -72,7 +72,7 @@ test('R3: a message sent offline arrives once when the app reconnects and restar
   await sendMessage('It is getting worse');
   setConnected(true);
   await restartApp();
-  await press('Kitchen sink is leaking');
+  await pressControl('Kitchen sink is leaking');
   await expectText(/· Sent$/);
   expect(await manager.listRecords(`maintenanceRequests/${requestId}/messages`)).toHaveLength(1);
 });
@@ -117,7 +117,7 @@ test('an urgent request that is still unsent offers the call', async () => {
   await openHome();
   setConnected(false);
   await fillRequest();
-  await press('Urgent', 'Send request', /hasn’t reached your manager/);
+  await pressControl('Urgent', 'Send request', /hasn’t reached your manager/);
   expect(phone.openedUrls).toEqual(['tel:5550100199']);
 });
 
@@ -125,7 +125,7 @@ test('a discarded request leaves the list', async () => {
   await openHome();
   setConnected(false);
   await sendRequest();
-  await press('Discard', 'Discard request');
+  await pressControl('Discard', 'Discard request');
   await expectText('No open requests');
 });
 
@@ -135,7 +135,7 @@ test('an opened thread is readable after an offline restart', async () => {
   await expectText('We come on Tuesday.');
   setConnected(false);
   await restartApp();
-  await press('Kitchen sink is leaking');
+  await pressControl('Kitchen sink is leaking');
   await expectText('We come on Tuesday.', /^Offline/);
 });
 
@@ -161,13 +161,13 @@ describe('a photo that cannot upload', () => {
     ['Remove photo 1', 0],
   ])('%j sends the request', async (controlName, photoCount) => {
     phone.blockedRequests = null;
-    await press(controlName);
+    await pressControl(controlName);
     await expectNoText('Not sent yet');
     expect((await listRequests(tenant))[0].photos).toHaveLength(photoCount);
   });
 
   test('does not hold up another request', async () => {
-    await press('Back');
+    await pressControl('Back');
     await sendRequest({ title: 'Second request' });
     expect(await waitForRecords('maintenanceRequests', { tenancyId: tenant.tenancyId })).toMatchObject([
       { title: 'Second request' },
@@ -180,7 +180,7 @@ describe('an unfinished form', () => {
     await openHome();
     await fillRequest({ title: 'Half written', photoCount: 1 });
     await restartApp();
-    await press('New request');
+    await pressControl('New request');
     await expectText('Photos · 1 of 6');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half written');
   });
@@ -190,7 +190,7 @@ describe('an unfinished form', () => {
     await fillRequest({ title: 'Half written' });
     let isCameraOpen = false;
     phone.pickerResult = { then: () => (isCameraOpen = true) };
-    await press('Add photos', 'Take a photo');
+    await pressControl('Add photos', 'Take a photo');
     await waitFor(() => expect(isCameraOpen).toBe(true));
     phone.pendingPickerResult = createPickerResult(1);
     await restartApp();

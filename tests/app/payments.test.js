@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../../dev/fakes/testCards';
 import {
   expectText,
-  fill,
+  fillFields,
   findControl,
   findNativeView,
   manager,
   openHome,
-  press,
+  pressControl,
   queryControl,
   restartApp,
   waitForRecords,
@@ -28,24 +28,24 @@ async function openHomeAsPayer(methods, property) {
 
 test('check 7: with online payments off the Pay tab shows the notice and no Pay button', async () => {
   await openHomeAsPayer([], { paymentSettings: { onlineEnabled: false } });
-  await press(PAY_TAB);
+  await pressControl(PAY_TAB);
   await expectText("Your landlord doesn't accept online payments", 'March rent');
   expect(screen.queryByLabelText(/^Pay \$/, { includeHiddenElements: true })).toBeNull();
 });
 
 test('check 8: Review shows a $35.10 surcharge for the card and $0 for the bank', async () => {
   await openHomeAsPayer([CREDIT_CARD, TEST_BANK_ACCOUNT]);
-  await press(PAY_TAB, 'Pay $1,200.00', 'Visa ••4242');
+  await pressControl(PAY_TAB, 'Pay $1,200.00', 'Visa ••4242');
   await expectText('$35.10', 'Confirm $1,235.10');
-  await press('Change payment method', 'Checking ••6789');
+  await pressControl('Change payment method', 'Checking ••6789');
   await expectText('$0.00', 'Confirm $1,200.00');
 });
 
 test('check 9: after two taps from Home, Documents lists a receipt linked to the payment', async () => {
   const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
-  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Payment received');
-  await press('Done', 'Documents', /^March rent, Receipt/);
+  await pressControl('Done', 'Documents', /^March rent, Receipt/);
   const [payment] = await manager.listRecords('payments', { tenancyId });
   expect((await findNativeView('WebView')).props.source.html).toContain(payment.providerIntentId);
   expect(await manager.listRecords('documents', { tenancyId })).toMatchObject([{ paymentId: payment.id }]);
@@ -53,32 +53,32 @@ test('check 9: after two taps from Home, Documents lists a receipt linked to the
 
 test('a new debit card goes straight to Review with no surcharge', async () => {
   await openHomeAsPayer([]);
-  await press('Pay $1,200.00', 'Add a card');
-  await fill({ 'Card number': TEST_CARDS.debit, Expiry: '08/31', 'Security code': '123' });
-  await press('Save card');
+  await pressControl('Pay $1,200.00', 'Add a card');
+  await fillFields({ 'Card number': TEST_CARDS.debit, Expiry: '08/31', 'Security code': '123' });
+  await pressControl('Save card');
   await expectText('Debit card', 'Confirm $1,200.00');
 });
 
 test('only the selected charges are paid', async () => {
   const payer = await openHomeAsPayer([TEST_BANK_ACCOUNT]);
   await manager.addCharge(payer, { kind: 'other', label: 'Water', amountCents: 4850 });
-  await press(PAY_TAB, 'March rent', 'Pay $48.50', 'Checking ••6789', 'Confirm $48.50');
+  await pressControl(PAY_TAB, 'March rent', 'Pay $48.50', 'Checking ••6789', 'Confirm $48.50');
   await expectText('Payment on its way');
-  await press('Done');
+  await pressControl('Done');
   await expectText('$48.50 is processing');
 });
 
 test('a declined card shows the reason and offers another method', async () => {
   await openHomeAsPayer([describeTestCard(TEST_CARDS.declined), TEST_BANK_ACCOUNT]);
-  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Your card was declined. Your charges are still open.');
-  await press('Try another method', 'Checking ••6789');
+  await pressControl('Try another method', 'Checking ••6789');
   await expectText('Confirm $1,200.00');
 });
 
 test('P8: a change while Review is open shows the new total and charges nothing', async () => {
   const { propertyId, tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
-  await press('Pay $1,200.00');
+  await pressControl('Pay $1,200.00');
   await findControl('Confirm $1,235.10');
   await manager.updateRecord(`paymentSettings/${propertyId}`, { cardSurchargePercent: 3 });
   await expectText(/^The total changed from \$1,235\.10/, 'Confirm $1,236.30');
@@ -88,10 +88,10 @@ test('P8: a change while Review is open shows the new total and charges nothing'
 test('P3: an unknown outcome is re-read after a restart and never resent', async () => {
   const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
   phone.blockedRequests = /confirmPayment/;
-  await press('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Checking your payment');
   await restartApp();
-  await press(/checking your last payment/);
+  await pressControl(/checking your last payment/);
   phone.blockedRequests = null;
   phone.emit('app-state', 'active');
   await expectText('Payment received');
@@ -102,7 +102,7 @@ test('P3: an unknown outcome is re-read after a restart and never resent', async
 test('a lost reservation response releases the charge without a debit', async () => {
   await openHomeAsPayer([CREDIT_CARD]);
   phone.lostResponses = /createPaymentIntent/;
-  await press('Pay $1,200.00', 'Confirm $1,235.10', 'Done');
+  await pressControl('Pay $1,200.00', 'Confirm $1,235.10', 'Done');
   expect(await findControl('Pay $1,200.00')).toBeOnTheScreen();
 });
 
@@ -117,11 +117,11 @@ describe('autopay', () => {
   test('check 11: deleting the card that autopay uses shows autopay as off', async () => {
     const payer = await openHomeAsPayer([CREDIT_CARD]);
     await manager.enableAutopay(payer, { methodId: payer.methodIds[0] });
-    await press(PAY_TAB);
+    await pressControl(PAY_TAB);
     await findControl(/^Autopay, .*, On$/);
-    await press('Payment methods', 'Options for Visa ••4242', 'Remove', 'Yes, remove it');
+    await pressControl('Payment methods', 'Options for Visa ••4242', 'Remove', 'Yes, remove it');
     await expectText('No payment method yet');
-    await press('Back');
+    await pressControl('Back');
     expect(await findControl(/^Autopay, .*, Off$/)).toBeOnTheScreen();
   });
 
@@ -129,9 +129,9 @@ describe('autopay', () => {
     const tenant = await manager.createTenant();
     await manager.addPaymentMethod(tenant, CREDIT_CARD);
     await openHome(tenant);
-    await press(PAY_TAB, 'Autopay', 'Never take more than');
-    await fill({ Limit: '1,400' });
-    await press('Use this limit', 'Review and turn on', 'Agree and turn on');
+    await pressControl(PAY_TAB, 'Autopay', 'Never take more than');
+    await fillFields({ Limit: '1,400' });
+    await pressControl('Use this limit', 'Review and turn on', 'Agree and turn on');
     expect(await waitForRecords('autopays', { tenancyId: tenant.tenancyId })).toMatchObject([
       { maxAmountCents: 140_000, consent: { maxAmountCents: 140_000 } },
     ]);
@@ -139,7 +139,7 @@ describe('autopay', () => {
 
   test('a day after the due day warns that rent would be late', async () => {
     await openHomeAsPayer([TEST_BANK_ACCOUNT]);
-    await press(PAY_TAB, 'Autopay', 'Day of the month', '5');
+    await pressControl(PAY_TAB, 'Autopay', 'Day of the month', '5');
     await expectText(/4 days late\.$/);
   });
 });

@@ -11,7 +11,7 @@ import {
   findControl,
   launchApp,
   manager,
-  press,
+  pressControl,
   sendRequest,
   submitSignIn,
   waitForHome,
@@ -46,19 +46,19 @@ test('a request explains that photos are unavailable, and sends without them', a
   await openProductionHome();
   await sendRequest({ photoCount: 1 });
   await expectText(/^Photo uploads aren’t available yet/);
-  await press('Remove photo 1');
+  await pressControl('Remove photo 1');
   expect(await findControl('Cancel request')).toBeOnTheScreen();
 });
 
 test('adding a payment method explains that paying is unavailable', async () => {
   await manager.addCharge(await openProductionHome());
-  await press('Pay $1,200.00', 'Add a card');
+  await pressControl('Pay $1,200.00', 'Add a card');
   await expectText(/^Paying in the app isn’t available yet/);
 });
 
 test('the viewer explains that files are unavailable', async () => {
   await manager.shareDocument(await openProductionHome(), { title: 'Lease', bytes: PDF_BYTES });
-  await press('Documents', 'Lease');
+  await pressControl('Documents', 'Lease');
   await expectText('Files aren’t available yet');
 });
 
@@ -76,6 +76,6 @@ test('Account explains that alerts are unavailable when the server has no push p
         ? Promise.reject({ code: 'provider-not-configured' })
         : callFunction(name, input),
   }));
-  await press('Account');
+  await pressControl('Account');
   await expectText('Lock-screen alerts aren’t available');
 });

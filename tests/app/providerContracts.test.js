@@ -16,17 +16,17 @@ const finishSheet = (details) => services.paymentGateway.sheetStore.getState().r
 
 describe('MediaStore', () => {
   const createPath = () => `tenants/contract/photos/${services.createId()}.jpg`;
-  const upload = (path) =>
+  const uploadFile = (path) =>
     services.mediaStore.upload({ uri: addCacheFile('photo'), mimeType: 'image/jpeg' }, path);
 
   test('an upload downloads unchanged from its URL', async () => {
     const path = createPath();
-    await upload(path);
+    await uploadFile(path);
     expect(await (await fetch(await services.mediaStore.getUrl(path))).text()).toBe('photo');
   });
 
   test('a removed file is gone for the server too', async () => {
-    const { url } = await upload(createPath());
+    const { url } = await uploadFile(createPath());
     await services.mediaStore.remove(url);
     expect(await manager.mediaStore.read(url)).toBeNull();
   });

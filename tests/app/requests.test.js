@@ -3,13 +3,13 @@ import {
   createPickerResult,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   fillRequest,
   findControl,
   manager,
   openHome,
   openThread,
-  press,
+  pressControl,
   queryControl,
   sendMessage,
   sendRequest,
@@ -20,7 +20,7 @@ import { phone } from '../support/app/phone';
 test('check 3: a request with 2 photos is listed as reported, with both photos', async () => {
   await openHome();
   await sendRequest({ photoCount: 2 });
-  await press('Back', 'Requests', /^Kitchen sink is leaking, .*Reported$/);
+  await pressControl('Back', 'Requests', /^Kitchen sink is leaking, .*Reported$/);
   await findControl('Open photo 2 of 2');
   await waitFor(() => expect(screen.UNSAFE_queryAllByType('ExpoImage').length).toBe(2));
 });
@@ -36,14 +36,14 @@ test('a large photo is stored at 2048 pixels on its long edge', async () => {
 test('no more than six photos are attached', async () => {
   await openHome();
   phone.pickerResult = createPickerResult(8);
-  await press('New request', 'Add photos', 'Choose from library');
+  await pressControl('New request', 'Add photos', 'Choose from library');
   await expectText('Photos · 6 of 6');
   expect(queryControl('Add photos')).toBeNull();
 });
 
 test('an empty form names each problem', async () => {
   await openHome();
-  await press('New request', 'Send request');
+  await pressControl('New request', 'Send request');
   await expectText(
     'Choose what needs fixing.',
     'Give it a title of at least 3 characters.',
@@ -54,22 +54,22 @@ test('an empty form names each problem', async () => {
 test('a denied camera explains itself and links to settings', async () => {
   await openHome();
   phone.isCameraGranted = false;
-  await press('New request', 'Add photos', 'Take a photo', /can’t use your camera.*Open Settings/);
+  await pressControl('New request', 'Add photos', 'Take a photo', /can’t use your camera.*Open Settings/);
   expect(phone.openedUrls).toEqual(['settings']);
 });
 
 test('check 6: cancelling a reported request sets it to cancelled and removes the button', async () => {
   await openThread();
-  await press('Cancel request', 'Yes, cancel it');
+  await pressControl('Cancel request', 'Yes, cancel it');
   await expectText('This request was cancelled, so no one will visit.');
   expect(queryControl('Cancel request')).toBeNull();
 });
 
 test('R7: a tenant whose cancel loses to the manager is told so', async () => {
   const { requestId } = await openThread();
-  await press('Cancel request');
+  await pressControl('Cancel request');
   await manager.advanceRequest(requestId, 'acknowledged');
-  await press('Yes, cancel it');
+  await pressControl('Yes, cancel it');
   await expectText(/^Your manager has just picked this up/);
 });
 
@@ -77,7 +77,7 @@ test('a visit can be added to the calendar', async () => {
   const { requestId } = await openThread();
   const visitTime = Date.UTC(2031, 0, 28, 16);
   await manager.advanceRequest(requestId, 'scheduled', visitTime);
-  await press(/Add to calendar/);
+  await pressControl(/Add to calendar/);
   await waitFor(() =>
     expect(phone.calendarEvents).toMatchObject([
       { startDate: new Date(visitTime), location: 'Apt 4B, 218 Alder Street' },
@@ -87,7 +87,7 @@ test('a visit can be added to the calendar', async () => {
 
 test('Still not fixed sends a prefilled follow-up that links to the original', async () => {
   const { requestId } = await openThread({ status: 'resolved' });
-  await press('Still not fixed', 'Send request');
+  await pressControl('Still not fixed', 'Send request');
   expect(await waitForRecords('maintenanceRequests', { previousRequestId: requestId })).toMatchObject([
     { title: 'Still not fixed: Kitchen sink is leaking' },
   ]);
@@ -96,7 +96,7 @@ test('Still not fixed sends a prefilled follow-up that links to the original', a
 test('discarding a draft starts the next request empty', async () => {
   await openHome();
   await fillRequest({ photoCount: 1 });
-  await press('Discard this draft', 'Discard draft', 'New request');
+  await pressControl('Discard this draft', 'Discard draft', 'New request');
   expect(await findControl('Title')).toHaveDisplayValue('');
 });
 
@@ -119,14 +119,14 @@ describe('thread', () => {
   test('a message can be just a photo', async () => {
     const { requestId, uid } = await openThread();
     phone.pickerResult = createPickerResult(1);
-    await press('Attach a photo', 'Take a photo', 'Send message');
+    await pressControl('Attach a photo', 'Take a photo', 'Send message');
     const [message] = await waitForRecords(`maintenanceRequests/${requestId}/messages`);
     expect(message.photoUrl).toMatch(`media://tenants/${uid}/photos/`);
   });
 
   test('a message over the limit is refused and kept', async () => {
     await openThread();
-    await fill({ 'Message your manager': 'a'.repeat(2001) });
+    await fillFields({ 'Message your manager': 'a'.repeat(2001) });
     await expectText('Keep this to 2000 characters. You have 2001.');
     expect(queryControl('Send message')).toBeDisabled();
   });
@@ -137,7 +137,7 @@ describe('thread', () => {
     for (let index = 0; index < 31; index += 1)
       await manager.sendMessage(requestId, `Update ${index}`, { senderRole: 'system' });
     await openHome(tenant);
-    await press('Kitchen sink is leaking', 'Show earlier messages');
+    await pressControl('Kitchen sink is leaking', 'Show earlier messages');
     await expectText(/· Update 0$/);
     await expectNoText('Show earlier messages');
   });

@@ -39,12 +39,12 @@ describe('a tenant who pays again after every restart is debited once, with one 
         methodId: payer.methodId,
         expectedTotalCents: payer.totalCents,
       };
-      const pay = async () => (await launchCheckout(backend, payer, asyncStorage)).submitPayment(input);
+      const payRent = async () => (await launchCheckout(backend, payer, asyncStorage)).submitPayment(input);
 
       const interruptions = [];
       for (const stepIndex of stepIndexes)
-        interruptions.push(await backend.faults.interruptAt(stepIndex, pay));
-      await backend.faults.interruptAt(Infinity, pay);
+        interruptions.push(await backend.faults.interruptAt(stepIndex, payRent));
+      await backend.faults.interruptAt(Infinity, payRent);
       await backend.deliverTriggers();
 
       expect(backend.listDebits()).toEqual([123_510]);

@@ -9,9 +9,9 @@ beforeEach(async () => {
   invite = await backend.createInvite();
 });
 
-const validate = (code, address) =>
+const validateCode = (code, address) =>
   getRefusalCode(backend.callFunction({ address }, 'validateInvite', { code }));
-const redeem = (user) =>
+const redeemInvite = (user) =>
   getRefusalCode(backend.callFunction(user, 'redeemInvite', { code: invite.code, fullName: 'Maya Ortiz' }));
 
 test('validation describes the home without signing in', async () => {
@@ -29,12 +29,12 @@ test.each([
   ['2027-02-15T12:00Z', 'expired'],
 ])('at %s an invite from February 1 is %s', async (time, expected) => {
   backend.setTime(time);
-  expect(await redeem(await backend.createUser())).toBe(expected);
+  expect(await redeemInvite(await backend.createUser())).toBe(expected);
 });
 
 test('redemption activates the tenancy for the caller', async () => {
   const user = await backend.createUser();
-  await redeem(user);
+  await redeemInvite(user);
   expect(await backend.readRecord(`tenancies/${invite.tenancyId}`)).toMatchObject({
     status: 'active',
     tenantId: user.uid,
@@ -43,18 +43,18 @@ test('redemption activates the tenancy for the caller', async () => {
 
 test('of two concurrent redemptions one wins', async () => {
   const users = [await backend.createUser(), await backend.createUser()];
-  expect((await Promise.all(users.map(redeem))).sort()).toEqual(['accepted', 'already-used']);
+  expect((await Promise.all(users.map(redeemInvite))).sort()).toEqual(['accepted', 'already-used']);
 });
 
 test('a repeat by the same user succeeds', async () => {
   const user = await backend.createUser();
-  await redeem(user);
-  expect(await redeem(user)).toBe('accepted');
+  await redeemInvite(user);
+  expect(await redeemInvite(user)).toBe('accepted');
 });
 
 test('a second home keeps access to the first', async () => {
   const tenant = await backend.createTenant();
-  await redeem(tenant);
+  await redeemInvite(tenant);
   expect((await backend.readRecord(`accounts/${tenant.uid}`)).unitIds).toEqual([
     tenant.unitId,
     invite.unitId,
@@ -63,23 +63,23 @@ test('a second home keeps access to the first', async () => {
 
 describe('after too many failed lookups from one address', () => {
   beforeEach(async () => {
-    for (let index = 0; index < MAX_FAILED_LOOKUPS; index += 1) await validate('AAAAAAAA', '203.0.113.7');
+    for (let index = 0; index < MAX_FAILED_LOOKUPS; index += 1) await validateCode('AAAAAAAA', '203.0.113.7');
   });
 
   test('even a valid code is refused', async () => {
-    expect(await validate(invite.code, '203.0.113.7')).toBe('rate-limited');
+    expect(await validateCode(invite.code, '203.0.113.7')).toBe('rate-limited');
   });
 
   test('a forged earlier address does not escape the limit', async () => {
-    expect(await validate(invite.code, '198.51.100.1, 203.0.113.7')).toBe('rate-limited');
+    expect(await validateCode(invite.code, '198.51.100.1, 203.0.113.7')).toBe('rate-limited');
   });
 
   test('another address is unaffected', async () => {
-    expect(await validate(invite.code, '203.0.113.8')).toBe('accepted');
+    expect(await validateCode(invite.code, '203.0.113.8')).toBe('accepted');
   });
 
   test('the limit ends after 15 minutes', async () => {
     backend.setTime('2027-02-01T12:15Z');
-    expect(await validate(invite.code, '203.0.113.7')).toBe('accepted');
+    expect(await validateCode(invite.code, '203.0.113.7')).toBe('accepted');
   });
 });

@@ -14,13 +14,13 @@ beforeEach(async () => {
   enrollment = await enableTwoFactor(backend, tenant);
 });
 
-const verify = (code) => getRefusalCode(backend.callFunction(tenant, 'verifyTwoFactorCode', { code }));
+const verifyCode = (code) => getRefusalCode(backend.callFunction(tenant, 'verifyTwoFactorCode', { code }));
 const callVerified = (name, data) =>
   getRefusalCode(backend.callFunction({ ...tenant, token: enrollment.token }, name, data));
 const readAccessState = async () => (await backend.callFunction(tenant, 'getAccessState')).state;
 
 async function sendWrongCodes(count, code = generateWrongCode(NOW)) {
-  for (let index = 0; index < count; index += 1) await verify(code);
+  for (let index = 0; index < count; index += 1) await verifyCode(code);
 }
 
 test('a password-only token needs the code step', async () => {
@@ -28,7 +28,7 @@ test('a password-only token needs the code step', async () => {
 });
 
 test('a used code cannot be replayed', async () => {
-  expect([await verify(generateCode(NOW)), await verify(generateCode(NOW))]).toEqual([
+  expect([await verifyCode(generateCode(NOW)), await verifyCode(generateCode(NOW))]).toEqual([
     'accepted',
     'code-already-used',
   ]);
@@ -36,7 +36,7 @@ test('a used code cannot be replayed', async () => {
 
 test('a recovery code works once', async () => {
   const [code] = enrollment.recoveryCodes;
-  expect([await verify(code), await verify(code)]).toEqual(['accepted', 'wrong-code']);
+  expect([await verifyCode(code), await verifyCode(code)]).toEqual(['accepted', 'wrong-code']);
 });
 
 test('recovery codes are not stored in the clear', async () => {
@@ -51,8 +51,8 @@ test('set-up cannot be restarted to replace or read the secret', async () => {
 
 test('a correct code resets the count of wrong ones', async () => {
   await sendWrongCodes(4);
-  await verify(generateCode(NOW));
-  expect(await verify(generateWrongCode(NOW))).toBe('wrong-code');
+  await verifyCode(generateCode(NOW));
+  expect(await verifyCode(generateWrongCode(NOW))).toBe('wrong-code');
 });
 
 test.each([
@@ -60,12 +60,12 @@ test.each([
   [15, 'accepted'],
 ])('%d minutes after five wrong codes, a correct one is %s', async (minuteCount, expected) => {
   await sendWrongCodes(5);
-  expect(await verify(generateCode(backend.setTime(NOW + minuteCount * 60_000)))).toBe(expected);
+  expect(await verifyCode(generateCode(backend.setTime(NOW + minuteCount * 60_000)))).toBe(expected);
 });
 
 test('wrong recovery codes lock the account too', async () => {
   await sendWrongCodes(5, 'AAAA-BBBB-CCCC');
-  expect(await verify(enrollment.recoveryCodes[0])).toBe('account-locked');
+  expect(await verifyCode(enrollment.recoveryCodes[0])).toBe('account-locked');
 });
 
 test('the tenant is notified of a lockout once', async () => {
@@ -74,9 +74,9 @@ test('the tenant is notified of a lockout once', async () => {
 });
 
 test('A2: of twenty parallel wrong codes, four are refused as wrong and the fifth locks the account', async () => {
-  const results = await Promise.all(Array.from({ length: 20 }, () => verify(generateWrongCode(NOW))));
+  const results = await Promise.all(Array.from({ length: 20 }, () => verifyCode(generateWrongCode(NOW))));
   expect(results.filter((result) => result === 'wrong-code')).toHaveLength(4);
-  expect(await verify(generateCode(NOW))).toBe('account-locked');
+  expect(await verifyCode(generateCode(NOW))).toBe('account-locked');
 });
 
 test.each([

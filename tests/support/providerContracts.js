@@ -51,27 +51,27 @@ export function describePaymentGatewayContract(name, { paymentGateway, createCar
 }
 
 export function describeMediaStoreContract(name, { mediaStore }) {
-  const upload = async (path) =>
+  const uploadFile = async (path) =>
     (await mediaStore.upload({ bytes: PDF_BYTES, mimeType: 'application/pdf' }, path)).url;
 
   describe(`${name} MediaStore`, () => {
     test('a reference names the path and no host', async () => {
-      expect(await upload('tenants/a/shared/file')).toBe('media://tenants/a/shared/file');
+      expect(await uploadFile('tenants/a/shared/file')).toBe('media://tenants/a/shared/file');
     });
 
     test('an upload reads back unchanged', async () => {
-      expect(PDF_BYTES.equals(await mediaStore.read(await upload('tenants/a/shared/file')))).toBe(true);
+      expect(PDF_BYTES.equals(await mediaStore.read(await uploadFile('tenants/a/shared/file')))).toBe(true);
     });
 
     test('removal can be repeated', async () => {
-      const url = await upload('tenants/a/shared/file');
+      const url = await uploadFile('tenants/a/shared/file');
       await mediaStore.remove(url);
       await mediaStore.remove(url);
       expect(await mediaStore.read(url)).toBeNull();
     });
 
     test('removeAll stops at its prefix', async () => {
-      const urls = [await upload('tenants/a/photos/file'), await upload('tenants/a/receipts/file')];
+      const urls = [await uploadFile('tenants/a/photos/file'), await uploadFile('tenants/a/receipts/file')];
       await mediaStore.removeAll('tenants/a/photos/');
       expect((await Promise.all(urls.map((url) => mediaStore.read(url)))).map(Boolean)).toEqual([
         false,

@@ -24,30 +24,30 @@ const rent = {
 const water = { id: 'water', label: 'Water', amountCents: 4850, dueDate: '2027-02-10', status: 'open' };
 
 describe('Home’s rent card', () => {
-  const summarize = (charges, today = '2027-02-24') =>
+  const summarizeCharges = (charges, today = '2027-02-24') =>
     summarizeRent({ tenancy, charges, latestRent: rent, today });
 
   test('P6: at 21:30 on the due date in the phone’s zone, rent is due today', () => {
     const today = toCalendarDate(new Date(2027, 2, 1, 21, 30));
-    expect(summarize([rent], today)).toMatchObject({
+    expect(summarizeCharges([rent], today)).toMatchObject({
       caption: 'Next rent · Mon, Mar 1',
       badge: { label: 'Due today' },
     });
   });
 
   test('an overdue charge is named and included in the payment', () => {
-    expect(summarize([water, rent])).toMatchObject({
+    expect(summarizeCharges([water, rent])).toMatchObject({
       notes: ['Also overdue: Water, $48.50'],
       dueCharges: [water, rent],
     });
   });
 
   test('after rent is paid early, the next rent is the following month’s', () => {
-    expect(summarize([]).caption).toBe('Next rent · Thu, Apr 1');
+    expect(summarizeCharges([]).caption).toBe('Next rent · Thu, Apr 1');
   });
 
   test('a processing charge is left out of the payment', () => {
-    expect(summarize([{ ...rent, activePaymentId: 'payment' }])).toMatchObject({
+    expect(summarizeCharges([{ ...rent, activePaymentId: 'payment' }])).toMatchObject({
       dueCharges: [],
       notes: ['$1,200.00 is processing'],
     });

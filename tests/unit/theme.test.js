@@ -14,7 +14,7 @@ function getContrastRatio(pair) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const combine = (foregrounds, backgrounds) =>
+const combineColors = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 describe.each([
@@ -25,11 +25,14 @@ describe.each([
 
   test('every text colour has a contrast of 4.5 on each surface that it is used on', () => {
     const pairs = [
-      ...combine(
+      ...combineColors(
         [colors.text, ...Object.values(statusTones).map(({ text }) => text)],
         [colors.page, colors.card],
       ),
-      ...combine([colors.onBrand, colors.onBrandSecondary, colors.accent], [colors.brand, colors.night]),
+      ...combineColors(
+        [colors.onBrand, colors.onBrandSecondary, colors.accent],
+        [colors.brand, colors.night],
+      ),
       ...Object.values(colors.tones).map(({ text, fill }) => [text, fill]),
       [colors.textSecondary, colors.page],
       [colors.onPrimary, colors.primary],
@@ -40,7 +43,7 @@ describe.each([
 
   test('every control outline has a contrast of 3', () => {
     const pairs = [
-      ...combine([colors.inputBorder, colors.switchOn], [colors.page, colors.card]),
+      ...combineColors([colors.inputBorder, colors.switchOn], [colors.page, colors.card]),
       [colors.brandBorder, colors.night],
     ];
     expect(pairs.filter((pair) => getContrastRatio(pair) < 3)).toEqual([]);

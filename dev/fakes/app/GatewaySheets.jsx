@@ -47,14 +47,14 @@ function CardForm({ onSubmit }) {
 function BankForm({ onSubmit }) {
   const form = useValidatedForm(bankSchema, { routingNumber: '', accountNumber: '' });
   const [brand, setBrand] = useState('Checking');
-  const submit = ({ accountNumber }) =>
+  const submitForm = ({ accountNumber }) =>
     onSubmit({ kind: 'bank', brand, last4: accountNumber.slice(-4), funding: null });
   return (
     <>
       <Chips label="Account type" options={ACCOUNT_TYPES} value={brand} onChange={setBrand} />
       <FormField form={form} name="routingNumber" label="Routing number" inputMode="numeric" />
       <FormField form={form} name="accountNumber" label="Account number" inputMode="numeric" />
-      <Button label="Link account" onPress={form.handleSubmit(submit)} />
+      <Button label="Link account" onPress={form.handleSubmit(submitForm)} />
     </>
   );
 }

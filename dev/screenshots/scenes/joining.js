@@ -1,55 +1,55 @@
 import { TEST_INVITES, TEST_LOGINS, TEST_PASSWORD } from '../../seed/logins.js';
 
-export async function captureJoining({ app, capture }) {
+export async function captureJoining({ app, captureState }) {
   await app.waitForText('Join with an invite');
-  await capture('welcome');
+  await captureState('welcome');
   await app.press('Join with an invite');
   await app.fill({ 'Invite code': TEST_INVITES.expired });
   await app.press('Continue');
   await app.waitForText('Ask your manager for a new invite');
-  await capture('scan-invite-camera-denied');
+  await captureState('scan-invite-camera-denied');
   await app.press('Back');
   await app.page.context().grantPermissions(['camera']);
   await app.press('Join with an invite');
   await app.waitForText('Invite already used');
-  await capture('scan-invite-camera');
+  await captureState('scan-invite-camera');
   await app.fill({ 'Invite code': TEST_INVITES.fresh });
   await app.press('Continue');
   await app.waitForText('Is this your home?');
-  await capture('confirm-invite');
+  await captureState('confirm-invite');
   await app.press('Yes, this is my home');
   await app.press('Create account');
   await app.waitForText('Enter your name.');
-  await capture('create-account-errors');
+  await captureState('create-account-errors');
   await app.fill({ 'Full name': 'Alex Kim', Email: TEST_LOGINS.jordan.email, Password: TEST_PASSWORD });
   await app.press('Create account');
   await app.waitForText('That email already has an account');
-  await capture('sign-in-with-invite');
+  await captureState('sign-in-with-invite');
 }
 
-export async function captureSignIn({ app, capture, manager }) {
+export async function captureSignIn({ app, captureState, manager }) {
   await app.signIn({ email: 'nobody@tenant.example' });
   await app.waitForText('Incorrect email or password');
-  await capture('sign-in-error');
+  await captureState('sign-in-error');
   await app.press('Forgot password?');
-  await capture('reset-password');
+  await captureState('reset-password');
   await app.press('Send reset link');
   await app.waitForText('Check your email');
-  await capture('reset-password-sent');
+  await captureState('reset-password-sent');
   await app.press('Back to sign in');
   await app.page.route('**/tenant-getAccessState', (route) => route.abort());
   await app.fill({ Email: (await manager.createUser('casey@tenant.example')).email });
   await app.press('Sign in');
   await app.waitForText('We can’t reach Porchlight');
-  await capture('connecting-failed');
+  await captureState('connecting-failed');
   await app.page.unrouteAll();
   await app.press('Try again');
   await app.waitForText('Join your home');
-  await capture('no-home');
+  await captureState('no-home');
   await app.press('Delete account');
   await app.fill({ 'Type DELETE to confirm': 'DELETE' });
-  await capture('delete-account-no-home');
+  await captureState('delete-account-no-home');
   await app.press('Delete my account');
   await app.waitForText('Your account has been deleted.');
-  await capture('welcome-after-deletion');
+  await captureState('welcome-after-deletion');
 }

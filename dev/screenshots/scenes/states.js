@@ -4,14 +4,45 @@ import { TEST_LOGINS } from '../../seed/logins.js';
 
 const LONG_NAME = 'Maria Guadalupe Fernández de la Cruz-Wojciechowski';
 
-async function captureMainScreens({ app, capture }, state) {
-  await capture(`home-${state}`);
+async function captureMainScreens({ app, captureState }, state) {
+  await captureState(`home-${state}`);
   await app.press('Inbox');
-  await capture(`inbox-${state}`);
+  await captureState(`inbox-${state}`);
   await app.press('Back');
   for (const tab of ['Requests', 'Pay', 'Documents', 'Account']) {
     await app.openTab(tab);
-    await capture(`${tab.toLowerCase()}-${state}`);
+    await captureState(`${tab.toLowerCase()}-${state}`);
+  }
+}
+
+// Each path is a tab, then the controls that lead to the screen.
+const DETAIL_PATHS = {
+  'request-detail': ['Requests', 'Bedroom radiator is cold'],
+  autopay: ['Pay', 'Autopay'],
+  'payment-methods': ['Pay', 'Payment methods'],
+};
+
+const OFFLINE_PATHS = {
+  ...DETAIL_PATHS,
+  'new-request': ['Requests', 'New request'],
+  'payment-detail': ['Pay', /^Parking, Processing/],
+  insurance: ['Documents', 'Renters insurance'],
+  'policy-form': ['Documents', 'Renters insurance', 'Replace policy'],
+  'rent-statement': ['Documents', 'Rent statement'],
+  'edit-profile': ['Account', 'Maya Ortiz'],
+  'two-factor': ['Account', 'Two-factor authentication'],
+  'delete-account': ['Account', 'Delete account'],
+};
+
+async function captureDetailScreens({ app, captureState }, paths, state) {
+  for (const [name, [tab, ...controls]] of Object.entries(paths)) {
+    await app.openTab(tab);
+    for (const control of controls) await app.press(control);
+    await captureState(
+      `${name}-${state}`,
+      name === 'request-detail' ? { scrollToText: /^Heating\/cooling ·/ } : {},
+    );
+    for (let index = 0; index < controls.length; index += 1) await app.press('Back');
   }
 }
 
@@ -20,14 +51,16 @@ async function signInToHome(app, login) {
   await app.waitForText('Renters insurance');
 }
 
-/** Restarts the app with only the home's name cached. */
-async function reloadWithoutCache(page) {
-  await page.evaluate(() => {
-    const isList = (key) => key.includes(':cache:') && !/:cache:(tenancies|units)/.test(key);
+const ALL_BUT_HOME_NAME = /:cache:(?!tenancies|units)/;
+const DETAIL_QUERIES = /:cache:(paymentMethods|.*messages)/;
+
+/** Restarts the app without the cache entries that match `keyPattern`. */
+async function reloadWithoutCache(page, keyPattern = ALL_BUT_HOME_NAME) {
+  await page.evaluate((pattern) => {
     Object.keys(localStorage)
-      .filter(isList)
+      .filter((key) => pattern.test(key))
       .forEach((key) => localStorage.removeItem(key));
-  });
+  }, keyPattern);
   await page.reload();
 }
 
@@ -37,17 +70,18 @@ function loadRules({ projectId, ports }, content) {
 }
 
 export async function captureFilledStates(scene) {
-  const { app, capture } = scene;
+  const { app, captureState } = scene;
   await signInToHome(app, TEST_LOGINS.maya);
-  await capture('home-filled-end', { scrollToText: 'Get help now' });
+  await captureState('home-filled-end', { scrollToText: 'Get help now' });
   await app.press(/Get help now/);
-  await capture('emergency');
+  await captureState('emergency');
   await app.page.reload();
   await app.waitForText('Renters insurance');
   await captureMainScreens(scene, 'filled');
   await app.page.context().setOffline(true);
   await app.openTab('Home');
   await captureMainScreens(scene, 'offline');
+  await captureDetailScreens(scene, OFFLINE_PATHS, 'offline');
 }
 
 export async function captureEmptyStates(scene) {
@@ -57,23 +91,30 @@ export async function captureEmptyStates(scene) {
 
 export async function captureLoadingStates(scene) {
   const { app } = scene;
-  await signInToHome(app, TEST_LOGINS.jordan);
+  await signInToHome(app, TEST_LOGINS.maya);
   // While Firebase Auth's start-up request is unanswered, no listener starts.
   await app.page.route('**/accounts:lookup*', () => {});
+  await reloadWithoutCache(app.page, DETAIL_QUERIES);
+
+  await captureDetailScreens(scene, DETAIL_PATHS, 'loading');
   await reloadWithoutCache(app.page);
   await app.page.getByRole('progressbar').waitFor();
   await captureMainScreens(scene, 'loading');
   await app.page.context().setOffline(true);
   await app.openTab('Pay');
-  await scene.capture('pay-offline-uncached');
+  await scene.captureState('pay-offline-uncached');
 }
 
 export async function captureLoadErrors(scene) {
   const { app, profile } = scene;
   const rules = readFileSync('firestore.rules', 'utf8');
-  await signInToHome(app, TEST_LOGINS.jordan);
+  await signInToHome(app, TEST_LOGINS.maya);
   try {
     await loadRules(profile, rules.replace("account.status == 'active'", 'false'));
+    await reloadWithoutCache(app.page, DETAIL_QUERIES);
+    await app.waitForText('This may be out of date.');
+    await scene.captureState('home-stale');
+    await captureDetailScreens(scene, DETAIL_PATHS, 'error');
     await reloadWithoutCache(app.page);
     await app.waitForText('This didn’t load');
     await captureMainScreens(scene, 'error');
@@ -83,7 +124,7 @@ export async function captureLoadErrors(scene) {
 }
 
 export async function captureLongText(scene) {
-  const { app, capture, manager } = scene;
+  const { app, captureState, manager } = scene;
   const tenant = await manager.createTenant({
     fullName: LONG_NAME,
     email: 'maria.guadalupe.fernandez.wojciechowski@long-domain.example',
@@ -124,15 +165,15 @@ export async function captureLongText(scene) {
   await app.openTab('Requests');
   await app.press(title);
   await app.waitForText(/^Please see/);
-  await capture('request-detail-long-text');
+  await captureState('request-detail-long-text');
 }
 
-export async function captureOfflinePayer({ app, capture }) {
+export async function captureOfflinePayer({ app, captureState }) {
   await signInToHome(app, TEST_LOGINS.sam);
-  await capture('home-no-online-payments');
+  await captureState('home-no-online-payments');
   await app.press('Renters insurance');
-  await capture('insurance-expired');
+  await captureState('insurance-expired');
   await app.press('Back');
   await app.openTab('Pay');
-  await capture('pay-no-online-payments');
+  await captureState('pay-no-online-payments');
 }

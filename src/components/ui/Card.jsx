@@ -2,6 +2,7 @@ import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../context/ThemeContext';
 import { RADII, SPACING } from '../../theme/tokens';
+import { FadeIn } from './FadeIn';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,14 +36,14 @@ export function RowGroup({ children, ...props }) {
 export function GroupedRow({ groupTitle, isLastInGroup, children }) {
   const styles = useStyles(createStyles);
   return (
-    <View>
+    <FadeIn>
       {groupTitle ? <SectionHeading title={groupTitle} style={styles.groupHeading} /> : null}
       <View style={[styles.segment, groupTitle && styles.firstSegment, isLastInGroup && styles.lastSegment]}>
         {!groupTitle && <View style={styles.divider} />}
         {children}
       </View>
       {isLastInGroup && <View style={styles.groupGap} />}
-    </View>
+    </FadeIn>
   );
 }
 

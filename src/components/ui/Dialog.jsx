@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 const ConfirmContext = createContext(null);
 
-/** Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to the answer. */
+/** Returns `askConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to the answer. */
 export const useConfirm = () => use(ConfirmContext);
 
 export function DialogProvider({ children }) {

@@ -6,7 +6,7 @@ export { Chips } from './Chips';
 export { useConfirm } from './Dialog';
 export { EmptyView } from './EmptyView';
 export { FadeIn } from './FadeIn';
-export { Field, FormField, TextField, useInputStyle } from './Field';
+export { Field, FormField, RevealFieldContext, TextField, useInputStyle } from './Field';
 export { HeaderButton } from './Header';
 export { Icon, IconTile } from './Icon';
 export { Column, Row } from './Layout';

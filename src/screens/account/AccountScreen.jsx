@@ -94,7 +94,7 @@ function AppearanceRow() {
 function SignOutButton() {
   const { session } = useAppStores();
   const { outbox, drafts } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const signOut = useAction(async () => {
     const unsentCount = outbox.getState().items.length + drafts.countDrafts();
     const prompt =
@@ -110,7 +110,7 @@ function SignOutButton() {
             confirmLabel: 'Yes, sign out',
             isDestructive: false,
           };
-    if (await confirm({ ...prompt, cancelLabel: 'Stay signed in' })) await session.signOut();
+    if (await askConfirmation({ ...prompt, cancelLabel: 'Stay signed in' })) await session.signOut();
   });
   return <Button label="Sign out" variant="outline" isBusy={signOut.isPending} onPress={signOut.run} />;
 }

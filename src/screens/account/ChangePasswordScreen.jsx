@@ -31,12 +31,12 @@ export default function ChangePasswordScreen() {
   }
 
   const change = useAction(() => changePassword(), { isErrorInline: true });
-  const submit = form.handleSubmit(() => (needsCode ? setIsCodeSheetOpen(true) : change.run()));
+  const submitForm = form.handleSubmit(() => (needsCode ? setIsCodeSheetOpen(true) : change.run()));
 
   return (
     <Screen
       title="Change password"
-      footer={<Button label="Change password" isBusy={change.isPending} onPress={submit} />}
+      footer={<Button label="Change password" isBusy={change.isPending} onPress={submitForm} />}
     >
       <ErrorBanner message={change.errorMessage} />
       <Column gap="lg">
@@ -58,7 +58,7 @@ export default function ChangePasswordScreen() {
           hint="At least 8 characters."
           isSecret
           autoComplete="new-password"
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       </Column>
       <Sheet isOpen={isCodeSheetOpen} title="Enter your code" onClose={() => setIsCodeSheetOpen(false)}>

@@ -22,7 +22,7 @@ export default function EditProfileScreen({ route }) {
     },
     { isErrorInline: true },
   );
-  const submit = form.handleSubmit(save.run);
+  const submitForm = form.handleSubmit(save.run);
 
   return (
     <Screen
@@ -32,7 +32,7 @@ export default function EditProfileScreen({ route }) {
           label={isOffline ? 'Connect to save' : 'Save'}
           isDisabled={isOffline}
           isBusy={save.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -53,7 +53,7 @@ export default function EditProfileScreen({ route }) {
           hint="So your manager can reach you about a repair."
           inputMode="tel"
           autoComplete="tel"
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
         <RowGroup>
           <DetailRow term="You sign in with" value={profile.email} />

@@ -29,12 +29,12 @@ export default function CreateAccountScreen({ navigation, route }) {
     },
     { isErrorInline: true },
   );
-  const submit = form.handleSubmit(create.run);
+  const submitForm = form.handleSubmit(create.run);
 
   return (
     <Screen
       title="Create account"
-      footer={<Button label="Create account" isBusy={create.isPending} onPress={submit} />}
+      footer={<Button label="Create account" isBusy={create.isPending} onPress={submitForm} />}
     >
       <Banner
         tone="accent"
@@ -60,7 +60,7 @@ export default function CreateAccountScreen({ navigation, route }) {
           hint="At least 8 characters."
           isSecret
           autoComplete="new-password"
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       </Column>
       <Button

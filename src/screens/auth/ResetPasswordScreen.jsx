@@ -21,7 +21,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
     },
     { isErrorInline: true },
   );
-  const submit = form.handleSubmit(send.run);
+  const submitForm = form.handleSubmit(send.run);
 
   if (sentEmail) {
     return (
@@ -38,7 +38,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
   return (
     <Screen
       title="Reset password"
-      footer={<Button label="Send reset link" isBusy={send.isPending} onPress={submit} />}
+      footer={<Button label="Send reset link" isBusy={send.isPending} onPress={submitForm} />}
     >
       <Intro
         icon="mail-outline"
@@ -46,7 +46,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
         message="We’ll email you a link to choose a new password."
       />
       <ErrorBanner message={send.errorMessage} />
-      <EmailField form={form} onSubmit={submit} />
+      <EmailField form={form} onSubmit={submitForm} />
     </Screen>
   );
 }

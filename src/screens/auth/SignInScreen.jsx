@@ -17,7 +17,7 @@ export default function SignInScreen({ navigation, route }) {
     (credentials) => session.signIn(credentials, invite && { code: invite.code, fullName }),
     { isErrorInline: true },
   );
-  const submit = form.handleSubmit(signIn.run);
+  const submitForm = form.handleSubmit(signIn.run);
 
   return (
     <Screen
@@ -26,7 +26,7 @@ export default function SignInScreen({ navigation, route }) {
         <Button
           label={signIn.error?.code === 'timeout' ? 'Try again' : 'Sign in'}
           isBusy={signIn.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -48,7 +48,7 @@ export default function SignInScreen({ navigation, route }) {
           label="Password"
           isSecret
           autoComplete="current-password"
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       </Column>
       <Button

@@ -74,7 +74,7 @@ function EmptyDocuments({ filter, isSearching }) {
 }
 
 export default function DocumentsScreen({ navigation }) {
-  const { resume } = useTenantStores();
+  const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState('');
@@ -105,7 +105,7 @@ export default function DocumentsScreen({ navigation }) {
       <ScreenList
         data={rows}
         renderItem={renderRow}
-        onRefresh={resume}
+        onRefresh={resumeWork}
         onEndReached={result.loadMore}
         header={
           <>

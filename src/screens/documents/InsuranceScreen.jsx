@@ -28,13 +28,13 @@ const REMOVE_PROMPT = {
 
 function PolicyDetails({ policy, navigation }) {
   const { callFunction } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
   const status = getInsuranceStatus(policy, useToday());
   const { id: tenancyId, documentId } = policy;
 
   const remove = useAction(async () => {
-    if (!(await confirm(REMOVE_PROMPT))) return;
+    if (!(await askConfirmation(REMOVE_PROMPT))) return;
     await callFunction('removeInsurancePolicy', { tenancyId, documentId });
     showToast('Policy removed');
   });

@@ -85,7 +85,7 @@ function OpenRequests({ requests, navigation }) {
 }
 
 export default function HomeScreen({ navigation }) {
-  const { resume } = useTenantStores();
+  const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const charges = useUnpaidCharges();
@@ -101,7 +101,7 @@ export default function HomeScreen({ navigation }) {
       title={unit?.label ?? 'Home'}
       subtitle={unit?.addressLine ?? ' '}
       action={<InboxButton onPress={() => navigation.navigate('Inbox')} />}
-      onRefresh={resume}
+      onRefresh={resumeWork}
     >
       {isLoaded(...results) ? (
         <>

@@ -45,7 +45,7 @@ const renderRow = ({ item }) => <NotificationRow {...item} />;
 
 export default function InboxScreen() {
   const { database } = useServices();
-  const { uid, resume } = useTenantStores();
+  const { uid, resumeWork } = useTenantStores();
   const now = useNow();
   const notifications = usePagedQuery(getNotificationsQuery(uid));
   const unreadIds = useQuery(getUnreadNotificationsQuery(uid)).data?.map(({ id }) => id) ?? [];
@@ -61,7 +61,7 @@ export default function InboxScreen() {
       <ScreenList
         data={groupRows(notifications.data ?? [], ({ createdAt }) => formatDay(createdAt, now))}
         renderItem={renderRow}
-        onRefresh={resume}
+        onRefresh={resumeWork}
         onEndReached={notifications.loadMore}
         header={
           <>

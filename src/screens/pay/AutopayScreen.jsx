@@ -40,7 +40,7 @@ function AutopayForm({ result, methods }) {
   const { haptics } = useServices();
   const { callFunction } = useTenantStores();
   const { id: tenancyId, dueDay } = useTenancy();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
   const [edits, setEdits] = useState({});
   const [isConsentOpen, setIsConsentOpen] = useState(false);
@@ -63,7 +63,7 @@ function AutopayForm({ result, methods }) {
   useLeaveGuard(hasChanges);
 
   const turnOff = useAction(async () => {
-    if (!(await confirm(TURN_OFF_PROMPT))) return;
+    if (!(await askConfirmation(TURN_OFF_PROMPT))) return;
     await callFunction('disableAutopay', { tenancyId });
     setEdits({});
   });

@@ -37,7 +37,7 @@ const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLas
 const renderRow = ({ item }) => <PaymentRow {...item} />;
 
 export default function PayScreen({ navigation }) {
-  const { resume } = useTenantStores();
+  const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const charges = useUnpaidCharges();
@@ -77,7 +77,7 @@ export default function PayScreen({ navigation }) {
       <ScreenList
         data={isReady ? groupRows(payments.data, () => 'History') : []}
         renderItem={renderRow}
-        onRefresh={resume}
+        onRefresh={resumeWork}
         onEndReached={payments.loadMore}
         header={header}
         ListEmptyComponent={

@@ -32,13 +32,13 @@ const BLANK_FIELDS = {
 };
 
 function getFollowUpFields({ category, title, description, entryAllowed, preferredTime }) {
-  const truncate = (text, maxLength) => [...text].slice(0, maxLength).join('');
+  const truncateText = (text, maxLength) => [...text].slice(0, maxLength).join('');
   return {
     ...BLANK_FIELDS,
     category,
     entryAllowed,
-    title: truncate(`Still not fixed: ${title.replace(/^Still not fixed: /, '')}`, LIMITS.titleLength),
-    description: truncate(
+    title: truncateText(`Still not fixed: ${title.replace(/^Still not fixed: /, '')}`, LIMITS.titleLength),
+    description: truncateText(
       `The problem is still there. I first reported: ${description}`,
       LIMITS.descriptionLength,
     ),
@@ -58,7 +58,7 @@ export default function NewRequestScreen({ navigation, route }) {
   const { haptics } = useServices();
   const { drafts, outbox } = useTenantStores();
   const tenancy = useTenancy();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
   const draftKey = `request:${tenancy.id}:${previousRequest?.id ?? 'new'}`;
   const hasDraft = useStore(drafts, (state) => Boolean(state.drafts[draftKey]));
@@ -94,7 +94,7 @@ export default function NewRequestScreen({ navigation, route }) {
 
   async function discardDraft() {
     if (
-      !(await confirm({
+      !(await askConfirmation({
         title: 'Discard this draft?',
         message: 'What you wrote and its photos will be removed.',
         confirmLabel: 'Discard draft',

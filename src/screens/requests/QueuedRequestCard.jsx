@@ -32,12 +32,12 @@ function UrgentCallBanner() {
 export function QueuedRequestCard({ request }) {
   const navigation = useNavigation();
   const { outbox } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { detail, needsAttention, isSending } = useDelivery(request.id);
   const uploadProblem = useUploadProblem(request.attachments);
 
   async function discardRequest() {
-    if (!(await confirm(DISCARD_PROMPT))) return;
+    if (!(await askConfirmation(DISCARD_PROMPT))) return;
     navigation.goBack();
     await outbox.discardItem(request.id);
   }

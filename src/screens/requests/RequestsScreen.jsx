@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
-import { Banner, Button, Chips, EmptyView, ScreenFrame, ScreenList } from '../../components/ui';
+import { Banner, Button, Chips, EmptyView, FadeIn, ScreenFrame, ScreenList } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useUnit } from '../../hooks/useHome';
 import { usePagedQuery } from '../../hooks/useQuery';
@@ -25,7 +25,11 @@ const EMPTY_STATES = {
 
 const CARD_STYLE = { marginBottom: SPACING.md };
 
-const renderCard = ({ item }) => <RequestCard request={item} style={CARD_STYLE} />;
+const renderCard = ({ item }) => (
+  <FadeIn style={CARD_STYLE}>
+    <RequestCard request={item} />
+  </FadeIn>
+);
 
 const formatFilterLabel = (name, { data, hasMore }) =>
   data?.length ? `${name} ${data.length}${hasMore ? '+' : ''}` : name;
@@ -47,7 +51,7 @@ function UnreadableItemsBanner() {
 }
 
 export default function RequestsScreen({ navigation }) {
-  const { resume } = useTenantStores();
+  const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const [filter, setFilter] = useState('open');
@@ -71,7 +75,7 @@ export default function RequestsScreen({ navigation }) {
       <ScreenList
         data={result.data ?? []}
         renderItem={renderCard}
-        onRefresh={resume}
+        onRefresh={resumeWork}
         onEndReached={result.loadMore}
         header={
           <>

@@ -43,7 +43,7 @@ function VisitBanner({ title, visitTime }) {
 export function StatusCard({ request }) {
   const navigation = useNavigation();
   const { callFunction } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isActive = useTenancy().status === 'active';
   const isOffline = useIsOffline();
   const status = getStatus(request.status);
@@ -51,7 +51,7 @@ export function StatusCard({ request }) {
   useAnnouncement(`Status: ${status.label}`);
 
   const cancel = useAction(async () => {
-    if (!(await confirm(CANCEL_PROMPT))) return;
+    if (!(await askConfirmation(CANCEL_PROMPT))) return;
     await callFunction('updateRequestStatus', { requestId: request.id, status: 'cancelled' });
     showToast('Request cancelled');
   });

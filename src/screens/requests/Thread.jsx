@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { StaleBanner } from '../../components/QueryStates';
-import { Button, ScreenList, Skeleton, Text } from '../../components/ui';
+import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useDevice, useTenantStores } from '../../context/AppContext';
 import { useIsOffline, usePagedQuery } from '../../hooks/useQuery';
 import { useOutboxItems } from '../../hooks/useRequests';
@@ -64,8 +64,12 @@ function useFollowNewestRow(newestRow) {
   };
 }
 
-function ThreadPlaceholder({ isLoading }) {
+function ThreadPlaceholder({ result }) {
+  const { resumeWork } = useTenantStores();
   const isOffline = useIsOffline();
+  const isLoading = !result.data;
+  if (isLoading && result.hasFailed)
+    return <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={resumeWork} />;
   if (isLoading && !isOffline) return <Skeleton shapes={['bubble']} />;
   return (
     <Text variant="secondary" isCentered>
@@ -112,7 +116,7 @@ export function Thread({ request, requestResult }) {
           )}
         </>
       }
-      ListEmptyComponent={request.isQueued ? null : <ThreadPlaceholder isLoading={!result.data} />}
+      ListEmptyComponent={request.isQueued ? null : <ThreadPlaceholder result={result} />}
     />
   );
 }

@@ -84,7 +84,7 @@ function ConfirmedMessage({ record, hasReceipt }) {
 
 function QueuedMessage({ record }) {
   const { outbox } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { isSending, detail } = useDelivery(record.id);
   const uploadProblem = useUploadProblem(record.attachments);
   const [attachment] = record.attachments;
@@ -114,7 +114,7 @@ function QueuedMessage({ record }) {
             label="Discard"
             aria-label="Discard this message"
             variant="plainDanger"
-            onPress={async () => (await confirm(DISCARD_PROMPT)) && outbox.discardItem(record.id)}
+            onPress={async () => (await askConfirmation(DISCARD_PROMPT)) && outbox.discardItem(record.id)}
           />
         </Row>
       )}

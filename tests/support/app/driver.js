@@ -109,11 +109,11 @@ export function findControl(name) {
   });
 }
 
-export async function press(...names) {
+export async function pressControl(...names) {
   for (const name of names) fireEvent.press(await findControl(name));
 }
 
-export async function fill(valuesByLabel) {
+export async function fillFields(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
     fireEvent.changeText(await findControl(label), value);
 }
@@ -127,9 +127,9 @@ export const expectNoText = (text) => waitUntil(`the text ${text} to disappear`,
 export const findNativeView = (type) => waitUntil(`a ${type}`, () => screen.UNSAFE_queryByType(type));
 
 export async function submitSignIn({ email, password }) {
-  await press('Sign in');
-  await fill({ Email: email, Password: password });
-  await press('Sign in');
+  await pressControl('Sign in');
+  await fillFields({ Email: email, Password: password });
+  await pressControl('Sign in');
 }
 
 export async function waitForHome() {
@@ -160,24 +160,24 @@ export function createPickerResult(photoCount, size = { width: 3024, height: 403
 }
 
 export async function fillRequest({ title = 'Kitchen sink is leaking', photoCount = 0 } = {}) {
-  await press('New request', 'Plumbing');
-  await fill({ Title: title, Description: 'Drips from the pipe whenever the tap runs.' });
+  await pressControl('New request', 'Plumbing');
+  await fillFields({ Title: title, Description: 'Drips from the pipe whenever the tap runs.' });
   if (photoCount === 0) return;
   phone.pickerResult = createPickerResult(photoCount);
-  await press('Add photos', 'Choose from library');
+  await pressControl('Add photos', 'Choose from library');
   await expectText(`Photos · ${photoCount} of 6`);
   await expectNoText('Add photos');
 }
 
 export async function sendRequest(options) {
   await fillRequest(options);
-  await press('Send request');
+  await pressControl('Send request');
   await findControl('Message your manager');
 }
 
 export async function sendMessage(text) {
-  await fill({ 'Message your manager': text });
-  await press('Send message');
+  await fillFields({ 'Message your manager': text });
+  await pressControl('Send message');
   await expectText(text);
 }
 
@@ -186,7 +186,7 @@ export async function openThread(requestFields) {
   const tenant = await manager.createTenant();
   const requestId = await manager.addRequest(tenant, requestFields);
   await openHome(tenant);
-  await press(
+  await pressControl(
     'Requests',
     ...(requestFields?.status === 'resolved' ? [/^Closed/] : []),
     'Kitchen sink is leaking',

@@ -7,7 +7,7 @@ import { useIsOffline } from '../../../hooks/useQuery';
 
 export function SkipControl({ autopay }) {
   const { callFunction } = useTenantStores();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const today = useToday();
   const isOffline = useIsOffline();
   const { id: tenancyId, nextRunDate, skippedRunDate } = autopay;
@@ -16,7 +16,7 @@ export function SkipControl({ autopay }) {
   );
 
   async function skipPayment() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: `Skip ${formatWeekdayDate(nextRunDate)}?`,
       message:
         'Nothing will be taken that day. Your rent is still due, and anything left unpaid goes into the next autopay.',
