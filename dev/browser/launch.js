@@ -13,4 +13,6 @@ export const getLaunchOptions = (extraArguments = []) => ({
   ],
 });
 
-export const launchBrowser = (extraArguments) => chromium.launch(getLaunchOptions(extraArguments));
+/** Playwright's own Ctrl-C handler would exit the process before the caller has stopped the emulators. */
+export const launchBrowser = (extraArguments) =>
+  chromium.launch({ ...getLaunchOptions(extraArguments), handleSIGINT: false });
