@@ -23,8 +23,14 @@ export function usePagedQuery(query, { isWatched, isExhaustive = false } = {}) {
   const result = useQuery({ ...query, limit }, { isWatched });
   const loadedLimit = useStore(queries, ({ entries }) => entries[query.key]?.limit ?? query.limit);
   const hasMore = result.data?.length >= loadedLimit;
-  const loadMore = () => hasMore && setLimits({ ...limits, [query.key]: loadedLimit * 2 });
-  return { ...result, hasMore, isLoadingMore: hasMore && limit > loadedLimit, loadMore };
+  const isLoadingMore = hasMore && limit > loadedLimit;
+
+  // A list reports its end again after each render, so a page that is already requested must not set state.
+  function loadMore() {
+    if (hasMore && !isLoadingMore) setLimits({ ...limits, [query.key]: loadedLimit * 2 });
+  }
+
+  return { ...result, hasMore, isLoadingMore, loadMore };
 }
 
 /** True with no connection, and also when the phone is connected but Firestore does not answer. */

@@ -139,6 +139,22 @@ test('an opened thread is readable after an offline restart', async () => {
   await expectText('We come on Tuesday.', /^Offline/);
 });
 
+test('reaching the end of a full page offline keeps the list', async () => {
+  const { uid } = await openHome();
+  for (let index = 0; index < 12; index += 1) {
+    await manager.updateRecord(`notifications/${uid}-${index}`, {
+      tenantId: uid,
+      title: 'Notice',
+      readAt: null,
+      createdAt: index,
+    });
+  }
+  await findControl(/^Inbox, 1[23] unread$/);
+  setConnected(false);
+  await pressControl('Inbox');
+  await expectText('Notice', /^Offline/);
+});
+
 describe('a photo that cannot upload', () => {
   let tenant;
 
