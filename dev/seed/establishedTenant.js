@@ -102,7 +102,10 @@ async function seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate }) {
 }
 
 /** Creates a tenant with `yearCount` years of rent and repairs, and a rent that is due in about five days. */
-export async function seedEstablishedTenant(manager, { yearCount = 1, ...options } = {}) {
+export async function seedEstablishedTenant(
+  manager,
+  { yearCount = 1, requestIdPrefix = '', ...options } = {},
+) {
   const now = manager.getCurrentTime();
   const dueDay = Math.min(addDays(now, 5).getDate(), 28);
   const nextDueDate = getNextMonthlyDate(toCalendarDate(now), dueDay);
@@ -113,12 +116,13 @@ export async function seedEstablishedTenant(manager, { yearCount = 1, ...options
     terms: { dueDay, startDate: toCalendarDate(startTime) },
   });
 
+  const openRepairs = OPEN_REPAIRS.map((repair) => ({ ...repair, id: requestIdPrefix + repair.id }));
   const closedRepairs = Array.from({ length: yearCount }, (value, year) =>
     CLOSED_REPAIRS.map((repair) => ({ ...repair, daysAgo: repair.daysAgo + year * 365 })),
   ).flat();
   const [methodIds, [sinkId], noticeId] = await Promise.all([
     seedCharges(manager, tenant, { monthCount, nextDueDate }),
-    Promise.all([...OPEN_REPAIRS, ...closedRepairs].map((repair) => seedRepair(manager, tenant, repair))),
+    Promise.all([...openRepairs, ...closedRepairs].map((repair) => seedRepair(manager, tenant, repair))),
     manager.shareDocument(tenant, {
       title: 'Boiler inspection notice',
       bytes: await createNoticePdf(),
