@@ -3,6 +3,9 @@ import { notifyTenancy } from './notifications.js';
 
 const CONTACT_FIELDS = ['name', 'phone', 'email', 'officeHours', 'emergencyPhone'];
 
+/** A trigger can run late. Someone who joined after the change never saw the old details. */
+const hasJoinedAfter = (tenancy, time) => tenancy.joinedAt?.toMillis() > time.toMillis();
+
 export async function handleContactChange(context, { before, after, id, time }) {
   if (CONTACT_FIELDS.every((field) => (before?.[field] ?? null) === (after[field] ?? null))) return;
   const { firestore } = context;
@@ -10,6 +13,7 @@ export async function handleContactChange(context, { before, after, id, time }) 
     processQuery(
       firestore.collection('tenancies').where('unitId', '==', unit.id).where('status', '==', 'active'),
       (tenancy) =>
+        !hasJoinedAfter(tenancy, time) &&
         notifyTenancy(context, tenancy, {
           id: `contact-${tenancy.id}-${id}`,
           kind: 'contact',

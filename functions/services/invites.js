@@ -90,7 +90,11 @@ export function redeemInvite(context, caller, { code, fullName }) {
       usedAt: getCurrentTime(),
       usedByTenantId: uid,
     });
-    transaction.update(firestore.doc(`tenancies/${invite.tenancyId}`), { tenantId: uid, status: 'active' });
+    transaction.update(firestore.doc(`tenancies/${invite.tenancyId}`), {
+      tenantId: uid,
+      status: 'active',
+      joinedAt: FieldValue.serverTimestamp(),
+    });
     return { tenancyId: invite.tenancyId };
   });
 }

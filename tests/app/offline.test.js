@@ -149,7 +149,7 @@ test('reaching the end of a full page offline keeps the list', async () => {
       createdAt: index,
     });
   }
-  await findControl(/^Inbox, 1[23] unread$/);
+  await findControl('Inbox, 12 unread');
   setConnected(false);
   await pressControl('Inbox');
   await expectText('Notice', /^Offline/);

@@ -44,6 +44,12 @@ describe('with payment notifications switched off', () => {
   test('the inbox still gets the row', async () => expect(await backend.readInbox(tenant)).toHaveLength(1));
 });
 
+test('a tenant who joins after a contact change is not told about it', async () => {
+  await backend.updateRecord(`landlordContacts/${tenant.propertyId}`, { phone: '555 0100' });
+  const newTenant = await backend.createTenant({ propertyId: tenant.propertyId });
+  expect(await backend.readInbox(newTenant)).toEqual([]);
+});
+
 test('a dead token is removed', async () => {
   await backend.pushService.invalidateToken(token);
   await backend.addCharge(tenant);
