@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', minWidth: 136, gap: 1 },
   indicator: { pointerEvents: 'none' },
 });

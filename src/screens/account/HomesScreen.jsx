@@ -3,6 +3,9 @@ import { useAppStores, useTenancy, useTenantStores } from '../../context/AppCont
 import { useQuery } from '../../hooks/useQuery';
 import { getDocumentQuery, getTenanciesQuery } from '../../services/queries';
 
+const compareActiveThenNewest = (left, right) =>
+  left.status.localeCompare(right.status) || (right.startDate ?? '').localeCompare(left.startDate ?? '');
+
 function HomeRow({ tenancy, ...props }) {
   const unit = useQuery(getDocumentQuery('units', tenancy.unitId)).data;
   const hasEnded = tenancy.status === 'ended';
@@ -36,7 +39,7 @@ export default function HomesScreen({ navigation }) {
       }
     >
       <RowGroup role="radiogroup">
-        {tenancies.map((tenancy) => (
+        {[...tenancies].sort(compareActiveThenNewest).map((tenancy) => (
           <HomeRow
             key={tenancy.id}
             tenancy={tenancy}
