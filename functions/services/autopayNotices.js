@@ -3,8 +3,8 @@ import { formatMoney } from '../domain/money.js';
 import { formatPaymentMethod } from '../domain/payments.js';
 import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
 import { CHANGED_AMOUNT_NOTICE_DAYS, REGULAR_NOTICE_DAYS } from './autopayFields.js';
-import { quoteNextDebit, readUnpaidCharges } from './autopayRuns.js';
-import { processDueRecords, readDocument } from './firestore.js';
+import { getUnpaidChargesQuery, quoteNextDebit } from './autopayRuns.js';
+import { processDueRecords, readDocument, readQuery } from './firestore.js';
 import { readHome, readPaymentSettings } from './homes.js';
 import { notifyTenancy } from './notifications.js';
 
@@ -26,7 +26,9 @@ export async function sendAutopayNotice(context, home, autopay) {
   );
   if (daysAhead > CHANGED_AMOUNT_NOTICE_DAYS) return;
   const paymentSettings = await readPaymentSettings(context, property.id);
-  const unpaidCharges = await readUnpaidCharges(context, [tenancy.id]);
+  const unpaidCharges = await readQuery(
+    getUnpaidChargesQuery(context.firestore).where('tenancyId', '==', tenancy.id),
+  );
   const { quote, method, isOverLimit } = await quoteNextDebit(context, {
     autopay,
     paymentSettings,

@@ -1,18 +1,27 @@
+import { addCalendarDays } from '../domain/calendarDate.js';
 import { calculateQuote, selectChargesDueBy, UNPAID_CHARGE_STATUSES } from '../domain/charges.js';
+import { getZonedDate } from '../domain/timeZone.js';
 import { createScheduleFields, createSuspensionFields } from './autopayFields.js';
-import { processDueRecords, readDocument, readDocuments, readQuery } from './firestore.js';
+import { processDueRecords, readDocument, readDocuments } from './firestore.js';
 import { readHome, readPaymentSettings } from './homes.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
 import { synchronizePayment } from './paymentSettlement.js';
 
-/** Reads the unpaid charges of up to 30 tenancies. One query may combine at most 30 values, so each status has its own. */
-export async function readUnpaidCharges({ firestore }, tenancyIds) {
-  const query = firestore.collection('charges').where('tenancyId', 'in', tenancyIds).orderBy('dueDate');
-  const results = await Promise.all(
-    UNPAID_CHARGE_STATUSES.map((status) => readQuery(query.where('status', '==', status))),
-  );
-  return results.flat();
+export function getUnpaidChargesQuery(firestore) {
+  return firestore.collection('charges').where('status', 'in', UNPAID_CHARGE_STATUSES).orderBy('dueDate');
+}
+
+/** Maps each tenancy to the ids of its unpaid charges that are due by now in any time zone. */
+async function readDueChargeIds({ firestore, getCurrentTime }) {
+  const latestDate = addCalendarDays(getZonedDate(getCurrentTime(), 'UTC'), 1);
+  const query = getUnpaidChargesQuery(firestore).where('dueDate', '<=', latestDate).select('tenancyId');
+  const chargeIdsByTenancy = new Map();
+  for await (const snapshot of query.stream()) {
+    const tenancyId = snapshot.get('tenancyId');
+    chargeIdsByTenancy.set(tenancyId, [...(chargeIdsByTenancy.get(tenancyId) ?? []), snapshot.id]);
+  }
+  return chargeIdsByTenancy;
 }
 
 /** Prices what the autopay's next run would take from `unpaidCharges`. */
@@ -64,14 +73,15 @@ async function reserveAutopayDebit(context, tenancyId, chargeIds) {
 }
 
 export function runAutopay(context) {
-  const source = {
-    collectionName: 'autopays',
-    fieldName: 'nextRunAt',
-    readPageData: (ids) => readUnpaidCharges(context, ids),
-  };
-  return processDueRecords(context, source, async ({ id }, unpaidCharges) => {
-    const chargeIds = unpaidCharges.filter(({ tenancyId }) => tenancyId === id).map((charge) => charge.id);
-    const payment = await reserveAutopayDebit(context, id, chargeIds);
-    if (payment) await synchronizePayment(context, payment.id);
-  });
+  // One query serves every tenancy, and a run with no due autopay makes none.
+  let dueChargeIds;
+  return processDueRecords(
+    context,
+    { collectionName: 'autopays', fieldName: 'nextRunAt' },
+    async ({ id }) => {
+      dueChargeIds ??= readDueChargeIds(context);
+      const payment = await reserveAutopayDebit(context, id, (await dueChargeIds).get(id) ?? []);
+      if (payment) await synchronizePayment(context, payment.id);
+    },
+  );
 }

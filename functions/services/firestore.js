@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 
-// A page's ids fit one `in` filter, which takes at most 30 values.
-const PAGE_SIZE = 30;
+// A page's records are processed concurrently.
+const PAGE_SIZE = 200;
 
 export const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 
@@ -33,32 +33,26 @@ async function* readPages(query) {
   }
 }
 
-/**
- * Calls `processRecord(record, pageData)` for every result, where `pageData` is what `readPageData(ids)` read
- * once for the record's page. A failure does not stop the others; it is logged and rethrown at the end.
- */
-export async function processQuery(query, processRecord, readPageData) {
+/** Calls `processRecord` for every result. A failure does not stop the others; it is logged and rethrown at the end. */
+export async function processQuery(query, processRecord) {
   const errors = [];
-  const processSnapshot = async (snapshot, pageData) => {
+  const processSnapshot = async (snapshot) => {
     try {
-      await processRecord(toRecord(snapshot), pageData);
+      await processRecord(toRecord(snapshot));
     } catch (error) {
       logger.error(`Processing ${snapshot.ref.path} failed`, error);
       errors.push(error);
     }
   };
-  for await (const page of readPages(query)) {
-    const pageData = await readPageData?.(page.map(({ id }) => id));
-    await Promise.all(page.map((snapshot) => processSnapshot(snapshot, pageData)));
-  }
+  for await (const page of readPages(query)) await Promise.all(page.map(processSnapshot));
   if (errors.length > 0) throw new AggregateError(errors, `Processing failed for ${errors.length} documents`);
 }
 
 /** Processes each document whose timestamp `fieldName` has passed, including those that an earlier run missed. */
-export function processDueRecords(context, { collectionName, fieldName, readPageData }, processRecord) {
+export function processDueRecords(context, { collectionName, fieldName }, processRecord) {
   const query = context.firestore
     .collection(collectionName)
     .where(fieldName, '<=', context.getCurrentTime())
     .orderBy(fieldName);
-  return processQuery(query, processRecord, readPageData);
+  return processQuery(query, processRecord);
 }
