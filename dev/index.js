@@ -6,10 +6,11 @@ import App from '../src/App';
 import { createDeviceServices } from '../src/services/device/deviceServices';
 import { createDevServices } from './createDevServices';
 import { GatewaySheets } from './fakes/app/GatewaySheets';
-import { createPreviewServices } from './preview/previewServices';
 import { LOOPBACK_HOST, PROFILES } from './profiles';
 
 function createBrowserServices() {
+  // Required here so that a phone never evaluates the browser-only modules.
+  const { createPreviewServices } = require('./preview/previewServices');
   const profile = Object.values(PROFILES).find(({ ports }) => String(ports.preview) === window.location.port);
   return createDevServices({
     profile,

@@ -8,7 +8,7 @@ import which from 'which';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 
-export const OFFLINE_ENVIRONMENT = {
+const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   METADATA_SERVER_DETECTION: 'none',

@@ -1,7 +1,7 @@
 import { PDFDocument, StandardFonts } from 'pdf-lib';
 
 /** Each of `pages` is a list of `[heading, paragraph]` sections. */
-export async function createPdf(title, pages) {
+async function createPdf(title, pages) {
   const pdf = await PDFDocument.create();
   const [regularFont, boldFont] = await Promise.all(
     [StandardFonts.Helvetica, StandardFonts.HelveticaBold].map((font) => pdf.embedFont(font)),

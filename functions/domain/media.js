@@ -2,7 +2,7 @@ import { AppError } from './errors.js';
 
 const MEDIA_SCHEME = 'media://';
 
-export const MAX_INSURANCE_FILE_BYTES = 15 * 1024 * 1024;
+const MAX_INSURANCE_FILE_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 

@@ -1,6 +1,3 @@
-/** Payment statuses in which the charges stay reserved. */
-export const UNSETTLED_PAYMENT_STATUSES = ['pending', 'processing'];
-
 const PAYMENT_STATUSES_BY_INTENT_STATUS = {
   'requires-confirmation': 'pending',
   processing: 'processing',

@@ -15,7 +15,7 @@ export const LIMITS = {
 };
 
 /** Counts Unicode code points, as firestore.rules does, so an emoji is one character and not two. */
-export const countCharacters = (text) => [...text].length;
+const countCharacters = (text) => [...text].length;
 
 function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) {
   return v.pipe(

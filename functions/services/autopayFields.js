@@ -5,7 +5,7 @@ import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
 export const CHANGED_AMOUNT_NOTICE_DAYS = 10;
 export const REGULAR_NOTICE_DAYS = 3;
 
-export const UNSCHEDULED_FIELDS = { nextRunAt: null, nextRunDate: null, nextNoticeAt: null };
+const UNSCHEDULED_FIELDS = { nextRunAt: null, nextRunDate: null, nextNoticeAt: null };
 
 /** Returns the schedule fields for the first run after `after` that the tenant has not skipped. */
 export function createScheduleFields({ tenancy, property }, { dayOfMonth, skippedRunDate }, after) {

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { getRemainingCents } from '../domain/charges.js';
 
 /** The time after which reconciliation cancels a manual payment that the app never confirmed. */
-export const CONFIRMATION_TIMEOUT_MINUTES = 15;
+const CONFIRMATION_TIMEOUT_MINUTES = 15;
 
 /**
  * Creates a pending payment and reserves its charges. Manual payment and autopay both call this in the

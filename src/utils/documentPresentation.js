@@ -8,7 +8,7 @@ const REVERSAL_BADGES = {
   refunded: { label: 'Refunded', tone: 'warning' },
 };
 
-export const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? 'File';
+const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? 'File';
 
 export const isNewDocument = (document) => document.kind === 'shared' && !document.openedAt;
 

@@ -14,7 +14,7 @@ export const PROVIDER_OUTCOMES = {
   refund: { fromStatus: 'succeeded', status: 'refunded' },
 };
 
-export const getFakeIntentId = (idempotencyKey) =>
+const getFakeIntentId = (idempotencyKey) =>
   `pi_${createHash('sha256').update(idempotencyKey).digest('hex').slice(0, 20)}`;
 
 function getConfirmationResult(method) {

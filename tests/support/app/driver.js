@@ -62,7 +62,7 @@ export async function restartApp(getServices = createTestServices) {
 }
 
 /** The Firestore emulator loses a write that races a listener's registration, so tests wait before they write. */
-export function waitForSync() {
+function waitForSync() {
   return waitFor(() => expect([...new Set(liveQueryKeys.values())]).toEqual([true]));
 }
 
