@@ -83,9 +83,6 @@ export const getAutopayQuery = (tenancyId) => createTenancyQuery('autopays', ten
 
 export const getInsurancePolicyQuery = (tenancyId) => createTenancyQuery('insurancePolicies', tenancyId, {});
 
-export const getReceiptQuery = (tenancyId, paymentId) =>
-  createTenancyQuery('documents', tenancyId, { filters: [['paymentId', '==', paymentId]] });
-
 export const getAllChargesQuery = (tenancyId) => createTenancyQuery('charges', tenancyId, {});
 
 export const getPaymentsQuery = (tenancyId) =>

@@ -39,7 +39,7 @@ export default function PaymentDetailScreen({ route }) {
   const state = getPaymentState(payment);
   const statusMessage = describeStatus(payment);
   return (
-    <Screen title="Payment details" footer={payment.paidAt && <ReceiptButton paymentId={paymentId} />}>
+    <Screen title="Payment details" footer={payment.paidAt && <ReceiptButton payment={payment} />}>
       <StaleBanner result={result} />
       <AmountHeading
         caption={formatChargeLabels(payment.items)}

@@ -84,7 +84,7 @@ export default function PaymentResultScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {status === 'succeeded' && <ReceiptButton paymentId={paymentId} />}
+      {payment?.status === 'succeeded' && <ReceiptButton payment={payment} />}
       {status === 'failed' && payment && (
         <Button
           label="Try another method"

@@ -1,22 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { getReceiptId } from '../../../functions/domain/payments';
 import { Button } from '../../components/ui';
+import { LIST_PAGE_SIZE } from '../../config/constants';
 import { useTenancy } from '../../context/AppContext';
 import { useIsOffline, useQuery } from '../../hooks/useQuery';
-import { getReceiptQuery } from '../../services/queries';
+import { getDocumentsQuery } from '../../services/queries';
 
-/** The server stores a receipt a moment after its payment succeeds. Offline, the viewer says if it has no copy. */
-export function ReceiptButton({ paymentId }) {
+/**
+ * The server stores a receipt a moment after its payment succeeds. The newest documents are always watched,
+ * so a receipt that belongs among them and is absent is still being prepared.
+ */
+export function ReceiptButton({ payment }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const receipts = useQuery(getReceiptQuery(useTenancy().id, paymentId)).data;
-  const isPreparing = !receipts?.length && !isOffline;
+  const documents = useQuery(getDocumentsQuery(useTenancy().id)).data ?? [];
+  const documentId = getReceiptId(payment.id);
+  const isRecent = documents.length < LIST_PAGE_SIZE || payment.paidAt > documents.at(-1).createdAt;
+  const isPreparing = !isOffline && isRecent && !documents.some(({ id }) => id === documentId);
   return (
     <Button
-      label={isPreparing && receipts ? 'Preparing your receipt' : 'View receipt'}
+      label={isPreparing ? 'Preparing your receipt' : 'View receipt'}
       icon="receipt-outline"
       isBusy={isPreparing}
-      onPress={() => navigation.navigate('DocumentViewer', { documentId: getReceiptId(paymentId) })}
+      onPress={() => navigation.navigate('DocumentViewer', { documentId })}
     />
   );
 }
