@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const FIREBASE_IMPORTS = [
@@ -53,6 +53,14 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones: IMPORT_BOUNDARIES }],
       // The import plugin's resolver does not read package `exports` maps, so it checks project files only.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      curly: ['error', 'multi-line'],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
     settings: { 'import/ignore': ['node_modules'] },

@@ -23,8 +23,9 @@ for (const platform of ['android', 'ios']) {
   const bundleDirectory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
   const { sources } = JSON.parse(readFileSync(join(bundleDirectory, sourceMapName), 'utf8'));
-  if (!sources.includes('/src/App.jsx'))
+  if (!sources.includes('/src/App.jsx')) {
     throw new Error(`The ${platform} source map does not list /src/App.jsx`);
+  }
   const devSources = sources.filter((source) => /^\/(dev|tests|benchmarks)\//.test(source));
   if (devSources.length > 0) throw new Error(`The ${platform} bundle contains ${devSources.join(', ')}`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);

@@ -21,7 +21,8 @@ export async function findId(manager, collectionName, idPrefix) {
   const ids = (await manager.listRecords(collectionName))
     .map(({ id }) => id)
     .filter((id) => id.startsWith(idPrefix));
-  if (ids.length !== 1)
+  if (ids.length !== 1) {
     throw new Error(`${ids.length} documents in ${collectionName} have an id that starts with ${idPrefix}.`);
+  }
   return ids[0];
 }

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
+import { formatCount } from './text.js';
 
 // A calendar date is a `YYYY-MM-DD` string, so string comparison is chronological.
 
@@ -24,8 +25,8 @@ export function getNextMonthlyDate(date, dayOfMonth) {
   return toCalendarDate(toCalendarDate(candidate) >= date ? candidate : addMonths(candidate, 1));
 }
 
-export const formatShortDate = (date) => format(parseISO(date), 'MMM d');
+export const formatMonthDay = (date) => format(parseISO(date), 'MMM d');
 export const formatWeekdayDate = (date) => format(parseISO(date), 'EEE, MMM d');
 export const formatFullDate = (date) => format(parseISO(date), 'MMM d, yyyy');
 export const formatVisitTime = (instant) => format(instant, "EEE, MMM d 'at' h:mm a");
-export const formatDayCount = (dayCount) => (dayCount === 1 ? '1 day' : `${dayCount} days`);
+export const formatDayCount = (dayCount) => formatCount(dayCount, 'day');

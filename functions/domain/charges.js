@@ -26,6 +26,19 @@ export function selectChargesDueBy(charges, date) {
 
 export const sumRemainingCents = (charges) => sumCents(charges.map(getRemainingCents));
 
+/** Sums the charges that an unsettled payment has reserved. */
+export const sumProcessingCents = (charges) =>
+  sumRemainingCents(charges.filter((charge) => charge.activePaymentId));
+
+/** Returns the lines of a payment for `charges`. Review shows them, and the payment stores them. */
+export function listPaymentItems(charges) {
+  return charges.map((charge) => ({
+    chargeId: charge.id,
+    label: String(charge.label ?? 'Charge'),
+    amountCents: getRemainingCents(charge),
+  }));
+}
+
 /** Returns the charge's `paidCents` and `status` after `deltaCents` is paid (positive) or reversed (negative). */
 export function applyPaidCents(charge, deltaCents) {
   const paidCents = Math.max(0, (charge.paidCents ?? 0) + deltaCents);
@@ -40,3 +53,7 @@ export function calculateQuote({ charges, paymentMethod, paymentSettings }) {
     baseCents > 0 ? calculateSurchargeCents({ baseCents, paymentMethod, paymentSettings }) : 0;
   return { baseCents, surchargeCents, totalCents: baseCents + surchargeCents };
 }
+
+/** Autopay's limit includes the surcharge. A null `maxAmountCents` is no limit. */
+export const exceedsAutopayLimit = (quote, maxAmountCents) =>
+  maxAmountCents !== null && quote.totalCents > maxAmountCents;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isCalendarDate } from './calendarDate.js';
 import { REQUEST_CATEGORIES } from './requests.js';
+import { countCharacters } from './text.js';
 
 // Input rules that forms and callables share. firestore.rules repeats the limits for direct writes.
 
@@ -13,9 +14,6 @@ export const LIMITS = {
   chargeCount: 100,
   paymentMethodCount: 10,
 };
-
-/** Counts Unicode code points, as firestore.rules does, so an emoji is one character and not two. */
-const countCharacters = (text) => [...text].length;
 
 function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) {
   return v.pipe(

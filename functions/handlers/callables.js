@@ -42,64 +42,71 @@ const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minV
 const MAX_CENTS = 100_000_000_000;
 const MAX_EPOCH_MILLISECONDS = Date.UTC(9999, 0);
 
-const code = createStringSchema(200);
-const token = createStringSchema(4096);
-const dayOfMonth = v.nullable(createIntegerSchema(1, 28));
+const codeSchema = createStringSchema(200);
+const tokenSchema = createStringSchema(4096);
+const dayOfMonthSchema = v.nullable(createIntegerSchema(1, 28));
 // A UUID cannot collide with the ids that the server derives for autopay payments and receipts.
-const clientId = v.pipe(v.string(), v.uuid());
+const clientIdSchema = v.pipe(v.string(), v.uuid());
 
-const defineTenantCallable = (service, entries = {}) => ({
-  guard: allowTenant,
+const defineTenantCallable = (runService, entries = {}) => ({
+  authorizeCaller: allowTenant,
   schema: v.object(entries),
-  service,
+  runService,
 });
 
 const CALLABLES = {
-  validateInvite: { guard: allowAnyone, schema: v.object({ code }), service: validateInvite },
-  redeemInvite: {
-    guard: allowTenantOrNewUser,
-    schema: v.object({ code, fullName: v.nullish(fullNameSchema) }),
-    service: redeemInvite,
+  validateInvite: {
+    authorizeCaller: allowAnyone,
+    schema: v.object({ code: codeSchema }),
+    runService: validateInvite,
   },
-  getAccessState: { guard: allowSignedIn, service: getAccessState },
+  redeemInvite: {
+    authorizeCaller: allowTenantOrNewUser,
+    schema: v.object({ code: codeSchema, fullName: v.nullish(fullNameSchema) }),
+    runService: redeemInvite,
+  },
+  getAccessState: { authorizeCaller: allowSignedIn, runService: getAccessState },
   deleteAccount: {
-    guard: allowTenantOrNewUser,
+    authorizeCaller: allowTenantOrNewUser,
     schema: v.object({ confirmation: v.literal('DELETE') }),
-    service: deleteAccount,
+    runService: deleteAccount,
   },
 
   startTwoFactorSetup: defineTenantCallable(startTwoFactorSetup),
-  confirmTwoFactorSetup: defineTenantCallable(confirmTwoFactorSetup, { code }),
+  confirmTwoFactorSetup: defineTenantCallable(confirmTwoFactorSetup, { code: codeSchema }),
   verifyTwoFactorCode: {
-    guard: allowTenantBeforeCode,
-    schema: v.object({ code }),
-    service: verifyTwoFactorCode,
+    authorizeCaller: allowTenantBeforeCode,
+    schema: v.object({ code: codeSchema }),
+    runService: verifyTwoFactorCode,
   },
-  disableTwoFactor: defineTenantCallable(disableTwoFactor, { code }),
+  disableTwoFactor: defineTenantCallable(disableTwoFactor, { code: codeSchema }),
 
-  registerDeviceToken: defineTenantCallable(registerDeviceToken, { token, platform: createStringSchema(20) }),
-  unregisterDeviceToken: defineTenantCallable(unregisterDeviceToken, { token }),
+  registerDeviceToken: defineTenantCallable(registerDeviceToken, {
+    token: tokenSchema,
+    platform: createStringSchema(20),
+  }),
+  unregisterDeviceToken: defineTenantCallable(unregisterDeviceToken, { token: tokenSchema }),
 
   updateRequestStatus: {
-    guard: allowTenantOrManager,
+    authorizeCaller: allowTenantOrManager,
     schema: v.object({
       requestId: idSchema,
       status: v.picklist(Object.keys(REQUEST_STATUS_LABELS)),
       scheduledFor: v.nullish(createIntegerSchema(0, MAX_EPOCH_MILLISECONDS)),
     }),
-    service: updateRequestStatus,
+    runService: updateRequestStatus,
   },
   markThreadRead: {
-    guard: allowTenantOrManager,
+    authorizeCaller: allowTenantOrManager,
     schema: v.object({ requestId: idSchema }),
-    service: markThreadRead,
+    runService: markThreadRead,
   },
 
   addPaymentMethod: defineTenantCallable(addPaymentMethod, { providerRef: idSchema }),
   setDefaultPaymentMethod: defineTenantCallable(setDefaultPaymentMethod, { methodId: idSchema }),
   removePaymentMethod: defineTenantCallable(removePaymentMethod, { methodId: idSchema }),
   createPaymentIntent: defineTenantCallable(createPaymentIntent, {
-    paymentId: clientId,
+    paymentId: clientIdSchema,
     tenancyId: idSchema,
     chargeIds: v.pipe(
       v.array(idSchema),
@@ -110,13 +117,16 @@ const CALLABLES = {
     methodId: idSchema,
     expectedTotalCents: createIntegerSchema(1, MAX_CENTS),
   }),
-  confirmPayment: defineTenantCallable(confirmPayment, { paymentId: clientId }),
+  confirmPayment: defineTenantCallable(confirmPayment, { paymentId: clientIdSchema }),
 
-  getAutopayRunDate: defineTenantCallable(getAutopayRunDate, { tenancyId: idSchema, dayOfMonth }),
+  getAutopayRunDate: defineTenantCallable(getAutopayRunDate, {
+    tenancyId: idSchema,
+    dayOfMonth: dayOfMonthSchema,
+  }),
   saveAutopay: defineTenantCallable(saveAutopay, {
     tenancyId: idSchema,
     methodId: idSchema,
-    dayOfMonth,
+    dayOfMonth: dayOfMonthSchema,
     maxAmountCents: v.nullable(createIntegerSchema(1, MAX_CENTS)),
     consent: v.object({
       runDate: createDateSchema(),
@@ -133,9 +143,9 @@ const CALLABLES = {
 
   markDocumentOpened: defineTenantCallable(markDocumentOpened, { documentId: idSchema }),
   saveInsurancePolicy: {
-    guard: allowTenant,
-    schema: createPolicySchema({ tenancyId: idSchema, uploadId: clientId }),
-    service: saveInsurancePolicy,
+    authorizeCaller: allowTenant,
+    schema: createPolicySchema({ tenancyId: idSchema, uploadId: clientIdSchema }),
+    runService: saveInsurancePolicy,
   },
   removeInsurancePolicy: defineTenantCallable(removeInsurancePolicy, {
     tenancyId: idSchema,

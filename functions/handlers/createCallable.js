@@ -18,17 +18,17 @@ function getClientAddress(rawRequest) {
   return (rawRequest.headers['x-forwarded-for'] ?? '').split(',').at(-1).trim();
 }
 
-/** Authorizes, validates, calls `service(context, caller, input)`, and turns an AppError into a typed refusal. */
-export function createCallable(context, { guard, schema = v.object({}), service }) {
+/** Authorizes, validates, calls `runService(context, caller, input)`, and turns an AppError into a typed refusal. */
+export function createCallable(context, { authorizeCaller, schema = v.object({}), runService }) {
   return onCall(HTTP_OPTIONS, async ({ auth, data, rawRequest }) => {
     try {
       const caller = {
         uid: auth?.uid,
         token: auth?.token,
         address: getClientAddress(rawRequest),
-        ...(await guard(context, auth)),
+        ...(await authorizeCaller(context, auth)),
       };
-      return (await service(context, caller, parseInput(schema, data))) ?? {};
+      return (await runService(context, caller, parseInput(schema, data))) ?? {};
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       throw new HttpsError(ERROR_STATUSES[error.code], error.message, { ...error.details, code: error.code });

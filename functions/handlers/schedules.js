@@ -3,7 +3,7 @@ import { finishAccountDeletions } from '../services/accountDeletion.js';
 import { sendAutopayNotices } from '../services/autopayNotices.js';
 import { runAutopay } from '../services/autopayRuns.js';
 import { sendRentReminders } from '../services/chargeReminders.js';
-import { sendInsuranceReminders } from '../services/insurance.js';
+import { sendInsuranceReminders } from '../services/insuranceReminders.js';
 import { reconcilePayments } from '../services/paymentSettlement.js';
 import { SCHEDULE_OPTIONS } from './options.js';
 
@@ -19,12 +19,14 @@ export const JOBS = {
   finishAccountDeletions,
 };
 
-function createSchedule(context, job) {
+function createSchedule(context, runJob) {
   return onSchedule({ ...SCHEDULE_OPTIONS, schedule: EVERY_QUARTER_HOUR }, ({ scheduleTime }) =>
-    job({ ...context, getCurrentTime: () => new Date(scheduleTime) }),
+    runJob({ ...context, getCurrentTime: () => new Date(scheduleTime) }),
   );
 }
 
 export function createSchedules(context) {
-  return Object.fromEntries(Object.entries(JOBS).map(([name, job]) => [name, createSchedule(context, job)]));
+  return Object.fromEntries(
+    Object.entries(JOBS).map(([name, runJob]) => [name, createSchedule(context, runJob)]),
+  );
 }

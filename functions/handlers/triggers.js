@@ -22,23 +22,29 @@ export const TRIGGERS = {
 };
 
 /**
- * Calls `service(context, change)` for each create and update. `change.time` and `change.id` derive from
+ * Calls `handleChange(context, change)` for each create and update. `change.time` and `change.id` derive from
  * the commit time, so every delivery of one write has the same values.
  */
-function createTrigger(context, document, service) {
+function createTrigger(context, document, handleChange) {
   return onDocumentWritten({ ...TRIGGER_OPTIONS, document }, async ({ data, params }) => {
     if (!data.after.exists) return;
     const time = data.after.updateTime;
     const id = `${time.seconds}-${time.nanoseconds}`;
-    await service(context, { before: toRecord(data.before), after: toRecord(data.after), params, time, id });
+    await handleChange(context, {
+      before: toRecord(data.before),
+      after: toRecord(data.after),
+      params,
+      time,
+      id,
+    });
   });
 }
 
 export function createTriggers(context) {
   return Object.fromEntries(
-    Object.entries(TRIGGERS).map(([name, [document, service]]) => [
+    Object.entries(TRIGGERS).map(([name, [document, handleChange]]) => [
       name,
-      createTrigger(context, document, service),
+      createTrigger(context, document, handleChange),
     ]),
   );
 }

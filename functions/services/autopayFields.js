@@ -12,8 +12,9 @@ export function createScheduleFields({ tenancy, property }, { dayOfMonth, skippe
   const { timeZone } = property;
   const nextRunAt = getNextAutopayRunAt({ after, dayOfMonth, dueDay: tenancy.dueDay, timeZone });
   const nextRunDate = getZonedDate(nextRunAt, timeZone);
-  if (nextRunDate === skippedRunDate)
+  if (nextRunDate === skippedRunDate) {
     return createScheduleFields({ tenancy, property }, { dayOfMonth }, nextRunAt);
+  }
   const nextNoticeAt = getReminderInstant(
     addCalendarDays(nextRunDate, -CHANGED_AMOUNT_NOTICE_DAYS),
     timeZone,

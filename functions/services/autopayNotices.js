@@ -4,7 +4,7 @@ import { formatPaymentMethod } from '../domain/payments.js';
 import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
 import { CHANGED_AMOUNT_NOTICE_DAYS, REGULAR_NOTICE_DAYS } from './autopayFields.js';
 import { getUnpaidChargesQuery, quoteNextDebit } from './autopayRuns.js';
-import { processDueRecords, readDocument, readQuery } from './firestore.js';
+import { processDueRecords, readQuery, updateIfUnchanged } from './firestore.js';
 import { readHome, readPaymentSettings } from './homes.js';
 import { notifyTenancy } from './notifications.js';
 
@@ -51,24 +51,21 @@ export async function sendAutopayNotice(context, home, autopay) {
   });
 }
 
+async function sendScheduledNotice(context, autopay) {
+  const home = await readHome(context, autopay.id);
+  await sendAutopayNotice(context, home, autopay);
+  const noticeDate = addCalendarDays(autopay.nextRunDate, -REGULAR_NOTICE_DAYS);
+  const regularNoticeAt = getReminderInstant(noticeDate, home.property.timeZone);
+  await updateIfUnchanged(
+    context.firestore.doc(`autopays/${autopay.id}`),
+    { nextRunDate: autopay.nextRunDate },
+    { nextNoticeAt: regularNoticeAt > context.getCurrentTime() ? regularNoticeAt : null },
+  );
+}
+
 export function sendAutopayNotices(context) {
-  const { firestore } = context;
-  return processDueRecords(
-    context,
-    { collectionName: 'autopays', fieldName: 'nextNoticeAt' },
-    async (autopay) => {
-      const home = await readHome(context, autopay.id);
-      await sendAutopayNotice(context, home, autopay);
-      const noticeDate = addCalendarDays(autopay.nextRunDate, -REGULAR_NOTICE_DAYS);
-      const regularNoticeAt = getReminderInstant(noticeDate, home.property.timeZone);
-      const reference = firestore.doc(`autopays/${autopay.id}`);
-      await firestore.runTransaction(async (transaction) => {
-        if ((await readDocument(reference, transaction)).nextRunDate !== autopay.nextRunDate) return;
-        transaction.update(reference, {
-          nextNoticeAt: regularNoticeAt > context.getCurrentTime() ? regularNoticeAt : null,
-        });
-      });
-    },
+  return processDueRecords(context, { collectionName: 'autopays', fieldName: 'nextNoticeAt' }, (autopay) =>
+    sendScheduledNotice(context, autopay),
   );
 }
 

@@ -1,5 +1,10 @@
 import { addCalendarDays } from '../domain/calendarDate.js';
-import { calculateQuote, selectChargesDueBy, UNPAID_CHARGE_STATUSES } from '../domain/charges.js';
+import {
+  calculateQuote,
+  exceedsAutopayLimit,
+  selectChargesDueBy,
+  UNPAID_CHARGE_STATUSES,
+} from '../domain/charges.js';
 import { getZonedDate } from '../domain/timeZone.js';
 import { createScheduleFields, createSuspensionFields } from './autopayFields.js';
 import { processDueRecords, readDocument, readDocuments } from './firestore.js';
@@ -30,8 +35,7 @@ export async function quoteNextDebit(context, { autopay, paymentSettings, unpaid
   const charges = selectChargesDueBy(ownCharges, autopay.nextRunDate);
   const method = await readOwnMethod(context, autopay.tenantId, autopay.methodId, transaction);
   const quote = calculateQuote({ charges, paymentMethod: method, paymentSettings });
-  const isOverLimit = autopay.maxAmountCents !== null && quote.totalCents > autopay.maxAmountCents;
-  return { charges, method, quote, isOverLimit };
+  return { charges, method, quote, isOverLimit: exceedsAutopayLimit(quote, autopay.maxAmountCents) };
 }
 
 /**

@@ -1,7 +1,13 @@
 import { AppError } from '../domain/errors.js';
 import { createDisabledFields, createScheduleFields, createSuspensionFields } from './autopayFields.js';
 import { processQuery, readDocument } from './firestore.js';
-import { readHome, readOwnActiveHome, readOwnHome, readPaymentSettings } from './homes.js';
+import {
+  readHome,
+  readOwnActiveHome,
+  readOwnHome,
+  readPaymentSettings,
+  requireOnlinePayments,
+} from './homes.js';
 import { readOwnMethod } from './paymentMethods.js';
 
 /** Passes the stored autopay, or null, to `getChanges` in a transaction and merges the fields it returns. */
@@ -31,9 +37,7 @@ export async function saveAutopay(context, caller, { consent, ...settings }) {
   const { tenancyId, methodId, dayOfMonth } = settings;
   const home = await readOwnActiveHome(context, caller, tenancyId);
   await updateAutopay(context, tenancyId, async (autopay, transaction) => {
-    if (!(await readPaymentSettings(context, home.property.id, transaction)).onlineEnabled) {
-      throw new AppError('online-payments-off', `onlineEnabled is false for property ${home.property.id}`);
-    }
+    await requireOnlinePayments(context, home.property.id, transaction);
     await readOwnMethod(context, caller.uid, methodId, transaction);
     const schedule = getScheduleForDay(context, home, autopay, dayOfMonth);
     if (schedule.nextRunDate !== consent.runDate) {
@@ -104,6 +108,7 @@ export async function handlePaymentSettingsChange(context, { after }) {
 export async function handleTenancyChange(context, { before, after }) {
   if (!before) return;
   const hasDueDayChanged = before.dueDay !== after.dueDay;
-  if (hasDueDayChanged || after.status === 'ended')
+  if (hasDueDayChanged || after.status === 'ended') {
     await alignAutopay(context, after.id, { hasDueDayChanged });
+  }
 }

@@ -1,22 +1,22 @@
-import {
-  addCalendarDays,
-  countDaysBetween,
-  formatWeekdayDate,
-  isCalendarDate,
-} from '../domain/calendarDate.js';
+import { addCalendarDays, formatWeekdayDate, isCalendarDate } from '../domain/calendarDate.js';
 import { getRemainingCents, isChargePayable } from '../domain/charges.js';
 import { formatMoney } from '../domain/money.js';
 import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
 import { sendAutopayNotice } from './autopayNotices.js';
-import { processDueRecords, readDocument } from './firestore.js';
+import { processDueRecords, readDocument, updateIfUnchanged } from './firestore.js';
 import { readHome } from './homes.js';
 import { notifyTenancy } from './notifications.js';
 
-const DUE_SOON_DAYS = 3;
+const REMINDER_LEAD_DAYS = 3;
 
 const getDueSoonAt = (charge, timeZone) =>
-  getReminderInstant(addCalendarDays(charge.dueDate, -DUE_SOON_DAYS), timeZone);
+  getReminderInstant(addCalendarDays(charge.dueDate, -REMINDER_LEAD_DAYS), timeZone);
 const getOverdueAt = (charge, timeZone) => getReminderInstant(addCalendarDays(charge.dueDate, 1), timeZone);
+
+/** A charge whose due date has changed since it was read keeps the reminder that its own trigger scheduled. */
+function scheduleReminder({ firestore }, { id, dueDate }, nextReminderAt) {
+  return updateIfUnchanged(firestore.doc(`charges/${id}`), { dueDate }, { nextReminderAt });
+}
 
 function describeAmountDue(charge, tenancy) {
   return {
@@ -32,11 +32,7 @@ export async function handleChargeChange(context, { before, after, id, time }) {
   const { firestore } = context;
   const home = await readHome(context, after.tenancyId);
   if (!home) return;
-  const reference = firestore.doc(`charges/${after.id}`);
-  await firestore.runTransaction(async (transaction) => {
-    if ((await readDocument(reference, transaction))?.dueDate !== after.dueDate) return;
-    transaction.update(reference, { nextReminderAt: getDueSoonAt(after, home.property.timeZone) });
-  });
+  await scheduleReminder(context, after, getDueSoonAt(after, home.property.timeZone));
   const { amount, date } = describeAmountDue(after, home.tenancy);
   await notifyTenancy(context, home.tenancy, {
     id: `charge-${after.id}-${id}`,
@@ -53,8 +49,7 @@ async function sendRentReminder(context, charge) {
   const { firestore } = context;
   const { tenancy, property } = await readHome(context, charge.tenancyId);
   const autopay = await readDocument(firestore.doc(`autopays/${tenancy.id}`));
-  const isOverdue =
-    countDaysBetween(getZonedDate(context.getCurrentTime(), property.timeZone), charge.dueDate) < 0;
+  const isOverdue = charge.dueDate < getZonedDate(context.getCurrentTime(), property.timeZone);
   const isAutopayActive = autopay?.enabled && !autopay.isPaused;
   if (isChargePayable(charge) && !isAutopayActive) {
     const { amount, date } = describeAmountDue(charge, tenancy);
@@ -66,8 +61,7 @@ async function sendRentReminder(context, charge) {
       path: 'pay',
     });
   }
-  const nextReminderAt = isOverdue ? null : getOverdueAt(charge, property.timeZone);
-  await firestore.doc(`charges/${charge.id}`).update({ nextReminderAt });
+  await scheduleReminder(context, charge, isOverdue ? null : getOverdueAt(charge, property.timeZone));
 }
 
 export function sendRentReminders(context) {

@@ -1,4 +1,5 @@
-import { hashValue, readDocument } from './firestore.js';
+import { readDocument } from './firestore.js';
+import { hashValue } from './hashing.js';
 
 export const getDeviceTokenReference = (firestore, token) =>
   firestore.doc(`deviceTokens/${hashValue(token)}`);

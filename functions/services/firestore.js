@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 
 // A page's records are processed concurrently.
@@ -21,8 +20,14 @@ export async function readDocuments(collection, ids, transaction) {
   return (await transaction.getAll(...ids.map((id) => collection.doc(id)))).map(toRecord);
 }
 
-/** Derives a document id from a value that may be long or contain slashes. */
-export const hashValue = (value) => createHash('sha256').update(value).digest('hex');
+/** Applies `changes` only if each of `expectedFields` still has its value, so that a newer write is not overwritten. */
+export function updateIfUnchanged(reference, expectedFields, changes) {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const record = await readDocument(reference, transaction);
+    const isUnchanged = Object.entries(expectedFields).every(([name, value]) => record?.[name] === value);
+    if (isUnchanged) transaction.update(reference, changes);
+  });
+}
 
 /** Yields the query's document snapshots one page at a time. */
 async function* readPages(query) {

@@ -22,8 +22,9 @@ export async function readOwnHome(context, caller, tenancyId) {
 
 export async function readOwnActiveHome(context, caller, tenancyId) {
   const home = await readOwnHome(context, caller, tenancyId);
-  if (home.tenancy.status !== 'active')
+  if (home.tenancy.status !== 'active') {
     throw new AppError('tenancy-ended', `Tenancy ${tenancyId} is not active`);
+  }
   return home;
 }
 
@@ -31,4 +32,13 @@ export async function readPaymentSettings({ firestore }, propertyId, transaction
   return parsePaymentSettings(
     await readDocument(firestore.doc(`paymentSettings/${propertyId}`), transaction),
   );
+}
+
+/** Returns the property's payment settings, or throws if it does not accept online payments. */
+export async function requireOnlinePayments(context, propertyId, transaction) {
+  const paymentSettings = await readPaymentSettings(context, propertyId, transaction);
+  if (!paymentSettings.onlineEnabled) {
+    throw new AppError('online-payments-off', `onlineEnabled is false for property ${propertyId}`);
+  }
+  return paymentSettings;
 }

@@ -1,18 +1,7 @@
-import { addCalendarDays, countDaysBetween, formatDayCount, formatFullDate } from '../domain/calendarDate.js';
 import { AppError } from '../domain/errors.js';
-import { getDueReminderDays, INSURANCE_REMINDER_DAYS } from '../domain/insuranceReminder.js';
 import { getInsurancePath, toFileUrl, validateInsuranceFile } from '../domain/media.js';
-import { getReminderInstant, getZonedDate } from '../domain/timeZone.js';
-import { processDueRecords, readDocument } from './firestore.js';
-import { readHome, readOwnActiveHome, readOwnHome } from './homes.js';
-import { notifyTenancy } from './notifications.js';
-
-/** Returns when the first reminder after `today` is due, or null if none is left. */
-function getNextReminderAt({ expiryDate }, today, timeZone) {
-  const dates = INSURANCE_REMINDER_DAYS.map((days) => addCalendarDays(expiryDate, -days));
-  const nextDate = dates.find((date) => date > today);
-  return nextDate ? getReminderInstant(nextDate, timeZone) : null;
-}
+import { readDocument } from './firestore.js';
+import { readOwnActiveHome, readOwnHome } from './homes.js';
 
 /** Makes an uploaded file the current policy and archives the previous one. Idempotent per `uploadId`. */
 export async function saveInsurancePolicy(context, caller, { uploadId, ...fields }) {
@@ -69,37 +58,4 @@ export async function removeInsurancePolicy(context, caller, { tenancyId, docume
     return document;
   });
   if (removedDocument) await mediaStore.remove(removedDocument.fileUrl);
-}
-
-async function sendInsuranceReminder(context, policy) {
-  const { firestore } = context;
-  const { tenancy, property } = await readHome(context, policy.tenancyId);
-  const today = getZonedDate(context.getCurrentTime(), property.timeZone);
-  const reminderDays = tenancy.status === 'active' ? getDueReminderDays({ ...policy, today }) : null;
-  if (reminderDays) {
-    const daysLeft = countDaysBetween(today, policy.expiryDate);
-    await notifyTenancy(context, tenancy, {
-      id: `${policy.documentId}-${reminderDays}`,
-      kind: 'insurance',
-      title: `Your renters insurance expires ${daysLeft === 0 ? 'today' : `in ${formatDayCount(daysLeft)}`}`,
-      body: `Your ${policy.insurer} policy ends ${formatFullDate(policy.expiryDate)}. Add the new one when you renew.`,
-      path: 'insurance',
-    });
-  }
-  const reference = firestore.doc(`insurancePolicies/${policy.id}`);
-  await firestore.runTransaction(async (transaction) => {
-    if ((await readDocument(reference, transaction))?.documentId !== policy.documentId) return;
-    transaction.update(reference, {
-      nextReminderAt: getNextReminderAt(policy, today, property.timeZone),
-      ...(reminderDays && { remindersSent: [...policy.remindersSent, reminderDays] }),
-    });
-  });
-}
-
-export function sendInsuranceReminders(context) {
-  return processDueRecords(
-    context,
-    { collectionName: 'insurancePolicies', fieldName: 'nextReminderAt' },
-    (policy) => sendInsuranceReminder(context, policy),
-  );
 }

@@ -2,7 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '../domain/errors.js';
 import { parseInviteCode } from '../domain/inviteCode.js';
-import { hashValue, readDocument } from './firestore.js';
+import { readDocument } from './firestore.js';
+import { hashValue } from './hashing.js';
 import { readHome } from './homes.js';
 
 export const MAX_FAILED_LOOKUPS = 10;

@@ -1,15 +1,13 @@
 import { isPushEnabled } from '../domain/notificationKinds.js';
+import { countCharacters, truncateText } from '../domain/text.js';
 import { getDeviceTokenReference, getDeviceTokensQuery } from './deviceTokens.js';
 import { readDocument, readQuery } from './firestore.js';
 
 const MAX_PREVIEW_LENGTH = 240;
 
-/** Shortens text to fit a push payload without splitting a surrogate pair. */
+/** Shortens `text` to fit a push payload. */
 export function truncatePreview(text) {
-  const characters = [...text];
-  return characters.length > MAX_PREVIEW_LENGTH
-    ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
-    : text;
+  return countCharacters(text) > MAX_PREVIEW_LENGTH ? `${truncateText(text, MAX_PREVIEW_LENGTH)}…` : text;
 }
 
 async function sendPush({ firestore, pushService }, account, id, row) {
@@ -46,12 +44,13 @@ export async function notifyTenant(
     const existingRow = await readDocument(reference, transaction);
     if (account?.status !== 'active' || (existingRow && !existingRow.hasPushFailed)) return null;
     if (existingRow) transaction.update(reference, { hasPushFailed: false });
-    else
+    else {
       transaction.create(reference, {
         ...row,
         createdAt: createdAt ?? context.getCurrentTime(),
         readAt: null,
       });
+    }
     return account;
   });
   if (!recipient) return;

@@ -1,6 +1,6 @@
 import { Secret, TOTP } from 'otpauth';
 import { normalizeTypedCode } from '../domain/inviteCode.js';
-import { hashValue } from './firestore.js';
+import { hashValue } from './hashing.js';
 
 const RECOVERY_CODE_COUNT = 8;
 

@@ -1,7 +1,8 @@
 import { AppError } from '../domain/errors.js';
 import { LIMITS } from '../domain/schemas.js';
 import { createDisabledFields } from './autopayFields.js';
-import { hashValue, readDocument, readQuery } from './firestore.js';
+import { readDocument, readQuery } from './firestore.js';
+import { hashValue } from './hashing.js';
 
 export function getPaymentMethodsQuery(firestore, tenantId) {
   return firestore.collection('paymentMethods').where('tenantId', '==', tenantId);
@@ -61,11 +62,13 @@ export async function removePaymentMethod(context, caller, { methodId }) {
     const autopays = await transaction.get(
       firestore.collection('autopays').where('methodId', '==', methodId),
     );
-    for (const autopay of autopays.docs)
+    for (const autopay of autopays.docs) {
       transaction.update(autopay.ref, createDisabledFields('method-removed'));
+    }
     const nextDefault = method.isDefault && methods.find(({ id }) => id !== methodId);
-    if (nextDefault)
+    if (nextDefault) {
       transaction.update(firestore.doc(`paymentMethods/${nextDefault.id}`), { isDefault: true });
+    }
     transaction.delete(firestore.doc(`paymentMethods/${methodId}`));
     return method;
   });

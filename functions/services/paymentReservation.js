@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { getRemainingCents } from '../domain/charges.js';
+import { listPaymentItems } from '../domain/charges.js';
 
 /** The time after which reconciliation cancels a manual payment that the app never confirmed. */
 const CONFIRMATION_TIMEOUT_MINUTES = 15;
@@ -16,11 +16,7 @@ export function reservePayment(context, transaction, { paymentId, source, home, 
     tenancyId: home.tenancy.id,
     source,
     chargeIds: charges.map((charge) => charge.id),
-    items: charges.map((charge) => ({
-      chargeId: charge.id,
-      label: String(charge.label ?? 'Charge'),
-      amountCents: getRemainingCents(charge),
-    })),
+    items: listPaymentItems(charges),
     ...quote,
     currency: home.tenancy.currency,
     timeZone: home.property.timeZone,

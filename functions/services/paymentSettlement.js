@@ -46,11 +46,12 @@ function applyReading({ firestore, getCurrentTime }, paymentId, reading) {
       const charges = await readDocuments(firestore.collection('charges'), payment.chargeIds, transaction);
       charges.forEach((charge, index) => {
         const { amountCents } = payment.items[index];
-        if (charge)
+        if (charge) {
           transaction.update(
             firestore.doc(`charges/${charge.id}`),
             getChargeChanges({ payment, nextStatus, charge, amountCents }),
           );
+        }
       });
     }
     const changes = {

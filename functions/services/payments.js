@@ -1,7 +1,7 @@
 import { calculateQuote, isChargePayable } from '../domain/charges.js';
 import { AppError } from '../domain/errors.js';
 import { readDocument, readDocuments } from './firestore.js';
-import { readOwnHome, readPaymentSettings } from './homes.js';
+import { readOwnHome, requireOnlinePayments } from './homes.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
 import { ensureProviderIntent, synchronizePayment } from './paymentSettlement.js';
@@ -37,10 +37,7 @@ export async function createPaymentIntent(context, caller, input) {
       requireExpectedTotal(existingPayment.totalCents, expectedTotalCents);
       return existingPayment;
     }
-    const paymentSettings = await readPaymentSettings(context, home.property.id, transaction);
-    if (!paymentSettings.onlineEnabled) {
-      throw new AppError('online-payments-off', `onlineEnabled is false for property ${home.property.id}`);
-    }
+    const paymentSettings = await requireOnlinePayments(context, home.property.id, transaction);
     const method = await readOwnMethod(context, caller.uid, methodId, transaction);
     const charges = await readPayableCharges(context, transaction, input);
     const quote = calculateQuote({ charges, paymentMethod: method, paymentSettings });

@@ -35,8 +35,9 @@ export async function confirmTwoFactorSetup({ firestore, auth, getCurrentTime },
   const customToken = await auth.createCustomToken(uid, { twoFactorEnrollmentId: enrollmentId });
   await firestore.runTransaction(async (transaction) => {
     const state = await readDocument(reference, transaction);
-    if (!state || state.enrollmentId)
+    if (!state || state.enrollmentId) {
       throw new AppError('two-factor-state-changed', 'No setup is in progress');
+    }
     const step = findTotpStep({ secret: state.secret, code, now: getCurrentTime() });
     if (step === null) throw new AppError('wrong-code', 'code does not match the secret');
     transaction.update(reference, {
@@ -53,8 +54,9 @@ export async function confirmTwoFactorSetup({ firestore, auth, getCurrentTime },
 
 /** Returns the fields to store for one attempt, and the `refusal` code unless the attempt succeeded. */
 function evaluateCode({ state, uid, code, now }) {
-  if (state.lockedUntil?.toDate() > now)
+  if (state.lockedUntil?.toDate() > now) {
     return { refusal: 'account-locked', lockedUntil: state.lockedUntil.toDate() };
+  }
   const step = findTotpStep({ secret: state.secret, code, now });
   if (step !== null && step <= state.lastUsedStep) return { refusal: 'code-already-used' };
   if (step !== null) return { changes: { lastUsedStep: step, wrongCodeCount: 0 } };
@@ -85,8 +87,9 @@ async function consumeCode(context, { uid }, code, onAccepted) {
   const reference = getSecretReference(firestore, uid);
   const result = await firestore.runTransaction(async (transaction) => {
     const state = await readDocument(reference, transaction);
-    if (!state?.enrollmentId)
+    if (!state?.enrollmentId) {
       throw new AppError('two-factor-state-changed', 'Two-factor authentication is disabled');
+    }
     const evaluation = evaluateCode({ state, uid, code, now });
     if (evaluation.changes) transaction.update(reference, evaluation.changes);
     if (!evaluation.refusal) onAccepted?.(transaction);

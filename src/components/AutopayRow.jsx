@@ -6,10 +6,12 @@ import { useNextDebit } from '../hooks/useNextDebit';
 import { ListRow, RowGroup } from './ui';
 
 function describeAutopay(autopay, debit, currency) {
-  if (!autopay?.enabled)
+  if (!autopay?.enabled) {
     return { subtitle: 'Never miss a due date', badge: { label: 'Off', tone: 'neutral' } };
-  if (!autopay.nextRunDate)
+  }
+  if (!autopay.nextRunDate) {
     return { subtitle: 'Online payments are off', badge: { label: 'Paused', tone: 'warning' } };
+  }
   const date = formatWeekdayDate(autopay.nextRunDate);
   const badge = { label: 'On', tone: 'success' };
   if (!debit || debit.totalCents === 0) return { subtitle: `Next on ${date}`, badge };

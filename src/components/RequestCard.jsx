@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
+import { formatCount } from '../../functions/domain/text';
 import { useStyles } from '../context/ThemeContext';
 import { useNow } from '../hooks/useClock';
 import { useDelivery, useOutboxItems } from '../hooks/useRequests';
 import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
-import { formatCount } from '../utils/dates';
 import { describeRequestActivity, getCategory, getStatus } from '../utils/requestPresentation';
 import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
 
@@ -25,8 +25,9 @@ function StageBar({ status }) {
 
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
   if (unsentCount > 0) return { lead: 'Not sent yet', text: formatCount(unsentCount, 'message') };
-  if (lastMessage)
+  if (lastMessage) {
     return { lead: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
+  }
   return unreadCount > 0 ? { lead: 'New', text: 'The status changed' } : null;
 }
 

@@ -32,7 +32,8 @@ export function useMarkRead(predicate) {
   const isForeground = useDevice((state) => state.isForeground);
   useEffect(() => {
     // A failed write leaves the notifications unread, and the next visit marks them.
-    if (isFocused && isForeground && joinedIds)
+    if (isFocused && isForeground && joinedIds) {
       Promise.allSettled([database.markNotificationsRead(splitIds(joinedIds))]);
+    }
   }, [database, joinedIds, isFocused, isForeground]);
 }

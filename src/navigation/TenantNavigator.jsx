@@ -60,8 +60,9 @@ function useForegroundPushes(navigationRef) {
           data?.tenantId !== uid ||
           isPaying ||
           isRouteOnScreen(navigationRef.current, getRouteForLink(data))
-        )
+        ) {
           return;
+        }
         showToast(title, { detail: body, onOpen: () => openLink(data) });
       }),
     [pushService, openLink, uid, navigationRef],

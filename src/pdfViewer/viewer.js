@@ -95,8 +95,9 @@ function applyZoom(zoom) {
   const scrollFraction = scrollY / document.documentElement.scrollHeight;
   container.style.width = `${zoom * 100}%`;
   scrollTo((container.clientWidth - innerWidth) / 2, scrollFraction * document.documentElement.scrollHeight);
-  for (const element of container.querySelectorAll('[data-is-near="true"]'))
+  for (const element of container.querySelectorAll('[data-is-near="true"]')) {
     renderPage(element).catch(reportError);
+  }
 }
 
 function handleMessage({ data }) {

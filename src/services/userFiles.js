@@ -28,8 +28,9 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
 
   async function downloadFile(fileUrl, onProgress) {
     const name = getDownloadName(fileUrl);
-    if (!(await files.getUri(name)))
+    if (!(await files.getUri(name))) {
       await files.download(await mediaStore.getUrl(toMediaPath(fileUrl)), name, onProgress);
+    }
     return files.getUri(name);
   }
 

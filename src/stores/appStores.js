@@ -57,8 +57,9 @@ export function createAppStores(services) {
     async start() {
       // An unreadable store leaves the app usable online, and nothing in it is deleted.
       await localStore.load().catch(services.crashReporter.reportError);
-      if (APPEARANCES.includes(localStore.get(APPEARANCE_KEY)))
+      if (APPEARANCES.includes(localStore.get(APPEARANCE_KEY))) {
         applyAppearance(localStore.get(APPEARANCE_KEY));
+      }
       const clockTimer = setInterval(updateClock, CLOCK_INTERVAL_MS);
       const appStateSubscription = AppState.addEventListener('change', handleAppState);
       const stopFunctions = [

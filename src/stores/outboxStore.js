@@ -80,8 +80,9 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     // The tenant may have discarded the item, or removed a photo, during the uploads.
     const item = findItem(id);
     if (!isStarted || !item) return;
-    if (item.attachments.some(({ fileUrl }) => !fileUrl))
+    if (item.attachments.some(({ fileUrl }) => !fileUrl)) {
       throw new AppError('upload-failed', `Item ${id} has a failed upload`);
+    }
     await writeOutboxItem(services.database, uid, item);
     await removeItem(item);
   }
@@ -131,8 +132,9 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     await Promise.all(discardedItems.map(removeItem));
     // Only an item with an unfinished upload is certain not to be on the server, with references to its photos.
     const fileUrls = item.attachments.map(({ fileUrl }) => fileUrl);
-    if (!fileUrls.every(Boolean))
+    if (!fileUrls.every(Boolean)) {
       Promise.allSettled(fileUrls.filter(Boolean).map(services.mediaStore.remove));
+    }
     sendRequestItems(item.requestId);
   }
 

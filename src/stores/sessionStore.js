@@ -173,8 +173,9 @@ export function createSessionStore({ services, localStore, isOnline }) {
     /** Opens a returning tenant's session from the phone, without waiting for Firebase Auth. */
     start() {
       const storedSession = localStore.get(SESSION_KEY);
-      if (typeof storedSession?.user?.uid === 'string')
+      if (typeof storedSession?.user?.uid === 'string') {
         openTenantSession(storedSession.user, storedSession.activeTenancyId);
+      }
       const unsubscribe = authentication.subscribe(handleAuthUser);
       return () => {
         unsubscribe();

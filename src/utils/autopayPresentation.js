@@ -2,11 +2,11 @@ import {
   addCalendarDays,
   countDaysBetween,
   formatDayCount,
-  formatShortDate,
+  formatMonthDay,
   formatWeekdayDate,
   getNextMonthlyDate,
 } from '../../functions/domain/calendarDate';
-import { calculateQuote, selectChargesDueBy } from '../../functions/domain/charges';
+import { calculateQuote, exceedsAutopayLimit, selectChargesDueBy } from '../../functions/domain/charges';
 import { formatChargeLabels } from '../../functions/domain/payments';
 
 export const describeAutopayDay = (dayOfMonth) =>
@@ -29,7 +29,7 @@ export function estimateDebit({
   while (dueDate <= runDate) {
     if (dueDate > (latestRent?.dueDate ?? '') && dueDate >= (tenancy.startDate ?? '')) {
       expectedCharges.push({
-        label: `${formatShortDate(dueDate)} rent`,
+        label: `${formatMonthDay(dueDate)} rent`,
         amountCents: tenancy.rentAmountCents,
         status: 'open',
       });
@@ -42,7 +42,7 @@ export function estimateDebit({
     ...quote,
     summary: allCharges.length > 0 ? formatChargeLabels(allCharges) : 'Nothing is due by then',
     isEstimate: expectedCharges.length > 0,
-    isOverLimit: maxAmountCents !== null && quote.totalCents > maxAmountCents,
+    isOverLimit: exceedsAutopayLimit(quote, maxAmountCents),
   };
 }
 

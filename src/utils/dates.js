@@ -2,10 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { countDaysBetween, formatDayCount } from '../../functions/domain/calendarDate';
+import { formatCount } from '../../functions/domain/text';
 
 const MINUTE_MS = 60_000;
-
-export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const formatTime = (instant) => format(instant, 'h:mm a');
 

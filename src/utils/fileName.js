@@ -1,3 +1,5 @@
+import { truncateText } from '../../functions/domain/text';
+
 const MAX_BASE_LENGTH = 60;
 
 /** Turns a title into one safe path segment: no separators, URI syntax, control characters or leading dots. */
@@ -6,7 +8,7 @@ export function toFileName(title, extension) {
     .replace(/[\u0000-\u001f\\/:*?"<>|%#[\]^{}`]/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
-  const baseName = [...cleanTitle].slice(0, MAX_BASE_LENGTH).join('').trim() || 'Document';
+  const baseName = truncateText(cleanTitle, MAX_BASE_LENGTH).trim() || 'Document';
   return !extension || baseName.toLowerCase().endsWith(`.${extension}`)
     ? baseName
     : `${baseName}.${extension}`;

@@ -1,4 +1,4 @@
-import { formatShortDate } from '../../functions/domain/calendarDate';
+import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { getReversal } from '../../functions/domain/payments';
 import { describeDueDate } from './dates';
@@ -40,7 +40,7 @@ export function describeCharge(charge, currency, today) {
   if (charge.activePaymentId) return { detail: 'Payment processing', tone: 'info' };
   if (!charge.dueDate) return { detail: 'No due date' };
   const { label, isOverdue } = describeDueDate(charge.dueDate, today);
-  const dueText = isOverdue || charge.dueDate === today ? label : `Due ${formatShortDate(charge.dueDate)}`;
+  const dueText = isOverdue || charge.dueDate === today ? label : `Due ${formatMonthDay(charge.dueDate)}`;
   const paidText = charge.paidCents > 0 ? ` · ${formatMoney(charge.paidCents, currency)} already paid` : '';
   return { detail: `${dueText}${paidText}`, tone: isOverdue ? 'danger' : undefined };
 }

@@ -3,6 +3,7 @@ import {
   getRemainingCents,
   isChargePayable,
   selectChargesDueBy,
+  sumProcessingCents,
   sumRemainingCents,
 } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
@@ -32,7 +33,7 @@ export function summarizeRent({ tenancy, charges, latestRent, today }) {
   const billedRent = charges.find(
     (charge) => charge.kind === 'rent' && isChargePayable(charge) && charge.dueDate,
   );
-  const processingCents = sumRemainingCents(charges.filter((charge) => charge.activePaymentId));
+  const processingCents = sumProcessingCents(charges);
   const processingNote =
     processingCents > 0 && `${formatMoney(processingCents, tenancy.currency)} is processing`;
 

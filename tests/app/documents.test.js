@@ -143,8 +143,9 @@ describe('viewer', () => {
 
 test('search finds a document beyond the loaded page', async () => {
   const tenant = await manager.createTenant();
-  for (const title of ['Lease', ...Array(13).fill('Notice')])
+  for (const title of ['Lease', ...Array(13).fill('Notice')]) {
     await manager.shareDocument(tenant, { title, bytes: PDF_BYTES });
+  }
   await openHome(tenant);
   await pressControl('Documents');
   await fillFields({ 'Search documents': ' LEASE' });

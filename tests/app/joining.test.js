@@ -20,8 +20,9 @@ async function scanInvite(code, scanCount = 1) {
   launchApp();
   await pressControl('Join with an invite');
   const camera = await findNativeView('CameraView');
-  for (let index = 0; index < scanCount; index += 1)
+  for (let index = 0; index < scanCount; index += 1) {
     fireEvent(camera, 'barcodeScanned', { data: formatInviteLink(code) });
+  }
 }
 
 async function typeInvite(code) {

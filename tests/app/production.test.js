@@ -1,6 +1,6 @@
+import { getApp } from 'firebase/app';
 import { getAuth, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { getApp } from 'firebase/app';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST } from '../../dev/profiles';
 import { FUNCTIONS_REGION } from '../../functions/domain/region';

@@ -134,8 +134,9 @@ describe('thread', () => {
   test('earlier messages load on request', async () => {
     const tenant = await manager.createTenant();
     const requestId = await manager.addRequest(tenant);
-    for (let index = 0; index < 31; index += 1)
+    for (let index = 0; index < 31; index += 1) {
       await manager.sendMessage(requestId, `Update ${index}`, { senderRole: 'system' });
+    }
     await openHome(tenant);
     await pressControl('Kitchen sink is leaking', 'Show earlier messages');
     await expectText(/· Update 0$/);

@@ -21,8 +21,9 @@ describe('autopay debits once after', () => {
       }
 
       const interruptions = [];
-      for (const stepIndex of stepIndexes)
+      for (const stepIndex of stepIndexes) {
         interruptions.push(await backend.faults.interruptAt(stepIndex, runJobs));
+      }
       await runJobs();
 
       expect(backend.listDebits()).toEqual([123_510]);

@@ -17,8 +17,9 @@ describe('deletion completes and keeps the payment record after', () => {
       }
 
       const interruptions = [];
-      for (const stepIndex of stepIndexes)
+      for (const stepIndex of stepIndexes) {
         interruptions.push(await backend.faults.interruptAt(stepIndex, continueDeletion));
+      }
       await continueDeletion();
 
       expect(await listPersonalData(backend, tenant)).toEqual([]);

@@ -70,8 +70,9 @@ describe('a request and its messages arrive in order, with every photo, after', 
       }
 
       const interruptions = [];
-      for (const stepIndex of stepIndexes)
+      for (const stepIndex of stepIndexes) {
         interruptions.push(await faults.interruptAt(stepIndex, launchAndSend));
+      }
       await launchAndSend();
 
       expect([...documents]).toMatchObject([

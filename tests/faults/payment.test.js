@@ -42,8 +42,9 @@ describe('a tenant who pays again after every restart is debited once, with one 
       const payRent = async () => (await launchCheckout(backend, payer, asyncStorage)).submitPayment(input);
 
       const interruptions = [];
-      for (const stepIndex of stepIndexes)
+      for (const stepIndex of stepIndexes) {
         interruptions.push(await backend.faults.interruptAt(stepIndex, payRent));
+      }
       await backend.faults.interruptAt(Infinity, payRent);
       await backend.deliverTriggers();
 

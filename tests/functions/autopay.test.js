@@ -182,8 +182,9 @@ describe('settings', () => {
 
 describe('notices', () => {
   async function runDaily(jobName, firstDay, lastDay) {
-    for (let day = firstDay; day <= lastDay; day += 1)
+    for (let day = firstDay; day <= lastDay; day += 1) {
       await backend.runJobAt(jobName, Date.UTC(2027, 1, day, 15));
+    }
   }
   const readNoticeDays = async (payer, pattern) =>
     (await backend.readInbox(payer, pattern)).map(({ createdAt }) =>

@@ -69,8 +69,9 @@ async function readUpdateTimes() {
 /** Calls each of `names` in turn, and maps it to its refusal code. */
 async function callEach(caller, names) {
   const results = {};
-  for (const name of names)
+  for (const name of names) {
     results[name] = await getRefusalCode(backend.callFunction(caller, name, validInputs[name]));
+  }
   return results;
 }
 

@@ -40,9 +40,9 @@ async function createScenario() {
     const paymentId = backend.listIntents().at(-1 - paymentIndex)?.idempotencyKey ?? 'none';
     if (action === 'pay') await backend.payCharge(payer, input);
     else if (action === 'abandon') await backend.startPayment(payer, input);
-    else if (action === 'loseResponse')
+    else if (action === 'loseResponse') {
       await backend.paymentGateway.confirm((await backend.startPayment(payer, input)).intentId);
-    else if (action === 'sendEvent') await backend.sendPaymentEvent(paymentId);
+    } else if (action === 'sendEvent') await backend.sendPaymentEvent(paymentId);
     else await backend.paymentGateway.applyOutcome(paymentId, action);
   }
   return { backend, runStep };

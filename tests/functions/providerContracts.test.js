@@ -1,12 +1,12 @@
+import { createFakeProviders } from '../../dev/fakes/server/providers';
+import { createMemoryRecordStore } from '../../dev/fakes/server/recordStores';
+import { unconfiguredProviders } from '../../functions/providers';
+import { CREDIT_CARD, DECLINED_CARD } from '../support/backend';
 import {
   describeMediaStoreContract,
   describePaymentGatewayContract,
   describePushServiceContract,
 } from '../support/providerContracts';
-import { createFakeProviders } from '../../dev/fakes/server/providers';
-import { createMemoryRecordStore } from '../../dev/fakes/server/recordStores';
-import { unconfiguredProviders } from '../../functions/providers';
-import { CREDIT_CARD, DECLINED_CARD } from '../support/backend';
 
 const { paymentGateway, mediaStore, pushService } = createFakeProviders(
   createMemoryRecordStore(),

@@ -88,7 +88,7 @@ export function setUpRulesEnvironment() {
   const clients = new Map();
   return function getFirestore(uid, claims) {
     const key = JSON.stringify([uid, claims]);
-    if (!clients.has(key))
+    if (!clients.has(key)) {
       clients.set(
         key,
         (uid
@@ -96,6 +96,7 @@ export function setUpRulesEnvironment() {
           : environment.unauthenticatedContext()
         ).firestore(),
       );
+    }
     return clients.get(key);
   };
 }

@@ -13,8 +13,9 @@ export const BANK_ACCOUNT = TEST_BANK_ACCOUNT;
 const openBackends = [];
 
 afterEach(async () => {
-  for (const { firestore, app } of openBackends.splice(0))
+  for (const { firestore, app } of openBackends.splice(0)) {
     await firestore.terminate().then(() => deleteApp(app));
+  }
 });
 
 /**

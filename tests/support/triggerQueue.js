@@ -33,8 +33,9 @@ export function createTriggerQueue({ firestore, functions }) {
 
   /** Delivers events until the triggers' own writes cause no more. */
   async function deliverTriggers() {
-    for (let events = await collectEvents(); events.length > 0; events = await collectEvents())
+    for (let events = await collectEvents(); events.length > 0; events = await collectEvents()) {
       await deliverEvents(events);
+    }
   }
 
   return { collectEvents, deliverEvents, deliverTriggers };

@@ -87,8 +87,9 @@ test.each([
 test('the cache evicts its oldest entry that is not in use', async () => {
   const storage = await openStorage('cache');
   const cache = createQueryCache({ storage, isKeyInUse: (key) => key === 'home' });
-  for (const key of ['home', 'old', 'new'])
+  for (const key of ['home', 'old', 'new']) {
     await cache.writeEntry(key, { data: { body: 'x'.repeat(400_000) } });
+  }
   expect(storage.list().map(([key]) => key)).toEqual(['home', 'new']);
 });
 

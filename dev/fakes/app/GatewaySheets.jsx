@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { Button, Chips, FormField, Sheet, Text } from '../../../src/components/ui';
 import { useServices } from '../../../src/context/AppContext';
 import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
-import { useState } from 'react';
 import { describeTestCard } from '../testCards';
 
 // These sheets stand in for a payment provider's own. Only the last four digits leave them.

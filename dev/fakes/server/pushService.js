@@ -35,8 +35,9 @@ export function createFakePushService(store) {
     /** Resolves to the pushes that the device has not received yet. */
     async takePushes(token) {
       const { pushes, takenCount } = await readDevice(token);
-      if (pushes.length > takenCount)
+      if (pushes.length > takenCount) {
         await updateDevice(token, (device) => ({ ...device, takenCount: pushes.length }));
+      }
       return pushes.slice(takenCount);
     },
   };

@@ -13,7 +13,7 @@ function serializeValue(value) {
   return String(value).replace(/[&<>"']/g, (character) => HTML_ESCAPES[character]);
 }
 
-/** Template tag that escapes every interpolated value except nested `markup` templates. */
-export function markup(literals, ...values) {
+/** Template tag that escapes every interpolated value except nested `renderMarkup` templates. */
+export function renderMarkup(literals, ...values) {
   return new Markup(literals.map((literal, index) => literal + serializeValue(values[index])).join(''));
 }

@@ -1,6 +1,6 @@
-import { markup } from './html.js';
+import { renderMarkup } from './html.js';
 
-const STYLESHEET = markup`
+const STYLESHEET = renderMarkup`
   @page { margin: 18mm 16mm; @bottom-center { content: "Page " counter(page) " of " counter(pages); color: #526077; font: 8pt sans-serif; } }
   * { box-sizing: border-box; }
   body { margin: 0; color: #0d1b32; background: #fff; font: 14px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
@@ -36,13 +36,13 @@ const STYLESHEET = markup`
 export function renderPage({ title, subtitle, warning, facts, note, content }) {
   const factItems = facts
     .filter(([, value]) => value)
-    .map(([term, value]) => markup`<div><dt>${term}</dt><dd><bdi>${value}</bdi></dd></div>`);
-  return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+    .map(([term, value]) => renderMarkup`<div><dt>${term}</dt><dd><bdi>${value}</bdi></dd></div>`);
+  return renderMarkup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title><style>${STYLESHEET}</style></head><body>
 <header><h1>${title}</h1><span class="secondary">${subtitle}</span></header>
-${warning && markup`<p class="warning">${warning}</p>`}
+${warning && renderMarkup`<p class="warning">${warning}</p>`}
 <dl>${factItems}</dl><p class="note">${note}</p>${content}</body></html>`.source;
 }
 

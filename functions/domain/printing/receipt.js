@@ -1,7 +1,7 @@
 import { formatFullDate } from '../calendarDate.js';
 import { formatMoney } from '../money.js';
 import { formatPaymentMethod, getReversal } from '../payments.js';
-import { markup } from './html.js';
+import { renderMarkup } from './html.js';
 import { listPartyFacts, renderPage } from './layout.js';
 
 const REVERSAL_WARNINGS = {
@@ -11,7 +11,7 @@ const REVERSAL_WARNINGS = {
 
 export function renderReceipt({ payment, parties }) {
   const renderRow = (label, cents, className) =>
-    markup`<tr class="${className}"><td><bdi>${label}</bdi></td><td class="amount">${formatMoney(cents, payment.currency)}</td></tr>`;
+    renderMarkup`<tr class="${className}"><td><bdi>${label}</bdi></td><td class="amount">${formatMoney(cents, payment.currency)}</td></tr>`;
   const reversal = getReversal(payment);
   return renderPage({
     title: 'Payment receipt',
@@ -24,7 +24,7 @@ export function renderReceipt({ payment, parties }) {
         `${formatPaymentMethod(payment.method)}${payment.source === 'autopay' ? ' (autopay)' : ''}`,
       ],
     ],
-    content: markup`<table><thead><tr><th>Item</th><th class="amount">Amount</th></tr></thead><tbody>
+    content: renderMarkup`<table><thead><tr><th>Item</th><th class="amount">Amount</th></tr></thead><tbody>
 ${payment.items.map((item) => renderRow(item.label, item.amountCents))}
 ${payment.surchargeCents > 0 && renderRow('Card surcharge', payment.surchargeCents)}
 ${renderRow('Total', payment.totalCents, 'total')}</tbody></table>`,

@@ -1,7 +1,7 @@
 import { formatFullDate } from '../calendarDate.js';
 import { buildLedger } from '../ledger.js';
 import { formatMoney } from '../money.js';
-import { markup } from './html.js';
+import { renderMarkup } from './html.js';
 import { listPartyFacts, renderPage } from './layout.js';
 
 /** `year` is null for the whole tenancy. `charges` and `payments` are the tenancy's full history. */
@@ -10,14 +10,14 @@ export function renderRentStatement({ tenancy, charges, payments, year, parties,
   const { openingCents, entries, closingCents } = buildLedger({ charges: dueCharges, payments, year });
   const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
   const renderEntry = ({ date, label, detail, deltaCents, uncountedCents, balanceCents }) =>
-    markup`<tr><td class="nowrap">${formatFullDate(date)}</td>
+    renderMarkup`<tr><td class="nowrap">${formatFullDate(date)}</td>
 <td><bdi>${label}</bdi>${uncountedCents && ` (${formatAmount(uncountedCents)}, not counted)`}
-${detail && markup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
+${detail && renderMarkup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
 <td class="amount">${deltaCents > 0 && formatAmount(deltaCents)}</td>
 <td class="amount">${deltaCents < 0 && formatAmount(-deltaCents)}</td>
 <td class="amount">${formatAmount(balanceCents)}</td></tr>`;
   const renderBalance = (label, cents, className) =>
-    markup`<tr class="${className}"><td colspan="4">${label}</td><td class="amount">${formatAmount(cents)}</td></tr>`;
+    renderMarkup`<tr class="${className}"><td colspan="4">${label}</td><td class="amount">${formatAmount(cents)}</td></tr>`;
 
   return renderPage({
     title: 'Rent statement',
@@ -28,7 +28,7 @@ ${detail && markup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
       ['Tenancy began', tenancy.startDate && formatFullDate(tenancy.startDate)],
       ['Closing balance', formatAmount(closingCents)],
     ],
-    content: markup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
+    content: renderMarkup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
 ${renderBalance('Opening balance', openingCents)}${entries.map(renderEntry)}${renderBalance('Closing balance', closingCents, 'total')}</tbody></table>`,
     note: `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. Charges appear once they are due, and payments on the day they cleared. A negative balance is rent paid ahead of its due date.`,
   });

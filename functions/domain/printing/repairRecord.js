@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDayCount } from '../calendarDate.js';
 import { CLOSED_REQUEST_STATUSES, getRequestStatusLabel } from '../requests.js';
-import { markup } from './html.js';
+import { renderMarkup } from './html.js';
 import { listPartyFacts, renderPage } from './layout.js';
 
 const SENDER_LABELS = { tenant: 'Tenant', manager: 'Manager', system: 'Status' };
@@ -21,13 +21,13 @@ function describeTimeOpen(request, now) {
 export function renderRepairRecord({ request, categoryLabel, messages, photoDataUris, parties, now }) {
   const renderPhoto = (fileUrl) =>
     photoDataUris[fileUrl]
-      ? markup`<img src="${photoDataUris[fileUrl]}" alt="Attached photo">`
-      : markup`<p class="secondary">A photo was attached but could not be retrieved.</p>`;
+      ? renderMarkup`<img src="${photoDataUris[fileUrl]}" alt="Attached photo">`
+      : renderMarkup`<p class="secondary">A photo was attached but could not be retrieved.</p>`;
   const renderEntry = ({ createdAt, senderRole, body, photoUrl }) =>
-    markup`<tr><td class="nowrap">${formatInstant(createdAt)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
-<td><p class="text" dir="auto">${senderRole === 'system' ? markup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoUrl)}</td></tr>`;
+    renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
+<td><p class="text" dir="auto">${senderRole === 'system' ? renderMarkup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoUrl)}</td></tr>`;
   const renderFigure = (photo, index) =>
-    markup`<figure>${renderPhoto(photo.fileUrl)}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
+    renderMarkup`<figure>${renderPhoto(photo.fileUrl)}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
   const entries = [{ createdAt: request.createdAt, senderRole: 'system', body: 'Reported' }, ...messages];
 
   return renderPage({
@@ -42,8 +42,8 @@ export function renderRepairRecord({ request, categoryLabel, messages, photoData
       ['Permission to enter', request.entryAllowed ? 'Given' : 'Not given'],
       ['Preferred time', request.preferredTime],
     ],
-    content: markup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
-${request.photos.length > 0 && markup`<h2>Photos</h2>${request.photos.map(renderFigure)}`}
+    content: renderMarkup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
+${request.photos.length > 0 && renderMarkup`<h2>Photos</h2>${request.photos.map(renderFigure)}`}
 <h2>History</h2><table><thead><tr><th>Time</th><th>From</th><th>Entry</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`,
     note: `Prepared from the tenant’s Porchlight account. Times were recorded by the server and are shown in the local time of the tenant’s phone (UTC${format(now, 'xxx')} when prepared). Request reference: ${request.id}`,
   });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isPushEnabled, OPTIONAL_NOTIFICATION_KINDS } from '../../../functions/domain/notificationKinds';
+import { formatCount } from '../../../functions/domain/text';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import {
@@ -22,7 +23,6 @@ import { useAction } from '../../hooks/useAction';
 import { useProfile, useUnit } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useQuery';
 import { RADII } from '../../theme/tokens';
-import { formatCount } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errorMessages';
 
 const APPEARANCE_LABELS = { system: 'Match my phone', light: 'Light', dark: 'Dark' };

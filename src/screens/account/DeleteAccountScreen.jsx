@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isChargePayable, sumRemainingCents } from '../../../functions/domain/charges';
+import { isChargePayable, sumProcessingCents, sumRemainingCents } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
 import { useAppStores, useDevice, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -12,7 +12,7 @@ const CONFIRMATION_WORD = 'DELETE';
 function MoneyWarnings({ tenancy }) {
   const charges = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
   const owedCents = sumRemainingCents(charges.filter(isChargePayable));
-  const processingCents = sumRemainingCents(charges.filter((charge) => charge.activePaymentId));
+  const processingCents = sumProcessingCents(charges);
   return (
     <>
       {owedCents > 0 && (

@@ -14,7 +14,7 @@ export function InviteScanner({ onScan }) {
   const isFocused = useIsFocused();
   const [permission] = useCameraPermissions({ request: true });
   if (!permission) return null;
-  if (!permission.granted)
+  if (!permission.granted) {
     return (
       <Intro
         icon="keypad-outline"
@@ -22,6 +22,7 @@ export function InviteScanner({ onScan }) {
         message="It’s printed beside the QR code on your invite."
       />
     );
+  }
   return (
     <>
       <View accessible role="img" aria-label="Camera view for scanning the invite" style={styles.viewfinder}>

@@ -30,13 +30,15 @@ const DISPLAY_PROBLEMS = {
 };
 
 function describeDownloadError(error, isOffline) {
-  if (error.code === 'provider-not-configured')
+  if (error.code === 'provider-not-configured') {
     return { title: 'Files aren’t available yet', message: 'Ask your landlord for a copy of this document.' };
-  if (isOffline)
+  }
+  if (isOffline) {
     return {
       title: "You're offline",
       message: 'Open this once while you’re connected and it will be here offline too.',
     };
+  }
   return { title: 'This didn’t download', message: 'Check your connection and try again.' };
 }
 

@@ -61,7 +61,7 @@ const DocumentRow = memo(function DocumentRow({ record, groupTitle, isLastInGrou
 const renderRow = ({ item }) => <DocumentRow {...item} />;
 
 function EmptyDocuments({ filter, isSearching }) {
-  if (isSearching)
+  if (isSearching) {
     return (
       <EmptyView
         icon="search-outline"
@@ -70,6 +70,7 @@ function EmptyDocuments({ filter, isSearching }) {
         message="Try another word from the title, or another filter."
       />
     );
+  }
   return <EmptyView icon="folder-open-outline" title={filter.emptyTitle} message={filter.emptyMessage} />;
 }
 

@@ -20,8 +20,9 @@ export function useDocumentContent(document) {
     const { header, byteCount } = await files.inspect(uri);
     const detectedMimeType = detectMimeType(header);
     const file = { uri, mimeType: detectedMimeType ?? document.mimeType };
-    if (!detectedMimeType)
+    if (!detectedMimeType) {
       return { ...file, type: document.mimeType === 'application/pdf' ? 'damaged' : 'unsupported' };
+    }
     if (detectedMimeType !== 'application/pdf') return { ...file, type: 'image' };
     if (byteCount > MAX_VIEWABLE_PDF_BYTES) return { ...file, type: 'too-large' };
     const [viewerPage, base64] = await Promise.all([loadPdfViewerPage(), files.readBase64(uri)]);

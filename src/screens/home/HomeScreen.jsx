@@ -1,3 +1,4 @@
+import { formatCount } from '../../../functions/domain/text';
 import { AutopayRow } from '../../components/AutopayRow';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import { InsuranceRow } from '../../components/InsuranceRow';
@@ -25,7 +26,6 @@ import {
 } from '../../hooks/useHome';
 import { useOpenRequests } from '../../hooks/useRequests';
 import { useUnreadCount } from '../../hooks/useUnread';
-import { formatCount } from '../../utils/dates';
 import { LandlordCard } from './LandlordCard';
 import { RentCard } from './RentCard';
 

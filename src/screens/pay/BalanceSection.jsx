@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { getRemainingCents, isChargePayable, sumRemainingCents } from '../../../functions/domain/charges';
+import {
+  getRemainingCents,
+  isChargePayable,
+  sumProcessingCents,
+  sumRemainingCents,
+} from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
+import { formatCount } from '../../../functions/domain/text';
 import { AutopayRow } from '../../components/AutopayRow';
 import { BalanceCard } from '../../components/BalanceCard';
 import { PayButton } from '../../components/PayButton';
@@ -9,7 +15,6 @@ import { Banner, Icon, ListRow, RowGroup, SectionHeading } from '../../component
 import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
 import { useAutopay } from '../../hooks/useHome';
-import { formatCount } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { describeCharge } from '../../utils/paymentPresentation';
 
@@ -22,8 +27,9 @@ function ChargeRow({ charge, isSelectable, isSelected, onToggle }) {
     subtitleTone: tone,
     amount: formatMoney(getRemainingCents(charge), currency),
   };
-  if (charge.activePaymentId)
+  if (charge.activePaymentId) {
     return <ListRow {...content} leading={<Icon name="time-outline" size={24} tone="info" />} />;
+  }
   if (!isSelectable) return <ListRow {...content} />;
   const checkbox = (
     <Icon
@@ -46,7 +52,7 @@ export function BalanceSection({ charges, isOnlineEnabled }) {
   const owedCharges = charges.filter((charge) => getRemainingCents(charge) > 0);
   const payableCharges = owedCharges.filter(isChargePayable);
   const selectedCharges = payableCharges.filter(({ id }) => !deselectedIds.includes(id));
-  const processingCents = sumRemainingCents(owedCharges.filter((charge) => charge.activePaymentId));
+  const processingCents = sumProcessingCents(charges);
   const toggleCharge = (id) =>
     setDeselectedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
 

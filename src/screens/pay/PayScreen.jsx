@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
-import { useNavigation } from '@react-navigation/native';
 import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { calculateQuote, getRemainingCents, isChargePayable } from '../../../functions/domain/charges';
+import { calculateQuote, isChargePayable, listPaymentItems } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatPaymentMethod } from '../../../functions/domain/payments';
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
@@ -40,11 +40,7 @@ function buildReview({ charges, methods, paymentSettings, chargeIds, methodId, c
   if (!paymentMethod) return { obstacle: 'That payment method isn’t available' };
   return {
     ...calculateQuote({ charges: selectedCharges, paymentMethod, paymentSettings }),
-    items: selectedCharges.map((charge) => ({
-      chargeId: charge.id,
-      label: charge.label,
-      amountCents: getRemainingCents(charge),
-    })),
+    items: listPaymentItems(selectedCharges),
     surchargeRate: describeSurchargeRate(paymentSettings, currency),
     currency,
     paymentMethod,

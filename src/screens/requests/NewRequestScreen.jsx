@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { LIMITS, requestFormSchema } from '../../../functions/domain/schemas';
+import { truncateText } from '../../../functions/domain/text';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import {
   Banner,
@@ -32,7 +33,6 @@ const BLANK_FIELDS = {
 };
 
 function getFollowUpFields({ category, title, description, entryAllowed, preferredTime }) {
-  const truncateText = (text, maxLength) => [...text].slice(0, maxLength).join('');
   return {
     ...BLANK_FIELDS,
     category,
@@ -100,8 +100,9 @@ export default function NewRequestScreen({ navigation, route }) {
         confirmLabel: 'Discard draft',
         cancelLabel: 'Keep editing',
       }))
-    )
+    ) {
       return;
+    }
     await drafts.discardDraft(draftKey);
     navigation.goBack();
   }

@@ -31,8 +31,9 @@ function useReadReceipts(requestId, messages) {
   const unreadId = messages.find((message) => message.senderRole === 'manager' && !message.readAt)?.id;
   useEffect(() => {
     // A failed call leaves the messages unread, and the next visit marks them.
-    if (unreadId && isFocused && isForeground && !isOffline)
+    if (unreadId && isFocused && isForeground && !isOffline) {
       Promise.allSettled([callFunction('markThreadRead', { requestId })]);
+    }
   }, [callFunction, requestId, unreadId, isFocused, isForeground, isOffline]);
 }
 
@@ -68,8 +69,9 @@ function ThreadPlaceholder({ result }) {
   const { resumeWork } = useTenantStores();
   const isOffline = useIsOffline();
   const isLoading = !result.data;
-  if (isLoading && result.hasFailed)
+  if (isLoading && result.hasFailed) {
     return <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={resumeWork} />;
+  }
   if (isLoading && !isOffline) return <Skeleton shapes={['bubble']} />;
   return (
     <Text variant="secondary" isCentered>

@@ -114,8 +114,9 @@ export async function pressControl(...names) {
 }
 
 export async function fillFields(valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     fireEvent.changeText(await findControl(label), value);
+  }
 }
 
 export async function expectText(...texts) {

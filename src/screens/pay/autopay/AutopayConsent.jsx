@@ -34,10 +34,11 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
     { isErrorInline: true },
   );
 
-  if (schedule.error)
+  if (schedule.error) {
     return (
       <ErrorBanner message={getErrorMessage(schedule.error)} actionLabel="Retry" onPress={schedule.reload} />
     );
+  }
   if (!debit) return <Skeleton shapes={['balance', 'row']} />;
   return (
     <>
