@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { LIGHT_COLORS } from '../src/theme/tokens.js';
+import { LIGHT_PALETTE } from '../src/theme/tokens.js';
 
 // Draws the app icons in assets/. Run `node scripts/generateIcons.js` after changing the drawing.
 
-const { night, accent, artLamp, artTrim, onBrand } = LIGHT_COLORS;
+const { night, accent, artLamp, artTrim, onBrand } = LIGHT_PALETTE;
 
 function drawMark({ roof, lamp, door }) {
   return `<path d="M212 452L512 204l300 248" fill="none" stroke="${roof}" stroke-width="56" stroke-linecap="round" stroke-linejoin="round"/>

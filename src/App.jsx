@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './components/ui/Dialog';
 import { ToastHost } from './components/ui/Toast';
 import { AppStoresContext, ServicesContext } from './context/AppContext';
-import { ThemeProvider } from './context/ThemeContext';
+import { AppearanceProvider } from './context/AppearanceContext';
 import RootNavigator from './navigation/RootNavigator';
 import RecoveryScreen from './screens/RecoveryScreen';
 import { createAppStores } from './stores/appStores';
@@ -19,14 +19,14 @@ export default function App({ services, children }) {
 
   useEffect(() => {
     const started = stores.start();
-    return () => void started.then((stop) => stop());
+    return () => void started.then((stopStores) => stopStores());
   }, [stores]);
 
   return (
     <ServicesContext value={services}>
       <AppStoresContext value={stores}>
         <SafeAreaProvider>
-          <ThemeProvider>
+          <AppearanceProvider>
             <StatusBar style="light" />
             <ErrorBoundary
               FallbackComponent={RecoveryScreen}
@@ -38,7 +38,7 @@ export default function App({ services, children }) {
               </DialogProvider>
             </ErrorBoundary>
             <ToastHost />
-          </ThemeProvider>
+          </AppearanceProvider>
         </SafeAreaProvider>
       </AppStoresContext>
     </ServicesContext>

@@ -15,7 +15,7 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   const target = { key: draftKey, maxCount, route: { name, params } };
 
   // The sheet stays open behind the picker, because iOS cannot present one while a modal is closing.
-  const attach = useAction(
+  const attachAction = useAction(
     async (addToDraft) => {
       await addToDraft();
       onClose();
@@ -32,18 +32,18 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   }
 
   function handleClose() {
-    attach.clearError();
+    attachAction.clearError();
     onClose();
   }
 
-  const settingsAction = PERMISSION_ERROR_CODES.includes(attach.error?.code) && {
+  const settingsAction = PERMISSION_ERROR_CODES.includes(attachAction.error?.code) && {
     actionLabel: 'Open Settings',
     onPress: links.openSettings,
   };
   return (
     <Sheet isOpen={isOpen} title={title} onClose={handleClose}>
-      <ErrorBanner message={attach.errorMessage} {...settingsAction} />
-      {attach.isPending ? (
+      <ErrorBanner message={attachAction.errorMessage} {...settingsAction} />
+      {attachAction.isPending ? (
         <Skeleton shapes={['row', 'row']} />
       ) : (
         <RowGroup>
@@ -52,14 +52,14 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
               icon="document-outline"
               title="Upload a PDF"
               subtitle="Or a JPEG or PNG, up to 15 MB"
-              onPress={() => attach.run(chooseFile)}
+              onPress={() => attachAction.run(chooseFile)}
             />
           )}
-          <ListRow icon="camera-outline" title="Take a photo" onPress={() => attach.run(takePhoto)} />
+          <ListRow icon="camera-outline" title="Take a photo" onPress={() => attachAction.run(takePhoto)} />
           <ListRow
             icon="images-outline"
             title="Choose from library"
-            onPress={() => attach.run(choosePhotos)}
+            onPress={() => attachAction.run(choosePhotos)}
           />
         </RowGroup>
       )}

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useStyles } from '../context/ThemeContext';
+import { useStyles } from '../context/AppearanceContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { Badge, Column, Row, Text } from './ui';
 
 /** The navy card that leads Home, Pay and Autopay. `children` hold its button. */
 export function BalanceCard({ caption, amount, badge, notes = [], children }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <View style={styles.card}>
       <Column gap="xs">
@@ -29,6 +29,6 @@ export function BalanceCard({ caption, amount, badge, notes = [], children }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.large, backgroundColor: colors.brand },
 });

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '../context/ThemeContext';
+import { useColors } from '../context/AppearanceContext';
 import { SPACING } from '../theme/tokens';
 import { HouseIllustration } from './HouseIllustration';
 import { Column, Text } from './ui';

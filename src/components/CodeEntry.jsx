@@ -1,69 +1,9 @@
-import { use, useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useState } from 'react';
 import { useServices } from '../context/AppContext';
-import { useStyles } from '../context/ThemeContext';
 import { useAction } from '../hooks/useAction';
-import { RADII, SPACING } from '../theme/tokens';
-import { formatCountdown } from '../utils/dates';
-import { Banner, Button, Column, ErrorBanner, RevealFieldContext, Row, Text, TextField } from './ui';
-
-const CODE_LENGTH = 6;
-const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (value, index) => index);
-
-/** One input drawn as six boxes, so that paste and autofill fill them all. */
-function CodeBoxes({ value, onChange }) {
-  const styles = useStyles(createStyles);
-  const revealField = use(RevealFieldContext);
-  const boxesRef = useRef(null);
-  return (
-    <View ref={boxesRef} collapsable={false}>
-      <Row aria-hidden gap="sm">
-        {DIGIT_INDEXES.map((index) => (
-          <View key={index} style={[styles.box, index === value.length && styles.activeBox]}>
-            <Text variant="title">{value[index]}</Text>
-          </View>
-        ))}
-      </Row>
-      <TextInput
-        aria-label="6-digit code"
-        value={value}
-        onChangeText={(text) => onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH))}
-
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        caretHidden
-        onFocus={() => revealField(boxesRef.current)}
-        onBlur={() => revealField(null)}
-        style={styles.input}
-      />
-    </View>
-  );
-}
-
-function useSecondsUntil(endTime) {
-  const { getCurrentTime } = useServices();
-  const [now, setNow] = useState(getCurrentTime);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(getCurrentTime()), 1000);
-    return () => clearInterval(timer);
-  }, [getCurrentTime]);
-  return Math.max(0, Math.ceil((endTime - now) / 1000));
-}
-
-function LockoutBanner({ endTime, onEnd }) {
-  const secondsLeft = useSecondsUntil(endTime);
-  useEffect(() => {
-    if (secondsLeft === 0) onEnd();
-  }, [secondsLeft, onEnd]);
-  return (
-    <Banner
-      tone="danger"
-      icon="lock-closed-outline"
-      title="Too many wrong codes"
-      message={`You can try again in ${formatCountdown(secondsLeft)}.`}
-    />
-  );
-}
+import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
+import { LockoutBanner } from './LockoutBanner';
+import { Button, Column, ErrorBanner, TextField } from './ui';
 
 function describeRefusal({ error, errorMessage }) {
   const attemptsLeft = error?.details?.attemptsLeft;
@@ -79,7 +19,7 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
   const [isRecovery, setIsRecovery] = useState(false);
   const [lockEndTime, setLockEndTime] = useState(null);
 
-  const submit = useAction(
+  const submitAction = useAction(
     async (enteredCode) => {
       try {
         await onSubmit(enteredCode);
@@ -95,12 +35,12 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
 
   function handleDigits(digits) {
     setCode(digits);
-    if (digits.length === CODE_LENGTH) submit.run(digits);
+    if (digits.length === CODE_LENGTH) submitAction.run(digits);
   }
 
   function switchCodeType() {
     setCode('');
-    submit.clearError();
+    submitAction.clearError();
     setIsRecovery(!isRecovery);
   }
 
@@ -116,17 +56,17 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={() => isComplete && submit.run(code)}
+          onSubmitEditing={() => isComplete && submitAction.run(code)}
         />
       ) : (
         <CodeBoxes value={code} onChange={handleDigits} />
       )}
-      <ErrorBanner message={describeRefusal(submit)} />
+      <ErrorBanner message={describeRefusal(submitAction)} />
       <Button
         label="Verify"
-        isBusy={submit.isPending}
+        isBusy={submitAction.isPending}
         isDisabled={!isComplete}
-        onPress={() => submit.run(code)}
+        onPress={() => submitAction.run(code)}
       />
       {allowsRecoveryCode && (
         <Button
@@ -138,19 +78,3 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
     </Column>
   );
 }
-
-const createStyles = (colors) => ({
-  box: {
-    flex: 1,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: RADII.tile,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
-  activeBox: { borderWidth: 2, borderColor: colors.primary },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: colors.card, padding: SPACING.xs },
-});

@@ -1,5 +1,5 @@
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useColors } from '../context/ThemeContext';
+import { useColors } from '../context/AppearanceContext';
 
 const STARS = [
   [26, 40, 1.6],

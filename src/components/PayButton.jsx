@@ -1,7 +1,7 @@
 import { sumRemainingCents } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { useTenancy } from '../context/AppContext';
-import { useIsOffline } from '../hooks/useQuery';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { Button, Column, Text } from './ui';
 
 /** The balance card's button, which names the amount of `charges` and passes their ids to `onPress`. */

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useTenantStores } from '../context/AppContext';
 import { useNow } from '../hooks/useClock';
-import { useIsOffline } from '../hooks/useQuery';
-import { formatDay, formatTime } from '../utils/dates';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { formatDay, formatTimeOfDay } from '../utils/dates';
 import { Banner, Button, EmptyView, Skeleton } from './ui';
 
 export const isLoaded = (...results) => results.every((result) => result.data !== undefined);
@@ -38,7 +38,9 @@ function OfflineBanner({ queryKey }) {
   const now = useNow();
   const updatedAt = useStore(useTenantStores().queries, ({ entries }) => entries[queryKey]?.updatedAt);
   const day = updatedAt && formatDay(updatedAt, now);
-  const updatedText = updatedAt ? ` · last updated ${day === 'Today' ? formatTime(updatedAt) : day}` : '';
+  const updatedText = updatedAt
+    ? ` · last updated ${day === 'Today' ? formatTimeOfDay(updatedAt) : day}`
+    : '';
   return <Banner icon="cloud-offline-outline" message={`Offline${updatedText}`} />;
 }
 

@@ -3,16 +3,20 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
 import { formatCount } from '../../functions/domain/text';
-import { useStyles } from '../context/ThemeContext';
+import { useStyles } from '../context/AppearanceContext';
 import { useNow } from '../hooks/useClock';
 import { useDelivery, useOutboxItems } from '../hooks/useRequests';
 import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
-import { describeRequestActivity, getCategory, getStatus } from '../utils/requestPresentation';
+import {
+  describeRequestActivity,
+  describeCategory,
+  describeRequestStatus,
+} from '../utils/requestPresentation';
 import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
 
 function StageBar({ status }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const stageIndex = REQUEST_STAGES.indexOf(status);
   return (
     <Row gap="xs">
@@ -24,11 +28,11 @@ function StageBar({ status }) {
 }
 
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
-  if (unsentCount > 0) return { lead: 'Not sent yet', text: formatCount(unsentCount, 'message') };
+  if (unsentCount > 0) return { prefix: 'Not sent yet', text: formatCount(unsentCount, 'message') };
   if (lastMessage) {
-    return { lead: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
+    return { prefix: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
   }
-  return unreadCount > 0 ? { lead: 'New', text: 'The status changed' } : null;
+  return unreadCount > 0 ? { prefix: 'New', text: 'The status changed' } : null;
 }
 
 export const RequestCard = memo(function RequestCard({ request }) {
@@ -39,14 +43,14 @@ export const RequestCard = memo(function RequestCard({ request }) {
   const unsentCount = useOutboxItems(
     (item) => item.kind === 'message' && item.requestId === request.id,
   ).length;
-  const { icon, tone } = getCategory(request.category);
+  const { icon, tone } = describeCategory(request.category);
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now);
   const content = {
     title: request.title,
     subtitle: request.isUrgent && !isClosed ? `Urgent · ${activity}` : activity,
     subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,
-    badge: request.isQueued ? { label: 'Not sent yet' } : getStatus(request.status),
+    badge: request.isQueued ? { label: 'Not sent yet' } : describeRequestStatus(request.status),
   };
   const preview =
     (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);
@@ -61,7 +65,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
         <Row isSpread>
           <Text variant="secondary" color="text" numberOfLines={1}>
             <Text variant="secondary" color="text" isBold>
-              {preview.lead}:
+              {preview.prefix}:
             </Text>{' '}
             {preview.text}
           </Text>
@@ -72,7 +76,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
   );
 });
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   stage: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
   reachedStage: { backgroundColor: colors.accent },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showToast } from '../components/ui/Toast';
+import { showErrorToast } from '../components/ui/Toast';
 import { useServices } from '../context/AppContext';
 import { getErrorMessage, isExpectedError } from '../utils/errorMessages';
 
@@ -7,7 +7,7 @@ import { getErrorMessage, isExpectedError } from '../utils/errorMessages';
  * Wraps an async action: ignores a second press while it runs, and reports a failure. The failure is a
  * toast unless `isErrorInline`, in which case the screen shows `errorMessage`.
  */
-export function useAction(action, { isErrorInline = false, messages } = {}) {
+export function useAction(performAction, { isErrorInline = false, messages } = {}) {
   const { crashReporter } = useServices();
   const isRunning = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
@@ -17,12 +17,12 @@ export function useAction(action, { isErrorInline = false, messages } = {}) {
     isRunning.current = true;
     setState({ isPending: true, error: null });
     try {
-      await action(...parameters);
+      await performAction(...parameters);
       setState({ isPending: false, error: null });
     } catch (error) {
       setState({ isPending: false, error });
       if (!isExpectedError(error)) crashReporter.reportError(error);
-      if (!isErrorInline) showToast(getErrorMessage(error, messages), { isError: true });
+      if (!isErrorInline) showErrorToast(error, messages);
     } finally {
       isRunning.current = false;
     }

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-/** Runs `load` whenever `key` changes or `reload` is called, and ignores results that were superseded. */
-export function useAsyncValue(key, load) {
+/** Runs `loadValue` whenever `key` changes or `reload` is called, and ignores results that were superseded. */
+export function useAsyncValue(key, loadValue) {
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   const requestKey = `${key}#${attempt}`;
-  const runLoad = useEffectEvent(load);
+  const runLoad = useEffectEvent(loadValue);
 
   useEffect(() => {
     let isCurrent = true;

@@ -1,13 +1,10 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { showToast } from '../components/ui/Toast';
+import { showErrorToast } from '../components/ui/Toast';
 import { useTenantStores } from '../context/AppContext';
-import { getErrorMessage } from '../utils/errorMessages';
 import { useValidatedForm } from './useValidatedForm';
 
 const NO_ATTACHMENTS = [];
-
-export const showDraftError = (error) => showToast(getErrorMessage(error), { isError: true });
 
 export function useDraftAttachments(draftKey) {
   return useStore(useTenantStores().drafts, ({ drafts }) => drafts[draftKey]?.attachments ?? NO_ATTACHMENTS);
@@ -23,7 +20,7 @@ export function useDraftForm(draftKey, schema, defaultValues) {
       subscribe({
         formState: { values: true },
         callback: ({ values, type }) =>
-          type === 'change' && drafts.saveFields(draftKey, values).catch(showDraftError),
+          type === 'change' && drafts.saveFields(draftKey, values).catch(showErrorToast),
       }),
     [subscribe, drafts, draftKey],
   );

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
-import { useDevice, useTenantStores } from '../context/AppContext';
-import { isServerUnreachable, selectQueryData } from '../stores/queryStore';
+import { useTenantStores } from '../context/AppContext';
+import { selectQueryData } from '../stores/queryStore';
 
 const MAX_QUERY_LIMIT = 10_000;
 
@@ -31,12 +31,4 @@ export function usePagedQuery(query, { isWatched, isExhaustive = false } = {}) {
   }
 
   return { ...result, hasMore, isLoadingMore, loadMore };
-}
-
-/** True with no connection, and also when the phone is connected but Firestore does not answer. */
-export function useIsOffline() {
-  const { queries, uid } = useTenantStores();
-  const isOnline = useDevice((state) => state.isOnline);
-  const isUnreachable = useStore(queries, (state) => isServerUnreachable(state, uid));
-  return !isOnline || isUnreachable;
 }

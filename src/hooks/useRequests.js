@@ -4,7 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useTenancy, useTenantStores } from '../context/AppContext';
 import { getOpenRequestsQuery } from '../services/queries';
 import { describeDelivery, toQueuedRequest } from '../utils/requestPresentation';
-import { useIsOffline, useQuery } from './useQuery';
+import { useIsOffline } from './useIsOffline';
+import { useQuery } from './useQuery';
 
 export function useOutboxItems(predicate) {
   return useStore(

@@ -24,7 +24,7 @@ const splitIds = (joinedIds) => (joinedIds ? joinedIds.split('/') : []);
 /** Counts this home's unread notifications that match `predicate`, or all of the tenant's if it is omitted. */
 export const useUnreadCount = (predicate) => splitIds(useUnreadIds(predicate)).length;
 
-/** Marks matching notifications as read while their screen is in front of the tenant. */
+/** Marks matching notifications as read while their screen is focused and the app is in the foreground. */
 export function useMarkRead(predicate) {
   const { database } = useServices();
   const joinedIds = useUnreadIds(predicate);

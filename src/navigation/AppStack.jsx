@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppStores, useDevice } from '../context/AppContext';
-import { useColors, useIsMotionReduced } from '../context/ThemeContext';
+import { useColors, useIsMotionReduced } from '../context/AppearanceContext';
 import { getRouteForLink } from './links';
 
 const Stack = createNativeStackNavigator();

@@ -1,28 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
-import { useStyles } from '../context/ThemeContext';
+import { useStyles } from '../context/AppearanceContext';
 import { useUnreadCount } from '../hooks/useUnread';
-import AccountScreen from '../screens/account/AccountScreen';
-import DocumentsScreen from '../screens/documents/DocumentsScreen';
-import HomeScreen from '../screens/home/HomeScreen';
-import PayScreen from '../screens/pay/PayScreen';
-import RequestsScreen from '../screens/requests/RequestsScreen';
+import AccountTab from '../screens/account/AccountTab';
+import DocumentsTab from '../screens/documents/DocumentsTab';
+import HomeTab from '../screens/home/HomeTab';
+import PayTab from '../screens/pay/PayTab';
+import RequestsTab from '../screens/requests/RequestsTab';
 import { RADII, SPACING } from '../theme/tokens';
 
 const Tabs = createBottomTabNavigator();
 
 // `kinds` are the notification kinds that the tab's badge counts.
 const TABS = {
-  Home: { component: HomeScreen, icon: 'home', kinds: [] },
-  Requests: { component: RequestsScreen, icon: 'construct', kinds: ['repairs', 'messages'] },
-  Pay: { component: PayScreen, icon: 'card', kinds: ['payments'] },
-  Documents: { component: DocumentsScreen, icon: 'folder', kinds: ['documents', 'insurance'] },
-  Account: { component: AccountScreen, icon: 'person', kinds: [] },
+  Home: { component: HomeTab, icon: 'home', kinds: [] },
+  Requests: { component: RequestsTab, icon: 'construct', kinds: ['repairs', 'messages'] },
+  Pay: { component: PayTab, icon: 'card', kinds: ['payments'] },
+  Documents: { component: DocumentsTab, icon: 'folder', kinds: ['documents', 'insurance'] },
+  Account: { component: AccountTab, icon: 'person', kinds: [] },
 };
 
 function TabButton({ name, isSelected, onPress }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const { icon, kinds } = TABS[name];
   const unreadCount = useUnreadCount(({ kind }) => kinds.includes(kind));
   return (
@@ -49,7 +49,7 @@ function TabButton({ name, isSelected, onPress }) {
 }
 
 function TabBar({ state, navigation, insets }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
       {state.routes.map(({ name }, index) => (
@@ -76,7 +76,7 @@ export default function TabNavigator() {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: SPACING.sm,

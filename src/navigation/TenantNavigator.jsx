@@ -1,73 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { showToast } from '../components/ui';
-import {
-  TenancyContext,
-  useAppStores,
-  useServices,
-  useSession,
-  useTenantStores,
-} from '../context/AppContext';
-import { showDraftError } from '../hooks/useDraft';
-import { useIsOffline, useQuery } from '../hooks/useQuery';
+import { useRef } from 'react';
+import { showErrorToast } from '../components/ui';
+import { TenancyContext, useAppStores, useSession, useTenantStores } from '../context/AppContext';
+import { useBackgroundQueries } from '../hooks/useBackgroundQueries';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useQuery } from '../hooks/useQuery';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
-import {
-  getClosedRequestsQuery,
-  getDocumentQuery,
-  getDocumentsQuery,
-  getNotificationsQuery,
-  getPaymentsQuery,
-  getTenanciesQuery,
-  getUnreadNotificationsQuery,
-} from '../services/queries';
-import { getErrorMessage } from '../utils/errorMessages';
+import { getTenanciesQuery } from '../services/queries';
 import { AppStack } from './AppStack';
-import { getRouteForLink } from './links';
 import { NO_HOME_SCREENS, TENANT_SCREENS } from './screens';
-
-/** Keeps the first page of each list current, so that a tab that was never opened still works offline. */
-function useBackgroundQueries(tenancyId) {
-  const { queries, uid } = useTenantStores();
-  useEffect(() => {
-    const stopFunctions = [
-      getDocumentQuery('tenants', uid),
-      getUnreadNotificationsQuery(uid),
-      getNotificationsQuery(uid),
-      getClosedRequestsQuery(tenancyId),
-      getPaymentsQuery(tenancyId),
-      getDocumentsQuery(tenancyId),
-    ].map(queries.watchQuery);
-    return () => stopFunctions.forEach((stop) => stop());
-  }, [queries, uid, tenancyId]);
-}
-
-function isRouteOnScreen(navigation, route) {
-  const current = navigation?.getCurrentRoute();
-  return current?.name === route?.name && JSON.stringify(current?.params) === JSON.stringify(route?.params);
-}
-
-/** Shows a foreground push as a toast, unless the tenant is already looking at its subject. */
-function useForegroundPushes(navigationRef) {
-  const { pushService } = useServices();
-  const { openLink } = useAppStores();
-  const { uid } = useTenantStores();
-  useEffect(
-    () =>
-      pushService.onReceive(({ title, body, data }) => {
-        const isPaying = ['ReviewPayment', 'PaymentResult'].includes(
-          navigationRef.current?.getCurrentRoute()?.name,
-        );
-        if (
-          data?.tenantId !== uid ||
-          isPaying ||
-          isRouteOnScreen(navigationRef.current, getRouteForLink(data))
-        ) {
-          return;
-        }
-        showToast(title, { detail: body, onOpen: () => openLink(data) });
-      }),
-    [pushService, openLink, uid, navigationRef],
-  );
-}
+import { useForegroundPushes } from './useForegroundPushes';
 
 function HomeNavigator({ tenancy }) {
   const { session } = useAppStores();
@@ -85,8 +26,8 @@ function HomeNavigator({ tenancy }) {
   async function handleReady(navigation) {
     navigationRef.current = navigation;
     const { joinError } = session.getState();
-    if (joinError) showToast(getErrorMessage(joinError), { isError: true });
-    const route = await drafts.recoverPickedPhotos().catch(showDraftError);
+    if (joinError) showErrorToast(joinError);
+    const route = await drafts.recoverPickedPhotos().catch(showErrorToast);
     if (route) navigation.navigate(route.name, route.params);
   }
 

@@ -1,5 +1,5 @@
-import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import EditPasswordScreen from '../screens/account/EditPasswordScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
 import HomesScreen from '../screens/account/HomesScreen';
 import TwoFactorScreen from '../screens/account/TwoFactorScreen';
@@ -61,7 +61,7 @@ export const TENANT_SCREENS = {
   PolicyForm: PolicyFormScreen,
   RentStatement: RentStatementScreen,
   EditProfile: EditProfileScreen,
-  ChangePassword: ChangePasswordScreen,
+  ChangePassword: EditPasswordScreen,
   TwoFactor: TwoFactorScreen,
   Homes: HomesScreen,
   ...INVITE_SCREENS,

@@ -2,7 +2,7 @@ import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { detectMimeType } from '../../functions/domain/media';
 import { renderRentStatement } from '../../functions/domain/printing/rentStatement';
 import { renderRepairRecord } from '../../functions/domain/printing/repairRecord';
-import { getCategory } from '../utils/requestPresentation';
+import { describeCategory } from '../utils/requestPresentation';
 import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
 /** Builds the tenant's records from the full history on the server, and shares them as PDF. */
@@ -29,7 +29,7 @@ export function createRecordExports({ database, files, getCurrentTime }, userFil
         .map(async (fileUrl) => [fileUrl, await readPhotoDataUri(fileUrl)]);
       const html = renderRepairRecord({
         request,
-        categoryLabel: getCategory(request.category).label,
+        categoryLabel: describeCategory(request.category).label,
         messages,
         photoDataUris: Object.fromEntries(await Promise.all(photoEntries)),
         parties,

@@ -21,6 +21,7 @@ const requiredInstant = v.pipe(
   v.any(),
   v.transform((value) => value?.toMillis?.() ?? value),
   v.number(),
+  v.minValue(1),
   v.check((milliseconds) => !Number.isNaN(new Date(milliseconds).getTime())),
 );
 const instant = v.fallback(requiredInstant, 0);

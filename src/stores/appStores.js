@@ -70,7 +70,7 @@ export function createAppStores(services) {
         services.notifications.onOpen(openLink),
         session.start(),
       ];
-      return () => stopFunctions.forEach((stop) => stop());
+      return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
     },
   };
 }

@@ -37,9 +37,9 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
   const setEntry = (field, id, value) =>
     store.setState((state) => ({ [field]: { ...state[field], [id]: value } }));
 
-  async function updateAttachments(id, update) {
+  async function updateAttachments(id, getUpdatedAttachments) {
     if (!isStarted || !findItem(id)) return;
-    const updatedItem = { ...findItem(id), attachments: update(findItem(id).attachments) };
+    const updatedItem = { ...findItem(id), attachments: getUpdatedAttachments(findItem(id).attachments) };
     store.setState(({ items }) => ({ items: items.map((item) => (item.id === id ? updatedItem : item)) }));
     await storage.setDurably(id, updatedItem);
   }
@@ -50,7 +50,7 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     await Promise.all(item.attachments.map(userFiles.removeAttachment));
   }
 
-  /** Resolves to whether the attachment was uploaded. */
+  /** Stores the attachment's `fileUrl` on success, and its `errorCode` after the last failed attempt. */
   async function uploadAttachment(itemId, attachment) {
     const path = `${getMediaPrefix(uid, 'photos')}${attachment.id}.jpg`;
     const reportProgress = (progress) => setEntry('uploads', attachment.id, { progress });
@@ -63,13 +63,12 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
           all.map((other) => (other.id === attachment.id ? { ...other, fileUrl } : other)),
         );
         setEntry('uploads', attachment.id, undefined);
-        return true;
+        return;
       } catch (error) {
         errorCode = error.code ?? 'upload-failed';
       }
     }
     setEntry('uploads', attachment.id, isOnline() ? { errorCode } : undefined);
-    return false;
   }
 
   async function sendItem({ id, attachments }) {

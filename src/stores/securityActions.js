@@ -17,7 +17,7 @@ export function createSecurityActions({ authentication, callFunction }, session)
         return recoveryCodes;
       }),
 
-    /** Reauthenticating drops the two-factor claim, so with 2FA on a `code` first buys a token that restores it. */
+    /** Reauthenticating drops the two-factor claim, so with 2FA on `code` is first exchanged for a token that has it. */
     changePassword: ({ code, ...passwords }) =>
       session.changeCredentials(async () => {
         const customToken = code && (await requestSessionToken(code));

@@ -134,12 +134,12 @@ export function createSessionStore({ services, localStore, isOnline }) {
     }
   }
 
-  /** Runs `change` while refusals are expected, then restarts the listeners with the new token. */
-  async function changeCredentials(change) {
+  /** Runs `applyChange` while refusals are expected, then restarts the listeners with the new token. */
+  async function changeCredentials(applyChange) {
     await accessCheck;
     isChangingCredentials = true;
     try {
-      return await change();
+      return await applyChange();
     } finally {
       isChangingCredentials = false;
       getState().tenantStores?.start();
@@ -148,9 +148,9 @@ export function createSessionStore({ services, localStore, isOnline }) {
   }
 
   /** `invite` is stored first, so that a launch after a dropped connection finishes joining. */
-  async function signInWithInvite(signInMethod, credentials, invite) {
+  async function signInWithInvite(submitCredentials, credentials, invite) {
     await persistValue(PENDING_INVITE_KEY, invite);
-    await signInMethod(credentials);
+    await submitCredentials(credentials);
   }
 
   return {

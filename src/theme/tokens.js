@@ -19,7 +19,7 @@ const SHARED_COLORS = {
   artLamp: '#FFF3CF',
 };
 
-export const LIGHT_COLORS = {
+export const LIGHT_PALETTE = {
   ...SHARED_COLORS,
   isDark: false,
   page: '#F6F7FA',
@@ -44,7 +44,7 @@ export const LIGHT_COLORS = {
   },
 };
 
-export const DARK_COLORS = {
+export const DARK_PALETTE = {
   ...SHARED_COLORS,
   isDark: true,
   page: '#0A1222',
@@ -58,7 +58,7 @@ export const DARK_COLORS = {
   primary: GOLD,
   onPrimary: NAVY,
   tones: {
-    ...LIGHT_COLORS.tones,
+    ...LIGHT_PALETTE.tones,
     neutral: { text: '#A3B0C6', fill: '#1B2A47' },
     accent: { text: '#EBC766', fill: '#2E2A1C' },
     success: { text: '#72DFB0', fill: '#10302A' },

@@ -18,5 +18,7 @@ export function toPhoneUrl(phone) {
   return `tel:${number.replace(/[A-Z]/g, toKeypadDigit).replace(/[^+\d]/g, '')}${extension ? `,${extension}` : ''}`;
 }
 
+export const getEmergencyPhone = (contact) => contact?.emergencyPhone ?? contact?.phone;
+
 /** Encodes the address, so that it cannot add headers such as `?bcc=` to the URL. */
 export const toEmailUrl = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;

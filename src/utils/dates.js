@@ -6,14 +6,14 @@ import { formatCount } from '../../functions/domain/text';
 
 const MINUTE_MS = 60_000;
 
-export const formatTime = (instant) => format(instant, 'h:mm a');
+export const formatTimeOfDay = (instant) => format(instant, 'h:mm a');
 
-export const formatDate = (instant, now) =>
+export const formatInstantDate = (instant, now) =>
   format(instant, isSameYear(instant, now) ? 'MMM d' : 'MMM d, yyyy');
 
 /** Returns "Today", "Yesterday" or the date. */
 export function formatDay(instant, now) {
-  return ['Today', 'Yesterday'][differenceInCalendarDays(now, instant)] ?? formatDate(instant, now);
+  return ['Today', 'Yesterday'][differenceInCalendarDays(now, instant)] ?? formatInstantDate(instant, now);
 }
 
 /** Returns a phrase that can follow a verb: "just now", "2 hours ago", "yesterday" or the date. */
@@ -23,7 +23,7 @@ export function formatTimeAgo(instant, now) {
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
   if (dayCount === 0) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
-  return dayCount === 1 ? 'yesterday' : formatDate(instant, now);
+  return dayCount === 1 ? 'yesterday' : formatInstantDate(instant, now);
 }
 
 /** Compares calendar dates, never instants, so the phone's time zone cannot shift the due day. */

@@ -2,7 +2,7 @@ import { formatVisitTime } from '../../functions/domain/calendarDate';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
 import { formatTimeAgo } from './dates';
 
-const CATEGORIES = {
+const CATEGORY_PRESENTATIONS = {
   plumbing: { label: 'Plumbing', icon: 'water', tone: 'info' },
   electrical: { label: 'Electrical', icon: 'flash', tone: 'warning' },
   appliance: { label: 'Appliance', icon: 'cube', tone: 'accent' },
@@ -11,7 +11,7 @@ const CATEGORIES = {
   other: { label: 'Other', icon: 'ellipsis-horizontal', tone: 'neutral' },
 };
 
-const STATUSES = {
+const STATUS_PRESENTATIONS = {
   reported: { tone: 'warning', nextStep: 'Your manager has your request and will review it next.' },
   acknowledged: { tone: 'accent', nextStep: 'Your manager has seen this and is arranging the repair.' },
   scheduled: { tone: 'info', nextStep: 'A visit is booked. Send a message if the time doesn’t work.' },
@@ -25,11 +25,12 @@ const UNKNOWN_STATUS = {
   nextStep: 'Your manager updated this request. Message them for details.',
 };
 
-export const getCategory = (category) => CATEGORIES[category] ?? CATEGORIES.other;
+export const describeCategory = (category) =>
+  CATEGORY_PRESENTATIONS[category] ?? CATEGORY_PRESENTATIONS.other;
 
-export const getStatus = (status) => ({
+export const describeRequestStatus = (status) => ({
   label: getRequestStatusLabel(status),
-  ...(STATUSES[status] ?? UNKNOWN_STATUS),
+  ...(STATUS_PRESENTATIONS[status] ?? UNKNOWN_STATUS),
 });
 
 export const getVisitTime = (request) => (request.status === 'scheduled' ? request.scheduledFor : null);

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/tokens';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/theme/tokens';
 
 // The formulas are those of WCAG 2.2.
 function getLuminance(hexColor) {
@@ -18,8 +18,8 @@ const combineColors = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 describe.each([
-  ['light', LIGHT_COLORS],
-  ['dark', DARK_COLORS],
+  ['light', LIGHT_PALETTE],
+  ['dark', DARK_PALETTE],
 ])('%s theme', (name, colors) => {
   const { gold, brand, ...statusTones } = colors.tones;
 

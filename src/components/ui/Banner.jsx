@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';

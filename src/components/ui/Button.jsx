@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { FadeIn } from './FadeIn';
 import { Row } from './Layout';
@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function Card({ onPress, style, ...props }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const cardStyle = [styles.card, styles.padded, style];
   return onPress ? (
     <Touchable onPress={onPress} style={cardStyle} {...props} />
@@ -19,7 +19,7 @@ export function Card({ onPress, style, ...props }) {
 
 /** A card of rows with a rule between them. */
 export function RowGroup({ children, ...props }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <View style={styles.card} {...props}>
       {Children.toArray(children).map((child, index) => (
@@ -34,7 +34,7 @@ export function RowGroup({ children, ...props }) {
 
 /** One row of a RowGroup that a virtualized list draws piece by piece. `groupTitle` starts a new card. */
 export function GroupedRow({ groupTitle, isLastInGroup, children }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <FadeIn>
       {groupTitle ? <SectionHeading title={groupTitle} style={styles.groupHeading} /> : null}
@@ -48,7 +48,7 @@ export function GroupedRow({ groupTitle, isLastInGroup, children }) {
 }
 
 export function SectionHeading({ title, action, style }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <Row isSpread isWrapping style={[action ? styles.headingWithAction : styles.heading, style]}>
       <Text variant="label" role="heading">
@@ -59,7 +59,7 @@ export function SectionHeading({ title, action, style }) {
   );
 }
 
-function createStyles(colors) {
+function buildStyles(colors) {
   const surface = { backgroundColor: colors.card, borderColor: colors.border };
   return {
     card: { ...surface, borderWidth: 1, borderRadius: RADII.card },

@@ -1,4 +1,4 @@
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 /** A single choice among `options`, each `{ value, label }`. */
 export function Chips({ label, options, value, onChange, isGrid = false }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" isWrapping style={isGrid && styles.grid}>
       {options.map((option) => {
@@ -30,7 +30,7 @@ export function Chips({ label, options, value, onChange, isGrid = false }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

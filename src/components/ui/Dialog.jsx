@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { useIsMotionReduced, useStyles } from '../../context/ThemeContext';
+import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -12,10 +12,10 @@ const ConfirmContext = createContext(null);
 export const useConfirm = () => use(ConfirmContext);
 
 export function DialogProvider({ children }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const isMotionReduced = useIsMotionReduced();
   const [prompt, setPrompt] = useState({ isOpen: false });
-  const confirm = useCallback(
+  const askConfirmation = useCallback(
     (options) => new Promise((resolve) => setPrompt({ ...options, resolve, isOpen: true })),
     [],
   );
@@ -27,7 +27,7 @@ export function DialogProvider({ children }) {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={askConfirmation}>
       {children}
       <Modal
         visible={isOpen}
@@ -65,7 +65,7 @@ export function DialogProvider({ children }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   scrim: { backgroundColor: colors.scrim },
   centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
   dialog: {

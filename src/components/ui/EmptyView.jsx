@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';

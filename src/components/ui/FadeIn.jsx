@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-import { useTransitionMs } from '../../context/ThemeContext';
+import { useTransitionMs } from '../../context/AppearanceContext';
 
 /** Fades its content in when it mounts, growing it from `fromScale`. */
 export function FadeIn({ fromScale = 1, style, ...props }) {

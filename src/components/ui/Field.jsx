@@ -1,7 +1,7 @@
 import { createContext, use, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { useColors, useStyles } from '../../context/ThemeContext';
+import { useColors, useStyles } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { IconButton } from './Button';
@@ -29,7 +29,7 @@ export function Field({ label, hint, error, children, ...props }) {
 }
 
 export function useInputStyle({ isFocused, hasError }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const colors = useColors();
   const restingColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = hasError ? colors.tones.danger.text : restingColor;
@@ -49,7 +49,7 @@ export function TextField({
   ...props
 }) {
   const colors = useColors();
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const revealField = use(RevealFieldContext);
   const fieldRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -119,7 +119,7 @@ export function FormField({ form, name, nextName, onSubmit, ...props }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   box: {
     minHeight: SIZES.button,
     flexDirection: 'row',

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
 export function HeaderButton(props) {
-  return <IconButton color="onBrand" size={22} style={useStyles(createStyles).action} {...props} />;
+  return <IconButton color="onBrand" size={22} style={useStyles(buildStyles).action} {...props} />;
 }
 
 /** A root screen has a large title and no back button. */
 export function Header({ title, subtitle, action, isRoot }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const navigation = useNavigation();
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + SPACING.sm }]}>
@@ -40,7 +40,7 @@ export function Header({ title, subtitle, action, isRoot }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',

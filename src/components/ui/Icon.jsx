@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { RADII, SIZES } from '../../theme/tokens';
 
 /** Icons are decorative: the control or text beside one carries its meaning. */

@@ -1,5 +1,5 @@
 import { StyleSheet, Switch, View } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
 import { Badge } from './Badge';
 import { Icon, IconTile } from './Icon';

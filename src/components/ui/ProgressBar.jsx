@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { RADII } from '../../theme/tokens';
 
 export function ProgressBar({ label, fraction, style }) {

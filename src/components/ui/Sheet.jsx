@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles, useTransitionMs } from '../../context/ThemeContext';
+import { useStyles, useTransitionMs } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from './Button';
 import { RevealFieldContext } from './Field';
@@ -14,7 +14,7 @@ const ignoreField = () => {};
 
 /** A bottom sheet. Its children are mounted only while it is open or closing. */
 export function Sheet({ isOpen, title, onClose, children }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const duration = useTransitionMs();
   const [progress] = useState(() => new Animated.Value(0));
@@ -61,7 +61,7 @@ export function Sheet({ isOpen, title, onClose, children }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {

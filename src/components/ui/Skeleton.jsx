@@ -1,28 +1,28 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
-import { useColors, useIsMotionReduced } from '../../context/ThemeContext';
+import { useColors, useIsMotionReduced } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
 const PULSE_MS = 700;
 
-function Bone({ width, height = 12, borderRadius = 6 }) {
+function PlaceholderBlock({ width, height = 12, borderRadius = 6 }) {
   return <View style={{ width, height, borderRadius, backgroundColor: useColors().border }} />;
 }
 
 const SHAPES = {
-  balance: () => <Bone width="100%" height={168} borderRadius={RADII.large} />,
-  heading: () => <Bone width={110} />,
-  page: () => <Bone width="100%" height={360} borderRadius={RADII.card} />,
-  bubble: () => <Bone width="64%" height={56} borderRadius={RADII.large} />,
-  row: () => (
+  balance: <PlaceholderBlock width="100%" height={168} borderRadius={RADII.large} />,
+  heading: <PlaceholderBlock width={110} />,
+  page: <PlaceholderBlock width="100%" height={360} borderRadius={RADII.card} />,
+  bubble: <PlaceholderBlock width="64%" height={56} borderRadius={RADII.large} />,
+  row: (
     <Card>
       <Row>
-        <Bone width={SIZES.iconTile} height={SIZES.iconTile} borderRadius={RADII.tile} />
+        <PlaceholderBlock width={SIZES.iconTile} height={SIZES.iconTile} borderRadius={RADII.tile} />
         <Column gap="sm" isFlexible>
-          <Bone width="70%" />
-          <Bone width="45%" height={10} />
+          <PlaceholderBlock width="70%" />
+          <PlaceholderBlock width="45%" height={10} />
         </Column>
       </Row>
     </Card>
@@ -45,10 +45,9 @@ export function Skeleton({ shapes = ['row', 'row', 'row', 'row'] }) {
 
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity, gap: SPACING.md }}>
-      {shapes.map((shape, index) => {
-        const Shape = SHAPES[shape];
-        return <Shape key={index} />;
-      })}
+      {shapes.map((shape, index) => (
+        <Fragment key={index}>{SHAPES[shape]}</Fragment>
+      ))}
     </Animated.View>
   );
 }

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { DEFAULT_MAX_FONT_SCALE, MAX_FONT_SCALES, TYPOGRAPHY } from '../../theme/tokens';
 
 const SECONDARY_VARIANTS = ['secondary', 'label'];

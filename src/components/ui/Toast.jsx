@@ -1,8 +1,9 @@
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsMotionReduced, useStyles } from '../../context/ThemeContext';
+import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING, TRANSITION_MS } from '../../theme/tokens';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,13 +18,17 @@ export function showToast(text, { detail, isError = false, onOpen } = {}) {
   AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
 }
 
+/** `messages` rewords error codes for one screen. */
+export const showErrorToast = (error, messages) =>
+  showToast(getErrorMessage(error, messages), { isError: true });
+
 function getToastIcon({ isError, onOpen }) {
   if (isError) return { name: 'alert-circle', tone: 'danger' };
   return onOpen ? { name: 'notifications', tone: 'accent' } : { name: 'checkmark-circle', tone: 'success' };
 }
 
 function Toast({ message: toast }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const marginTop = useSafeAreaInsets().top + SPACING.sm;
 
   function handlePress() {
@@ -61,7 +66,7 @@ export function ToastHost() {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

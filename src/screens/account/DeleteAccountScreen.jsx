@@ -4,7 +4,8 @@ import { formatMoney } from '../../../functions/domain/money';
 import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
 import { useAppStores, useDevice, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline, useQuery } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useQuery } from '../../hooks/useQuery';
 import { getTenanciesQuery, getUnpaidChargesQuery } from '../../services/queries';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -38,16 +39,16 @@ function MoneyWarnings({ tenancy }) {
 function DeletionForm({ isOffline, children }) {
   const { security } = useAppStores();
   const [typedWord, setTypedWord] = useState('');
-  const deletion = useAction(security.deleteAccount);
+  const deletionAction = useAction(security.deleteAccount);
   const isConfirmed = typedWord.trim().toUpperCase() === CONFIRMATION_WORD;
   const footer = (
     <>
       <Button
         label="Delete my account"
         variant="danger"
-        isBusy={deletion.isPending}
+        isBusy={deletionAction.isPending}
         isDisabled={!isConfirmed || isOffline}
-        onPress={deletion.run}
+        onPress={deletionAction.run}
       />
       {isOffline && (
         <Text variant="secondary" isCentered>

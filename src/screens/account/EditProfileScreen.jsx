@@ -3,8 +3,8 @@ import { DetailRow } from '../../components/DetailRow';
 import { Button, Column, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useIsOffline } from '../../hooks/useQuery';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 export default function EditProfileScreen({ route }) {
@@ -14,7 +14,7 @@ export default function EditProfileScreen({ route }) {
   const form = useValidatedForm(profileSchema, { fullName: profile.fullName, phone: profile.phone ?? '' });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  const save = useAction(
+  const saveAction = useAction(
     async ({ fullName, phone }) => {
       await database.updateProfile(profile.id, { fullName, phone: phone || null });
       showToast('Profile saved');
@@ -22,7 +22,7 @@ export default function EditProfileScreen({ route }) {
     },
     { isErrorInline: true },
   );
-  const submitForm = form.handleSubmit(save.run);
+  const submitForm = form.handleSubmit(saveAction.run);
 
   return (
     <Screen
@@ -31,12 +31,12 @@ export default function EditProfileScreen({ route }) {
         <Button
           label={isOffline ? 'Connect to save' : 'Save'}
           isDisabled={isOffline}
-          isBusy={save.isPending}
+          isBusy={saveAction.isPending}
           onPress={submitForm}
         />
       }
     >
-      <ErrorBanner message={save.errorMessage} />
+      <ErrorBanner message={saveAction.errorMessage} />
       <Column gap="lg">
         <FormField
           form={form}

@@ -14,8 +14,8 @@ export function RecoveryCodes({ codes }) {
   const { sharing } = useServices();
   const leaveScreen = useLeaveGuard(true, LEAVE_PROMPT);
   const text = `Porchlight recovery codes\n${codes.join('\n')}`;
-  const share = useAction(() => sharing.shareText(text));
-  const copy = useAction(async () => {
+  const shareAction = useAction(() => sharing.shareText(text));
+  const copyAction = useAction(async () => {
     await sharing.copyText(text);
     showToast('Codes copied');
   });
@@ -38,14 +38,14 @@ export function RecoveryCodes({ codes }) {
           label="Copy"
           icon="copy-outline"
           variant="outline"
-          onPress={copy.run}
+          onPress={copyAction.run}
           style={{ flexGrow: 1 }}
         />
         <Button
           label="Share"
           icon="share-outline"
           variant="outline"
-          onPress={share.run}
+          onPress={shareAction.run}
           style={{ flexGrow: 1 }}
         />
       </Row>

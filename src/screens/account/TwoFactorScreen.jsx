@@ -4,7 +4,7 @@ import { Button, EmptyView, Screen, Sheet, showToast, Text } from '../../compone
 import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useProfile } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { RecoveryCodes } from './RecoveryCodes';
 import { TwoFactorSetup } from './TwoFactorSetup';
 
@@ -18,7 +18,7 @@ export default function TwoFactorScreen() {
   const [setup, setSetup] = useState(null);
   const [recoveryCodes, setRecoveryCodes] = useState(null);
   const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
-  const startSetup = useAction(async () => setSetup(await callFunction('startTwoFactorSetup')));
+  const startSetupAction = useAction(async () => setSetup(await callFunction('startTwoFactorSetup')));
 
   async function disableTwoFactor(code) {
     await callFunction('disableTwoFactor', { code });
@@ -40,7 +40,7 @@ export default function TwoFactorScreen() {
 
   const button = isEnabled
     ? { label: 'Turn off', variant: 'outline', onPress: () => setIsDisableSheetOpen(true) }
-    : { label: 'Set up', isBusy: startSetup.isPending, onPress: startSetup.run };
+    : { label: 'Set up', isBusy: startSetupAction.isPending, onPress: startSetupAction.run };
   return (
     <Screen
       title={TITLE}

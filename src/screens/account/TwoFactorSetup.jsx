@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Button, Card, SectionHeading, showToast, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { RADII, SPACING } from '../../theme/tokens';
 

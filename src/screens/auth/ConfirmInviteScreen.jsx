@@ -16,7 +16,7 @@ export default function ConfirmInviteScreen({ navigation, route }) {
   const hasHome = useTenancy() !== null;
   const form = useValidatedForm(nameSchema, { fullName: '' });
 
-  const join = useAction(
+  const joinAction = useAction(
     async ({ fullName } = {}) => {
       await session.joinHome({ code: invite.code, fullName });
       showToast(`Welcome to ${invite.unitLabel}`);
@@ -27,8 +27,8 @@ export default function ConfirmInviteScreen({ navigation, route }) {
 
   const handleConfirm = {
     'signed-out': () => navigation.navigate('CreateAccount', { invite }),
-    'needs-invite': form.handleSubmit(join.run),
-    ready: join.run,
+    'needs-invite': form.handleSubmit(joinAction.run),
+    ready: joinAction.run,
   }[status];
 
   return (
@@ -36,12 +36,12 @@ export default function ConfirmInviteScreen({ navigation, route }) {
       title="Your invite"
       footer={
         <>
-          <Button label="Yes, this is my home" isBusy={join.isPending} onPress={handleConfirm} />
+          <Button label="Yes, this is my home" isBusy={joinAction.isPending} onPress={handleConfirm} />
           <Button label="This isn’t my home" variant="plain" onPress={navigation.goBack} />
         </>
       }
     >
-      <ErrorBanner message={join.errorMessage} />
+      <ErrorBanner message={joinAction.errorMessage} />
       <Intro
         icon="home-outline"
         title="Is this your home?"

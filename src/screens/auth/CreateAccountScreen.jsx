@@ -18,7 +18,7 @@ export default function CreateAccountScreen({ navigation, route }) {
     navigation.navigate('SignIn', { invite, email, fullName: fullName.trim() || null, isEmailInUse });
   }
 
-  const create = useAction(
+  const createAction = useAction(
     async ({ fullName, ...credentials }) => {
       try {
         await session.createAccount(credentials, { code: invite.code, fullName });
@@ -29,12 +29,12 @@ export default function CreateAccountScreen({ navigation, route }) {
     },
     { isErrorInline: true },
   );
-  const submitForm = form.handleSubmit(create.run);
+  const submitForm = form.handleSubmit(createAction.run);
 
   return (
     <Screen
       title="Create account"
-      footer={<Button label="Create account" isBusy={create.isPending} onPress={submitForm} />}
+      footer={<Button label="Create account" isBusy={createAction.isPending} onPress={submitForm} />}
     >
       <Banner
         tone="accent"
@@ -42,7 +42,7 @@ export default function CreateAccountScreen({ navigation, route }) {
         title={`Joining ${invite.unitLabel}`}
         message={invite.addressLine}
       />
-      <ErrorBanner message={create.errorMessage} />
+      <ErrorBanner message={createAction.errorMessage} />
       <Column gap="lg">
         <FormField
           form={form}

@@ -3,14 +3,14 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
 import { Intro } from '../../components/Intro';
 import { Text } from '../../components/ui';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { RADII } from '../../theme/tokens';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 /** Asks for the camera when it mounts, and points to the manual field if that is denied. */
 export function InviteScanner({ onScan }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const isFocused = useIsFocused();
   const [permission] = useCameraPermissions({ request: true });
   if (!permission) return null;
@@ -42,7 +42,7 @@ export function InviteScanner({ onScan }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   viewfinder: {
     aspectRatio: 1.25,
     alignItems: 'center',

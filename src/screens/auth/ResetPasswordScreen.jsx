@@ -14,14 +14,14 @@ export default function ResetPasswordScreen({ navigation, route }) {
   const { authentication } = useServices();
   const form = useValidatedForm(resetSchema, { email: route.params.email });
   const [sentEmail, setSentEmail] = useState(null);
-  const send = useAction(
+  const sendAction = useAction(
     async ({ email }) => {
       await authentication.sendPasswordReset(email);
       setSentEmail(email);
     },
     { isErrorInline: true },
   );
-  const submitForm = form.handleSubmit(send.run);
+  const submitForm = form.handleSubmit(sendAction.run);
 
   if (sentEmail) {
     return (
@@ -38,14 +38,14 @@ export default function ResetPasswordScreen({ navigation, route }) {
   return (
     <Screen
       title="Reset password"
-      footer={<Button label="Send reset link" isBusy={send.isPending} onPress={submitForm} />}
+      footer={<Button label="Send reset link" isBusy={sendAction.isPending} onPress={submitForm} />}
     >
       <Intro
         icon="mail-outline"
         title="Forgot it?"
         message="We’ll email you a link to choose a new password."
       />
-      <ErrorBanner message={send.errorMessage} />
+      <ErrorBanner message={sendAction.errorMessage} />
       <EmailField form={form} onSubmit={submitForm} />
     </Screen>
   );

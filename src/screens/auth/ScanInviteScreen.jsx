@@ -13,7 +13,7 @@ export default function ScanInviteScreen({ navigation, route }) {
   const [typedCode, setTypedCode] = useState(linkedCode ?? '');
   const lastScan = useRef(null);
 
-  const validate = useAction(
+  const validateAction = useAction(
     async (input) => {
       const code = parseInviteCode(input);
       if (!code) throw new AppError('not-found', 'input is not an 8-character invite code');
@@ -26,7 +26,7 @@ export default function ScanInviteScreen({ navigation, route }) {
     { isErrorInline: true },
   );
 
-  const validateLinkedCode = useEffectEvent(validate.run);
+  const validateLinkedCode = useEffectEvent(validateAction.run);
   useEffect(() => {
     if (linkedCode) validateLinkedCode(linkedCode);
   }, [linkedCode]);
@@ -35,12 +35,12 @@ export default function ScanInviteScreen({ navigation, route }) {
   function handleScan(content) {
     if (content === lastScan.current) return;
     lastScan.current = content;
-    validate.run(content);
+    validateAction.run(content);
   }
 
   function handleChange(text) {
     setTypedCode(text);
-    validate.clearError();
+    validateAction.clearError();
   }
 
   return (
@@ -49,9 +49,9 @@ export default function ScanInviteScreen({ navigation, route }) {
       footer={
         <Button
           label="Continue"
-          isBusy={validate.isPending}
+          isBusy={validateAction.isPending}
           isDisabled={!typedCode.trim()}
-          onPress={() => validate.run(typedCode)}
+          onPress={() => validateAction.run(typedCode)}
         />
       }
     >
@@ -59,14 +59,14 @@ export default function ScanInviteScreen({ navigation, route }) {
       <TextField
         label="Invite code"
         hint="8 letters and numbers, from your landlord or manager."
-        error={validate.errorMessage}
+        error={validateAction.errorMessage}
         value={typedCode}
         onChangeText={handleChange}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="go"
-        onSubmitEditing={() => validate.run(typedCode)}
+        onSubmitEditing={() => validateAction.run(typedCode)}
         style={{ fontSize: 20, fontWeight: '700', letterSpacing: 3 }}
       />
     </Screen>

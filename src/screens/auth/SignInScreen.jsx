@@ -13,19 +13,19 @@ export default function SignInScreen({ navigation, route }) {
   const { invite, email = '', fullName, isEmailInUse } = route.params ?? {};
   const { session } = useAppStores();
   const form = useValidatedForm(credentialsSchema, { email, password: '' });
-  const signIn = useAction(
+  const signInAction = useAction(
     (credentials) => session.signIn(credentials, invite && { code: invite.code, fullName }),
     { isErrorInline: true },
   );
-  const submitForm = form.handleSubmit(signIn.run);
+  const submitForm = form.handleSubmit(signInAction.run);
 
   return (
     <Screen
       title="Sign in"
       footer={
         <Button
-          label={signIn.error?.code === 'timeout' ? 'Try again' : 'Sign in'}
-          isBusy={signIn.isPending}
+          label={signInAction.error?.code === 'timeout' ? 'Try again' : 'Sign in'}
+          isBusy={signInAction.isPending}
           onPress={submitForm}
         />
       }
@@ -39,7 +39,7 @@ export default function SignInScreen({ navigation, route }) {
           message={`Sign in and we’ll add ${invite.unitLabel} to it.`}
         />
       )}
-      <ErrorBanner message={signIn.errorMessage} />
+      <ErrorBanner message={signInAction.errorMessage} />
       <Column gap="lg">
         <EmailField form={form} nextName="password" />
         <FormField

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
 import { Button, Field, Icon, Sheet, Text, Touchable, useInputStyle } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 
 function PickerSheet({ title, onClose, onDone, children }) {
   return (

@@ -54,7 +54,7 @@ function DocumentView({ document }) {
     if (shouldMarkOpened) Promise.allSettled([callFunction('markDocumentOpened', { documentId })]);
   }, [shouldMarkOpened, callFunction, documentId]);
 
-  const share = useAction(() =>
+  const shareAction = useAction(() =>
     content.type === 'receipt'
       ? userFiles.shareHtmlAsPdf({ html: content.html, title: `Receipt - ${title}` })
       : userFiles.shareFile({ uri: content.uri, mimeType: content.mimeType, title }),
@@ -83,7 +83,14 @@ function DocumentView({ document }) {
     return (
       <Screen
         {...headerProps}
-        footer={<Button label="Share" icon="share-outline" isBusy={share.isPending} onPress={share.run} />}
+        footer={
+          <Button
+            label="Share"
+            icon="share-outline"
+            isBusy={shareAction.isPending}
+            onPress={shareAction.run}
+          />
+        }
       >
         <EmptyView tone="warning" {...problem} message="You can still share it, or open it in another app." />
       </Screen>
@@ -93,7 +100,12 @@ function DocumentView({ document }) {
     <ScreenFrame
       {...headerProps}
       action={
-        <HeaderButton icon="share-outline" label="Share" isBusy={share.isPending} onPress={share.run} />
+        <HeaderButton
+          icon="share-outline"
+          label="Share"
+          isBusy={shareAction.isPending}
+          onPress={shareAction.run}
+        />
       }
     >
       {content.type === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}

@@ -15,7 +15,7 @@ import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useInsurancePolicy } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getInsuranceStatus } from '../../utils/insuranceStatus';
 
@@ -33,7 +33,7 @@ function PolicyDetails({ policy, navigation }) {
   const status = getInsuranceStatus(policy, useToday());
   const { id: tenancyId, documentId } = policy;
 
-  const remove = useAction(async () => {
+  const removeAction = useAction(async () => {
     if (!(await askConfirmation(REMOVE_PROMPT))) return;
     await callFunction('removeInsurancePolicy', { tenancyId, documentId });
     showToast('Policy removed');
@@ -81,8 +81,8 @@ function PolicyDetails({ policy, navigation }) {
         label="Remove policy"
         variant="plainDanger"
         isDisabled={isOffline}
-        isBusy={remove.isPending}
-        onPress={remove.run}
+        isBusy={removeAction.isPending}
+        onPress={removeAction.run}
       />
     </>
   );

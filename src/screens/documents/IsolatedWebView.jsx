@@ -1,5 +1,5 @@
 import { useServices } from '../../context/AppContext';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 
 // A URL outside the whitelist is handed to the system browser, so every origin is listed and then refused here.
 const ALL_ORIGINS = ['*'];

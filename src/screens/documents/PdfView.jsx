@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text } from '../../components/ui';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
 import { IsolatedWebView } from './IsolatedWebView';
 
@@ -12,7 +12,7 @@ const CHUNK_LENGTH = 512 * 1024;
 
 /** Drives the bundled pdf.js page. `onError` receives `password` or `damaged`. */
 export function PdfView({ viewerPage, base64, title, onError }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const webViewRef = useRef(null);
   const [position, setPosition] = useState(null);
   const [zoomIndex, setZoomIndex] = useState(0);
@@ -64,7 +64,7 @@ export function PdfView({ viewerPage, base64, title, onError }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   container: { flex: 1 },
   toolbar: {
     paddingHorizontal: SPACING.lg,

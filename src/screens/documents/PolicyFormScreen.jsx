@@ -5,62 +5,21 @@ import { useWatch } from 'react-hook-form';
 import { toCalendarDate } from '../../../functions/domain/calendarDate';
 import { getInsurancePath } from '../../../functions/domain/media';
 import { createPolicySchema } from '../../../functions/domain/schemas';
-import { AttachmentSheet } from '../../components/AttachmentSheet';
-import { Thumbnail } from '../../components/Photo';
-import {
-  Button,
-  Column,
-  Field,
-  FormField,
-  ListRow,
-  ProgressBar,
-  RowGroup,
-  Screen,
-  showToast,
-  Text,
-} from '../../components/ui';
+import { Button, Column, FormField, ProgressBar, Screen, showToast, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
 import { useInsurancePolicy } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
-import { SIZES } from '../../theme/tokens';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { DateField } from './DateField';
+import { PolicyFileField } from './PolicyFileField';
 
 const policySchema = createPolicySchema();
 
 const SAVE_MESSAGES = {
   'provider-not-configured': 'File uploads aren’t available yet. Send your policy to your landlord directly.',
 };
-
-function FileField({ draftKey, attachment, error }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isImage = attachment?.mimeType.startsWith('image/');
-  const preview = isImage
-    ? { leading: <Thumbnail photo={attachment} width={SIZES.iconTile} /> }
-    : { icon: attachment ? 'document-text-outline' : 'cloud-upload-outline' };
-  return (
-    <Field label="Policy file" error={error}>
-      <RowGroup>
-        <ListRow
-          {...preview}
-          title={attachment ? (attachment.displayName ?? 'Photo of your policy') : 'Add a PDF or photo'}
-          subtitle={attachment ? 'Tap to choose another' : 'PDF, JPEG or PNG, up to 15 MB'}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      <AttachmentSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title="Add your policy"
-        draftKey={draftKey}
-        maxCount={1}
-        allowsFiles
-      />
-    </Field>
-  );
-}
 
 export default function PolicyFormScreen({ navigation }) {
   const { haptics } = useServices();
@@ -80,7 +39,7 @@ export default function PolicyFormScreen({ navigation }) {
   const startDate = useWatch({ control: form.control, name: 'startDate' });
   const [progress, setProgress] = useState(0);
 
-  const save = useAction(
+  const saveAction = useAction(
     async (fields) => {
       if (!attachment) return;
       setProgress(0);
@@ -96,12 +55,12 @@ export default function PolicyFormScreen({ navigation }) {
 
   const footer = (
     <>
-      {save.isPending && <ProgressBar label="Uploading policy" fraction={progress} />}
+      {saveAction.isPending && <ProgressBar label="Uploading policy" fraction={progress} />}
       <Button
         label="Save policy"
-        isBusy={save.isPending}
+        isBusy={saveAction.isPending}
         isDisabled={isOffline}
-        onPress={form.handleSubmit(save.run)}
+        onPress={form.handleSubmit(saveAction.run)}
       />
       {(isOffline || currentPolicy) && (
         <Text variant="secondary" isCentered>
@@ -115,7 +74,7 @@ export default function PolicyFormScreen({ navigation }) {
   return (
     <Screen title={currentPolicy ? 'Replace policy' : 'Add policy'} footer={footer}>
       <Column gap="lg">
-        <FileField
+        <PolicyFileField
           draftKey={draftKey}
           attachment={attachment}
           error={form.formState.isSubmitted && !attachment ? 'Add a PDF or a photo of your policy.' : null}

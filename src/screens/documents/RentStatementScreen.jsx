@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyView, Field, Screen, Text, useInputStyle } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useParties } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 
 const WHOLE_TENANCY = 'whole';
 
@@ -26,7 +26,7 @@ export default function RentStatementScreen() {
   const isOffline = useIsOffline();
   const years = listYears(tenancy.startDate, useToday());
   const [period, setPeriod] = useState(WHOLE_TENANCY);
-  const share = useAction(() =>
+  const shareAction = useAction(() =>
     recordExports.shareRentStatement({
       tenancy,
       parties,
@@ -39,9 +39,9 @@ export default function RentStatementScreen() {
       <Button
         label="Share as PDF"
         icon="share-outline"
-        isBusy={share.isPending}
+        isBusy={shareAction.isPending}
         isDisabled={isOffline}
-        onPress={share.run}
+        onPress={shareAction.run}
       />
       {isOffline && (
         <Text variant="secondary" isCentered>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { detectMimeType } from '../../../functions/domain/media';
 import { useServices, useTenantStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 
 // The viewer holds a PDF in memory three times over. A larger file can still be shared.
 const MAX_VIEWABLE_PDF_BYTES = 40 * 1024 * 1024;

@@ -2,6 +2,7 @@ import { Button, Card, Column, IconTile, Row, Screen, Text } from '../../compone
 import { EMERGENCY_SERVICES_PHONE } from '../../config/constants';
 import { useLandlordContact } from '../../hooks/useHome';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { getEmergencyPhone } from '../../utils/contactLinks';
 
 const GUIDANCE = [
   {
@@ -39,7 +40,7 @@ const GUIDANCE = [
 export default function EmergencyScreen() {
   const { callPhone } = useOpenUrl();
   const contact = useLandlordContact().data;
-  const landlordPhone = contact?.emergencyPhone ?? contact?.phone;
+  const landlordPhone = getEmergencyPhone(contact);
   return (
     <Screen
       title="Emergency help"

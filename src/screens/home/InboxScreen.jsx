@@ -1,7 +1,15 @@
 import { memo } from 'react';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
+import {
+  EmptyView,
+  GroupedRow,
+  HeaderButton,
+  ListRow,
+  ScreenFrame,
+  ScreenList,
+  showErrorToast,
+} from '../../components/ui';
 import { useAppStores, useServices, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery';
@@ -24,7 +32,7 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
   const { openLink } = useAppStores();
 
   function openNotification() {
-    if (!record.readAt) database.markNotificationsRead([record.id]);
+    if (!record.readAt) database.markNotificationsRead([record.id]).catch(showErrorToast);
     openLink(record);
   }
 
@@ -53,7 +61,7 @@ export default function InboxScreen() {
     <HeaderButton
       icon="checkmark-done"
       label="Mark all as read"
-      onPress={() => database.markNotificationsRead(unreadIds)}
+      onPress={() => database.markNotificationsRead(unreadIds).catch(showErrorToast)}
     />
   );
   return (

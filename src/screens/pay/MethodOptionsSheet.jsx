@@ -9,7 +9,7 @@ function MethodOptions({ method, onClose }) {
   const { callFunction } = useTenantStores();
   const isUsedByAutopay = useAutopay().data?.methodId === method.id;
   const [isConfirming, setIsConfirming] = useState(false);
-  const update = useAction(
+  const updateAction = useAction(
     async (functionName, message) => {
       await callFunction(functionName, { methodId: method.id });
       onClose();
@@ -20,7 +20,7 @@ function MethodOptions({ method, onClose }) {
 
   return (
     <>
-      <ErrorBanner message={update.errorMessage} />
+      <ErrorBanner message={updateAction.errorMessage} />
       {isConfirming ? (
         <>
           <Banner
@@ -35,8 +35,8 @@ function MethodOptions({ method, onClose }) {
           <Button
             label="Yes, remove it"
             variant="danger"
-            isBusy={update.isPending}
-            onPress={() => update.run('removePaymentMethod', 'Payment method removed')}
+            isBusy={updateAction.isPending}
+            onPress={() => updateAction.run('removePaymentMethod', 'Payment method removed')}
           />
           <Button label="Keep it" variant="outline" onPress={onClose} />
         </>
@@ -46,8 +46,8 @@ function MethodOptions({ method, onClose }) {
             <Button
               label="Make default"
               icon="star-outline"
-              isBusy={update.isPending}
-              onPress={() => update.run('setDefaultPaymentMethod', 'Default method changed')}
+              isBusy={updateAction.isPending}
+              onPress={() => updateAction.run('setDefaultPaymentMethod', 'Default method changed')}
             />
           )}
           <Button

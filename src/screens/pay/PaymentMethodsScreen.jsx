@@ -18,7 +18,7 @@ import {
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { SPACING } from '../../theme/tokens';
 import {
   describeSurcharge,
@@ -80,7 +80,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
     if (isAddedMethodListed) reviewAddedMethod();
   }, [isAddedMethodListed]);
 
-  const add = useAction(
+  const addAction = useAction(
     async (openProviderSheet) => {
       const result = await openProviderSheet();
       if (!result) return;
@@ -111,7 +111,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
   return (
     <Screen title="Payment method">
       <StaleBanner result={methods} />
-      <ErrorBanner message={add.errorMessage} />
+      <ErrorBanner message={addAction.errorMessage} />
       {sortedMethods.length === 0 ? (
         <EmptyView
           icon="wallet-outline"
@@ -135,7 +135,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
         </>
       )}
       <SectionHeading title={isOffline ? 'Connect to add a method' : 'Add a method'} />
-      {add.isPending ? (
+      {addAction.isPending ? (
         <Skeleton shapes={['row', 'row']} />
       ) : (
         <RowGroup>
@@ -145,7 +145,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
             title="Add a bank account"
             subtitle="No surcharge. Clears in a few days."
             isDisabled={isOffline}
-            onPress={() => add.run(paymentGateway.linkBank)}
+            onPress={() => addAction.run(paymentGateway.linkBank)}
           />
           <ListRow
             icon="card-outline"
@@ -157,7 +157,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
                 : 'No surcharge. Clears at once.'
             }
             isDisabled={isOffline}
-            onPress={() => add.run(paymentGateway.addCard)}
+            onPress={() => addAction.run(paymentGateway.addCard)}
           />
         </RowGroup>
       )}

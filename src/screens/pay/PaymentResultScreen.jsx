@@ -6,7 +6,7 @@ import { formatChargeLabels, formatPaymentMethod } from '../../../functions/doma
 import { DetailRow } from '../../components/DetailRow';
 import { Button, Column, FadeIn, Icon, RowGroup, Screen, Text } from '../../components/ui';
 import { useServices, useTenantStores } from '../../context/AppContext';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuery } from '../../hooks/useQuery';
@@ -75,7 +75,7 @@ export default function PaymentResultScreen({ navigation, route }) {
   const outcome = useStore(checkout, ({ outcomes }) => outcomes[paymentId]);
   const status = [payment?.status, outcome].find((candidate) => candidate in RESULTS) ?? 'unknown';
   const { icon, tone, title, message } = RESULTS[status];
-  const check = useAction(() => checkout.checkPayment(paymentId));
+  const checkAction = useAction(() => checkout.checkPayment(paymentId));
   useAnnouncement(title);
   useMarkRead(({ path }) => path === `payments/${paymentId}`);
   useEffect(() => {
@@ -92,7 +92,7 @@ export default function PaymentResultScreen({ navigation, route }) {
         />
       )}
       {status === 'unknown' && (
-        <Button label="Check again" icon="refresh" isBusy={check.isPending} onPress={check.run} />
+        <Button label="Check again" icon="refresh" isBusy={checkAction.isPending} onPress={checkAction.run} />
       )}
       <Button label="Done" variant="outline" onPress={navigation.goBack} />
     </>

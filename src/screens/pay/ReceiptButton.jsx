@@ -3,7 +3,8 @@ import { getReceiptId } from '../../../functions/domain/payments';
 import { Button } from '../../components/ui';
 import { LIST_PAGE_SIZE } from '../../config/constants';
 import { useTenancy } from '../../context/AppContext';
-import { useIsOffline, useQuery } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
 
 /**

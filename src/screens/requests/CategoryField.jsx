@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { REQUEST_CATEGORIES } from '../../../functions/domain/requests';
 import { Field, Icon, Row, Text, Touchable } from '../../components/ui';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
-import { getCategory } from '../../utils/requestPresentation';
+import { describeCategory } from '../../utils/requestPresentation';
 
 export function CategoryField({ form }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const {
     field: { value, onChange },
     fieldState,
@@ -15,7 +15,7 @@ export function CategoryField({ form }) {
     <Field label="What needs fixing?" error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label="What needs fixing?" gap="sm" isWrapping>
         {REQUEST_CATEGORIES.map((category) => {
-          const { label, icon } = getCategory(category);
+          const { label, icon } = describeCategory(category);
           const isSelected = category === value;
           const tone = isSelected ? 'accent' : undefined;
           return (
@@ -39,7 +39,7 @@ export function CategoryField({ form }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   tile: {
     flexGrow: 1,
     minWidth: '31.4%',

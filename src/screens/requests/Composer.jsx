@@ -4,17 +4,17 @@ import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { messageBodySchema } from '../../../functions/domain/schemas';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
-import { Field, IconButton, Row } from '../../components/ui';
+import { Field, IconButton, Row, showErrorToast } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
-import { useColors, useStyles } from '../../context/ThemeContext';
+import { useColors, useStyles } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
-import { showDraftError, useDraftAttachments } from '../../hooks/useDraft';
+import { useDraftAttachments } from '../../hooks/useDraft';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { DraftPhoto } from './DraftPhoto';
 
 export function Composer({ requestId }) {
   const colors = useColors();
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const { haptics } = useServices();
   const { drafts, outbox } = useTenantStores();
   const tenancy = useTenancy();
@@ -24,7 +24,7 @@ export function Composer({ requestId }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { output: body, issues } = v.safeParse(messageBodySchema, text);
 
-  const send = useAction(async () => {
+  const sendAction = useAction(async () => {
     const { id } = drafts.getDraft(draftKey);
     await outbox.enqueueItem({
       kind: 'message',
@@ -63,7 +63,7 @@ export function Composer({ requestId }) {
           maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
           multiline
           value={text}
-          onChangeText={(nextText) => drafts.saveFields(draftKey, { body: nextText }).catch(showDraftError)}
+          onChangeText={(nextText) => drafts.saveFields(draftKey, { body: nextText }).catch(showErrorToast)}
           style={styles.input}
         />
         <IconButton
@@ -72,7 +72,7 @@ export function Composer({ requestId }) {
           color="onAccent"
           size={22}
           isDisabled={Boolean(issues) || (!body && attachments.length === 0)}
-          onPress={send.run}
+          onPress={sendAction.run}
           style={styles.sendButton}
         />
       </Row>
@@ -87,7 +87,7 @@ export function Composer({ requestId }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   row: { alignItems: 'flex-end' },
   attachButton: { marginLeft: -SPACING.sm },
   input: {

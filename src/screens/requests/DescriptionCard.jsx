@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Thumbnail } from '../../components/Photo';
+import { Thumbnail } from '../../components/Thumbnail';
 import { Badge, Banner, Card, Column, Row, Text, Touchable } from '../../components/ui';
-import { getCategory } from '../../utils/requestPresentation';
+import { describeCategory } from '../../utils/requestPresentation';
 import { QueuedPhoto } from './QueuedPhoto';
 
 export function DescriptionCard({ request }) {
   const navigation = useNavigation();
   const { id, photos, attachments = [], previousRequestId } = request;
   const facts = [
-    getCategory(request.category).label,
+    describeCategory(request.category).label,
     request.entryAllowed ? 'OK to enter' : 'Only when I’m home',
     request.preferredTime,
   ];

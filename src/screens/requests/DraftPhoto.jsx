@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { Thumbnail } from '../../components/Photo';
+import { Thumbnail } from '../../components/Thumbnail';
 import { Icon, Touchable } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
 
 /** A photo in a draft, with a button that removes it. */
 export function DraftPhoto({ draftKey, attachment, removeLabel }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const { drafts } = useTenantStores();
   return (
     <Thumbnail photo={attachment}>
@@ -24,7 +24,7 @@ export function DraftPhoto({ draftKey, attachment, removeLabel }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: SPACING.xs },
   removeIcon: { padding: 3, borderRadius: RADII.pill, backgroundColor: colors.night },
 });

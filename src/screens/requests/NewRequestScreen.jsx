@@ -19,7 +19,7 @@ import {
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraft';
-import { useIsOffline } from '../../hooks/useQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { CategoryField } from './CategoryField';
 import { PhotosField } from './PhotosField';
 
@@ -30,6 +30,13 @@ const BLANK_FIELDS = {
   preferredTime: '',
   entryAllowed: false,
   isUrgent: false,
+};
+
+const DISCARD_PROMPT = {
+  title: 'Discard this draft?',
+  message: 'What you wrote and its photos will be removed.',
+  confirmLabel: 'Discard draft',
+  cancelLabel: 'Keep editing',
 };
 
 function getFollowUpFields({ category, title, description, entryAllowed, preferredTime }) {
@@ -68,7 +75,7 @@ export default function NewRequestScreen({ navigation, route }) {
     previousRequest ? getFollowUpFields(previousRequest) : BLANK_FIELDS,
   );
 
-  const send = useAction(async (values) => {
+  const sendAction = useAction(async (values) => {
     const { id, attachments } = drafts.getDraft(draftKey);
     const fields = {
       ...values,
@@ -93,16 +100,7 @@ export default function NewRequestScreen({ navigation, route }) {
     showToast((errors.category ?? Object.values(errors)[0]).message, { isError: true });
 
   async function discardDraft() {
-    if (
-      !(await askConfirmation({
-        title: 'Discard this draft?',
-        message: 'What you wrote and its photos will be removed.',
-        confirmLabel: 'Discard draft',
-        cancelLabel: 'Keep editing',
-      }))
-    ) {
-      return;
-    }
+    if (!(await askConfirmation(DISCARD_PROMPT))) return;
     await drafts.discardDraft(draftKey);
     navigation.goBack();
   }
@@ -118,8 +116,8 @@ export default function NewRequestScreen({ navigation, route }) {
         <>
           <Button
             label="Send request"
-            isBusy={send.isPending}
-            onPress={form.handleSubmit(send.run, showFirstError)}
+            isBusy={sendAction.isPending}
+            onPress={form.handleSubmit(sendAction.run, showFirstError)}
           />
           {isOffline && (
             <Text variant="secondary" isCentered>

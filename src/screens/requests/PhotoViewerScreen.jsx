@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, useWindowDimensions, View } from 'react-native';
-import { usePhotoUri } from '../../components/Photo';
 import { Button, Column, HeaderButton, Row, ScreenFrame, Text } from '../../components/ui';
 import { ZoomableImage } from '../../components/ZoomableImage';
-import { useColors } from '../../context/ThemeContext';
+import { useColors } from '../../context/AppearanceContext';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { SPACING } from '../../theme/tokens';
 
 function PhotoPage({ photo, label, size, onZoomChange }) {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { LIMITS } from '../../../functions/domain/schemas';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { useDraftAttachments } from '../../hooks/useDraft';
 import { RADII, SIZES } from '../../theme/tokens';
 import { DraftPhoto } from './DraftPhoto';
 
 export function PhotosField({ draftKey }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const attachments = useDraftAttachments(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -42,7 +42,7 @@ export function PhotosField({ draftKey }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   addButton: {
     width: SIZES.thumbnail,
     height: SIZES.thumbnail,

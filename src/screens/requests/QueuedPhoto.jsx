@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Thumbnail } from '../../components/Photo';
+import { Thumbnail } from '../../components/Thumbnail';
 import { Button, Column, Icon, ProgressBar, Text, Touchable } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
 
 /** A photo in the outbox: its upload progress, or Retry and Remove once its attempts are used up. */
 export function QueuedPhoto({ itemId, requestId, attachment, name }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const { outbox } = useTenantStores();
   const upload = useStore(outbox, ({ uploads }) => uploads[attachment.id]);
   return (
@@ -42,15 +42,7 @@ export function QueuedPhoto({ itemId, requestId, attachment, name }) {
   );
 }
 
-/** Explains the one upload failure that retrying cannot fix. Returns null for any other. */
-export function useUploadProblem(attachments) {
-  const isUnavailable = useStore(useTenantStores().outbox, ({ uploads }) =>
-    attachments.some(({ id }) => uploads[id]?.errorCode === 'provider-not-configured'),
-  );
-  return isUnavailable ? 'Photo uploads aren’t available yet. Remove the photos to send the rest' : null;
-}
-
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   progress: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
   retry: {
     ...StyleSheet.absoluteFill,

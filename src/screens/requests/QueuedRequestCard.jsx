@@ -4,7 +4,8 @@ import { useTenantStores } from '../../context/AppContext';
 import { useLandlordContact } from '../../hooks/useHome';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDelivery } from '../../hooks/useRequests';
-import { useUploadProblem } from './QueuedPhoto';
+import { getEmergencyPhone } from '../../utils/contactLinks';
+import { useUploadProblem } from './useUploadProblem';
 
 const DISCARD_PROMPT = {
   title: 'Discard this request?',
@@ -16,8 +17,7 @@ const DISCARD_PROMPT = {
 function UrgentCallBanner() {
   const navigation = useNavigation();
   const { callPhone } = useOpenUrl();
-  const contact = useLandlordContact().data;
-  const phone = contact?.emergencyPhone ?? contact?.phone;
+  const phone = getEmergencyPhone(useLandlordContact().data);
   return (
     <Banner
       tone="danger"

@@ -8,20 +8,20 @@ import { useQuery } from '../../hooks/useQuery';
 import { useOutboxItems } from '../../hooks/useRequests';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getDocumentQuery } from '../../services/queries';
-import { getStatus, toQueuedRequest } from '../../utils/requestPresentation';
+import { describeRequestStatus, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
 
 function ShareRecordButton({ request }) {
   const { recordExports } = useTenantStores();
   const parties = useParties();
-  const share = useAction(() => recordExports.shareRepairRecord({ request, parties }));
+  const shareAction = useAction(() => recordExports.shareRepairRecord({ request, parties }));
   return (
     <HeaderButton
       icon="share-outline"
       label="Share repair record"
-      isBusy={share.isPending}
-      onPress={share.run}
+      isBusy={shareAction.isPending}
+      onPress={shareAction.run}
     />
   );
 }
@@ -56,7 +56,7 @@ export default function RequestDetailScreen({ route }) {
   return (
     <ScreenFrame
       title={request.title}
-      subtitle={request.isQueued ? 'Waiting to send' : getStatus(request.status).label}
+      subtitle={request.isQueued ? 'Waiting to send' : describeRequestStatus(request.status).label}
       action={!request.isQueued && <ShareRecordButton request={request} />}
       footer={isActive && <Composer requestId={requestId} />}
     >

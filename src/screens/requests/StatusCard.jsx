@@ -5,8 +5,8 @@ import { useServices, useTenancy, useTenantStores } from '../../context/AppConte
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUnit } from '../../hooks/useHome';
-import { useIsOffline } from '../../hooks/useQuery';
-import { getStatus, getVisitTime } from '../../utils/requestPresentation';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { describeRequestStatus, getVisitTime } from '../../utils/requestPresentation';
 import { StatusTimeline } from './StatusTimeline';
 
 const VISIT_DURATION_MS = 60 * 60 * 1000;
@@ -21,7 +21,7 @@ const CANCEL_PROMPT = {
 function VisitBanner({ title, visitTime }) {
   const { calendar } = useServices();
   const unit = useUnit().data;
-  const addToCalendar = useAction(() =>
+  const addToCalendarAction = useAction(() =>
     calendar.addEvent({
       title: `Repair visit: ${title}`,
       location: [unit?.label, unit?.addressLine].filter(Boolean).join(', '),
@@ -35,7 +35,7 @@ function VisitBanner({ title, visitTime }) {
       icon="calendar-outline"
       title={formatVisitTime(visitTime)}
       actionLabel="Add to calendar"
-      onPress={addToCalendar.run}
+      onPress={addToCalendarAction.run}
     />
   );
 }
@@ -46,11 +46,11 @@ export function StatusCard({ request }) {
   const askConfirmation = useConfirm();
   const isActive = useTenancy().status === 'active';
   const isOffline = useIsOffline();
-  const status = getStatus(request.status);
+  const status = describeRequestStatus(request.status);
   const visitTime = getVisitTime(request);
   useAnnouncement(`Status: ${status.label}`);
 
-  const cancel = useAction(async () => {
+  const cancelAction = useAction(async () => {
     if (!(await askConfirmation(CANCEL_PROMPT))) return;
     await callFunction('updateRequestStatus', { requestId: request.id, status: 'cancelled' });
     showToast('Request cancelled');
@@ -66,8 +66,8 @@ export function StatusCard({ request }) {
           label={isOffline ? 'Connect to cancel' : 'Cancel request'}
           variant="outline"
           isDisabled={isOffline}
-          isBusy={cancel.isPending}
-          onPress={cancel.run}
+          isBusy={cancelAction.isPending}
+          onPress={cancelAction.run}
         />
       )}
       {isActive && request.status === 'resolved' && (

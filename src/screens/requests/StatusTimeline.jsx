@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { getRequestStatusLabel, REQUEST_STAGES } from '../../../functions/domain/requests';
 import { Icon, Text } from '../../components/ui';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { useNow } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dates';
@@ -25,7 +25,7 @@ function listStages(request, now) {
 }
 
 function Stage({ label, date, icon, isReached, isPassed, isLast, isVertical }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <View
       accessible
@@ -56,7 +56,7 @@ function Stage({ label, date, icon, isReached, isPassed, isLast, isVertical }) {
 
 /** Runs across the card, and turns vertical when its widest label does not fit a fifth of the width. */
 export function StatusTimeline({ request }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   const stages = listStages(request, useNow());
   const [width, setWidth] = useState(Infinity);
   const [labelWidth, setLabelWidth] = useState(0);
@@ -80,7 +80,7 @@ export function StatusTimeline({ request }) {
   );
 }
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   timeline: { marginHorizontal: -SPACING.sm },
   measuredLabel: { position: 'absolute', opacity: 0 },
   horizontalStages: { flexDirection: 'row' },

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { StaleBanner } from '../../components/QueryStates';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
-import { useDevice, useTenantStores } from '../../context/AppContext';
-import { useIsOffline, usePagedQuery } from '../../hooks/useQuery';
+import { useTenantStores } from '../../context/AppContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePagedQuery } from '../../hooks/useQuery';
 import { useOutboxItems } from '../../hooks/useRequests';
 import { getMessagesQuery } from '../../services/queries';
 import { buildThreadRows } from '../../utils/threadRows';
@@ -12,8 +12,9 @@ import { DescriptionCard } from './DescriptionCard';
 import { QueuedRequestCard } from './QueuedRequestCard';
 import { StatusCard } from './StatusCard';
 import { ThreadRow } from './ThreadRow';
+import { useFollowNewestRow } from './useFollowNewestRow';
+import { useReadReceipts } from './useReadReceipts';
 
-const NEAR_END_DISTANCE = 240;
 const NO_MESSAGES = [];
 const KEEP_POSITION = {};
 
@@ -21,49 +22,6 @@ const renderRow = ({ item }) => (
   <ThreadRow type={item.type} record={item.record} hasReceipt={item.hasReceipt} />
 );
 const getRowType = (row) => row.type;
-
-/** Tells the manager that their messages were seen, while the thread is in front of the tenant. */
-function useReadReceipts(requestId, messages) {
-  const { callFunction } = useTenantStores();
-  const isFocused = useIsFocused();
-  const isForeground = useDevice((state) => state.isForeground);
-  const isOffline = useIsOffline();
-  const unreadId = messages.find((message) => message.senderRole === 'manager' && !message.readAt)?.id;
-  useEffect(() => {
-    // A failed call leaves the messages unread, and the next visit marks them.
-    if (unreadId && isFocused && isForeground && !isOffline) {
-      Promise.allSettled([callFunction('markThreadRead', { requestId })]);
-    }
-  }, [callFunction, requestId, unreadId, isFocused, isForeground, isOffline]);
-}
-
-/**
- * Keeps the newest row in view when the tenant sends it, or is already near the end. A thread opens at its
- * status card, unless its newest row is an unread message.
- */
-function useFollowNewestRow(newestRow) {
-  const listRef = useRef(null);
-  const isNearEnd = useRef(false);
-
-  const hasScrolled = useRef(false);
-  const shouldReveal =
-    newestRow?.type === 'queued' || (newestRow?.type === 'manager' && !newestRow.record.readAt);
-  const isOwn = newestRow?.type === 'queued';
-
-  useEffect(() => {
-    if (isOwn || (shouldReveal && !hasScrolled.current)) isNearEnd.current = true;
-    if (isNearEnd.current) listRef.current?.scrollToEnd();
-  }, [newestRow?.id, isOwn, shouldReveal]);
-
-  return {
-    ref: listRef,
-    onLayout: () => isNearEnd.current && listRef.current?.scrollToEnd({ animated: false }),
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      hasScrolled.current = true;
-      isNearEnd.current = contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END_DISTANCE;
-    },
-  };
-}
 
 function ThreadPlaceholder({ result }) {
   const { resumeWork } = useTenantStores();

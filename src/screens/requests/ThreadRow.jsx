@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Thumbnail } from '../../components/Photo';
+import { Thumbnail } from '../../components/Thumbnail';
 import { Badge, Button, Row, Text, Touchable, useConfirm } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles } from '../../context/AppearanceContext';
 import { useNow } from '../../hooks/useClock';
 import { useDelivery } from '../../hooks/useRequests';
 import { RADII, SPACING } from '../../theme/tokens';
-import { formatDay, formatTime } from '../../utils/dates';
-import { QueuedPhoto, useUploadProblem } from './QueuedPhoto';
+import { formatDay, formatTimeOfDay } from '../../utils/dates';
+import { QueuedPhoto } from './QueuedPhoto';
+import { useUploadProblem } from './useUploadProblem';
 
 const DISCARD_PROMPT = {
   title: 'Discard this message?',
@@ -19,7 +20,7 @@ const DISCARD_PROMPT = {
 };
 
 function DayDivider({ record }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <Row style={styles.day}>
       <View style={styles.rule} />
@@ -34,14 +35,14 @@ function DayDivider({ record }) {
 function SystemMessage({ record }) {
   return (
     <Badge
-      label={`${formatTime(record.createdAt)} · ${record.body}`}
-      style={useStyles(createStyles).system}
+      label={`${formatTimeOfDay(record.createdAt)} · ${record.body}`}
+      style={useStyles(buildStyles).system}
     />
   );
 }
 
 function Bubble({ isOwn, body, photo, caption, children }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(buildStyles);
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
@@ -61,7 +62,7 @@ function Bubble({ isOwn, body, photo, caption, children }) {
 function ConfirmedMessage({ record, hasReceipt }) {
   const navigation = useNavigation();
   const isOwn = record.senderRole === 'tenant';
-  const time = formatTime(record.createdAt);
+  const time = formatTimeOfDay(record.createdAt);
   const ownCaption = hasReceipt ? `${time} · ${record.readAt ? 'Seen' : 'Sent'}` : time;
   const photo = { fileUrl: record.photoUrl };
   const photoButton = record.photoUrl && (
@@ -135,7 +136,7 @@ export const ThreadRow = memo(function ThreadRow({ type, record, hasReceipt }) {
   return <RowComponent record={record} hasReceipt={hasReceipt} />;
 });
 
-const createStyles = (colors) => ({
+const buildStyles = (colors) => ({
   day: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
   system: { alignSelf: 'center', marginBottom: SPACING.md },

@@ -20,7 +20,7 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
   const runDate = schedule.value?.runDate;
   const debit = useNextDebit({ ...settings, runDate });
 
-  const save = useAction(
+  const saveAction = useAction(
     async () => {
       const consent = { runDate, baseCents: debit.baseCents, surchargeCents: debit.surchargeCents };
       try {
@@ -42,7 +42,7 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
   if (!debit) return <Skeleton shapes={['balance', 'row']} />;
   return (
     <>
-      <ErrorBanner message={save.errorMessage} />
+      <ErrorBanner message={saveAction.errorMessage} />
       <RowGroup>
         <DetailRow term={isEnabled ? 'Next payment' : 'First payment'} value={formatWeekdayDate(runDate)} />
         <DetailRow term={debit.summary} value={formatMoney(debit.baseCents, currency)} />
@@ -68,8 +68,8 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
       <Button
         label={isEnabled ? 'Agree and save' : 'Agree and turn on'}
         variant="accent"
-        isBusy={save.isPending}
-        onPress={save.run}
+        isBusy={saveAction.isPending}
+        onPress={saveAction.run}
       />
     </>
   );

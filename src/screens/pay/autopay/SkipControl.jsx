@@ -3,7 +3,7 @@ import { Banner, Button, useConfirm } from '../../../components/ui';
 import { useTenantStores } from '../../../context/AppContext';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useClock';
-import { useIsOffline } from '../../../hooks/useQuery';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 
 export function SkipControl({ autopay }) {
   const { callFunction } = useTenantStores();
@@ -11,7 +11,7 @@ export function SkipControl({ autopay }) {
   const today = useToday();
   const isOffline = useIsOffline();
   const { id: tenancyId, nextRunDate, skippedRunDate } = autopay;
-  const update = useAction((runDate, isSkipped) =>
+  const updateAction = useAction((runDate, isSkipped) =>
     callFunction('setAutopaySkipped', { tenancyId, runDate, isSkipped }),
   );
 
@@ -23,7 +23,7 @@ export function SkipControl({ autopay }) {
       confirmLabel: 'Skip this payment',
       isDestructive: false,
     });
-    if (isConfirmed) update.run(nextRunDate, true);
+    if (isConfirmed) updateAction.run(nextRunDate, true);
   }
 
   if (skippedRunDate >= today) {
@@ -34,8 +34,8 @@ export function SkipControl({ autopay }) {
         title={`${formatWeekdayDate(skippedRunDate)} is skipped`}
         message="Your rent is still due."
         actionLabel="Undo skip"
-        isBusy={update.isPending}
-        onPress={() => update.run(skippedRunDate, false)}
+        isBusy={updateAction.isPending}
+        onPress={() => updateAction.run(skippedRunDate, false)}
       />
     );
   }
@@ -44,7 +44,7 @@ export function SkipControl({ autopay }) {
       label="Skip the next payment"
       variant="outline"
       isDisabled={isOffline}
-      isBusy={update.isPending}
+      isBusy={updateAction.isPending}
       onPress={skipPayment}
     />
   );

@@ -1,14 +1,14 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
-import { DARK_COLORS, LIGHT_COLORS, TRANSITION_MS } from '../theme/tokens';
+import { DARK_PALETTE, LIGHT_PALETTE, TRANSITION_MS } from '../theme/tokens';
 import { useDevice } from './AppContext';
 
-const ColorsContext = createContext(LIGHT_COLORS);
+const ColorsContext = createContext(LIGHT_PALETTE);
 const ReducedMotionContext = createContext(false);
 
-const styleSheetsByPalette = new Map([LIGHT_COLORS, DARK_COLORS].map((colors) => [colors, new WeakMap()]));
+const styleSheetsByPalette = new Map([LIGHT_PALETTE, DARK_PALETTE].map((colors) => [colors, new WeakMap()]));
 
-export function ThemeProvider({ children }) {
+export function AppearanceProvider({ children }) {
   const appearance = useDevice((state) => state.appearance);
   const systemScheme = useColorScheme();
   const [isMotionReduced, setIsMotionReduced] = useState(false);
@@ -21,7 +21,7 @@ export function ThemeProvider({ children }) {
 
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   return (
-    <ColorsContext value={isDark ? DARK_COLORS : LIGHT_COLORS}>
+    <ColorsContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>
       <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
     </ColorsContext>
   );
@@ -33,10 +33,10 @@ export const useIsMotionReduced = () => use(ReducedMotionContext);
 
 export const useTransitionMs = () => (useIsMotionReduced() ? 0 : TRANSITION_MS);
 
-/** Builds `createStyles(colors)` once per palette, for all instances of a component. */
-export function useStyles(createStyles) {
+/** Builds `buildStyles(colors)` once per palette, for all instances of a component. */
+export function useStyles(buildStyles) {
   const colors = useColors();
   const styleSheets = styleSheetsByPalette.get(colors);
-  if (!styleSheets.has(createStyles)) styleSheets.set(createStyles, StyleSheet.create(createStyles(colors)));
-  return styleSheets.get(createStyles);
+  if (!styleSheets.has(buildStyles)) styleSheets.set(buildStyles, StyleSheet.create(buildStyles(colors)));
+  return styleSheets.get(buildStyles);
 }

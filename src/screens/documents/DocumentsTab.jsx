@@ -17,7 +17,7 @@ import { usePagedQuery, useQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
 import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
 
-const FILTERS = [
+const DOCUMENT_FILTERS = [
   {
     value: null,
     label: 'All',
@@ -74,7 +74,7 @@ function EmptyDocuments({ filter, isSearching }) {
   return <EmptyView icon="folder-open-outline" title={filter.emptyTitle} message={filter.emptyMessage} />;
 }
 
-export default function DocumentsScreen({ navigation }) {
+export default function DocumentsTab({ navigation }) {
   const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const [kind, setKind] = useState(null);
@@ -122,13 +122,16 @@ export default function DocumentsScreen({ navigation }) {
               returnKeyType="search"
               clearButtonMode="while-editing"
             />
-            <Chips label="Document type" options={FILTERS} value={kind} onChange={setKind} />
+            <Chips label="Document type" options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
             {!isSearching && (kind === null || kind === 'insurance') && <InsuranceRow />}
           </>
         }
         ListEmptyComponent={
           isComplete ? (
-            <EmptyDocuments filter={FILTERS.find(({ value }) => value === kind)} isSearching={isSearching} />
+            <EmptyDocuments
+              filter={DOCUMENT_FILTERS.find(({ value }) => value === kind)}
+              isSearching={isSearching}
+            />
           ) : (
             <QueryPlaceholder results={[result]} />
           )

@@ -11,7 +11,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const passwordsSchema = v.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
 
-export default function ChangePasswordScreen() {
+export default function EditPasswordScreen() {
   const { security } = useAppStores();
   const needsCode = useProfile().data?.twoFactorEnabled;
   const form = useValidatedForm(passwordsSchema, { currentPassword: '', newPassword: '' });
@@ -30,15 +30,15 @@ export default function ChangePasswordScreen() {
     setIsCodeSheetOpen(false);
   }
 
-  const change = useAction(() => changePassword(), { isErrorInline: true });
-  const submitForm = form.handleSubmit(() => (needsCode ? setIsCodeSheetOpen(true) : change.run()));
+  const changeAction = useAction(() => changePassword(), { isErrorInline: true });
+  const submitForm = form.handleSubmit(() => (needsCode ? setIsCodeSheetOpen(true) : changeAction.run()));
 
   return (
     <Screen
       title="Change password"
-      footer={<Button label="Change password" isBusy={change.isPending} onPress={submitForm} />}
+      footer={<Button label="Change password" isBusy={changeAction.isPending} onPress={submitForm} />}
     >
-      <ErrorBanner message={change.errorMessage} />
+      <ErrorBanner message={changeAction.errorMessage} />
       <Column gap="lg">
         <Text color="textSecondary">
           You’ll stay signed in on this phone. Other phones will need the new password.

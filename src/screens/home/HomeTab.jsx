@@ -84,7 +84,7 @@ function OpenRequests({ requests, navigation }) {
   );
 }
 
-export default function HomeScreen({ navigation }) {
+export default function HomeTab({ navigation }) {
   const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;

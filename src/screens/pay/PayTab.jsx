@@ -11,7 +11,7 @@ import { usePaymentMethods, usePaymentSettings, useUnit, useUnpaidCharges } from
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';
-import { formatDate } from '../../utils/dates';
+import { formatInstantDate } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
 import { getPaymentState } from '../../utils/paymentPresentation';
 import { BalanceSection } from './BalanceSection';
@@ -19,7 +19,7 @@ import { BalanceSection } from './BalanceSection';
 const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const { label, icon, tone } = getPaymentState(payment);
-  const date = formatDate(payment.reversedAt ?? payment.paidAt ?? payment.createdAt, useNow());
+  const date = formatInstantDate(payment.reversedAt ?? payment.paidAt ?? payment.createdAt, useNow());
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow
@@ -36,7 +36,7 @@ const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLas
 
 const renderRow = ({ item }) => <PaymentRow {...item} />;
 
-export default function PayScreen({ navigation }) {
+export default function PayTab({ navigation }) {
   const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;

@@ -50,7 +50,7 @@ function UnreadableItemsBanner() {
   );
 }
 
-export default function RequestsScreen({ navigation }) {
+export default function RequestsTab({ navigation }) {
   const { resumeWork } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;

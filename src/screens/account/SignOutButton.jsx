@@ -1,0 +1,30 @@
+import { formatCount } from '../../../functions/domain/text';
+import { Button, useConfirm } from '../../components/ui';
+import { useAppStores, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+
+export function SignOutButton() {
+  const { session } = useAppStores();
+  const { outbox, drafts } = useTenantStores();
+  const askConfirmation = useConfirm();
+  const signOutAction = useAction(async () => {
+    const unsentCount = outbox.getState().items.length + drafts.countDrafts();
+    const prompt =
+      unsentCount > 0
+        ? {
+            title: `You have ${formatCount(unsentCount, 'unsent item')}`,
+            message: 'Signing out removes drafts and anything that hasn’t been sent from this phone.',
+            confirmLabel: 'Sign out and discard',
+          }
+        : {
+            title: 'Sign out?',
+            message: 'Your home’s details will be removed from this phone.',
+            confirmLabel: 'Yes, sign out',
+            isDestructive: false,
+          };
+    if (await askConfirmation({ ...prompt, cancelLabel: 'Stay signed in' })) await session.signOut();
+  });
+  return (
+    <Button label="Sign out" variant="outline" isBusy={signOutAction.isPending} onPress={signOutAction.run} />
+  );
+}
