@@ -1,6 +1,7 @@
+import { findChromium } from '../dev/browser/launch.js';
 import { PROFILES } from '../dev/profiles.js';
 import { startEmulators } from '../dev/runner/emulators.js';
-import { findChromium, servePreviewBuild } from '../dev/runner/preview.js';
+import { servePreviewBuild } from '../dev/runner/preview.js';
 import { runCommand, runProcess } from '../dev/runner/processes.js';
 
 // Usage: npm test [-- <Jest arguments>]. With arguments, only Jest runs.

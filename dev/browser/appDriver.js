@@ -1,13 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { TEST_PASSWORD } from '../seed/logins.js';
+import { toNamePattern } from './accessibleNames.js';
 
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch'];
-
-const escapePattern = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-
-/** A string matches a whole accessible name, or its first comma-separated part. */
-const toNamePattern = (name) =>
-  typeof name === 'string' ? new RegExp(`^${escapePattern(name)}(,|$)`) : name;
 
 /** Operates the browser preview by accessible names, as a tenant would. */
 export function createAppDriver(page) {
@@ -21,9 +16,9 @@ export function createAppDriver(page) {
       .filter({ visible: true })
       .last();
   const getField = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
-  const press = (name) => getControl(name).click();
+  const pressControl = (name) => getControl(name).click();
 
-  async function fill(valuesByLabel) {
+  async function fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) await getField(label).fill(value);
   }
 
@@ -32,26 +27,26 @@ export function createAppDriver(page) {
     getControl,
     getText,
     getField,
-    press,
-    fill,
+    pressControl,
+    fillFields,
     waitForText: (text) => getText(text).waitFor(),
     openTab: (name) => page.getByRole('tab', { name: toNamePattern(name) }).click(),
 
     async signIn({ email }) {
-      await press('Sign in');
-      await fill({ Email: email, Password: TEST_PASSWORD });
-      await press('Sign in');
+      await pressControl('Sign in');
+      await fillFields({ Email: email, Password: TEST_PASSWORD });
+      await pressControl('Sign in');
     },
 
     /** `files` are paths, or `{ name, mimeType, buffer }` objects. */
     async chooseFiles(controlName, files) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(controlName)]);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(controlName)]);
       await chooser.setFiles(files);
     },
 
     /** Presses a control that shares a file, and resolves to the file. */
     async readSharedFile(controlName) {
-      const [download] = await Promise.all([page.waitForEvent('download'), press(controlName)]);
+      const [download] = await Promise.all([page.waitForEvent('download'), pressControl(controlName)]);
       return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
     },
   };

@@ -19,3 +19,5 @@ export function describeTestCard(number) {
 }
 
 export const TEST_BANK_ACCOUNT = { kind: 'bank', brand: 'Checking', last4: '6789', funding: null };
+export const TEST_CREDIT_CARD = describeTestCard(TEST_CARDS.credit);
+export const TEST_DECLINED_CARD = describeTestCard(TEST_CARDS.declined);

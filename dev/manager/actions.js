@@ -63,7 +63,7 @@ export function createManagerActions(context) {
       ).id;
     },
 
-    async readThread(requestId) {
+    async markThreadRead(requestId) {
       await callFunction(await getRequestManager(requestId), 'markThreadRead', { requestId });
     },
 

@@ -8,6 +8,7 @@ import { createFirestoreRecordStore } from '../fakes/server/recordStores.js';
 import { LOOPBACK_HOST } from '../profiles.js';
 import { createManagerActions } from './actions.js';
 import { createRecordBuilders } from './recordBuilders.js';
+import { createTenantActions } from './tenantActions.js';
 
 /**
  * Stands in for the manager console, the payment provider and the scheduler. It has server credentials for
@@ -46,5 +47,10 @@ export function createManagerConsole(
     getCurrentTime,
     callFunction,
   };
-  return { ...context, ...createRecordBuilders(context), ...createManagerActions(context) };
+  return {
+    ...context,
+    ...createRecordBuilders(context),
+    ...createManagerActions(context),
+    ...createTenantActions(context),
+  };
 }

@@ -26,3 +26,12 @@ export async function findId(manager, collectionName, idPrefix) {
   }
   return ids[0];
 }
+
+export const sortByCreation = (records) =>
+  records.toSorted((left, right) => left.createdAt.toMillis() - right.createdAt.toMillis());
+
+/** Lists a collection's records for the tenant's active home, oldest first. */
+export async function listTenancyRecords(manager, collectionName, tenantName) {
+  const { tenancyId } = await findTenant(manager, tenantName);
+  return sortByCreation(await manager.listRecords(collectionName, { tenancyId }));
+}

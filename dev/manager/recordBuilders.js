@@ -31,7 +31,7 @@ const createInviteCode = () =>
   ).join('');
 
 /** Creates the records that a manager console writes, and tenants who have joined through the real callables. */
-export function createRecordBuilders({ firestore, auth, paymentGateway, getCurrentTime, callFunction }) {
+export function createRecordBuilders({ firestore, auth, getCurrentTime, callFunction }) {
   async function createProperty({
     propertyId = randomUUID(),
     name = 'Alder Court',
@@ -106,11 +106,6 @@ export function createRecordBuilders({ firestore, auth, paymentGateway, getCurre
       const tenant = { ...invite, ...(user ?? (await createUser(invite.email))) };
       await callFunction(tenant, 'redeemInvite', { code: invite.code, fullName });
       return tenant;
-    },
-
-    async addPaymentMethod(tenant, details) {
-      return (await callFunction(tenant, 'addPaymentMethod', await paymentGateway.createMethod(details)))
-        .methodId;
     },
 
     /** Writes a request as the app does. `fields` may backdate it or give it a later status. */

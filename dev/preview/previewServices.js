@@ -6,7 +6,7 @@ import { PreviewWebView } from './PreviewWebView';
 
 const PERMISSION_KEY = 'preview-notification-permission';
 
-const doNothing = async () => {};
+const noop = async () => {};
 
 function downloadFile(uri, fileName) {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
@@ -25,14 +25,14 @@ const connectivity = {
 };
 
 const notifications = {
-  configure: doNothing,
-  dismissAll: doNothing,
+  configure: noop,
+  dismissAll: noop,
   getPermission: async () => localStorage.getItem(PERMISSION_KEY) ?? 'requestable',
   async requestPermission() {
     localStorage.setItem(PERMISSION_KEY, 'granted');
     return 'granted';
   },
-  onOpen: () => doNothing,
+  onOpen: () => noop,
 };
 
 /** A browser cannot write a PDF without a print dialog, so a shared record downloads as its HTML page. */
@@ -59,15 +59,15 @@ export function createPreviewServices() {
       addEvent: async (event) =>
         downloadFile(createTextUri(JSON.stringify(event), 'application/json'), 'event.json'),
     },
-    haptics: { playTap: doNothing, playSuccess: doNothing },
+    haptics: { playTap: noop, playSuccess: noop },
     links: {
       openUrl: async (url) => window.open(url),
       openSettings: async () => localStorage.removeItem(PERMISSION_KEY),
-      onOpen: () => doNothing,
+      onOpen: () => noop,
     },
     loadPdfViewerPage: () =>
       files.readText(Asset.fromModule(require('../../assets/generated/pdfViewer.html')).uri),
-    setColorScheme: doNothing,
+    setColorScheme: noop,
     DatePicker: PreviewDatePicker,
     WebView: PreviewWebView,
   };

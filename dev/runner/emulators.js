@@ -3,14 +3,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { getMediaDirectory } from '../fakes/server/providers.js';
 import { LOOPBACK_HOST } from '../profiles.js';
-import {
-  requireFreePort,
-  requireProgram,
-  ROOT_DIRECTORY,
-  SetupError,
-  startProcess,
-  stopProcessTree,
-} from './processes.js';
+import { requireFreePort, requireProgram } from './prerequisites.js';
+import { ROOT_DIRECTORY, SetupError, startProcess, stopProcessTree } from './processes.js';
 
 /** The CLI reads hosts and ports only from a file, which must sit above the sources that it names. */
 function writeConfig({ name, ports }, host) {
@@ -77,13 +71,13 @@ export async function startEmulators(profile, addCleanup, { host = LOOPBACK_HOST
   });
 }
 
-/** Runs `write` with Firestore triggers off, so that seeded history sends no notifications. */
-export async function runWithoutTriggers({ ports }, write) {
+/** Runs `writeRecords` with Firestore triggers off, so that seeded history sends no notifications. */
+export async function runWithoutTriggers({ ports }, writeRecords) {
   const callHub = (action) =>
     fetch(`http://${LOOPBACK_HOST}:${ports.hub}/functions/${action}`, { method: 'PUT' });
   await callHub('disableBackgroundTriggers');
   try {
-    return await write();
+    return await writeRecords();
   } finally {
     await callHub('enableBackgroundTriggers');
   }

@@ -5,14 +5,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import serveStatic from 'serve-static';
 import { LOOPBACK_HOST } from '../profiles.js';
-import { requireProgram, ROOT_DIRECTORY, runProcess, SetupError } from './processes.js';
-
-export function findChromium() {
-  const names = process.env.CHROMIUM_PATH
-    ? [process.env.CHROMIUM_PATH]
-    : ['chromium', 'chromium-browser', 'google-chrome'];
-  return requireProgram(names, 'Install Chromium, or set CHROMIUM_PATH.');
-}
+import { ROOT_DIRECTORY, runProcess, SetupError } from './processes.js';
 
 /** Serves the QR decoder locally, so that scanning in the preview needs no internet. */
 export function copyScannerDecoder() {

@@ -1,10 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import killTree from 'tree-kill';
-import which from 'which';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 
@@ -16,24 +14,6 @@ const OFFLINE_ENVIRONMENT = {
 
 /** A problem that the developer can fix from its one-line message. */
 export class SetupError extends Error {}
-
-export function requireProgram(names, advice) {
-  const path = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!path) throw new SetupError(`${names[0]} is not on PATH. ${advice}`);
-  return path;
-}
-
-export async function requireFreePort(port, serviceName) {
-  const server = createServer().listen(port, '127.0.0.1');
-  try {
-    await once(server, 'listening');
-  } catch {
-    throw new SetupError(
-      `Port ${port} (${serviceName}) is in use. Stop the program that holds it and try again.`,
-    );
-  }
-  await once(server.close(), 'close');
-}
 
 export function startProcess(command, commandArguments, { env, ...options } = {}) {
   return spawn(command, commandArguments, {
@@ -56,10 +36,10 @@ export async function stopProcessTree(child) {
 }
 
 /**
- * Runs a command's `main(addCleanup)` and exits with the code it returns. Cleanups run in reverse order on
+ * Runs a command's `runMain(addCleanup)` and exits with the code it returns. Cleanups run in reverse order on
  * every exit, Ctrl-C included.
  */
-export async function runCommand(main) {
+export async function runCommand(runMain) {
   const cleanups = [];
   const interrupted = Promise.race(
     ['SIGINT', 'SIGTERM', 'SIGHUP'].map(
@@ -68,10 +48,10 @@ export async function runCommand(main) {
   );
   let exitCode = 1;
   try {
-    exitCode = (await Promise.race([main((cleanup) => cleanups.unshift(cleanup)), interrupted])) ?? 0;
+    exitCode = (await Promise.race([runMain((cleanup) => cleanups.unshift(cleanup)), interrupted])) ?? 0;
   } catch (error) {
     console.error(error instanceof SetupError ? error.message : error);
   }
-  for (const cleanup of cleanups) await cleanup();
+  for (const runCleanup of cleanups) await runCleanup();
   process.exit(exitCode);
 }

@@ -44,7 +44,7 @@ export async function createCapture(page, outputDirectory) {
   }
 
   await applyVariant(VARIANTS[0]);
-  return async function capture(name, { scrollToText } = {}) {
+  return async function captureState(name, { scrollToText } = {}) {
     for (const variant of VARIANTS) {
       const styleTag = variant.hasLargeText && (await page.addStyleTag({ content: createLargeTextCss() }));
       await applyVariant(variant);

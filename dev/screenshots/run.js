@@ -20,7 +20,7 @@ import * as repairScenes from './scenes/repairs.js';
 import * as stateScenes from './scenes/states.js';
 
 // Usage: npm run screenshots [-- <pattern>], where the pattern selects scenes by name.
-// Scenes share the seeded building, so the modules that only look run before those that change it.
+// Scenes share the seeded building, so the read-only modules run before those that change it.
 const SCENES = {
   ...joiningScenes,
   ...stateScenes,
@@ -33,7 +33,7 @@ const SCENES = {
 const profile = PROFILES.tools;
 const outputDirectory = join(ROOT_DIRECTORY, 'screenshots');
 
-async function runScene(browser, [name, scene], fixtures) {
+async function runScene(browser, [name, captureScene], fixtures) {
   const context = await browser.newContext({
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
@@ -45,7 +45,7 @@ async function runScene(browser, [name, scene], fixtures) {
   try {
     const captureState = await createCapture(page, outputDirectory);
     await page.goto(getPreviewUrl(profile));
-    await scene({ ...fixtures, app: createAppDriver(page), captureState });
+    await captureScene({ ...fixtures, app: createAppDriver(page), captureState });
   } catch (error) {
     errors.push(error);
     await page.screenshot({ path: join(outputDirectory, `failed-${name}.png`) });

@@ -1,43 +1,18 @@
 import { addDays } from 'date-fns/addDays';
-import { TOTP } from 'otpauth';
 import { addCalendarDays, getNextMonthlyDate, toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { TEST_BANK_ACCOUNT, TEST_CARDS } from '../fakes/testCards.js';
-import { seedEstablishedTenant, seedPolicy } from './establishedTenant.js';
-import { MAIN_PROPERTY_ID, TEST_INVITES, TEST_LOGINS, TEST_PASSWORD, TEST_TOTP_SECRET } from './logins.js';
+import { seedEstablishedTenant } from './establishedTenant.js';
+import { MAIN_PROPERTY_ID, TEST_INVITES, TEST_LOGINS, TEST_PASSWORD } from './logins.js';
+import { seedPolicy } from './policy.js';
 import { formatRentLabel } from './rentHistory.js';
 import { CLOSED_REPAIRS, seedRepair } from './repairHistory.js';
-
-/** Enables two-factor authentication with the test secret. Resolves to the recovery codes and the session claim. */
-export async function enableTwoFactor(manager, tenant) {
-  const secretPath = `twoFactorSecrets/${tenant.uid}`;
-  await manager.updateRecord(secretPath, { secret: TEST_TOTP_SECRET, enrollmentId: null });
-  const code = new TOTP({ secret: TEST_TOTP_SECRET }).generate({
-    timestamp: manager.getCurrentTime().getTime(),
-  });
-  const { recoveryCodes } = await manager.callFunction(tenant, 'confirmTwoFactorSetup', { code });
-  // Frees the current time step, so that the tenant can sign in at once.
-  await manager.updateRecord(secretPath, { lastUsedStep: 0 });
-  return {
-    recoveryCodes,
-    token: { twoFactorEnrollmentId: (await manager.readRecord(secretPath)).enrollmentId },
-  };
-}
-
-export async function enableAutopay(manager, tenant, settings) {
-  const fields = { tenancyId: tenant.tenancyId, dayOfMonth: null, maxAmountCents: null, ...settings };
-  const { runDate } = await manager.callFunction(tenant, 'getAutopayRunDate', fields);
-  await manager.callFunction(tenant, 'saveAutopay', {
-    ...fields,
-    consent: { runDate, baseCents: 120_000, surchargeCents: 0 },
-  });
-}
 
 function addNextRent(manager, tenant, amountCents = 120_000) {
   const dueDate = getNextMonthlyDate(addCalendarDays(toCalendarDate(manager.getCurrentTime()), 1), 1);
   return manager.addCharge(tenant, { label: formatRentLabel(dueDate), dueDate, amountCents });
 }
 
-async function seedOfflinePayer(manager) {
+async function seedTenantWithoutOnlinePayments(manager) {
   const sam = await manager.createTenant({
     ...TEST_LOGINS.sam,
     property: { name: 'Juniper House', contact: null, paymentSettings: { onlineEnabled: false } },
@@ -48,7 +23,7 @@ async function seedOfflinePayer(manager) {
   await seedPolicy(manager, sam, { daysLeft: -12 });
 }
 
-async function seedMover(manager) {
+async function seedTenantWithTwoHomes(manager) {
   const login = { ...TEST_LOGINS.priya, propertyId: MAIN_PROPERTY_ID };
   const oldHome = await manager.createTenant({ ...login, unit: { label: 'Apt 1A' } });
   await seedRepair(manager, oldHome, CLOSED_REPAIRS[1]);
@@ -60,11 +35,11 @@ async function seedMover(manager) {
   });
   await addNextRent(manager, priya);
   await seedPolicy(manager, priya, { daysLeft: 21 });
-  await enableAutopay(manager, priya, {
+  await manager.enableAutopay(priya, {
     methodId: await manager.addPaymentMethod(priya, TEST_BANK_ACCOUNT),
     maxAmountCents: 140_000,
   });
-  await enableTwoFactor(manager, priya);
+  await manager.enableTwoFactor(priya);
 }
 
 export async function seedBuilding(manager) {
@@ -83,8 +58,8 @@ export async function seedBuilding(manager) {
       unit: { label: 'Apt 2C' },
       terms: { rentAmountCents: 135_000 },
     }),
-    seedOfflinePayer(manager),
-    seedMover(manager),
+    seedTenantWithoutOnlinePayments(manager),
+    seedTenantWithTwoHomes(manager),
     addNextRent(manager, freshInvite),
     manager.createInvite({
       propertyId,

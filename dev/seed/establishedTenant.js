@@ -8,35 +8,17 @@ import {
   getNextMonthlyDate,
   toCalendarDate,
 } from '../../functions/domain/calendarDate.js';
-import { getInsurancePath } from '../../functions/domain/media.js';
 import { notifyTenant } from '../../functions/services/notifications.js';
-import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../fakes/testCards.js';
-import { createLeasePdf, createNoticePdf, createPolicyPdf } from './pdfs.js';
+import { TEST_BANK_ACCOUNT, TEST_CREDIT_CARD } from '../fakes/testCards.js';
+import { createLeasePdf, createNoticePdf } from './pdfs.js';
+import { seedPolicy } from './policy.js';
 import { formatRentLabel, seedPayment, seedRentHistory } from './rentHistory.js';
 import { CLOSED_REPAIRS, OPEN_REPAIRS, seedRepair } from './repairHistory.js';
-
-export async function seedPolicy(manager, tenant, { daysLeft }) {
-  const uploadId = randomUUID();
-  const expiryDate = addCalendarDays(toCalendarDate(manager.getCurrentTime()), daysLeft);
-  const startDate = addCalendarDays(expiryDate, -364);
-  await manager.mediaStore.upload({ bytes: await createPolicyPdf() }, getInsurancePath(tenant.uid, uploadId));
-  await manager.callFunction(tenant, 'saveInsurancePolicy', {
-    tenancyId: tenant.tenancyId,
-    uploadId,
-    insurer: 'Harbor Mutual',
-    policyNumber: 'HM-204817',
-    startDate,
-    expiryDate,
-  });
-  await manager.updateRecord(`documents/insurance-${tenant.uid}-${uploadId}`, {
-    createdAt: parseISO(startDate),
-  });
-}
 
 async function seedCharges(manager, tenant, { monthCount, nextDueDate }) {
   const now = manager.getCurrentTime();
   const today = toCalendarDate(now);
-  const cardId = await manager.addPaymentMethod(tenant, describeTestCard(TEST_CARDS.credit));
+  const cardId = await manager.addPaymentMethod(tenant, TEST_CREDIT_CARD);
   const bankId = await manager.addPaymentMethod(tenant, TEST_BANK_ACCOUNT);
   await seedRentHistory(manager, tenant, { monthCount, nextDueDate, bankId, cardId });
   await manager.addCharge(tenant, {

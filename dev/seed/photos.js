@@ -9,7 +9,8 @@ const DEFINITIONS = `<defs>
 <radialGradient id="shade" r=".75"><stop offset=".55" stop-opacity="0"/><stop offset="1" stop-opacity=".5"/></radialGradient>
 <filter id="blur"><feGaussianBlur stdDeviation="9"/></filter></defs>`;
 
-const repeatDrawing = (count, draw) => Array.from({ length: count }, (value, index) => draw(index)).join('');
+const repeatDrawing = (count, drawItem) =>
+  Array.from({ length: count }, (value, index) => drawItem(index)).join('');
 const drawDrop = (x, y, scale) =>
   `<path transform="translate(${x} ${y}) scale(${scale})" d="M0-22C10-6 14 0 14 8a14 14 0 0 1-28 0c0-8 4-14 14-30z" fill="#9fd4f5" stroke="#fff" stroke-width="2"/>`;
 

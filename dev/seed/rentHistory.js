@@ -62,9 +62,9 @@ export async function seedRentHistory(
       amountCents,
     });
     const paidAt = addHours(parseISO(dueDate), 9);
-    const byBank = { chargeId, methodId: bankId, paidAt, outcomes: ['settle'] };
-    if (monthsAgo % 12 !== 3) return seedPayment(manager, tenant, byBank);
-    await seedPayment(manager, tenant, { ...byBank, outcomes: ['settle', 'return'] });
+    const bankPayment = { chargeId, methodId: bankId, paidAt, outcomes: ['settle'] };
+    if (monthsAgo % 12 !== 3) return seedPayment(manager, tenant, bankPayment);
+    await seedPayment(manager, tenant, { ...bankPayment, outcomes: ['settle', 'return'] });
     return seedPayment(manager, tenant, { chargeId, methodId: cardId, paidAt: addDays(paidAt, 7) });
   }
   await Promise.all(Array.from({ length: monthCount }, (value, index) => seedMonth(index + 1)));

@@ -7,7 +7,7 @@ import { getMediaPrefix } from '../../functions/domain/media.js';
 import { getRequestStatusLabel } from '../../functions/domain/requests.js';
 import { drawPhoto, PHOTO_SIZE } from './photos.js';
 
-const FIXED = [
+const RESOLUTION_EVENTS = [
   ['acknowledged'],
   ['in_progress'],
   ['manager', 'All done. Tell us if it comes back.'],
@@ -46,21 +46,21 @@ export const CLOSED_REPAIRS = [
     category: 'electrical',
     title: 'Hall light flickers',
     description: 'It flickers for a minute after I switch it on, even with a new bulb.',
-    events: FIXED,
+    events: RESOLUTION_EVENTS,
   },
   {
     daysAgo: 96,
     category: 'appliance',
     title: 'Dishwasher won’t drain',
     description: 'There is an inch of water in the bottom after every cycle.',
-    events: FIXED,
+    events: RESOLUTION_EVENTS,
   },
   {
     daysAgo: 171,
     category: 'pest',
     title: 'Ants in the kitchen',
     description: 'A line of ants is coming in under the window.',
-    events: FIXED,
+    events: RESOLUTION_EVENTS,
   },
   {
     daysAgo: 240,
@@ -74,7 +74,7 @@ export const CLOSED_REPAIRS = [
     category: 'plumbing',
     title: 'Shower drains slowly',
     description: 'The water is ankle deep by the end of a shower.',
-    events: FIXED,
+    events: RESOLUTION_EVENTS,
   },
 ];
 

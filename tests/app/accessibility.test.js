@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { describeTestCard, TEST_CARDS } from '../../dev/fakes/testCards';
+import { TEST_CREDIT_CARD } from '../../dev/fakes/testCards';
 import { SIZES } from '../../src/theme/tokens';
-import {
-  fillFields,
-  findControl,
-  launchApp,
-  manager,
-  openHome,
-  pressControl,
-  sendRequest,
-  submitSignIn,
-} from '../support/app/driver';
+import { fillFields, findControl, pressControl } from '../support/app/controls';
+import { openHome, sendRequest, submitSignIn } from '../support/app/flows';
+import { launchApp } from '../support/app/lifecycle';
+import { manager } from '../support/app/manager';
 import { PDF_BYTES } from '../support/files';
 
 const isPressable = ({ props }) => Boolean(props.onClick) && props.accessible !== false;
@@ -81,7 +75,7 @@ test('every control is accessible in Home and Requests', async () => {
 
 test('every control is accessible in Pay', async () => {
   const tenant = await manager.createTenant();
-  await manager.addPaymentMethod(tenant, describeTestCard(TEST_CARDS.credit));
+  await manager.addPaymentMethod(tenant, TEST_CREDIT_CARD);
   await manager.addCharge(tenant);
   await openHome(tenant);
   await auditPath(/^Pay(,|$)/, 'Pay $1,200.00', 'Visa ••4242', /^Confirm/, 'Done', /^Rent, Paid/, 'Back');

@@ -1,21 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  expectText,
-  fillFields,
-  fillRequest,
-  findControl,
-  launchApp,
-  manager,
-  openHome,
-  pressControl,
-  queryControl,
-  restartApp,
-  sendRequest,
-  submitSignIn,
-  waitForHome,
-  waitForRecords,
-} from '../support/app/driver';
+import { expectText, fillFields, findControl, pressControl, queryControl } from '../support/app/controls';
+import { fillRequest, openHome, sendRequest, submitSignIn, waitForHome } from '../support/app/flows';
+import { launchApp, restartApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
 import { generateCode, generateWrongCode } from '../support/totp';
 

@@ -7,14 +7,12 @@ import {
   fillFields,
   findControl,
   findNativeView,
-  manager,
-  openHome,
-  openThread,
   pressControl,
-  restartApp,
-  waitForRecords,
   waitUntil,
-} from '../support/app/driver';
+} from '../support/app/controls';
+import { openHome, openThread } from '../support/app/flows';
+import { restartApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
 import { addCacheFile, phone, setConnected } from '../support/app/phone';
 import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
 

@@ -1,15 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import {
-  createTestServices,
-  expectText,
-  findControl,
-  manager,
-  openHome,
-  pressControl,
-  quitApp,
-  launchApp,
-  restartApp,
-} from '../support/app/driver';
+import { expectText, findControl, pressControl } from '../support/app/controls';
+import { openHome } from '../support/app/flows';
+import { createTestServices, launchApp, quitApp, restartApp } from '../support/app/lifecycle';
+import { manager } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
 
 test('a tenant with nothing yet sees the empty states', async () => {

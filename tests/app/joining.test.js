@@ -1,17 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { formatInviteLink } from '../../functions/domain/inviteCode';
-import {
-  expectText,
-  fillFields,
-  findNativeView,
-  launchApp,
-  manager,
-  openHome,
-  pressControl,
-  restartApp,
-  submitSignIn,
-  waitForHome,
-} from '../support/app/driver';
+import { expectText, fillFields, findNativeView, pressControl } from '../support/app/controls';
+import { openHome, submitSignIn, waitForHome } from '../support/app/flows';
+import { launchApp, restartApp } from '../support/app/lifecycle';
+import { manager } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
 
 const NEW_ACCOUNT = { 'Full name': 'Alex Kim', Password: 'a long password' };

@@ -1,15 +1,8 @@
 import { NOTIFICATION_KINDS } from '../../functions/domain/notificationKinds';
-import {
-  expectNoText,
-  expectText,
-  findControl,
-  manager,
-  openHome,
-  openThread,
-  pressControl,
-  restartApp,
-  waitForRecords,
-} from '../support/app/driver';
+import { expectNoText, expectText, findControl, pressControl } from '../support/app/controls';
+import { openHome, openThread } from '../support/app/flows';
+import { restartApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
 import { phone } from '../support/app/phone';
 
 const createTap = (data) => ({ notification: { request: { content: { data } } } });

@@ -1,24 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { sortByCreation } from '../../dev/manager/lookups';
+import { expectNoText, expectText, findControl, pressControl } from '../support/app/controls';
 import {
-  createPickerResult,
-  createTestServices,
-  expectNoText,
-  expectText,
   fillRequest,
-  findControl,
-  launchApp,
-  manager,
   openHome,
   openThread,
-  pressControl,
-  quitApp,
-  restartApp,
   sendMessage,
   sendRequest,
   waitForHome,
-  waitForRecords,
-} from '../support/app/driver';
-import { moveDocumentDirectory, phone, setConnected } from '../support/app/phone';
+} from '../support/app/flows';
+import { createTestServices, launchApp, quitApp, restartApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
+import { createPickerResult, moveDocumentDirectory, phone, setConnected } from '../support/app/phone';
 
 const listRequests = ({ tenancyId }) => manager.listRecords('maintenanceRequests', { tenancyId });
 
@@ -106,11 +99,7 @@ test('messages written under an unsent request follow it in order', async () => 
   setConnected(true);
   const [request] = await waitForRecords('maintenanceRequests', { tenancyId });
   const messages = await waitForRecords(`maintenanceRequests/${request.id}/messages`, {}, 2);
-  expect(
-    messages
-      .sort((left, right) => left.createdAt.toMillis() - right.createdAt.toMillis())
-      .map(({ body }) => body),
-  ).toEqual(['First', 'Second']);
+  expect(sortByCreation(messages).map(({ body }) => body)).toEqual(['First', 'Second']);
 });
 
 test('an urgent request that is still unsent offers the call', async () => {
@@ -165,11 +154,12 @@ describe('a photo that cannot upload', () => {
     await findControl('Retry photo 1');
   });
 
-  test('gets three tries and holds back its request', async () => {
-    expect([
-      phone.requestedUrls.filter((url) => url.endsWith('uploadMedia')).length,
-      await listRequests(tenant),
-    ]).toEqual([3, []]);
+  test('gets three tries', () => {
+    expect(phone.requestedUrls.filter((url) => url.endsWith('uploadMedia'))).toHaveLength(3);
+  });
+
+  test('holds back its request', async () => {
+    expect(await listRequests(tenant)).toEqual([]);
   });
 
   test.each([

@@ -1,20 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../../dev/fakes/testCards';
+import {
+  TEST_BANK_ACCOUNT,
+  TEST_CARDS,
+  TEST_CREDIT_CARD,
+  TEST_DECLINED_CARD,
+} from '../../dev/fakes/testCards';
 import {
   expectText,
   fillFields,
   findControl,
   findNativeView,
-  manager,
-  openHome,
   pressControl,
   queryControl,
-  restartApp,
-  waitForRecords,
-} from '../support/app/driver';
+} from '../support/app/controls';
+import { openHome } from '../support/app/flows';
+import { restartApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
 
-const CREDIT_CARD = describeTestCard(TEST_CARDS.credit);
 const PAY_TAB = /^Pay(,|$)/;
 
 /** Signs in as a tenant who owes $1,200.00 today. The first of `methods` is the default. */
@@ -34,7 +37,7 @@ test('check 7: with online payments off the Pay tab shows the notice and no Pay 
 });
 
 test('check 8: Review shows a $35.10 surcharge for the card and $0 for the bank', async () => {
-  await openHomeAsPayer([CREDIT_CARD, TEST_BANK_ACCOUNT]);
+  await openHomeAsPayer([TEST_CREDIT_CARD, TEST_BANK_ACCOUNT]);
   await pressControl(PAY_TAB, 'Pay $1,200.00', 'Visa ••4242');
   await expectText('$35.10', 'Confirm $1,235.10');
   await pressControl('Change payment method', 'Checking ••6789');
@@ -42,7 +45,7 @@ test('check 8: Review shows a $35.10 surcharge for the card and $0 for the bank'
 });
 
 test('check 9: after two taps from Home, Documents lists a receipt linked to the payment', async () => {
-  const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  const { tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Payment received');
   await pressControl('Done', 'Documents', /^March rent, Receipt/);
@@ -69,7 +72,7 @@ test('only the selected charges are paid', async () => {
 });
 
 test('a declined card shows the reason and offers another method', async () => {
-  await openHomeAsPayer([describeTestCard(TEST_CARDS.declined), TEST_BANK_ACCOUNT]);
+  await openHomeAsPayer([TEST_DECLINED_CARD, TEST_BANK_ACCOUNT]);
   await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Your card was declined. Your charges are still open.');
   await pressControl('Try another method', 'Checking ••6789');
@@ -77,7 +80,7 @@ test('a declined card shows the reason and offers another method', async () => {
 });
 
 test('P8: a change while Review is open shows the new total and charges nothing', async () => {
-  const { propertyId, tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  const { propertyId, tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   await pressControl('Pay $1,200.00');
   await findControl('Confirm $1,235.10');
   await manager.updateRecord(`paymentSettings/${propertyId}`, { cardSurchargePercent: 3 });
@@ -86,7 +89,7 @@ test('P8: a change while Review is open shows the new total and charges nothing'
 });
 
 test('P3: an unknown outcome is re-read after a restart and never resent', async () => {
-  const { tenancyId } = await openHomeAsPayer([CREDIT_CARD]);
+  const { tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   phone.blockedRequests = /confirmPayment/;
   await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
   await expectText('Checking your payment');
@@ -100,14 +103,14 @@ test('P3: an unknown outcome is re-read after a restart and never resent', async
 });
 
 test('a lost reservation response releases the charge without a debit', async () => {
-  await openHomeAsPayer([CREDIT_CARD]);
+  await openHomeAsPayer([TEST_CREDIT_CARD]);
   phone.lostResponses = /createPaymentIntent/;
   await pressControl('Pay $1,200.00', 'Confirm $1,235.10', 'Done');
   expect(await findControl('Pay $1,200.00')).toBeOnTheScreen();
 });
 
 test('offline, paying is disabled and says why', async () => {
-  await openHomeAsPayer([CREDIT_CARD]);
+  await openHomeAsPayer([TEST_CREDIT_CARD]);
   setConnected(false);
   await expectText('You need a connection to pay.');
   expect(queryControl('Pay $1,200.00')).toBeDisabled();
@@ -115,7 +118,7 @@ test('offline, paying is disabled and says why', async () => {
 
 describe('autopay', () => {
   test('check 11: deleting the card that autopay uses shows autopay as off', async () => {
-    const payer = await openHomeAsPayer([CREDIT_CARD]);
+    const payer = await openHomeAsPayer([TEST_CREDIT_CARD]);
     await manager.enableAutopay(payer, { methodId: payer.methodIds[0] });
     await pressControl(PAY_TAB);
     await findControl(/^Autopay, .*, On$/);
@@ -127,7 +130,7 @@ describe('autopay', () => {
 
   test('P9: a typed limit and the debit that was shown are stored', async () => {
     const tenant = await manager.createTenant();
-    await manager.addPaymentMethod(tenant, CREDIT_CARD);
+    await manager.addPaymentMethod(tenant, TEST_CREDIT_CARD);
     await openHome(tenant);
     await pressControl(PAY_TAB, 'Autopay', 'Never take more than');
     await fillFields({ Limit: '1,400' });

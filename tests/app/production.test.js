@@ -6,17 +6,10 @@ import { LOOPBACK_HOST } from '../../dev/profiles';
 import { FUNCTIONS_REGION } from '../../functions/domain/region';
 import { readEnvironment } from '../../src/config/environment';
 import { createProductionServices } from '../../src/services/productionServices';
-import {
-  expectText,
-  findControl,
-  launchApp,
-  manager,
-  pressControl,
-  sendRequest,
-  submitSignIn,
-  waitForHome,
-  waitForRecords,
-} from '../support/app/driver';
+import { expectText, findControl, pressControl } from '../support/app/controls';
+import { sendRequest, submitSignIn, waitForHome } from '../support/app/flows';
+import { launchApp } from '../support/app/lifecycle';
+import { manager, waitForRecords } from '../support/app/manager';
 import { phone } from '../support/app/phone';
 import { PDF_BYTES } from '../support/files';
 

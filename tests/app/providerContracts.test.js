@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
-import { describeTestCard, TEST_CARDS } from '../../dev/fakes/testCards';
-import { createTestServices, manager } from '../support/app/driver';
+import { TEST_CREDIT_CARD } from '../../dev/fakes/testCards';
+import { createTestServices } from '../support/app/lifecycle';
+import { manager } from '../support/app/manager';
 import { addCacheFile } from '../support/app/phone';
 
 // The app side of any provider must pass these. `manager` holds the matching server side.
@@ -41,7 +42,7 @@ describe('PaymentGateway', () => {
 
   test('the app can confirm an intent that the server created for its card', async () => {
     const card = services.paymentGateway.addCard();
-    finishSheet(describeTestCard(TEST_CARDS.credit));
+    finishSheet(TEST_CREDIT_CARD);
     const { intentId } = await manager.paymentGateway.createIntent({
       ...(await card),
       idempotencyKey: services.createId(),

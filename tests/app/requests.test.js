@@ -1,21 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  createPickerResult,
   expectNoText,
   expectText,
   fillFields,
-  fillRequest,
   findControl,
-  manager,
-  openHome,
-  openThread,
   pressControl,
   queryControl,
-  sendMessage,
-  sendRequest,
-  waitForRecords,
-} from '../support/app/driver';
-import { phone } from '../support/app/phone';
+} from '../support/app/controls';
+import { fillRequest, openHome, openThread, sendMessage, sendRequest } from '../support/app/flows';
+import { manager, waitForRecords } from '../support/app/manager';
+import { createPickerResult, phone } from '../support/app/phone';
 
 test('check 3: a request with 2 photos is listed as reported, with both photos', async () => {
   await openHome();
@@ -105,7 +99,7 @@ describe('thread', () => {
     const { requestId } = await openThread();
     await sendMessage('Is there any news?');
     await expectText(/· Sent$/);
-    await manager.readThread(requestId);
+    await manager.markThreadRead(requestId);
     await expectText(/· Seen$/);
   });
 

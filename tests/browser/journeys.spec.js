@@ -23,16 +23,16 @@ async function openHome(page, tenant) {
 
 /** Resolves to the request once the server has it. */
 async function sendRequest(app, { tenancyId }, photos) {
-  await app.press('New request');
-  await app.press('Plumbing');
-  await app.fill({
+  await app.pressControl('New request');
+  await app.pressControl('Plumbing');
+  await app.fillFields({
     Title: 'Kitchen sink is leaking',
     Description: 'Drips from the pipe whenever the tap runs.',
   });
-  await app.press('Add photos');
+  await app.pressControl('Add photos');
   await app.chooseFiles('Choose from library', photos.map(toPhotoFile));
   await app.waitForText(`Photos · ${photos.length} of 6`);
-  await app.press('Send request');
+  await app.pressControl('Send request');
   await app.waitForText(/^No messages yet/);
   return (await manager.listRecords('maintenanceRequests', { tenancyId }))[0];
 }
@@ -49,10 +49,10 @@ test('a tenant scans an invite, reports a repair, talks to the manager and pays 
   const app = createAppDriver(page);
   await page.goto(baseURL);
 
-  await app.press('Join with an invite');
-  await app.press('Yes, this is my home');
-  await app.fill({ 'Full name': 'Alex Kim', Password: 'a long password' });
-  await app.press('Create account');
+  await app.pressControl('Join with an invite');
+  await app.pressControl('Yes, this is my home');
+  await app.fillFields({ 'Full name': 'Alex Kim', Password: 'a long password' });
+  await app.pressControl('Create account');
   await expect(app.getText('Alder Property Group')).toBeVisible();
 
   const request = await sendRequest(
@@ -62,17 +62,17 @@ test('a tenant scans an invite, reports a repair, talks to the manager and pays 
   );
   await manager.sendMessage(request.id, 'Can we come tomorrow?');
   await expect(app.getText('Can we come tomorrow?')).toBeVisible();
-  await app.fill({ 'Message your manager': 'Yes, any time.' });
-  await app.press('Send message');
+  await app.fillFields({ 'Message your manager': 'Yes, any time.' });
+  await app.pressControl('Send message');
   await expect(app.getText(/· Sent$/)).toBeVisible();
-  await app.press('Back');
+  await app.pressControl('Back');
 
-  await app.press('Pay $1,200.00');
-  await app.press('Add a card');
-  await app.fill({ 'Card number': TEST_CARDS.credit, Expiry: '08/31', 'Security code': '123' });
-  await app.press('Save card');
-  await app.press('Confirm $1,235.10');
-  await app.press('View receipt');
+  await app.pressControl('Pay $1,200.00');
+  await app.pressControl('Add a card');
+  await app.fillFields({ 'Card number': TEST_CARDS.credit, Expiry: '08/31', 'Security code': '123' });
+  await app.pressControl('Save card');
+  await app.pressControl('Confirm $1,235.10');
+  await app.pressControl('View receipt');
   await expect(page.frameLocator('iframe').getByText('$1,235.10')).toBeVisible();
   await browser.close();
 });
@@ -117,7 +117,7 @@ test.describe('the viewer, with a three-page PDF', () => {
     );
     app = await openHome(page, tenant);
     await app.openTab('Documents');
-    await app.press('Lease');
+    await app.pressControl('Lease');
     await app.waitForText('Page 1 of 3');
   });
 
@@ -139,7 +139,7 @@ test.describe('the viewer, with a three-page PDF', () => {
   });
 
   test('zooms in', async ({ page }) => {
-    await app.press('Zoom in');
+    await app.pressControl('Zoom in');
     await expect
       .poll(() =>
         page

@@ -1,5 +1,4 @@
-import { enableAutopay } from '../../dev/seed/building';
-import { CREDIT_CARD } from '../support/backend';
+import { TEST_CREDIT_CARD } from '../../dev/fakes/testCards';
 import { testFaultSchedules } from '../support/faults';
 import { createFaultyBackend } from '../support/faultyBackend';
 
@@ -11,8 +10,8 @@ describe('autopay debits once after', () => {
     maxStepIndex: 16,
     async runSchedule(stepIndexes) {
       const backend = createFaultyBackend();
-      const payer = await backend.createPayer(CREDIT_CARD);
-      await enableAutopay(backend, payer, { methodId: payer.methodId });
+      const payer = await backend.createPayer(TEST_CREDIT_CARD);
+      await backend.enableAutopay(payer, { methodId: payer.methodId });
       let time = RUN_TIME;
       async function runJobs() {
         time += JOB_INTERVAL_MS;
@@ -38,8 +37,8 @@ describe('autopay debits once after', () => {
 
 test('an interrupted debit is cancelled if the tenant turns autopay off before it resumes', async () => {
   const backend = createFaultyBackend();
-  const payer = await backend.createPayer(CREDIT_CARD);
-  await enableAutopay(backend, payer, { methodId: payer.methodId });
+  const payer = await backend.createPayer(TEST_CREDIT_CARD);
+  await backend.enableAutopay(payer, { methodId: payer.methodId });
   await backend.faults.interruptAt(2, () => backend.runJobAt('runAutopay', RUN_TIME));
   await backend.callFunction(payer, 'disableAutopay', { tenancyId: payer.tenancyId });
   await backend.runJobAt('reconcilePayments', RUN_TIME + JOB_INTERVAL_MS);

@@ -1,13 +1,13 @@
 import { testFaultSchedules } from '../support/faults';
 import { createFaultyBackend } from '../support/faultyBackend';
-import { createTenantWithEverything, deleteAccount, listPersonalData } from '../support/personalData';
+import { createTenantWithAllRecords, deleteAccount, listPersonalData } from '../support/personalData';
 
 describe('deletion completes and keeps the payment record after', () => {
   testFaultSchedules({
     maxStepIndex: 34,
     async runSchedule(stepIndexes) {
       const backend = createFaultyBackend();
-      const tenant = await createTenantWithEverything(backend);
+      const tenant = await createTenantWithAllRecords(backend);
       // The tenant asks again only while they still have access. After that the scheduled job takes over.
       async function continueDeletion() {
         const { status } = await backend.readRecord(`accounts/${tenant.uid}`);

@@ -1,7 +1,7 @@
+import { TEST_CREDIT_CARD } from '../../dev/fakes/testCards';
 import { createLocalStore } from '../../src/services/localStore';
 import { createCheckoutStore } from '../../src/stores/checkoutStore';
 import { createUserStorage } from '../../src/stores/userStorage';
-import { CREDIT_CARD } from '../support/backend';
 import { testFaultSchedules } from '../support/faults';
 import { createFaultyBackend } from '../support/faultyBackend';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -31,7 +31,7 @@ describe('a tenant who pays again after every restart is debited once, with one 
     maxStepIndex: 16,
     async runSchedule(stepIndexes) {
       const backend = createFaultyBackend();
-      const payer = await backend.createPayer(CREDIT_CARD);
+      const payer = await backend.createPayer(TEST_CREDIT_CARD);
       const asyncStorage = backend.faults.wrapObject(createMemoryStorage());
       const input = {
         tenancyId: payer.tenancyId,

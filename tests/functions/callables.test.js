@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ERROR_STATUSES } from '../../functions/domain/errors';
 import { createBackend, getRefusalCode } from '../support/backend';
-import { createTenantWithEverything, deleteAccount } from '../support/personalData';
+import { createTenantWithAllRecords, deleteAccount } from '../support/personalData';
 
 let backend;
 let tenant;
@@ -9,7 +9,7 @@ let validInputs;
 
 beforeEach(async () => {
   backend = createBackend();
-  tenant = await createTenantWithEverything(backend);
+  tenant = await createTenantWithAllRecords(backend);
   const { tenancyId, requestId, methodId, paymentId, chargeId, deviceToken: token, policy, code } = tenant;
   const { documentId } = await backend.readRecord(`insurancePolicies/${tenancyId}`);
   const { providerRef } = await backend.readRecord(`paymentMethods/${methodId}`);
@@ -123,12 +123,12 @@ test('missing, mistyped and oversized arguments are refused and change nothing',
 });
 
 test('another tenant’s ids are refused and change nothing', async () => {
-  const intruder = await backend.createTenant();
+  const otherTenant = await backend.createTenant();
   const updateTimes = await readUpdateTimes();
   const names = Object.keys(validInputs).filter((name) =>
     Object.keys(validInputs[name]).some((key) => /Id$|Ref$/.test(key)),
   );
-  const results = await callEach(intruder, names);
+  const results = await callEach(otherTenant, names);
   expect(names.filter((name) => !(results[name] in ERROR_STATUSES))).toEqual([]);
   expect(await readUpdateTimes()).toEqual(updateTimes);
 });
@@ -139,8 +139,10 @@ test.each([
 ])(
   'paying from one’s own tenancy with another tenant’s record gives %s',
   async (expectedCode, getOverrides) => {
-    const [victim, intruder] = [await backend.createPayer(), await backend.createPayer()];
-    expect(await getRefusalCode(backend.startPayment(intruder, getOverrides(victim)))).toBe(expectedCode);
+    const [recordOwner, otherTenant] = [await backend.createPayer(), await backend.createPayer()];
+    expect(await getRefusalCode(backend.startPayment(otherTenant, getOverrides(recordOwner)))).toBe(
+      expectedCode,
+    );
   },
 );
 

@@ -1,5 +1,5 @@
 import { createBackend, getRefusalCode } from '../support/backend';
-import { createTenantWithEverything, deleteAccount, listPersonalData } from '../support/personalData';
+import { createTenantWithAllRecords, deleteAccount, listPersonalData } from '../support/personalData';
 
 let backend;
 
@@ -11,7 +11,7 @@ describe('after deletion', () => {
   let tenant;
 
   beforeEach(async () => {
-    tenant = await createTenantWithEverything(backend);
+    tenant = await createTenantWithAllRecords(backend);
     await deleteAccount(backend, tenant);
   });
 

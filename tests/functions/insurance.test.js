@@ -52,10 +52,8 @@ test.each([
   ['invalid-input', { expiryDate: '2027-02-30' }],
 ])('D2: a replacement refused with %s keeps the old policy', async (expectedCode, fields) => {
   await savePolicy();
-  expect([await savePolicy({ policyNumber: 'HM-2', ...fields }), (await readPolicy()).policyNumber]).toEqual([
-    expectedCode,
-    'HM-1',
-  ]);
+  expect(await savePolicy({ policyNumber: 'HM-2', ...fields })).toBe(expectedCode);
+  expect(await readPolicy()).toMatchObject({ policyNumber: 'HM-1' });
 });
 
 test('removing a policy deletes its record, its document and its file', async () => {
@@ -65,8 +63,9 @@ test('removing a policy deletes its record, its document and its file', async ()
     tenancyId: tenant.tenancyId,
     documentId: (await readPolicy()).documentId,
   });
-  const file = await backend.mediaStore.read(toFileUrl(getInsurancePath(tenant.uid, uploadId)));
-  expect([await readPolicy(), await listArchivedFlags(), file]).toEqual([null, [], null]);
+  expect(await readPolicy()).toBeNull();
+  expect(await backend.listRecords('documents')).toEqual([]);
+  expect(await backend.mediaStore.read(toFileUrl(getInsurancePath(tenant.uid, uploadId)))).toBeNull();
 });
 
 test('reminders go out at 30 and 7 days, once each', async () => {

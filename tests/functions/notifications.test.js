@@ -1,4 +1,3 @@
-import { enableTwoFactor } from '../../dev/seed/building';
 import { createBackend } from '../support/backend';
 import { PDF_BYTES } from '../support/files';
 
@@ -28,8 +27,8 @@ test.each([
     'Your landlordâ€™s contact details changed',
     () => backend.updateRecord(`landlordContacts/${tenant.propertyId}`, { phone: '555 0100' }),
   ],
-])('%j is pushed', async (title, change) => {
-  await change();
+])('%j is pushed', async (title, applyChange) => {
+  await applyChange();
   expect(await listPushTitles()).toEqual([title]);
 });
 
@@ -67,13 +66,11 @@ test('A3: a token that a second tenant registers gets none of the first tenantâ€
 test('with 2FA on, only a phone that has passed the code step gets pushes', async () => {
   const verifiedToken = await backend.registerDevice({
     ...tenant,
-    ...(await enableTwoFactor(backend, tenant)),
+    ...(await backend.enableTwoFactor(tenant)),
   });
   await backend.addCharge(tenant);
-  expect([await listPushTitles(token), await listPushTitles(verifiedToken)]).toEqual([
-    [],
-    ['New charge: Rent'],
-  ]);
+  expect(await listPushTitles(token)).toEqual([]);
+  expect(await listPushTitles(verifiedToken)).toEqual(['New charge: Rent']);
 });
 
 test('a push that the provider failed to send goes out when the trigger is retried', async () => {

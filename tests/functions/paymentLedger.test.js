@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { TEST_CREDIT_CARD, TEST_DECLINED_CARD } from '../../dev/fakes/testCards';
 import { sumCents } from '../../functions/domain/money';
-import { createBackend, CREDIT_CARD, DECLINED_CARD } from '../support/backend';
+import { createBackend } from '../support/backend';
 
 const steps = fc.array(
   fc.record({
@@ -33,7 +34,7 @@ async function createScenario() {
     methodId: await backend.addPaymentMethod(payer, card),
     expectedTotalCents: 123_510,
   });
-  const methods = [bank, bank, await addCard(CREDIT_CARD), await addCard(DECLINED_CARD)];
+  const methods = [bank, bank, await addCard(TEST_CREDIT_CARD), await addCard(TEST_DECLINED_CARD)];
 
   async function runStep({ action, chargeIndex, methodIndex, paymentIndex }) {
     const input = { chargeIds: [chargeIds[chargeIndex]], ...methods[methodIndex] };
@@ -52,7 +53,7 @@ function ignoreUnavailableCharge(error) {
   if (error.details?.code !== 'charge-unavailable') throw error;
 }
 
-test('after any sequence of events, the provider’s ledger equals ours once reconciled', async () => {
+test('after any sequence of events, the provider’s ledger equals the stored one once reconciled', async () => {
   const property = fc.asyncProperty(steps, async (sequence) => {
     const { backend, runStep } = await createScenario();
     for (const step of sequence) await runStep(step).catch(ignoreUnavailableCharge);
@@ -63,11 +64,11 @@ test('after any sequence of events, the provider’s ledger equals ours once rec
         .listIntents()
         .filter((intent) => intent.status === status)
         .map((intent) => [intent.idempotencyKey, intent.amountCents]);
-      const ourEntries = (await backend.listRecords('payments', { status })).map((payment) => [
+      const storedEntries = (await backend.listRecords('payments', { status })).map((payment) => [
         payment.id,
         payment.totalCents,
       ]);
-      expect(Object.fromEntries(ourEntries)).toEqual(Object.fromEntries(providerEntries));
+      expect(Object.fromEntries(storedEntries)).toEqual(Object.fromEntries(providerEntries));
     }
     const payments = await backend.listRecords('payments', { status: 'succeeded' });
     for (const charge of await backend.listRecords('charges')) {

@@ -1,5 +1,5 @@
-import { enableAutopay } from '../../dev/seed/building';
-import { BANK_ACCOUNT, createBackend, CREDIT_CARD, DECLINED_CARD, getRefusalCode } from '../support/backend';
+import { TEST_BANK_ACCOUNT, TEST_CREDIT_CARD, TEST_DECLINED_CARD } from '../../dev/fakes/testCards';
+import { createBackend, getRefusalCode } from '../support/backend';
 
 let backend;
 
@@ -17,9 +17,10 @@ async function listReceipts() {
 
 describe('paying', () => {
   test('a card payment debits the total and settles the charge', async () => {
-    const payer = await backend.createPayer(CREDIT_CARD);
+    const payer = await backend.createPayer(TEST_CREDIT_CARD);
     await backend.payCharge(payer);
-    expect([backend.listDebits(), (await readCharge(payer)).status]).toEqual([[123_510], 'paid']);
+    expect(backend.listDebits()).toEqual([123_510]);
+    expect(await readCharge(payer)).toMatchObject({ status: 'paid' });
   });
 
   test('a partly paid charge bills its remainder', async () => {
@@ -30,7 +31,7 @@ describe('paying', () => {
   });
 
   test('a declined card leaves the charge open', async () => {
-    const payer = await backend.createPayer(DECLINED_CARD);
+    const payer = await backend.createPayer(TEST_DECLINED_CARD);
     await backend.payCharge(payer);
     expect(await readCharge(payer)).toMatchObject({ status: 'open', activePaymentId: null });
   });
@@ -51,24 +52,23 @@ describe('paying', () => {
     ['amount-changed', ({ propertyId }) => `paymentSettings/${propertyId}`, { cardSurchargePercent: 3 }],
     ['amount-changed', ({ chargeId }) => `charges/${chargeId}`, { amountCents: 125_000 }],
   ])('P8: the server answers %s after a manager’s change', async (expectedCode, getPath, changes) => {
-    const payer = await backend.createPayer(CREDIT_CARD);
+    const payer = await backend.createPayer(TEST_CREDIT_CARD);
     await backend.updateRecord(getPath(payer), changes);
-    expect([await getRefusalCode(backend.payCharge(payer)), backend.listDebits()]).toEqual([
-      expectedCode,
-      [],
-    ]);
+    expect(await getRefusalCode(backend.payCharge(payer))).toBe(expectedCode);
+    expect(backend.listDebits()).toEqual([]);
   });
 
   test('P3: confirming again after a lost response makes one debit and one receipt', async () => {
-    const payer = await backend.createPayer(CREDIT_CARD);
+    const payer = await backend.createPayer(TEST_CREDIT_CARD);
     const { paymentId, intentId } = await backend.startPayment(payer);
     await backend.paymentGateway.confirm(intentId);
     await backend.payCharge(payer, { paymentId });
-    expect([backend.listDebits(), await listReceipts()]).toMatchObject([[123_510], [{ paymentId }]]);
+    expect(backend.listDebits()).toEqual([123_510]);
+    expect(await listReceipts()).toMatchObject([{ paymentId }]);
   });
 
-  test('the app’s word alone cannot settle a payment', async () => {
-    const payer = await backend.createPayer(CREDIT_CARD);
+  test('confirmPayment does not settle an intent that the provider has not confirmed', async () => {
+    const payer = await backend.createPayer(TEST_CREDIT_CARD);
     const { paymentId } = await backend.startPayment(payer);
     expect(await backend.callFunction(payer, 'confirmPayment', { paymentId })).toMatchObject({
       status: 'failed',
@@ -77,7 +77,7 @@ describe('paying', () => {
 
   test('20 concurrent confirmations racing autopay make one debit', async () => {
     const payer = await backend.createPayer();
-    await enableAutopay(backend, payer, { methodId: payer.methodId });
+    await backend.enableAutopay(payer, { methodId: payer.methodId });
     const confirmations = Array.from({ length: 20 }, () => backend.payCharge(payer));
     await Promise.allSettled([...confirmations, backend.runJobAt('runAutopay', '2027-03-01T11:00Z')]);
     expect(backend.listDebits()).toEqual([120_000]);
@@ -164,21 +164,23 @@ describe('payment methods', () => {
 
   test('choosing a default replaces the earlier one', async () => {
     const payer = await backend.createPayer();
-    const methodId = await backend.addPaymentMethod(payer, CREDIT_CARD);
+    const methodId = await backend.addPaymentMethod(payer, TEST_CREDIT_CARD);
     await backend.callFunction(payer, 'setDefaultPaymentMethod', { methodId });
     expect(await listDefaultIds()).toEqual([methodId]);
   });
 
   test('removing the default promotes another', async () => {
     const payer = await backend.createPayer();
-    const cardId = await backend.addPaymentMethod(payer, CREDIT_CARD);
+    const cardId = await backend.addPaymentMethod(payer, TEST_CREDIT_CARD);
     await backend.callFunction(payer, 'removePaymentMethod', { methodId: payer.methodId });
     expect(await listDefaultIds()).toEqual([cardId]);
   });
 
   test('an eleventh method is refused', async () => {
     const tenant = await backend.createTenant();
-    for (let index = 0; index < 10; index += 1) await backend.addPaymentMethod(tenant, BANK_ACCOUNT);
-    expect(await getRefusalCode(backend.addPaymentMethod(tenant, BANK_ACCOUNT))).toBe('too-many-methods');
+    for (let index = 0; index < 10; index += 1) await backend.addPaymentMethod(tenant, TEST_BANK_ACCOUNT);
+    expect(await getRefusalCode(backend.addPaymentMethod(tenant, TEST_BANK_ACCOUNT))).toBe(
+      'too-many-methods',
+    );
   });
 });

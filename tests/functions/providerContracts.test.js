@@ -1,7 +1,7 @@
 import { createFakeProviders } from '../../dev/fakes/server/providers';
 import { createMemoryRecordStore } from '../../dev/fakes/server/recordStores';
+import { TEST_CREDIT_CARD, TEST_DECLINED_CARD } from '../../dev/fakes/testCards';
 import { unconfiguredProviders } from '../../functions/providers';
-import { CREDIT_CARD, DECLINED_CARD } from '../support/backend';
 import {
   describeMediaStoreContract,
   describePaymentGatewayContract,
@@ -15,8 +15,8 @@ const { paymentGateway, mediaStore, pushService } = createFakeProviders(
 
 describePaymentGatewayContract('fake', {
   paymentGateway,
-  createCard: () => paymentGateway.createMethod(CREDIT_CARD),
-  createDeclinedCard: () => paymentGateway.createMethod(DECLINED_CARD),
+  createCard: () => paymentGateway.createMethod(TEST_CREDIT_CARD),
+  createDeclinedCard: () => paymentGateway.createMethod(TEST_DECLINED_CARD),
 });
 
 describeMediaStoreContract('fake', { mediaStore });
@@ -29,7 +29,7 @@ describePushServiceContract('fake', {
 });
 
 test('an unconfigured provider never reports success', async () => {
-  for (const operation of Object.values(unconfiguredProviders).flatMap(Object.values)) {
-    await expect(operation()).rejects.toMatchObject({ code: 'provider-not-configured' });
+  for (const callProvider of Object.values(unconfiguredProviders).flatMap(Object.values)) {
+    await expect(callProvider()).rejects.toMatchObject({ code: 'provider-not-configured' });
   }
 });

@@ -1,4 +1,3 @@
-import { enableTwoFactor } from '../../dev/seed/building';
 import { createBackend, getRefusalCode } from '../support/backend';
 import { generateCode, generateWrongCode } from '../support/totp';
 
@@ -11,7 +10,7 @@ let enrollment;
 beforeEach(async () => {
   backend = createBackend({ now: NOW });
   tenant = await backend.createTenant();
-  enrollment = await enableTwoFactor(backend, tenant);
+  enrollment = await backend.enableTwoFactor(tenant);
 });
 
 const verifyCode = (code) => getRefusalCode(backend.callFunction(tenant, 'verifyTwoFactorCode', { code }));
@@ -28,15 +27,14 @@ test('a password-only token needs the code step', async () => {
 });
 
 test('a used code cannot be replayed', async () => {
-  expect([await verifyCode(generateCode(NOW)), await verifyCode(generateCode(NOW))]).toEqual([
-    'accepted',
-    'code-already-used',
-  ]);
+  expect(await verifyCode(generateCode(NOW))).toBe('accepted');
+  expect(await verifyCode(generateCode(NOW))).toBe('code-already-used');
 });
 
 test('a recovery code works once', async () => {
   const [code] = enrollment.recoveryCodes;
-  expect([await verifyCode(code), await verifyCode(code)]).toEqual(['accepted', 'wrong-code']);
+  expect(await verifyCode(code)).toBe('accepted');
+  expect(await verifyCode(code)).toBe('wrong-code');
 });
 
 test('recovery codes are not stored in the clear', async () => {

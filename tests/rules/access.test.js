@@ -9,7 +9,12 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { getOwnedDocuments, getVerdict, SERVER_ONLY_COLLECTIONS, setUpRulesEnvironment } from './fixtures';
+import {
+  getOwnedDocuments,
+  getAccessResult,
+  SERVER_ONLY_COLLECTIONS,
+  setUpRulesEnvironment,
+} from './fixtures';
 
 const getFirestore = setUpRulesEnvironment();
 
@@ -24,7 +29,7 @@ const READERS = [
     expected: 'allowed',
   },
   { name: 'another tenant', owner: 'owner', uid: 'other', expected: 'denied' },
-  { name: 'a user with no account', owner: 'owner', uid: 'stranger', expected: 'denied' },
+  { name: 'a user with no account', owner: 'owner', uid: 'unregistered', expected: 'denied' },
   { name: 'a signed-out client', owner: 'owner', uid: null, expected: 'denied' },
   { name: 'a password-only token with 2FA on', owner: 'protected', uid: 'protected', expected: 'denied' },
   {
@@ -40,26 +45,30 @@ const READERS = [
 
 describe.each(Object.entries(getOwnedDocuments('owner')))('%s', (path, data) => {
   test.each(READERS)('reading as $name is $expected', async ({ owner, uid, claims, expected }) => {
-    expect(await getVerdict(getDoc(doc(getFirestore(uid, claims), path.replace('owner', owner))))).toBe(
+    expect(await getAccessResult(getDoc(doc(getFirestore(uid, claims), path.replace('owner', owner))))).toBe(
       expected,
     );
   });
 
   test('its owner cannot add a field', async () => {
-    expect(await getVerdict(updateDoc(doc(getFirestore('owner'), path), { status: 'paid' }))).toBe('denied');
+    expect(await getAccessResult(updateDoc(doc(getFirestore('owner'), path), { status: 'paid' }))).toBe(
+      'denied',
+    );
   });
 
   test('its owner cannot create a copy', async () => {
-    expect(await getVerdict(setDoc(doc(getFirestore('owner'), `${path}-copy`), data))).toBe('denied');
+    expect(await getAccessResult(setDoc(doc(getFirestore('owner'), `${path}-copy`), data))).toBe('denied');
   });
 
   test('its owner cannot delete it', async () => {
-    expect(await getVerdict(deleteDoc(doc(getFirestore('owner'), path)))).toBe('denied');
+    expect(await getAccessResult(deleteDoc(doc(getFirestore('owner'), path)))).toBe('denied');
   });
 
   test('another tenant cannot list its collection', async () => {
     expect(
-      await getVerdict(getDocs(collection(getFirestore('other'), path.split('/').slice(0, -1).join('/')))),
+      await getAccessResult(
+        getDocs(collection(getFirestore('other'), path.split('/').slice(0, -1).join('/'))),
+      ),
     ).toBe('denied');
   });
 });
@@ -75,17 +84,19 @@ describe.each([
     ['other', 'denied'],
   ])('as %s is %s', async (uid, expected) => {
     expect(
-      await getVerdict(getDocs(query(collection(getFirestore(uid), name), where(field, '==', value)))),
+      await getAccessResult(getDocs(query(collection(getFirestore(uid), name), where(field, '==', value)))),
     ).toBe(expected);
   });
 });
 
 describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {
   test('a tenant cannot read their own document', async () => {
-    expect(await getVerdict(getDoc(doc(getFirestore('owner'), name, 'owner')))).toBe('denied');
+    expect(await getAccessResult(getDoc(doc(getFirestore('owner'), name, 'owner')))).toBe('denied');
   });
 
-  test.each(['owner', 'stranger'])('%s cannot write their own document', async (uid) => {
-    expect(await getVerdict(setDoc(doc(getFirestore(uid), name, uid), { status: 'active' }))).toBe('denied');
+  test.each(['owner', 'unregistered'])('%s cannot write their own document', async (uid) => {
+    expect(await getAccessResult(setDoc(doc(getFirestore(uid), name, uid), { status: 'active' }))).toBe(
+      'denied',
+    );
   });
 });

@@ -102,7 +102,7 @@ export function setUpRulesEnvironment() {
 }
 
 /** Resolves to `allowed` or `denied`. */
-export function getVerdict(operation) {
+export function getAccessResult(operation) {
   return operation.then(
     () => 'allowed',
     (error) => (error.code === 'permission-denied' ? 'denied' : Promise.reject(error)),

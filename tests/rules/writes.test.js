@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
-import { getVerdict, setUpRulesEnvironment } from './fixtures';
+import { getAccessResult, setUpRulesEnvironment } from './fixtures';
 
 const getFirestore = setUpRulesEnvironment();
 
@@ -29,7 +29,9 @@ function createRequest(fields, { uid = 'owner', owner = uid, id = randomUUID() }
     createdAt: serverTimestamp(),
     updatedAt: serverTimestamp(),
   };
-  return getVerdict(setDoc(doc(getFirestore(uid), 'maintenanceRequests', id), { ...request, ...fields }));
+  return getAccessResult(
+    setDoc(doc(getFirestore(uid), 'maintenanceRequests', id), { ...request, ...fields }),
+  );
 }
 
 function createMessage(fields, { uid = 'owner', owner = uid, id = randomUUID() } = {}) {
@@ -43,7 +45,7 @@ function createMessage(fields, { uid = 'owner', owner = uid, id = randomUUID() }
     createdAt: serverTimestamp(),
     readAt: null,
   };
-  return getVerdict(
+  return getAccessResult(
     setDoc(doc(getFirestore(uid), `maintenanceRequests/${requestId}/messages/${id}`), {
       ...message,
       ...fields,
@@ -51,9 +53,9 @@ function createMessage(fields, { uid = 'owner', owner = uid, id = randomUUID() }
   );
 }
 
-const updateAs = (uid, path, fields) => getVerdict(updateDoc(doc(getFirestore(uid), path), fields));
+const updateAs = (uid, path, fields) => getAccessResult(updateDoc(doc(getFirestore(uid), path), fields));
 
-const LOCKED_OUT_WRITERS = [
+const UNAUTHORIZED_WRITERS = [
   { uid: 'other', owner: 'owner' },
   { uid: null, owner: 'owner' },
   { uid: 'protected' },
@@ -91,14 +93,14 @@ describe('creating a request', () => {
       { photos: [createPhoto(), createPhoto({ fileUrl: 'media://tenants/other/photos/photo.jpg' })] },
     ],
     [
-      'a photo path that climbs',
+      'a path traversal in a photo URL',
       { photos: [createPhoto({ fileUrl: 'media://tenants/owner/photos/../../other/photos/photo.jpg' })] },
     ],
     ['an oversized photo', { photos: [createPhoto({ width: 2049 })] }],
     ['a link to another tenant’s request', { previousRequestId: 'other-request' }],
   ])('with %s is denied', async (name, fields) => expect(await createRequest(fields)).toBe('denied'));
 
-  test.each([...LOCKED_OUT_WRITERS, { uid: 'former' }])('as %j is denied', async (writer) => {
+  test.each([...UNAUTHORIZED_WRITERS, { uid: 'former' }])('as %j is denied', async (writer) => {
     expect(await createRequest({}, writer)).toBe('denied');
   });
 
@@ -123,7 +125,7 @@ describe('creating a message', () => {
     ['a photo on another host', { photoUrl: 'https://example.com/photo.jpg' }],
   ])('with %s is denied', async (name, fields) => expect(await createMessage(fields)).toBe('denied'));
 
-  test.each([...LOCKED_OUT_WRITERS, { uid: 'former' }, { id: 'status-1' }])(
+  test.each([...UNAUTHORIZED_WRITERS, { uid: 'former' }, { id: 'status-1' }])(
     'as %j is denied',
     async (writer) => {
       expect(await createMessage({}, writer)).toBe('denied');
@@ -153,7 +155,7 @@ describe('updating a profile', () => {
     expect(await updateAs('owner', 'tenants/owner', fields)).toBe('denied'),
   );
 
-  test.each(LOCKED_OUT_WRITERS)('as %j is denied', async ({ uid, owner = uid }) => {
+  test.each(UNAUTHORIZED_WRITERS)('as %j is denied', async ({ uid, owner = uid }) => {
     expect(await updateAs(uid, `tenants/${owner}`, { fullName: 'Someone' })).toBe('denied');
   });
 });
@@ -163,7 +165,7 @@ describe('marking a notification as read', () => {
     expect(await updateAs('owner', 'notifications/owner', { readAt: serverTimestamp() })).toBe('allowed');
   });
 
-  test.each(LOCKED_OUT_WRITERS)('as %j is denied', async ({ uid, owner = uid }) => {
+  test.each(UNAUTHORIZED_WRITERS)('as %j is denied', async ({ uid, owner = uid }) => {
     expect(await updateAs(uid, `notifications/${owner}`, { readAt: serverTimestamp() })).toBe('denied');
   });
 });

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase-admin/app';
 import { createMemoryRecordStore } from '../../dev/fakes/server/recordStores';
-import { describeTestCard, TEST_BANK_ACCOUNT, TEST_CARDS } from '../../dev/fakes/testCards';
+import { TEST_BANK_ACCOUNT } from '../../dev/fakes/testCards';
 import { createManagerConsole } from '../../dev/manager/console';
+import { sortByCreation } from '../../dev/manager/lookups';
 import { PROFILES } from '../../dev/profiles';
 import { createTriggerQueue } from './triggerQueue';
-
-export const CREDIT_CARD = describeTestCard(TEST_CARDS.credit);
-export const DECLINED_CARD = describeTestCard(TEST_CARDS.declined);
-export const BANK_ACCOUNT = TEST_BANK_ACCOUNT;
 
 const openBackends = [];
 
@@ -71,7 +68,7 @@ export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = 
         .map(({ amountCents }) => amountCents),
 
     /** Creates a tenant who owes $1,200.00 on March 1 and has one payment method. */
-    async createPayer(method = BANK_ACCOUNT, options = {}) {
+    async createPayer(method = TEST_BANK_ACCOUNT, options = {}) {
       const tenant = await createTenant(options);
       const chargeId = await manager.addCharge(tenant, { label: 'March rent', dueDate: '2027-03-01' });
       const totalCents = method.funding === 'credit' ? 123_510 : 120_000;
@@ -91,9 +88,7 @@ export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = 
     async readInbox({ uid }, titlePattern = /./) {
       await triggers.deliverTriggers();
       const rows = await manager.listRecords('notifications', { tenantId: uid });
-      return rows
-        .filter(({ title }) => titlePattern.test(title))
-        .sort((left, right) => left.createdAt.toMillis() - right.createdAt.toMillis());
+      return sortByCreation(rows.filter(({ title }) => titlePattern.test(title)));
     },
 
     async registerDevice(tenant, token = randomUUID()) {

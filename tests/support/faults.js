@@ -26,10 +26,10 @@ export function createFaultInjector() {
     wrapObject: (object) =>
       Object.fromEntries(Object.entries(object).map(([name, operation]) => [name, wrapFunction(operation)])),
 
-    /** Runs `action`, failing step `stepIndex` and all later ones. Resolves to whether that step was reached. */
-    async interruptAt(stepIndex, action) {
+    /** Runs `performAction`, failing step `stepIndex` and all later ones. Resolves to whether that step was reached. */
+    async interruptAt(stepIndex, performAction) {
       remainingStepCount = stepIndex;
-      await Promise.allSettled([action()]);
+      await Promise.allSettled([performAction()]);
       const wasInterrupted = remainingStepCount < 0;
       remainingStepCount = Infinity;
       return wasInterrupted;

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { enableAutopay, enableTwoFactor } from '../../dev/seed/building';
 import { getInsurancePath } from '../../functions/domain/media';
 import { JPEG_BYTES } from './files';
 
 /** Creates a tenant who has one of each record: autopay, a processing payment, a policy, a photo, a device and 2FA. */
-export async function createTenantWithEverything(backend) {
+export async function createTenantWithAllRecords(backend) {
   const payer = await backend.createPayer();
   const { uid, tenancyId } = payer;
   const uploadId = randomUUID();
@@ -28,9 +27,9 @@ export async function createTenantWithEverything(backend) {
     backend.sendMessage(requestId, 'Hello', { senderRole: 'tenant', senderId: uid, photoUrl: photo.url }),
     backend.callFunction(payer, 'saveInsurancePolicy', policy),
     backend.updateRecord(`notifications/${uid}`, { tenantId: uid }),
-    enableAutopay(backend, payer, { methodId: payer.methodId }),
+    backend.enableAutopay(payer, { methodId: payer.methodId }),
   ]);
-  const { token } = await enableTwoFactor(backend, payer);
+  const { token } = await backend.enableTwoFactor(payer);
   return {
     ...payer,
     token,

@@ -9,7 +9,7 @@ function getParams(pattern, path) {
   );
 }
 
-/** Turns the writes since its last look into trigger events, which a test delivers when and how it chooses. */
+/** Turns the writes since the previous call into trigger events, which a test delivers when and how it chooses. */
 export function createTriggerQueue({ firestore, functions }) {
   const snapshotsByPath = new Map();
 

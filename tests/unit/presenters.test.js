@@ -102,6 +102,6 @@ test('a message that is both confirmed and still queued appears once', () => {
   expect(rows.map(({ type }) => type)).toEqual(['day', 'tenant']);
 });
 
-test('every server error code has words for the tenant', () => {
+test('every server error code has a message for the tenant', () => {
   expect(Object.keys(ERROR_STATUSES).filter((code) => !isExpectedError({ code }))).toEqual([]);
 });

@@ -63,7 +63,7 @@ test('a damaged outbox item is reported, and the others are kept', async () => {
   expect(outbox.getState()).toMatchObject({ items: [{ id: 'r1' }], unreadableIds: ['r0'] });
 });
 
-test('a full store gives up its cache for an unsent item', async () => {
+test('a full store evicts its cache for an unsent item', async () => {
   const outbox = await openOutbox({ 'cache:list': 'x'.repeat(1000) }, { capacity: 1000 });
   await outbox.enqueueItem(newMessage);
   expect(outbox.getState().items).toHaveLength(1);

@@ -7,8 +7,8 @@ const NEW_DEVICE = { isDead: false, pushes: [], takenCount: 0 };
  */
 export function createFakePushService(store) {
   const readDevice = async (token) => (await store.get(`device-${token}`)) ?? NEW_DEVICE;
-  const updateDevice = (token, change) =>
-    store.update(`device-${token}`, (device) => change(device ?? NEW_DEVICE));
+  const updateDevice = (token, getUpdatedRecord) =>
+    store.update(`device-${token}`, (device) => getUpdatedRecord(device ?? NEW_DEVICE));
 
   return {
     async register({ token }) {

@@ -14,29 +14,29 @@ async function printSharedRecord({ app, outputDirectory }, controlName, name) {
 export async function captureDocuments(scene) {
   const { app, captureState, maya } = scene;
   await app.signIn(maya);
-  await app.press('Kitchen sink is leaking');
+  await app.pressControl('Kitchen sink is leaking');
   await printSharedRecord(scene, 'Share repair record', 'repair-record');
-  await app.press('Back');
+  await app.pressControl('Back');
   await app.openTab('Documents');
-  await app.press('Rent statement');
+  await app.pressControl('Rent statement');
   await captureState('rent-statement');
   await printSharedRecord(scene, 'Share as PDF', 'rent-statement');
-  await app.press('Back');
+  await app.pressControl('Back');
   for (const [name, controlName] of [
     ['receipt', /Receipt · .*\$1,235\.10/],
     ['receipt-returned', /Returned$/],
   ]) {
-    await app.press(controlName);
+    await app.pressControl(controlName);
     await app.page.frameLocator('iframe').getByText('Payment receipt').waitFor();
     await captureState(`viewer-${name}`);
     await printSharedRecord(scene, 'Share', name);
-    await app.press('Back');
+    await app.pressControl('Back');
   }
-  await app.fill({ 'Search documents': 'parking permit' });
+  await app.fillFields({ 'Search documents': 'parking permit' });
   await app.waitForText('No matches');
   await captureState('documents-no-matches');
-  await app.fill({ 'Search documents': 'lease' });
-  await app.press('Lease agreement');
+  await app.fillFields({ 'Search documents': 'lease' });
+  await app.pressControl('Lease agreement');
   await app.waitForText('Page 1 of 3');
   await app.page.frameLocator('iframe').locator('canvas').first().waitFor();
   await captureState('viewer-pdf');
@@ -49,35 +49,35 @@ export async function captureViewerProblems({ app, captureState, manager }) {
   await manager.shareDocument(tenant, { title: 'Parking plan', bytes: Buffer.from('spreadsheet') });
   await app.signIn(tenant);
   await app.openTab('Documents');
-  await app.press('Move-in photo');
+  await app.pressControl('Move-in photo');
   await app.page.getByAltText('Move-in photo').waitFor();
   await captureState('viewer-image');
-  await app.press('Back');
-  await app.press('House rules');
+  await app.pressControl('Back');
+  await app.pressControl('House rules');
   await app.waitForText('This file is damaged');
   await captureState('viewer-damaged');
-  await app.press('Back');
+  await app.pressControl('Back');
   await app.page.route('**/fakeProviders/media*', () => {});
-  await app.press('Parking plan');
+  await app.pressControl('Parking plan');
   await captureState('viewer-downloading');
   await app.page.reload();
   await app.openTab('Documents');
   await app.page.unrouteAll();
   await app.page.context().setOffline(true);
-  await app.press('Parking plan');
+  await app.pressControl('Parking plan');
   await app.waitForText("You're offline");
   await captureState('viewer-offline');
 }
 
 export async function captureInsurance({ app, captureState, manager }) {
   await app.signIn(await manager.createTenant());
-  await app.press('Renters insurance');
+  await app.pressControl('Renters insurance');
   await captureState('insurance-empty');
-  await app.press('Add policy');
-  await app.press('Save policy');
+  await app.pressControl('Add policy');
+  await app.pressControl('Save policy');
   await app.waitForText('Enter the policy number.');
   await captureState('policy-form-errors');
-  await app.press('Add a PDF or photo');
+  await app.pressControl('Add a PDF or photo');
   await app.chooseFiles('Upload a PDF', {
     name: 'policy.pdf',
     mimeType: 'application/pdf',
@@ -91,13 +91,13 @@ export async function captureInsurance({ app, captureState, manager }) {
     buffer: await createPolicyPdf(),
   });
   await app.waitForText('Harbor policy.pdf');
-  await app.fill({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
+  await app.fillFields({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
   for (const label of ['Start date', 'Expiry date']) {
-    await app.press(label);
-    await app.press('Use this date');
+    await app.pressControl(label);
+    await app.pressControl('Use this date');
   }
   await captureState('policy-form-filled');
-  await app.press('Save policy');
-  await app.press('Policy saved');
+  await app.pressControl('Save policy');
+  await app.pressControl('Policy saved');
   await captureState('insurance-active');
 }

@@ -6,9 +6,9 @@ const LONG_NAME = 'Maria Guadalupe Fernández de la Cruz-Wojciechowski';
 
 async function captureMainScreens({ app, captureState }, state) {
   await captureState(`home-${state}`);
-  await app.press('Inbox');
+  await app.pressControl('Inbox');
   await captureState(`inbox-${state}`);
-  await app.press('Back');
+  await app.pressControl('Back');
   for (const tab of ['Requests', 'Pay', 'Documents', 'Account']) {
     await app.openTab(tab);
     await captureState(`${tab.toLowerCase()}-${state}`);
@@ -37,12 +37,12 @@ const OFFLINE_PATHS = {
 async function captureDetailScreens({ app, captureState }, paths, state) {
   for (const [name, [tab, ...controls]] of Object.entries(paths)) {
     await app.openTab(tab);
-    for (const control of controls) await app.press(control);
+    for (const control of controls) await app.pressControl(control);
     await captureState(
       `${name}-${state}`,
       name === 'request-detail' ? { scrollToText: /^Heating\/cooling ·/ } : {},
     );
-    for (let index = 0; index < controls.length; index += 1) await app.press('Back');
+    for (let index = 0; index < controls.length; index += 1) await app.pressControl('Back');
   }
 }
 
@@ -73,7 +73,7 @@ export async function captureFilledStates(scene) {
   const { app, captureState } = scene;
   await signInToHome(app, TEST_LOGINS.maya);
   await captureState('home-filled-end', { scrollToText: 'Get help now' });
-  await app.press(/Get help now/);
+  await app.pressControl(/Get help now/);
   await captureState('emergency');
   await app.page.reload();
   await app.waitForText('Renters insurance');
@@ -163,17 +163,17 @@ export async function captureLongText(scene) {
   await app.getControl('Inbox, 3 unread').waitFor();
   await captureMainScreens(scene, 'long-text');
   await app.openTab('Requests');
-  await app.press(title);
+  await app.pressControl(title);
   await app.waitForText(/^Please see/);
   await captureState('request-detail-long-text');
 }
 
-export async function captureOfflinePayer({ app, captureState }) {
+export async function captureOnlinePaymentsOff({ app, captureState }) {
   await signInToHome(app, TEST_LOGINS.sam);
   await captureState('home-no-online-payments');
-  await app.press('Renters insurance');
+  await app.pressControl('Renters insurance');
   await captureState('insurance-expired');
-  await app.press('Back');
+  await app.pressControl('Back');
   await app.openTab('Pay');
   await captureState('pay-no-online-payments');
 }

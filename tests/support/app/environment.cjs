@@ -13,15 +13,7 @@ module.exports = class AppEnvironment extends TestEnvironment {
     await super.setup();
     const { createManagerConsole } = require('../../../dev/manager/console.js');
     const { PROFILES } = require('../../../dev/profiles.js');
-    const { enableAutopay, enableTwoFactor } = require('../../../dev/seed/building.js');
-    const profile = PROFILES.test;
-    const manager = createManagerConsole(profile);
-    this.global.managerConsole = {
-      ...manager,
-      profile,
-      enableAutopay: (...parameters) => enableAutopay(manager, ...parameters),
-      enableTwoFactor: (...parameters) => enableTwoFactor(manager, ...parameters),
-    };
+    this.global.managerConsole = { ...createManagerConsole(PROFILES.test), profile: PROFILES.test };
   }
 
   async teardown() {

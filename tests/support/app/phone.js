@@ -55,3 +55,7 @@ export function subscribeToPhone(eventName, listener) {
 }
 
 resetPhone();
+
+export function createPickerResult(photoCount, size = { width: 3024, height: 4032 }) {
+  return { assets: Array.from({ length: photoCount }, () => ({ uri: addCacheFile(JSON.stringify(size)) })) };
+}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { quitApp } from './driver';
+import { quitApp } from './lifecycle';
 import { resetPhone, subscribeToPhone } from './phone';
 
 configure({ asyncUtilTimeout: 60_000 });

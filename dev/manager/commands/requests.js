@@ -1,0 +1,49 @@
+import { Argument } from 'commander';
+import { toMediaPath } from '../../../functions/domain/media.js';
+import { REQUEST_STAGES } from '../../../functions/domain/requests.js';
+import { getFunctionUrl } from '../../profiles.js';
+import { parseCount, parseTime } from '../arguments.js';
+import { findId, listTenancyRecords, sortByCreation } from '../lookups.js';
+
+export function addRequestCommands({ manager, profile, addCommand }) {
+  const findRequestId = (idPrefix) => findId(manager, 'maintenanceRequests', idPrefix);
+  const getDownloadUrl = (fileUrl) =>
+    `${getFunctionUrl(profile, 'fakeProviders')}/media?path=${toMediaPath(fileUrl)}`;
+
+  async function printThread(idPrefix) {
+    const requestId = await findRequestId(idPrefix);
+    const { title, description, photos } = await manager.readRecord(`maintenanceRequests/${requestId}`);
+    const messages = await manager.listRecords(`maintenanceRequests/${requestId}/messages`);
+    console.log([title, description, ...photos.map(({ fileUrl }) => getDownloadUrl(fileUrl))].join('\n'));
+    for (const { senderRole, body, photoUrl } of sortByCreation(messages)) {
+      console.log(`${senderRole}: ${body} ${photoUrl ? getDownloadUrl(photoUrl) : ''}`);
+    }
+    await manager.markThreadRead(requestId);
+  }
+
+  addCommand('requests <tenant>', 'list requests').action(async (tenantName) => {
+    const requests = await listTenancyRecords(manager, 'maintenanceRequests', tenantName);
+    console.table(requests, ['id', 'title', 'status', 'isUrgent']);
+  });
+
+  addCommand('thread <id>', 'print a request’s photos and messages, and mark them as seen').action(
+    printThread,
+  );
+
+  addCommand('advance <id>', 'move a request forward')
+    .addArgument(new Argument('<status>').choices(REQUEST_STAGES.slice(1)))
+    .option('--at <time>', 'visit time, required for scheduled', parseTime)
+    .action(async (idPrefix, status, { at }) => {
+      await manager.advanceRequest(await findRequestId(idPrefix), status, at?.getTime());
+    });
+
+  addCommand('message <id> <text...>', 'send a message in a request’s thread').action(
+    async (idPrefix, words) => {
+      await manager.sendMessage(await findRequestId(idPrefix), words.join(' '));
+    },
+  );
+
+  addCommand('fail-uploads', 'make the app’s next uploads fail; 0 clears it')
+    .argument('<count>', 'number of attempts that fail', parseCount)
+    .action(manager.mediaStore.failNextUploads);
+}

@@ -1,0 +1,61 @@
+import { expectNoText, expectText, fillFields, findControl, pressControl } from './controls';
+import { launchApp, waitForSync } from './lifecycle';
+import { manager } from './manager';
+import { createPickerResult, phone } from './phone';
+
+export async function submitSignIn({ email, password }) {
+  await pressControl('Sign in');
+  await fillFields({ Email: email, Password: password });
+  await pressControl('Sign in');
+}
+
+export async function waitForHome() {
+  await expectText('Your landlord', 'Renters insurance');
+  await waitForSync();
+}
+
+/** Launches the app and signs in as `tenant`, or as a new one. Resolves to the tenant once Home is live. */
+export async function openHome(tenant) {
+  const signedInTenant = tenant ?? (await manager.createTenant());
+  launchApp();
+  await submitSignIn(signedInTenant);
+  await waitForHome();
+  return signedInTenant;
+}
+
+export async function fillRequest({ title = 'Kitchen sink is leaking', photoCount = 0 } = {}) {
+  await pressControl('New request', 'Plumbing');
+  await fillFields({ Title: title, Description: 'Drips from the pipe whenever the tap runs.' });
+  if (photoCount === 0) return;
+  phone.pickerResult = createPickerResult(photoCount);
+  await pressControl('Add photos', 'Choose from library');
+  await expectText(`Photos · ${photoCount} of 6`);
+  await expectNoText('Add photos');
+}
+
+export async function sendRequest(options) {
+  await fillRequest(options);
+  await pressControl('Send request');
+  await findControl('Message your manager');
+}
+
+export async function sendMessage(text) {
+  await fillFields({ 'Message your manager': text });
+  await pressControl('Send message');
+  await expectText(text);
+}
+
+/** Signs in as a tenant who has one request, and opens its thread. */
+export async function openThread(requestFields) {
+  const tenant = await manager.createTenant();
+  const requestId = await manager.addRequest(tenant, requestFields);
+  await openHome(tenant);
+  await pressControl(
+    'Requests',
+    ...(requestFields?.status === 'resolved' ? [/^Closed/] : []),
+    'Kitchen sink is leaking',
+  );
+  await expectText(/^No messages yet/);
+  await waitForSync();
+  return { ...tenant, requestId };
+}
