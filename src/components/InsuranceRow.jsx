@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { useInsurancePolicy } from '../hooks/useHome';
 import { getInsuranceStatus } from '../utils/insuranceStatus';
 import { ListRow, RowGroup } from './ui';
 
-export function InsuranceRow() {
+export const InsuranceRow = memo(function InsuranceRow() {
   const navigation = useNavigation();
   const hasEnded = useTenancy().status === 'ended';
   const policy = useInsurancePolicy().data;
@@ -22,4 +23,4 @@ export function InsuranceRow() {
       />
     </RowGroup>
   );
-}
+});

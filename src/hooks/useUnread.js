@@ -1,39 +1,56 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useDevice, useServices, useTenancy, useTenantStores } from '../context/AppContext';
 import { getUnreadNotificationsQuery } from '../services/queries';
 
-/** Returns the ids of this home's unread notifications that match, joined so that the value is comparable. */
-function useUnreadIds(predicate) {
-  const { queries, uid } = useTenantStores();
-  const tenancy = useTenancy();
-  const { key } = getUnreadNotificationsQuery(uid);
-  return useStore(queries, ({ entries }) =>
-    (entries[key]?.data ?? [])
-      .filter((notification) =>
-        predicate ? notification.tenancyId === tenancy.id && predicate(notification) : true,
-      )
-      .map((notification) => notification.id)
-      .join('/'),
+const selectUnread = ({ entries }, uid) => entries[getUnreadNotificationsQuery(uid).key]?.data;
+
+function filterNotifications(notifications = [], tenancyId, predicate) {
+  return notifications.filter(
+    (notification) => notification.tenancyId === tenancyId && predicate(notification),
   );
 }
 
-const splitIds = (joinedIds) => (joinedIds ? joinedIds.split('/') : []);
+/** Counts the unread notifications of all the tenant's homes. */
+export function useTotalUnreadCount() {
+  const { queries, uid } = useTenantStores();
+  return useStore(queries, (state) => selectUnread(state, uid)?.length ?? 0);
+}
 
-/** Counts this home's unread notifications that match `predicate`, or all of the tenant's if it is omitted. */
-export const useUnreadCount = (predicate) => splitIds(useUnreadIds(predicate)).length;
+/** Counts this home's unread notifications that match `predicate`. */
+export function useUnreadCount(predicate) {
+  const { queries, uid } = useTenantStores();
+  const tenancyId = useTenancy().id;
+  return useStore(
+    queries,
+    (state) => filterNotifications(selectUnread(state, uid), tenancyId, predicate).length,
+  );
+}
 
-/** Marks matching notifications as read while their screen is focused and the app is in the foreground. */
+/**
+ * Marks this home's matching notifications as read while the screen is focused and the app is in the
+ * foreground. It subscribes outside rendering, so a notification does not render the screen again.
+ */
 export function useMarkRead(predicate) {
   const { database } = useServices();
-  const joinedIds = useUnreadIds(predicate);
+  const { queries, uid } = useTenantStores();
+  const tenancyId = useTenancy().id;
   const isFocused = useIsFocused();
   const isForeground = useDevice((state) => state.isForeground);
-  useEffect(() => {
+
+  const markRead = useEffectEvent((notifications) => {
+    const ids = filterNotifications(notifications, tenancyId, predicate).map(({ id }) => id);
     // A failed write leaves the notifications unread, and the next visit marks them.
-    if (isFocused && isForeground && joinedIds) {
-      Promise.allSettled([database.markNotificationsRead(splitIds(joinedIds))]);
-    }
-  }, [database, joinedIds, isFocused, isForeground]);
+    if (ids.length > 0) Promise.allSettled([database.markNotificationsRead(ids)]);
+  });
+
+  useEffect(() => {
+    if (!isFocused || !isForeground) return undefined;
+    markRead(selectUnread(queries.getState(), uid));
+    return queries.subscribe((state, previousState) => {
+      const notifications = selectUnread(state, uid);
+      if (notifications !== selectUnread(previousState, uid)) markRead(notifications);
+    });
+  }, [queries, uid, tenancyId, isFocused, isForeground]);
 }

@@ -25,14 +25,14 @@ import {
   useUnpaidCharges,
 } from '../../hooks/useHome';
 import { useOpenRequests } from '../../hooks/useRequests';
-import { useUnreadCount } from '../../hooks/useUnread';
+import { useTotalUnreadCount } from '../../hooks/useUnread';
 import { LandlordCard } from './LandlordCard';
 import { RentCard } from './RentCard';
 
 const MAX_REQUEST_CARDS = 2;
 
 function InboxButton({ onPress }) {
-  const unreadCount = useUnreadCount();
+  const unreadCount = useTotalUnreadCount();
   return (
     <HeaderButton
       icon="notifications-outline"

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Button, Card, Row, RowContent } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' };
 
-export function LandlordCard({ contact }) {
+export const LandlordCard = memo(function LandlordCard({ contact }) {
   const { callPhone, sendEmail } = useOpenUrl();
   const { name, phone, email, officeHours } = contact ?? {};
   const details = [phone, email, officeHours].filter(Boolean).join('\n');
@@ -43,4 +44,4 @@ export function LandlordCard({ contact }) {
       )}
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { BalanceCard } from '../../components/BalanceCard';
 import { PayButton } from '../../components/PayButton';
@@ -6,7 +7,7 @@ import { useToday } from '../../hooks/useClock';
 import { useStartPayment } from '../../hooks/useStartPayment';
 import { summarizeRent } from '../../utils/rentSummary';
 
-export function RentCard({ charges, latestRent, isOnlineEnabled }) {
+export const RentCard = memo(function RentCard({ charges, latestRent, isOnlineEnabled }) {
   const tenancy = useTenancy();
   const startPayment = useStartPayment();
   const { caption, amountCents, badge, notes, dueCharges } = summarizeRent({
@@ -25,4 +26,4 @@ export function RentCard({ charges, latestRent, isOnlineEnabled }) {
       {isOnlineEnabled && dueCharges.length > 0 && <PayButton charges={dueCharges} onPress={startPayment} />}
     </BalanceCard>
   );
-}
+});

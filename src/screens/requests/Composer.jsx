@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ import { useDraftAttachments } from '../../hooks/useDraft';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { DraftPhoto } from './DraftPhoto';
 
-export function Composer({ requestId }) {
+export const Composer = memo(function Composer({ requestId }) {
   const colors = useColors();
   const styles = useStyles(buildStyles);
   const { haptics } = useServices();
@@ -85,7 +85,7 @@ export function Composer({ requestId }) {
       />
     </Field>
   );
-}
+});
 
 const buildStyles = (colors) => ({
   row: { alignItems: 'flex-end' },

@@ -10,6 +10,7 @@ import { useMarkRead } from '../../hooks/useUnread';
 import { getDocumentQuery } from '../../services/queries';
 import { describeRequestStatus, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
+import { RequestSummary } from './RequestSummary';
 import { Thread } from './Thread';
 
 function ShareRecordButton({ request }) {
@@ -60,7 +61,7 @@ export default function RequestDetailScreen({ route }) {
       action={!request.isQueued && <ShareRecordButton request={request} />}
       footer={isActive && <Composer requestId={requestId} />}
     >
-      <Thread request={request} requestResult={result} />
+      <Thread request={request} summary={<RequestSummary request={request} result={result} />} />
     </ScreenFrame>
   );
 }

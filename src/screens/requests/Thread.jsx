@@ -1,6 +1,4 @@
 import { useMemo } from 'react';
-import { NotificationBanner } from '../../components/NotificationBanner';
-import { StaleBanner } from '../../components/QueryStates';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -8,9 +6,6 @@ import { usePagedQuery } from '../../hooks/useQuery';
 import { useOutboxItems } from '../../hooks/useRequests';
 import { getMessagesQuery } from '../../services/queries';
 import { buildThreadRows } from '../../utils/threadRows';
-import { DescriptionCard } from './DescriptionCard';
-import { QueuedRequestCard } from './QueuedRequestCard';
-import { StatusCard } from './StatusCard';
 import { ThreadRow } from './ThreadRow';
 import { useFollowNewestRow } from './useFollowNewestRow';
 import { useReadReceipts } from './useReadReceipts';
@@ -40,7 +35,8 @@ function ThreadPlaceholder({ result }) {
   );
 }
 
-export function Thread({ request, requestResult }) {
+/** `summary` scrolls above the messages. It is an element, so a new message does not render it again. */
+export function Thread({ request, summary }) {
   const isOffline = useIsOffline();
   // The rules read the parent request, so its messages cannot be watched until it is on the server.
   const result = usePagedQuery(getMessagesQuery(request.id), { isWatched: !request.isQueued });
@@ -59,12 +55,7 @@ export function Thread({ request, requestResult }) {
       maintainVisibleContentPosition={KEEP_POSITION}
       header={
         <>
-          {!request.isQueued && <StaleBanner result={requestResult} />}
-          {request.isQueued ? <QueuedRequestCard request={request} /> : <StatusCard request={request} />}
-          <DescriptionCard request={request} />
-          {request.status === 'reported' && (
-            <NotificationBanner reason="Know the moment your manager replies or books a visit." />
-          )}
+          {summary}
           {result.hasMore && (
             <Button
               label="Show earlier messages"
