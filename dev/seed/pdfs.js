@@ -1,4 +1,5 @@
 import { PDFDocument, StandardFonts } from 'pdf-lib';
+import sharp from 'sharp';
 
 /** Each of `pages` is a list of `[heading, paragraph]` sections. */
 async function createPdf(title, pages) {
@@ -47,6 +48,20 @@ export const createLeasePdf = () =>
     ],
     [['6. Insurance', 'The tenant keeps a renters insurance policy in force for the whole tenancy.']],
   ]);
+
+/** Creates a PDF with one full-page photograph of noise, about 0.7 MB, on each page. */
+export async function createScannedPdf(pageCount) {
+  const pdf = await PDFDocument.create();
+  const noise = { type: 'gaussian', mean: 200, sigma: 12 };
+  const jpeg = await sharp({ create: { width: 1700, height: 2200, channels: 3, noise } })
+    .jpeg({ quality: 65 })
+    .toBuffer();
+  for (let index = 0; index < pageCount; index += 1) {
+    const page = pdf.addPage();
+    page.drawImage(await pdf.embedJpg(Uint8Array.from(jpeg)), page.getSize());
+  }
+  return Buffer.from(await pdf.save());
+}
 
 export const createNoticePdf = () =>
   createPdf('Boiler inspection', [

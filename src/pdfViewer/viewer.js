@@ -12,10 +12,20 @@ const container = document.querySelector('main');
 const chunks = [];
 let pdf = null;
 let reportedPageNumber = null;
+let renderQueue = Promise.resolve();
 
 const postToApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
-const decodeBase64 = (base64) => Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+
 const getPageNumber = (element) => Number(element.dataset.pageNumber);
+const isNearViewport = (element) => element.dataset.isNear === 'true';
+
+// A loop, because Uint8Array.from with a callback is many times slower on a large file.
+function decodeBase64(base64) {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
 
 /** Serves pdf.js its image decoders from the page, which has no network. */
 class InlineDataFactory {
@@ -40,13 +50,20 @@ async function renderPage(element) {
     height: viewport.height,
   });
   await page.render({ canvas, viewport }).promise;
+  if (isNearViewport(element)) element.replaceChildren(canvas);
   // A screen reader reads the canvas's fallback content.
   canvas.textContent = (await page.getTextContent()).items.map((item) => item.str).join(' ');
-  if (element.dataset.isNear === 'true') element.replaceChildren(canvas);
+  // Releases the page's decoded images, which pdf.js would otherwise keep.
+  page.cleanup();
 }
 
 function reportError(error) {
   postToApp({ type: 'error', reason: error.name === 'PasswordException' ? 'password' : 'damaged' });
+}
+
+/** pdf.js shares one thread here, so pages render in turn: the first appears sooner, and one scrolled past is skipped. */
+function enqueueRender(element) {
+  renderQueue = renderQueue.then(() => isNearViewport(element) && renderPage(element)).catch(reportError);
 }
 
 // Only pages near the screen keep a canvas, so memory does not grow with the page count.
@@ -54,7 +71,7 @@ const renderObserver = new IntersectionObserver(
   (entries) => {
     for (const { target, isIntersecting } of entries) {
       target.dataset.isNear = isIntersecting;
-      if (isIntersecting) renderPage(target).catch(reportError);
+      if (isIntersecting) enqueueRender(target);
       else target.replaceChildren();
     }
   },
@@ -95,9 +112,7 @@ function applyZoom(zoom) {
   const scrollFraction = scrollY / document.documentElement.scrollHeight;
   container.style.width = `${zoom * 100}%`;
   scrollTo((container.clientWidth - innerWidth) / 2, scrollFraction * document.documentElement.scrollHeight);
-  for (const element of container.querySelectorAll('[data-is-near="true"]')) {
-    renderPage(element).catch(reportError);
-  }
+  [...container.children].filter(isNearViewport).forEach(enqueueRender);
 }
 
 function handleMessage({ data }) {

@@ -36,11 +36,13 @@ async function fillPolicy({ fileName = 'policy.pdf', daysLeft = 200 } = {}) {
   await chooseDate('Expiry date', addDays(new Date(), daysLeft));
 }
 
+/** Resolves once the document has downloaded. */
 async function openSharedDocument(fields) {
   const tenant = await manager.createTenant();
   await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES, ...fields });
   await openHome(tenant);
   await pressControl('Documents', /^Lease, .*New$/);
+  await findControl('Share');
 }
 
 const waitForSharedFile = () => waitUntil('a shared file', () => phone.sharedFiles[0]);
@@ -101,18 +103,25 @@ describe('insurance', () => {
 describe('viewer', () => {
   test('opening a shared document clears its New mark', async () => {
     await openSharedDocument();
-    await findNativeView('WebView');
     await pressControl('Back');
     await expectNoText('New');
   });
 
   test('an opened document opens again offline', async () => {
     await openSharedDocument();
-    await findNativeView('WebView');
     setConnected(false);
     await restartApp();
     await pressControl('Documents', 'Lease');
+    expect(await findControl('Share')).toBeOnTheScreen();
     expect(await findNativeView('WebView')).toBeTruthy();
+  });
+
+  test('the PDF viewer starts before the download has finished', async () => {
+    await manager.shareDocument(await openHome(), { title: 'Lease', bytes: PDF_BYTES });
+    phone.stalledRequests = /fakeProviders\/media/;
+    await pressControl('Documents', 'Lease');
+    await findNativeView('WebView');
+    expect(screen.getByLabelText('Downloading')).toBeOnTheScreen();
   });
 
   test('the WebView refuses to navigate', async () => {

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
   Button,
+  Column,
   EmptyView,
   HeaderButton,
   ProgressBar,
@@ -13,10 +14,12 @@ import {
 } from '../../components/ui';
 import { ZoomableImage } from '../../components/ZoomableImage';
 import { useTenantStores } from '../../context/AppContext';
+import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getDocumentQuery } from '../../services/queries';
+import { SPACING } from '../../theme/tokens';
 import { isNewDocument } from '../../utils/documentPresentation';
 import { IsolatedWebView } from './IsolatedWebView';
 import { PdfView } from './PdfView';
@@ -40,6 +43,16 @@ function describeDownloadError(error, isOffline) {
     };
   }
   return { title: 'This didn’t download', message: 'Check your connection and try again.' };
+}
+
+/** Covers the viewer that is starting behind it. */
+function DownloadProgress({ fraction }) {
+  return (
+    <Column style={[StyleSheet.absoluteFill, { padding: SPACING.lg, backgroundColor: useColors().page }]}>
+      <ProgressBar label="Downloading" fraction={fraction} />
+      <Skeleton shapes={['page']} />
+    </Column>
+  );
 }
 
 function DocumentView({ document }) {
@@ -70,15 +83,8 @@ function DocumentView({ document }) {
       </Screen>
     );
   }
-  if (!content) {
-    return (
-      <Screen {...headerProps}>
-        <ProgressBar label="Downloading" fraction={progress} />
-        <Skeleton shapes={['page']} />
-      </Screen>
-    );
-  }
-  const problem = DISPLAY_PROBLEMS[renderProblem ?? content.type];
+  const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
+  const problem = content && DISPLAY_PROBLEMS[renderProblem ?? contentType];
   if (problem) {
     return (
       <Screen
@@ -100,21 +106,24 @@ function DocumentView({ document }) {
     <ScreenFrame
       {...headerProps}
       action={
-        <HeaderButton
-          icon="share-outline"
-          label="Share"
-          isBusy={shareAction.isPending}
-          onPress={shareAction.run}
-        />
+        content && (
+          <HeaderButton
+            icon="share-outline"
+            label="Share"
+            isBusy={shareAction.isPending}
+            onPress={shareAction.run}
+          />
+        )
       }
     >
-      {content.type === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
-      {content.type === 'pdf' && <PdfView {...content} title={title} onError={setRenderProblem} />}
-      {content.type === 'image' && (
+      {contentType === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
+      {contentType === 'pdf' && <PdfView base64={content?.base64} title={title} onError={setRenderProblem} />}
+      {contentType === 'image' && (
         <View style={{ flex: 1 }}>
           <ZoomableImage uri={content.uri} label={title} onError={() => setRenderProblem('damaged')} />
         </View>
       )}
+      {!content && <DownloadProgress fraction={progress} />}
     </ScreenFrame>
   );
 }

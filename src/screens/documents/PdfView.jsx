@@ -1,8 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text } from '../../components/ui';
+import { useServices } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { SPACING } from '../../theme/tokens';
 import { IsolatedWebView } from './IsolatedWebView';
 
@@ -10,39 +12,61 @@ const ZOOM_LEVELS = [1, 1.5, 2, 3];
 // A multiple of 4, so that each chunk is valid base64 by itself.
 const CHUNK_LENGTH = 512 * 1024;
 
-/** Drives the bundled pdf.js page. `onError` receives `password` or `damaged`. */
-export function PdfView({ viewerPage, base64, title, onError }) {
+const postMessage = (webView, message) => webView.postMessage(JSON.stringify(message));
+
+function sendDocument(webView, base64) {
+  for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
+    postMessage(webView, { type: 'chunk', base64: base64.slice(offset, offset + CHUNK_LENGTH) });
+  }
+  postMessage(webView, { type: 'open' });
+}
+
+/**
+ * Drives the bundled pdf.js page, which starts while `base64` is still undefined and downloading.
+ * `onError` receives `password`, `damaged` or `unsupported`.
+ */
+export function PdfView({ base64, title, onError }) {
+  const viewerPage = useAsyncValue('viewer-page', useServices().loadPdfViewerPage);
   const styles = useStyles(buildStyles);
   const webViewRef = useRef(null);
   const [position, setPosition] = useState(null);
   const [zoomIndex, setZoomIndex] = useState(0);
-  const postMessage = (message) => webViewRef.current.postMessage(JSON.stringify(message));
+  // A WebView that reloads reports `ready` again, and needs the document again.
+  const [readyCount, setReadyCount] = useState(0);
+
+  useEffect(() => {
+    if (readyCount > 0 && base64) sendDocument(webViewRef.current, base64);
+  }, [readyCount, base64]);
+
+  useEffect(() => {
+    if (viewerPage.error) onError('unsupported');
+  }, [viewerPage.error, onError]);
 
   function handleMessage({ nativeEvent }) {
     const message = JSON.parse(nativeEvent.data);
     if (message.type === 'position') setPosition(message);
     if (message.type === 'error') onError(message.reason);
-    if (message.type !== 'ready') return;
-    for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
-      postMessage({ type: 'chunk', base64: base64.slice(offset, offset + CHUNK_LENGTH) });
-    }
-    postMessage({ type: 'open' });
+    if (message.type === 'ready') setReadyCount((count) => count + 1);
   }
 
   function selectZoom(index) {
     setZoomIndex(index);
-    postMessage({ type: 'zoom', zoom: ZOOM_LEVELS[index] });
+    postMessage(webViewRef.current, { type: 'zoom', zoom: ZOOM_LEVELS[index] });
   }
 
   return (
-    <View style={styles.container}>
-      <IsolatedWebView
-        ref={webViewRef}
-        aria-label={title}
-        html={viewerPage}
-        javaScriptEnabled
-        onMessage={handleMessage}
-      />
+    <View aria-hidden={!base64} style={styles.container}>
+      <View style={styles.container}>
+        {viewerPage.value && (
+          <IsolatedWebView
+            ref={webViewRef}
+            aria-label={title}
+            html={viewerPage.value}
+            javaScriptEnabled
+            onMessage={handleMessage}
+          />
+        )}
+      </View>
       <Row isSpread style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + SPACING.xs }]}>
         <IconButton
           icon="remove"

@@ -9,7 +9,7 @@ const MAX_VIEWABLE_PDF_BYTES = 40 * 1024 * 1024;
 
 /** Downloads a document once and reads it for display. `value.type` is `receipt`, `pdf`, `image` or a problem. */
 export function useDocumentContent(document) {
-  const { files, loadPdfViewerPage } = useServices();
+  const { files } = useServices();
   const { userFiles } = useTenantStores();
   const isOffline = useIsOffline();
   const [progress, setProgress] = useState(0);
@@ -25,8 +25,7 @@ export function useDocumentContent(document) {
     }
     if (detectedMimeType !== 'application/pdf') return { ...file, type: 'image' };
     if (byteCount > MAX_VIEWABLE_PDF_BYTES) return { ...file, type: 'too-large' };
-    const [viewerPage, base64] = await Promise.all([loadPdfViewerPage(), files.readBase64(uri)]);
-    return { ...file, type: 'pdf', viewerPage, base64 };
+    return { ...file, type: 'pdf', base64: await files.readBase64(uri) };
   }
 
   return { ...useAsyncValue(document.fileUrl, loadContent), progress, isOffline };
