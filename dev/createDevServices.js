@@ -1,5 +1,6 @@
 import { browserLocalPersistence, connectAuthEmulator, getReactNativePersistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackendServices } from '../src/services/backend';
 import { createFirebase } from '../src/services/firebase';
@@ -22,13 +23,13 @@ export function createDevServices({ profile, host, deviceServices, appName }) {
   const firebase = createFirebase({ config: { projectId, apiKey: 'emulator' }, persistence, appName });
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFirestoreLiteEmulator(firebase.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
   const providerClient = createProviderClient(getFunctionUrl(profile, 'fakeProviders', host));
   return {
     ...createBackendServices(firebase),
     ...deviceServices,
-    firebase,
     crashReporter: consoleCrashReporter,
     mediaStore: createFakeMediaStore(providerClient, deviceServices),
     paymentGateway: createFakePaymentGateway(providerClient),

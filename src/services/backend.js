@@ -1,12 +1,14 @@
 import { createAuthentication } from './authentication';
 import { callFunction } from './callables';
 import { createDatabase } from './database';
+import { readHistory } from './history';
 
-/** Returns the three services that talk to Firebase. */
-export function createBackendServices({ auth, firestore, functions }) {
+/** Returns the services that talk to Firebase. */
+export function createBackendServices({ auth, firestore, firestoreLite, functions }) {
   return {
     authentication: createAuthentication(auth),
     database: createDatabase(firestore),
+    readHistory: (query) => readHistory(firestoreLite, query),
     callFunction: (name, input) => callFunction(functions, name, input),
   };
 }

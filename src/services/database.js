@@ -1,20 +1,5 @@
-import {
-  collection,
-  disableNetwork,
-  doc,
-  enableNetwork,
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query as createFirestoreQuery,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-  writeBatch,
-} from 'firebase/firestore';
+import * as sdk from 'firebase/firestore';
+import { buildListQuery } from './listQuery';
 import { parseRecord } from './records';
 import { applyTimeout } from './timeout';
 
@@ -34,25 +19,20 @@ function toResult({ collectionName, documentId }, snapshot) {
 
 export function createDatabase(firestore) {
   function toReference(query) {
-    if (query.documentId) return doc(firestore, query.collectionName, query.documentId);
-    return createFirestoreQuery(
-      collection(firestore, query.path),
-      ...query.filters.map((filter) => where(...filter)),
-      ...(query.order ? [orderBy(...query.order)] : []),
-      ...(query.limit ? [limit(query.limit)] : []),
-    );
+    if (query.documentId) return sdk.doc(firestore, query.collectionName, query.documentId);
+    return buildListQuery(sdk, firestore, query);
   }
 
-  const isOnServer = async (reference) => isConfirmed(await applyTimeout(getDocFromServer(reference)));
+  const isOnServer = async (reference) => isConfirmed(await applyTimeout(sdk.getDocFromServer(reference)));
 
   /** Creates the document unless an earlier attempt did. Resolves only after the server has it. */
   async function createOnce(path, data) {
-    const reference = doc(firestore, path);
+    const reference = sdk.doc(firestore, path);
     // This read fails fast when the server is unreachable. A write would wait in the SDK's queue instead,
     // where discarding the outbox item could not stop it.
     if (await isOnServer(reference)) return;
     try {
-      await applyTimeout(setDoc(reference, { ...data, createdAt: serverTimestamp() }));
+      await applyTimeout(sdk.setDoc(reference, { ...data, createdAt: sdk.serverTimestamp() }));
     } catch (error) {
       // The rules deny a second create, so a denial can mean that an earlier attempt has just arrived.
       if (error.code !== 'permission-denied' || !(await isOnServer(reference))) throw error;
@@ -61,20 +41,16 @@ export function createDatabase(firestore) {
 
   return {
     /** On React Native the SDK cannot see connectivity, and would wait out a backoff of up to a minute. */
-    setOnline: (isOnline) => (isOnline ? enableNetwork(firestore) : disableNetwork(firestore)),
+    setOnline: (isOnline) => (isOnline ? sdk.enableNetwork(firestore) : sdk.disableNetwork(firestore)),
 
     /** Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable`, never `onData`. */
     watchQuery: (query, { onData, onUnreachable, onError }) =>
-      onSnapshot(
+      sdk.onSnapshot(
         toReference(query),
         { includeMetadataChanges: true },
         (snapshot) => (snapshot.metadata.fromCache ? onUnreachable() : onData(toResult(query, snapshot))),
         onError,
       ),
-
-    /** Reads every result of a list query from the server, whatever its page size. */
-    readAll: async (query) =>
-      toResult(query, await applyTimeout(getDocsFromServer(toReference({ ...query, limit: null })))),
 
     createRequest: (id, fields) =>
       createOnce(`maintenanceRequests/${id}`, {
@@ -82,7 +58,7 @@ export function createDatabase(firestore) {
         clientDraftId: id,
         status: 'reported',
         scheduledFor: null,
-        updatedAt: serverTimestamp(),
+        updatedAt: sdk.serverTimestamp(),
       }),
 
     createMessage: (id, fields) =>
@@ -92,11 +68,13 @@ export function createDatabase(firestore) {
         readAt: null,
       }),
 
-    updateProfile: (uid, changes) => applyTimeout(updateDoc(doc(firestore, 'tenants', uid), changes)),
+    updateProfile: (uid, changes) => applyTimeout(sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), changes)),
 
     markNotificationsRead(ids) {
-      const batch = writeBatch(firestore);
-      for (const id of ids) batch.update(doc(firestore, 'notifications', id), { readAt: serverTimestamp() });
+      const batch = sdk.writeBatch(firestore);
+      for (const id of ids) {
+        batch.update(sdk.doc(firestore, 'notifications', id), { readAt: sdk.serverTimestamp() });
+      }
       return batch.commit();
     },
   };

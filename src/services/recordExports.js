@@ -6,7 +6,7 @@ import { describeCategory } from '../utils/requestPresentation';
 import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
 /** Builds the tenant's records from the full history on the server, and shares them as PDF. */
-export function createRecordExports({ database, files, getCurrentTime }, userFiles) {
+export function createRecordExports({ readHistory, files, getCurrentTime }, userFiles) {
   /** Resolves to null for a photo that cannot be retrieved; the record then says so in its place. */
   async function readPhotoDataUri(fileUrl) {
     try {
@@ -19,7 +19,7 @@ export function createRecordExports({ database, files, getCurrentTime }, userFil
 
   return {
     async shareRepairRecord({ request, parties }) {
-      const messages = (await database.readAll(getMessagesQuery(request.id))).reverse();
+      const messages = (await readHistory(getMessagesQuery(request.id))).reverse();
       const fileUrls = [
         ...request.photos.map((photo) => photo.fileUrl),
         ...messages.map((message) => message.photoUrl),
@@ -40,8 +40,8 @@ export function createRecordExports({ database, files, getCurrentTime }, userFil
 
     async shareRentStatement({ tenancy, year, parties }) {
       const [charges, payments] = await Promise.all([
-        database.readAll(getAllChargesQuery(tenancy.id)),
-        database.readAll(getPaymentsQuery(tenancy.id)),
+        readHistory(getAllChargesQuery(tenancy.id)),
+        readHistory(getPaymentsQuery(tenancy.id)),
       ]);
       const today = toCalendarDate(getCurrentTime());
       const html = renderRentStatement({

@@ -173,6 +173,13 @@ describe('records', () => {
     });
   });
 
+  test('a record that cannot be read from the server says so', async () => {
+    await openThread();
+    phone.blockedRequests = /runQuery/;
+    await pressControl('Share repair record');
+    await expectText(/^We couldn’t reach Porchlight/);
+  });
+
   test('the repair record holds the description and the thread', async () => {
     const { requestId } = await openThread();
     await manager.sendMessage(requestId, 'Use <no> tools & wait');

@@ -1,6 +1,7 @@
 import { getApp } from 'firebase/app';
 import { getAuth, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST } from '../../dev/profiles';
 import { FUNCTIONS_REGION } from '../../functions/domain/region';
@@ -23,6 +24,7 @@ async function openProductionHome(overrideServices = () => ({})) {
   });
   connectAuthEmulator(getAuth(), `http://${LOOPBACK_HOST}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(getFirestore(), LOOPBACK_HOST, ports.firestore);
+  liteSdk.connectFirestoreEmulator(liteSdk.getFirestore(), LOOPBACK_HOST, ports.firestore);
   connectFunctionsEmulator(getFunctions(getApp(), FUNCTIONS_REGION), LOOPBACK_HOST, ports.functions);
   const tenant = await manager.createTenant();
   launchApp({ ...services, ...overrideServices(services) });

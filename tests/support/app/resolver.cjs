@@ -1,7 +1,7 @@
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 
 // Without the `node` condition these resolve to the builds that a phone runs.
-const NATIVE_PACKAGES = /^@firebase\/(auth|firestore)$/;
+const NATIVE_PACKAGES = /^@firebase\/(auth|firestore|firestore\/lite)$/;
 
 module.exports = (request, options) =>
   resolveReactNative(request, {

@@ -1,0 +1,18 @@
+import * as liteSdk from 'firebase/firestore/lite';
+import { AppError } from '../../functions/domain/errors';
+import { buildListQuery } from './listQuery';
+import { parseRecord } from './records';
+import { applyTimeout } from './timeout';
+
+/**
+ * Reads every result of a list query from the server, whatever its page size. It uses Firestore Lite, because
+ * the full SDK indexes each result in its local store and blocks the JavaScript thread on a long history.
+ */
+export async function readHistory(firestoreLite, query) {
+  const reference = buildListQuery(liteSdk, firestoreLite, { ...query, limit: null });
+  const { docs } = await applyTimeout(liteSdk.getDocs(reference)).catch((error) => {
+    // Lite reports a request that got no HTTP response as `unknown`.
+    throw error.code === 'unknown' ? new AppError('unavailable', error.message) : error;
+  });
+  return docs.map((snapshot) => parseRecord(query.collectionName, { ...snapshot.data(), id: snapshot.id }));
+}
