@@ -49,7 +49,7 @@ export const createLeasePdf = () =>
     [['6. Insurance', 'The tenant keeps a renters insurance policy in force for the whole tenancy.']],
   ]);
 
-/** Creates a PDF with one full-page photograph of noise, about 0.7 MB, on each page. */
+/** Creates a PDF with one full-page JPEG of noise, about 0.35 MB, on each page. */
 export async function createScannedPdf(pageCount) {
   const pdf = await PDFDocument.create();
   const noise = { type: 'gaussian', mean: 200, sigma: 12 };
