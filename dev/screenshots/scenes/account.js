@@ -58,7 +58,7 @@ export async function captureHomes({ app, captureState }) {
   await app.fillFields({ '6-digit code': '418' });
   await captureState('code-step');
   await app.fillFields({ '6-digit code': new TOTP({ secret: TEST_TOTP_SECRET }).generate() });
-  await app.waitForText('21 days left');
+  await app.waitForText(/^\d+ days left$/);
   await captureState('home-autopay');
   await app.openTab('Account');
   await app.pressControl('Your homes');

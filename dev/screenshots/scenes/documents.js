@@ -46,7 +46,7 @@ export async function captureViewerProblems({ app, captureState, manager }) {
   const tenant = await manager.createTenant();
   await manager.shareDocument(tenant, { title: 'Move-in photo', bytes: await drawPhoto('radiator') });
   await manager.shareDocument(tenant, { title: 'House rules', bytes: Buffer.from('%PDF-1.7 truncated') });
-  await manager.shareDocument(tenant, { title: 'Parking plan', bytes: Buffer.from('spreadsheet') });
+  await manager.shareDocument(tenant, { title: 'Parking plan', bytes: await createPolicyPdf() });
   await app.signIn(tenant);
   await app.openTab('Documents');
   await app.pressControl('Move-in photo');

@@ -1,14 +1,21 @@
+import { ScrollView } from 'react-native';
 import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A single choice among `options`, each `{ value, label }`. */
+/** A single choice among `options`, each `{ value, label }`. They scroll in one row, or wrap if `isGrid`. */
 export function Chips({ label, options, value, onChange, isGrid = false }) {
   const styles = useStyles(buildStyles);
-  return (
-    <Row role="radiogroup" aria-label={label} gap="sm" isWrapping style={isGrid && styles.grid}>
+  const group = (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="sm"
+      isWrapping={isGrid}
+      style={isGrid ? styles.grid : styles.row}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,6 +35,17 @@ export function Chips({ label, options, value, onChange, isGrid = false }) {
       })}
     </Row>
   );
+  if (isGrid) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      {group}
+    </ScrollView>
+  );
 }
 
 const buildStyles = (colors) => ({
@@ -40,6 +58,9 @@ const buildStyles = (colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // The row scrolls to the screen's edges, past its parent's padding.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  row: { paddingHorizontal: SPACING.lg },
   grid: { justifyContent: 'center' },
   gridChip: { width: SIZES.touchTarget, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -113,5 +113,5 @@ const buildStyles = (colors) => ({
     backgroundColor: colors.border,
   },
   reached: { backgroundColor: colors.accent },
-  date: { fontWeight: '400', textAlign: 'center' },
+  date: { paddingHorizontal: SPACING.xs, fontWeight: '400', textAlign: 'center' },
 });
