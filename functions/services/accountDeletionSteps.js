@@ -1,6 +1,6 @@
 import { getMediaPrefix } from '../domain/media.js';
 import { getDeviceTokensQuery } from './deviceTokens.js';
-import { processQuery, readDocument } from './firestore.js';
+import { deleteResults, processQuery, readDocument, updateResults } from './firestore.js';
 import { getPaymentMethodsQuery } from './paymentMethods.js';
 
 const ANONYMOUS_SENDER_ID = 'deleted';
@@ -13,10 +13,6 @@ async function ignoreErrorCode(code, promise) {
   }
 }
 
-function deleteQuery(firestore, collectionName, query) {
-  return processQuery(query, ({ id }) => firestore.doc(`${collectionName}/${id}`).delete());
-}
-
 function processTenancies(firestore, uid, processTenancy) {
   return processQuery(firestore.collection('tenancies').where('tenantId', '==', uid), processTenancy);
 }
@@ -27,12 +23,8 @@ function deleteAuthUser({ auth }, uid) {
 }
 
 async function deletePrivateRecords({ firestore }, uid) {
-  await deleteQuery(firestore, 'deviceTokens', getDeviceTokensQuery(firestore, uid));
-  await deleteQuery(
-    firestore,
-    'notifications',
-    firestore.collection('notifications').where('tenantId', '==', uid),
-  );
+  await deleteResults(getDeviceTokensQuery(firestore, uid));
+  await deleteResults(firestore.collection('notifications').where('tenantId', '==', uid));
   await firestore.doc(`twoFactorSecrets/${uid}`).delete();
 }
 
@@ -50,7 +42,7 @@ function deleteInsuranceRecords({ firestore }, uid) {
       .collection('documents')
       .where('tenancyId', '==', tenancy.id)
       .where('kind', '==', 'insurance');
-    await deleteQuery(firestore, 'documents', query);
+    await deleteResults(query);
   });
 }
 
@@ -58,9 +50,10 @@ function anonymizeRequests({ firestore }, uid) {
   const requests = firestore.collection('maintenanceRequests');
   const anonymizeRequest = async (request) => {
     const messages = requests.doc(request.id).collection('messages');
-    await processQuery(messages.where('senderId', '==', uid), ({ id }) =>
-      messages.doc(id).update({ senderId: ANONYMOUS_SENDER_ID, photoUrl: null }),
-    );
+    await updateResults(messages.where('senderId', '==', uid), {
+      senderId: ANONYMOUS_SENDER_ID,
+      photoUrl: null,
+    });
     await requests.doc(request.id).update({ photos: [] });
   };
   return processTenancies(firestore, uid, (tenancy) =>
@@ -69,9 +62,7 @@ function anonymizeRequests({ firestore }, uid) {
 }
 
 async function anonymizeProfile({ firestore, getCurrentTime }, uid) {
-  await processQuery(firestore.collection('invites').where('usedByTenantId', '==', uid), ({ id }) =>
-    firestore.doc(`invites/${id}`).update({ email: '' }),
-  );
+  await updateResults(firestore.collection('invites').where('usedByTenantId', '==', uid), { email: '' });
   const reference = firestore.doc(`tenants/${uid}`);
   if (!(await readDocument(reference))) return;
   await reference.update({

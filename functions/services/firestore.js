@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-// A page's records are processed concurrently.
+// A page's records are processed concurrently, or written as one batch.
 const PAGE_SIZE = 200;
 
 export const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
@@ -37,6 +37,18 @@ async function* readPages(query) {
     page = (await query.startAfter(page.at(-1)).limit(PAGE_SIZE).get()).docs;
   }
 }
+
+async function writeInBatches(query, addWrite) {
+  for await (const page of readPages(query)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) addWrite(batch, ref);
+    await batch.commit();
+  }
+}
+
+export const updateResults = (query, changes) =>
+  writeInBatches(query, (batch, reference) => batch.update(reference, changes));
+export const deleteResults = (query) => writeInBatches(query, (batch, reference) => batch.delete(reference));
 
 /** Calls `processRecord` for every result. A failure does not stop the others; it is logged and rethrown at the end. */
 export async function processQuery(query, processRecord) {

@@ -1,6 +1,6 @@
 import { AppError } from '../domain/errors.js';
 import { isTransitionAllowed } from '../domain/requests.js';
-import { processQuery, readDocument } from './firestore.js';
+import { readDocument, updateResults } from './firestore.js';
 import { readHome } from './homes.js';
 
 /** Returns the request's reference if the caller is its tenant or a manager of its property. */
@@ -37,7 +37,6 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
 export async function markThreadRead(context, caller, { requestId }) {
   const messages = (await authorizeRequest(context, caller, requestId)).collection('messages');
   const senderRole = caller.role === 'tenant' ? 'manager' : 'tenant';
-  await processQuery(messages.where('senderRole', '==', senderRole).where('readAt', '==', null), (message) =>
-    messages.doc(message.id).update({ readAt: context.getCurrentTime() }),
-  );
+  const unreadMessages = messages.where('senderRole', '==', senderRole).where('readAt', '==', null);
+  await updateResults(unreadMessages, { readAt: context.getCurrentTime() });
 }

@@ -39,6 +39,18 @@ describe('after deletion', () => {
   });
 });
 
+test('deletion anonymizes more messages than one batch holds', async () => {
+  const tenant = await backend.createTenant();
+  const requestId = await backend.addRequest(tenant);
+  const sendMessage = () =>
+    backend.sendMessage(requestId, 'Hello', { senderRole: 'tenant', senderId: tenant.uid });
+  await Promise.all(Array.from({ length: 201 }, sendMessage));
+  await deleteAccount(backend, tenant);
+  expect(
+    await backend.listRecords(`maintenanceRequests/${requestId}/messages`, { senderId: 'deleted' }),
+  ).toHaveLength(201);
+});
+
 test('the token of a deleted user who had no home cannot redeem an invite', async () => {
   const user = await backend.createUser();
   await deleteAccount(backend, user);
