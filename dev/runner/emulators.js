@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { getMediaDirectory } from '../fakes/server/providers.js';
 import { LOOPBACK_HOST } from '../profiles.js';
-import { requireFreePort, requireProgram } from './prerequisites.js';
+import { requireFreePort, requireProgram, waitForFreePort } from './prerequisites.js';
 import { ROOT_DIRECTORY, SetupError, startProcess, stopProcessTree } from './processes.js';
 
 /** The CLI reads hosts and ports only from a file, which must sit above the sources that it names. */
@@ -56,7 +56,11 @@ export async function startEmulators(profile, addCleanup, { host = LOOPBACK_HOST
     detached: true,
     env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
   });
-  addCleanup(() => stopProcessTree(child));
+  addCleanup(async () => {
+    await stopProcessTree(child);
+    // The Firestore emulator's JVM holds its ports for a moment after the CLI has exited.
+    await Promise.all([profile.ports.firestore, profile.ports.websocket].map(waitForFreePort));
+  });
   child.stdout.pipe(log);
   child.stderr.pipe(log);
 
