@@ -141,6 +141,16 @@ describe('viewer', () => {
     expect(await waitForSharedFile()).toMatchObject({ name: 'Lease.pdf', mimeType: 'application/pdf' });
   });
 
+  test('the Back button stays mounted when the viewer reports a problem', async () => {
+    await openSharedDocument();
+    const backButton = await findControl('Back');
+    fireEvent(await findNativeView('WebView'), 'message', {
+      nativeEvent: { data: '{"type":"error","reason":"damaged"}' },
+    });
+    await expectText('This file is damaged');
+    expect(backButton).toBeOnTheScreen();
+  });
+
   test('an unsupported file says so and offers Share', async () => {
     await openSharedDocument({ bytes: Buffer.from('a,b'), mimeType: 'text/csv' });
     await expectText('This kind of file can’t be shown here');

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
@@ -8,7 +8,6 @@ import {
   EmptyView,
   HeaderButton,
   ProgressBar,
-  Screen,
   ScreenFrame,
   Skeleton,
 } from '../../components/ui';
@@ -55,6 +54,14 @@ function DownloadProgress({ fraction }) {
   );
 }
 
+function ProblemView(props) {
+  return (
+    <ScrollView contentContainerStyle={{ padding: SPACING.lg }}>
+      <EmptyView {...props} />
+    </ScrollView>
+  );
+}
+
 function DocumentView({ document }) {
   const { userFiles, callFunction } = useTenantStores();
   const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
@@ -73,57 +80,57 @@ function DocumentView({ document }) {
       : userFiles.shareFile({ uri: content.uri, mimeType: content.mimeType, title }),
   );
 
-  const headerProps = { title, subtitle: formatFullDate(toCalendarDate(document.createdAt)) };
-  if (error) {
-    return (
-      <Screen {...headerProps}>
-        <EmptyView icon="cloud-offline-outline" tone="neutral" {...describeDownloadError(error, isOffline)}>
-          <Button label="Retry" icon="refresh" variant="outline" onPress={reload} />
-        </EmptyView>
-      </Screen>
-    );
-  }
   const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
   const problem = content && DISPLAY_PROBLEMS[renderProblem ?? contentType];
-  if (problem) {
+  const shareProps = {
+    icon: 'share-outline',
+    label: 'Share',
+    isBusy: shareAction.isPending,
+    onPress: shareAction.run,
+  };
+
+  function renderBody() {
+    if (error) {
+      return (
+        <ProblemView icon="cloud-offline-outline" tone="neutral" {...describeDownloadError(error, isOffline)}>
+          <Button label="Retry" icon="refresh" variant="outline" onPress={reload} />
+        </ProblemView>
+      );
+    }
+    if (problem) {
+      return (
+        <ProblemView
+          tone="warning"
+          {...problem}
+          message="You can still share it, or open it in another app."
+        />
+      );
+    }
     return (
-      <Screen
-        {...headerProps}
-        footer={
-          <Button
-            label="Share"
-            icon="share-outline"
-            isBusy={shareAction.isPending}
-            onPress={shareAction.run}
-          />
-        }
-      >
-        <EmptyView tone="warning" {...problem} message="You can still share it, or open it in another app." />
-      </Screen>
+      <>
+        {contentType === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
+        {contentType === 'pdf' && (
+          <PdfView base64={content?.base64} title={title} onError={setRenderProblem} />
+        )}
+        {contentType === 'image' && (
+          <View style={{ flex: 1 }}>
+            <ZoomableImage uri={content.uri} label={title} onError={() => setRenderProblem('damaged')} />
+          </View>
+        )}
+        {!content && <DownloadProgress fraction={progress} />}
+      </>
     );
   }
+
+  // One frame serves every state, because remounting the header would drop a press on Back.
   return (
     <ScreenFrame
-      {...headerProps}
-      action={
-        content && (
-          <HeaderButton
-            icon="share-outline"
-            label="Share"
-            isBusy={shareAction.isPending}
-            onPress={shareAction.run}
-          />
-        )
-      }
+      title={title}
+      subtitle={formatFullDate(toCalendarDate(document.createdAt))}
+      action={content && !problem && <HeaderButton {...shareProps} />}
+      footer={problem && <Button {...shareProps} />}
     >
-      {contentType === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
-      {contentType === 'pdf' && <PdfView base64={content?.base64} title={title} onError={setRenderProblem} />}
-      {contentType === 'image' && (
-        <View style={{ flex: 1 }}>
-          <ZoomableImage uri={content.uri} label={title} onError={() => setRenderProblem('damaged')} />
-        </View>
-      )}
-      {!content && <DownloadProgress fraction={progress} />}
+      {renderBody()}
     </ScreenFrame>
   );
 }
