@@ -21,11 +21,6 @@ const IMPORT_BOUNDARIES = [
   forbidImports('./functions', './src', 'The deployed functions do not include src/.'),
   { ...forbidImports('./src', './functions', 'The app shares only the domain rules.'), except: ['./domain'] },
   forbidImports(
-    './src',
-    ['./functions/domain/timeZone.js', './functions/domain/autopaySchedule.js'],
-    'Time zone arithmetic runs on the server.',
-  ),
-  forbidImports(
     './functions/domain',
     ['./functions/services', './functions/handlers'],
     'Imports go handlers → services → domain.',
@@ -37,7 +32,7 @@ const IMPORT_BOUNDARIES = [
     'Imports go screens → components and hooks.',
   ),
   forbidImports(
-    ['./src/stores', './src/services', './src/utils'],
+    ['./src/stores', './src/services', './src/utils', './src/printing'],
     ['./src/screens', './src/navigation', './src/components', './src/hooks', './src/context'],
     'Stores, services and utils do not depend on React code.',
   ),

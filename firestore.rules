@@ -39,7 +39,7 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/maintenanceRequests/$(requestId)).data.tenancyId;
     }
 
-    function livesAtProperty(propertyId) {
+    function hasPropertyAccess(propertyId) {
       return hasAccess() && propertyId in getAccount().propertyIds;
     }
 
@@ -130,15 +130,15 @@ service cloud.firestore {
     }
 
     match /properties/{propertyId} {
-      allow get: if livesAtProperty(propertyId);
+      allow get: if hasPropertyAccess(propertyId);
     }
 
     match /landlordContacts/{propertyId} {
-      allow get: if livesAtProperty(propertyId);
+      allow get: if hasPropertyAccess(propertyId);
     }
 
     match /paymentSettings/{propertyId} {
-      allow get: if livesAtProperty(propertyId);
+      allow get: if hasPropertyAccess(propertyId);
     }
 
     match /maintenanceRequests/{requestId} {

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './components/ui/Dialog';
-import { ToastHost } from './components/ui/Toast';
+import { ToastHost } from './components/ui/ToastHost';
 import { AppStoresContext, ServicesContext } from './context/AppContext';
 import { AppearanceProvider } from './context/AppearanceContext';
 import RootNavigator from './navigation/RootNavigator';

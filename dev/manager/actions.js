@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
 import { readDocument, readQuery } from '../../functions/services/firestore.js';
-import { readHome } from '../../functions/services/homes.js';
+import { readHome } from '../../functions/services/homes/homes.js';
 import { FAKE_WEBHOOK_SIGNATURE } from '../fakes/server/paymentGateway.js';
 import { getManagerId } from './recordBuilders.js';
 

@@ -8,7 +8,7 @@ import {
   getNextMonthlyDate,
   toCalendarDate,
 } from '../../functions/domain/calendarDate.js';
-import { notifyTenant } from '../../functions/services/notifications.js';
+import { notifyTenant } from '../../functions/services/notifications/notifications.js';
 import { TEST_BANK_ACCOUNT, TEST_CREDIT_CARD } from '../fakes/testCards.js';
 import { createLeasePdf, createNoticePdf } from './pdfs.js';
 import { seedPolicy } from './policy.js';

@@ -6,10 +6,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { calculateQuote } from '../../functions/domain/charges.js';
-import { readHome, readPaymentSettings } from '../../functions/services/homes.js';
-import { reservePayment } from '../../functions/services/paymentReservation.js';
-import { ensureProviderIntent, synchronizePayment } from '../../functions/services/paymentSettlement.js';
-import { storeReceipt } from '../../functions/services/receipts.js';
+import { readHome, readPaymentSettings } from '../../functions/services/homes/homes.js';
+import { reservePayment } from '../../functions/services/payments/paymentReservation.js';
+import {
+  ensureProviderIntent,
+  synchronizePayment,
+} from '../../functions/services/payments/paymentSettlement.js';
+import { storeReceipt } from '../../functions/services/payments/receipts.js';
 
 const BANK_CLEARING_DAYS = 3;
 

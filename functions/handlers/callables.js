@@ -1,31 +1,31 @@
 import * as v from 'valibot';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
 import { createDateSchema, createPolicySchema, fullNameSchema, idSchema, LIMITS } from '../domain/schemas.js';
-import { getAccessState } from '../services/access.js';
-import { deleteAccount } from '../services/accountDeletion.js';
-import {
-  disableAutopay,
-  getAutopayRunDate,
-  saveAutopay,
-  setAutopaySkipped,
-} from '../services/autopaySettings.js';
-import { registerDeviceToken, unregisterDeviceToken } from '../services/deviceTokens.js';
-import { markDocumentOpened } from '../services/documents.js';
-import { removeInsurancePolicy, saveInsurancePolicy } from '../services/insurance.js';
-import { redeemInvite, validateInvite } from '../services/invites.js';
-import {
-  addPaymentMethod,
-  removePaymentMethod,
-  setDefaultPaymentMethod,
-} from '../services/paymentMethods.js';
-import { confirmPayment, createPaymentIntent } from '../services/payments.js';
-import { markThreadRead, updateRequestStatus } from '../services/requests.js';
+import { getAccessState } from '../services/accounts/access.js';
+import { deleteAccount } from '../services/accounts/accountDeletion.js';
+import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
 import {
   confirmTwoFactorSetup,
   disableTwoFactor,
   startTwoFactorSetup,
   verifyTwoFactorCode,
-} from '../services/twoFactor.js';
+} from '../services/accounts/twoFactor.js';
+import {
+  disableAutopay,
+  getAutopayRunDate,
+  saveAutopay,
+  setAutopaySkipped,
+} from '../services/autopay/autopaySettings.js';
+import { markDocumentOpened } from '../services/documents/documents.js';
+import { removeInsurancePolicy, saveInsurancePolicy } from '../services/documents/insurance.js';
+import { registerDeviceToken, unregisterDeviceToken } from '../services/notifications/deviceTokens.js';
+import {
+  addPaymentMethod,
+  removePaymentMethod,
+  setDefaultPaymentMethod,
+} from '../services/payments/paymentMethods.js';
+import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
+import { markThreadRead, updateRequestStatus } from '../services/requests/requests.js';
 import { createCallable } from './createCallable.js';
 import {
   allowAnyone,

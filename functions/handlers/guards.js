@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors.js';
-import { readAccessState } from '../services/access.js';
+import { readAccessState } from '../services/accounts/access.js';
 import { readDocument } from '../services/firestore.js';
 
 function requireSignIn(auth) {

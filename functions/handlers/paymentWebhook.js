@@ -1,5 +1,5 @@
 import { onRequest } from 'firebase-functions/https';
-import { synchronizePayment } from '../services/paymentSettlement.js';
+import { synchronizePayment } from '../services/payments/paymentSettlement.js';
 import { HTTP_OPTIONS } from './options.js';
 
 /** An event only names a payment. The status is read from the provider, so order and repetition do not matter. */

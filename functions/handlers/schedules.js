@@ -1,10 +1,10 @@
 import { onSchedule } from 'firebase-functions/scheduler';
-import { finishAccountDeletions } from '../services/accountDeletion.js';
-import { sendAutopayNotices } from '../services/autopayNotices.js';
-import { runAutopay } from '../services/autopayRuns.js';
-import { sendRentReminders } from '../services/chargeReminders.js';
-import { sendInsuranceReminders } from '../services/insuranceReminders.js';
-import { reconcilePayments } from '../services/paymentSettlement.js';
+import { finishAccountDeletions } from '../services/accounts/accountDeletion.js';
+import { sendAutopayNotices } from '../services/autopay/autopayNotices.js';
+import { runAutopay } from '../services/autopay/autopayRuns.js';
+import { sendRentReminders } from '../services/charges/chargeReminders.js';
+import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
+import { reconcilePayments } from '../services/payments/paymentSettlement.js';
 import { SCHEDULE_OPTIONS } from './options.js';
 
 // Every UTC offset is a multiple of 15 minutes, so this schedule meets 06:00 in every time zone.

@@ -1,12 +1,12 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { handleAutopayChange } from '../services/autopayNotices.js';
-import { handlePaymentSettingsChange, handleTenancyChange } from '../services/autopaySettings.js';
-import { handleChargeChange } from '../services/chargeReminders.js';
-import { handleContactChange } from '../services/contacts.js';
-import { handleDocumentChange } from '../services/documents.js';
+import { handleAutopayChange } from '../services/autopay/autopayNotices.js';
+import { handlePaymentSettingsChange, handleTenancyChange } from '../services/autopay/autopaySettings.js';
+import { handleChargeChange } from '../services/charges/chargeReminders.js';
+import { handleDocumentChange } from '../services/documents/documents.js';
 import { toRecord } from '../services/firestore.js';
-import { handlePaymentChange } from '../services/paymentOutcomes.js';
-import { handleMessageChange, handleRequestChange } from '../services/requestEvents.js';
+import { handleContactChange } from '../services/homes/contacts.js';
+import { handlePaymentChange } from '../services/payments/paymentOutcomes.js';
+import { handleMessageChange, handleRequestChange } from '../services/requests/requestEvents.js';
 import { TRIGGER_OPTIONS } from './options.js';
 
 export const TRIGGERS = {

@@ -11,7 +11,7 @@ export function BrandScreen({ title, message, children }) {
   const padding = { paddingTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom + SPACING.xl };
   return (
     <ScrollView
-      style={{ backgroundColor: useColors().night }}
+      style={{ backgroundColor: useColors().backdrop }}
       contentContainerStyle={[styles.content, padding]}
     >
       <Text variant="title" color="accent">

@@ -12,7 +12,7 @@ const STARS = [
 
 /** The lit porch at night, drawn for the navy surface. It fills the box that `style` gives it. */
 export function HouseIllustration({ style }) {
-  const { accent, artWall, artTrim, artLamp, night, onBrandSecondary } = useColors();
+  const { accent, artWall, artTrim, artLamp, backdrop, onBrandSecondary } = useColors();
   return (
     <Svg aria-hidden viewBox="0 0 320 320" style={style}>
       <Defs>
@@ -46,7 +46,7 @@ export function HouseIllustration({ style }) {
       <Rect x={149} y={116} width={22} height={26} rx={6} fill={artLamp} />
       <Path d="M145 118l15-14 15 14z" fill={onBrandSecondary} />
       <Path d="M124 292v-92a36 36 0 0 1 72 0v92z" fill={accent} />
-      <Circle cx={183} cy={238} r={4} fill={night} />
+      <Circle cx={183} cy={238} r={4} fill={backdrop} />
       <Path
         d="M20 292a20 20 0 0 1 22-24 22 22 0 0 1 40 10 12 12 0 0 1 6 14zM300 292a20 20 0 0 0-22-24 22 22 0 0 0-40 10 12 12 0 0 0-6 14z"
         fill={artTrim}

@@ -9,7 +9,7 @@ export const isLoaded = (...results) => results.every((result) => result.data !=
 
 /** Stands in for content whose queries have no data: a skeleton, or why the data is missing. */
 export function QueryPlaceholder({ results, shapes }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const isOffline = useIsOffline();
   if (isOffline) {
     return (
@@ -29,7 +29,7 @@ export function QueryPlaceholder({ results, shapes }) {
       title="This didn’t load"
       message="Porchlight’s server didn’t answer. Nothing of yours is lost."
     >
-      <Button label="Retry" icon="refresh" variant="outline" onPress={resumeWork} />
+      <Button label="Retry" icon="refresh" variant="outline" onPress={retryPendingOperations} />
     </EmptyView>
   );
 }
@@ -46,7 +46,7 @@ function OfflineBanner({ queryKey }) {
 
 /** Marks cached content that could not be refreshed. */
 export function StaleBanner({ result }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const isOffline = useIsOffline();
   if (result.data === undefined) return null;
   if (isOffline) return <OfflineBanner queryKey={result.key} />;
@@ -57,7 +57,7 @@ export function StaleBanner({ result }) {
       icon="refresh"
       message="This may be out of date."
       actionLabel="Retry"
-      onPress={resumeWork}
+      onPress={retryPendingOperations}
     />
   );
 }

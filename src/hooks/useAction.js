@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showErrorToast } from '../components/ui/Toast';
+import { showErrorToast } from '../components/ui/ToastHost';
 import { useServices } from '../context/AppContext';
 import { getErrorMessage, isExpectedError } from '../utils/errorMessages';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { showErrorToast } from '../components/ui/Toast';
+import { showErrorToast } from '../components/ui/ToastHost';
 import { useTenantStores } from '../context/AppContext';
 import { useValidatedForm } from './useValidatedForm';
 

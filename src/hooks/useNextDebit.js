@@ -1,7 +1,7 @@
 import { useTenancy } from '../context/AppContext';
 import { estimateDebit } from '../utils/autopayPresentation';
 import { useToday } from './useClock';
-import { useLatestRent, usePaymentMethods, usePaymentSettings, useUnpaidCharges } from './useHome';
+import { useLatestRent, usePaymentMethods, usePaymentSettings, useUnpaidCharges } from './useHomeRecords';
 
 /** Estimates what autopay would take on `runDate` with the given settings. Returns null until that is known. */
 export function useNextDebit({ runDate, methodId, maxAmountCents }) {

@@ -1,4 +1,4 @@
-import { showToast } from '../components/ui/Toast';
+import { showToast } from '../components/ui/ToastHost';
 import { useServices } from '../context/AppContext';
 import { toEmailUrl, toPhoneUrl } from '../utils/contactLinks';
 

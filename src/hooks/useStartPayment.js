@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePaymentMethods } from './useHome';
+import { usePaymentMethods } from './useHomeRecords';
 
 /** Returns a function that opens Review with the default method, or Payment Method if there is none. */
 export function useStartPayment() {

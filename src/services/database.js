@@ -1,6 +1,6 @@
 import * as sdk from 'firebase/firestore';
+import { parseRecord } from '../../functions/domain/records';
 import { buildListQuery } from './listQuery';
-import { parseRecord } from './records';
 import { applyTimeout } from './timeout';
 
 function toRecord(collectionName, snapshot) {

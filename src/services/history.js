@@ -1,7 +1,7 @@
 import * as liteSdk from 'firebase/firestore/lite';
 import { AppError } from '../../functions/domain/errors';
+import { parseRecord } from '../../functions/domain/records';
 import { buildListQuery } from './listQuery';
-import { parseRecord } from './records';
 import { applyTimeout } from './timeout';
 
 /**

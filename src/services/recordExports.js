@@ -1,7 +1,7 @@
 import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { detectMimeType } from '../../functions/domain/media';
-import { renderRentStatement } from '../../functions/domain/printing/rentStatement';
-import { renderRepairRecord } from '../../functions/domain/printing/repairRecord';
+import { renderRentStatement } from '../printing/rentStatement';
+import { renderRepairRecord } from '../printing/repairRecord';
 import { describeCategory } from '../utils/requestPresentation';
 import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { createLocalStore } from '../services/localStore';
-import { createSecurityActions } from './securityActions';
-import { createSessionStore } from './sessionStore';
+import { createSecurityActions } from './session/securityActions';
+import { createSessionStore } from './session/sessionStore';
 
 const APPEARANCE_KEY = 'appearance';
 const APPEARANCES = ['system', 'light', 'dark'];
@@ -32,14 +32,14 @@ export function createAppStores(services) {
     if (isOnline === device.getState().isOnline) return;
     device.setState({ isOnline });
     services.database.setOnline(isOnline);
-    if (isOnline) session.resumeWork();
+    if (isOnline) session.retryPendingOperations();
   }
 
   function handleAppState(appState) {
     device.setState({ isForeground: appState === 'active' });
     if (appState !== 'active') return;
     updateClock();
-    session.resumeWork();
+    session.retryPendingOperations();
   }
 
   return {

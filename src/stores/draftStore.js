@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { attachmentSchema } from './outboxItems';
+import { attachmentSchema } from './outbox/outboxItems';
 
 const PICKER_TARGET_KEY = 'picker-target';
 

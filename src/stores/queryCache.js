@@ -1,4 +1,4 @@
-import { parseRecord } from '../services/records';
+import { parseRecord } from '../../functions/domain/records';
 
 const MAX_CACHED_ROWS = 50;
 const MAX_ENTRY_COUNT = 150;

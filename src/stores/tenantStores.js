@@ -2,7 +2,7 @@ import { createRecordExports } from '../services/recordExports';
 import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
-import { createOutboxStore } from './outboxStore';
+import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
 import { createQueryStore, isServerUnreachable } from './queryStore';
 import { createUserStorage } from './userStorage';
@@ -43,19 +43,19 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
   const push = createPushStore({ services, callFunction });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
-  async function resumeWork() {
+  async function retryPendingOperations() {
     if (!isStarted) return;
     queries.retryFailedQueries();
-    await Promise.all([outbox.sendAll(), checkout.checkUnknownPayments(), push.refreshPermission()]);
+    await Promise.all([outbox.sendQueuedItems(), checkout.checkUnknownPayments(), push.refreshPermission()]);
   }
 
   // With a weak signal the phone never reports a disconnection, so only Firestore shows that the server is back.
   queries.subscribe((state, previousState) => {
-    if (isServerUnreachable(previousState, uid) && !isServerUnreachable(state, uid)) resumeWork();
+    if (isServerUnreachable(previousState, uid) && !isServerUnreachable(state, uid)) retryPendingOperations();
   });
 
   return {
-    resumeWork,
+    retryPendingOperations,
     uid,
     callFunction,
     userFiles,

@@ -12,7 +12,7 @@ const SHARED_COLORS = {
   switchOn: '#12875A',
   switchThumb: WHITE,
   scrim: 'rgba(4, 9, 18, 0.6)',
-  night: NAVY,
+  backdrop: NAVY,
   paper: WHITE,
   artWall: '#16284A',
   artTrim: '#38507F',

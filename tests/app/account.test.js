@@ -85,7 +85,7 @@ describe('signing out', () => {
     await expectText('You have 1 unsent item');
   });
 
-  test('A3: leaves none of the tenant’s data, drafts or files for the next tenant', async () => {
+  test('leaves none of the tenant’s data, drafts or files for the next tenant', async () => {
     const { uid } = await openHome();
     await fillRequest({ title: 'Private draft', photoCount: 1 });
     await pressControl('Back', 'Account', 'Sign out', 'Sign out and discard');
@@ -140,7 +140,7 @@ describe('two-factor authentication', () => {
     await expectText('Enter your code');
   });
 
-  test('A1: a code pasted with a space is accepted', async () => {
+  test('a code pasted with a space is accepted', async () => {
     await reachCodeStep();
     await fillFields({ [CODE_FIELD]: generateCode().replace(/^.../, '$& ') });
     await expectText('Alder Property Group');

@@ -59,22 +59,17 @@ describe('insurance', () => {
     expect(await manager.readRecord(`insurancePolicies/${tenancyId}`)).toMatchObject({ remindersSent: [30] });
   });
 
-  test.each(['POLICY.PDF', 'my policy 2027'])(
-    'D1: a PDF named %j is accepted by content',
-    async (fileName) => {
-      const { tenancyId } = await openHome();
-      await fillPolicy({ fileName });
-      await pressControl('Save policy');
-      expect(await waitForRecords('documents', { tenancyId })).toMatchObject([
-        { mimeType: 'application/pdf' },
-      ]);
-    },
-  );
+  test.each(['POLICY.PDF', 'my policy 2027'])('a PDF named %j is accepted by content', async (fileName) => {
+    const { tenancyId } = await openHome();
+    await fillPolicy({ fileName });
+    await pressControl('Save policy');
+    expect(await waitForRecords('documents', { tenancyId })).toMatchObject([{ mimeType: 'application/pdf' }]);
+  });
 
   test.each([
     [/^That file isn’t a PDF/, Buffer.from('my policy')],
     [/^That file is over 15 MB/, OVERSIZED_PDF_BYTES],
-  ])('D2: a bad file is refused with %p', async (message, bytes) => {
+  ])('a bad file is refused with %p', async (message, bytes) => {
     await openHome();
     await pressControl('Renters insurance', 'Add policy');
     await chooseFile('policy.pdf', bytes);

@@ -30,7 +30,7 @@ describe('a returning tenant with $1,200 due', () => {
     await quitApp();
   });
 
-  test('P7: a cold start offline shows the cached amount marked Offline', async () => {
+  test('a cold start offline shows the cached amount marked Offline', async () => {
     setConnected(false);
     launchApp();
     await expectText('Pay $1,200.00', /^Offline/);

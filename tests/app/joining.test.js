@@ -65,13 +65,13 @@ test('an invite link that launches the app opens its confirmation', async () => 
   await expectText('Is this your home?');
 });
 
-test('J3: five reports of one QR code make one validation', async () => {
+test('five reports of one QR code make one validation', async () => {
   await scanInvite((await manager.createInvite()).code, 5);
   await expectText('Is this your home?');
   expect(phone.requestedUrls.filter((url) => url.endsWith('validateInvite'))).toHaveLength(1);
 });
 
-test('J4: after the connection drops before redemption, the next launch finishes joining', async () => {
+test('after the connection drops before redemption, the next launch finishes joining', async () => {
   await scanInvite((await manager.createInvite()).code);
   phone.blockedRequests = /redeemInvite/;
   await createAccount();
@@ -103,7 +103,7 @@ test('a signed-in person with no home can enter a code', async () => {
 });
 
 describe('signing in', () => {
-  test('J5: an email with spaces and capitals signs in', async () => {
+  test('an email with spaces and capitals signs in', async () => {
     const tenant = await manager.createTenant();
     await openHome({ ...tenant, email: ` ${tenant.email.toUpperCase()} ` });
     await expectText('Apt 4B');

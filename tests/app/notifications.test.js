@@ -28,7 +28,7 @@ test('a tapped notification opens its screen from a cold start', async () => {
   expect(await findControl('Cancel request')).toBeOnTheScreen();
 });
 
-test('A3: a notification for another tenant opens nothing', async () => {
+test('a notification for another tenant opens nothing', async () => {
   const { uid } = await openHome();
   phone.emit('notification-tap', createTap({ tenantId: 'someone-else', path: 'insurance' }));
   await pressControl('Account');

@@ -25,7 +25,7 @@ test('check 4: a request written offline exists exactly once after reconnecting'
   expect(await listRequests(tenant)).toHaveLength(1);
 });
 
-test('R1: an offline request keeps both photos when the app is killed and its directory moves', async () => {
+test('an offline request keeps both photos when the app is killed and its directory moves', async () => {
   const { tenancyId } = await openHome();
   setConnected(false);
   await sendRequest({ photoCount: 2 });
@@ -40,7 +40,7 @@ test('R1: an offline request keeps both photos when the app is killed and its di
   ).toEqual([true, true]);
 });
 
-test('R2: a retry after a lost acknowledgement leaves one request, still acknowledged', async () => {
+test('a retry after a lost acknowledgement leaves one request, still acknowledged', async () => {
   const tenant = await openHome();
   await restartApp(() => {
     const services = createTestServices();
@@ -59,7 +59,7 @@ test('R2: a retry after a lost acknowledgement leaves one request, still acknowl
   expect(await listRequests(tenant)).toMatchObject([{ status: 'acknowledged' }]);
 });
 
-test('R3: a message sent offline arrives once when the app reconnects and restarts at once', async () => {
+test('a message sent offline arrives once when the app reconnects and restarts at once', async () => {
   const { requestId } = await openThread();
   setConnected(false);
   await sendMessage('It is getting worse');
@@ -70,7 +70,7 @@ test('R3: a message sent offline arrives once when the app reconnects and restar
   expect(await manager.listRecords(`maintenanceRequests/${requestId}/messages`)).toHaveLength(1);
 });
 
-test('R4: with a connection but no Firestore, a request says Not sent yet and can be retried', async () => {
+test('with a connection but no Firestore, a request says Not sent yet and can be retried', async () => {
   await openHome();
   phone.blockedRequests = /google\.firestore/;
   await restartApp();

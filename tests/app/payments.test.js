@@ -79,7 +79,7 @@ test('a declined card shows the reason and offers another method', async () => {
   await expectText('Confirm $1,200.00');
 });
 
-test('P8: a change while Review is open shows the new total and charges nothing', async () => {
+test('a change while Review is open shows the new total and charges nothing', async () => {
   const { propertyId, tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   await pressControl('Pay $1,200.00');
   await findControl('Confirm $1,235.10');
@@ -88,7 +88,7 @@ test('P8: a change while Review is open shows the new total and charges nothing'
   expect(await manager.listRecords('payments', { tenancyId })).toEqual([]);
 });
 
-test('P3: an unknown outcome is re-read after a restart and never resent', async () => {
+test('an unknown outcome is re-read after a restart and never resent', async () => {
   const { tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   phone.blockedRequests = /confirmPayment/;
   await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
@@ -128,7 +128,7 @@ describe('autopay', () => {
     expect(await findControl(/^Autopay, .*, Off$/)).toBeOnTheScreen();
   });
 
-  test('P9: a typed limit and the debit that was shown are stored', async () => {
+  test('a typed limit and the debit that was shown are stored', async () => {
     const tenant = await manager.createTenant();
     await manager.addPaymentMethod(tenant, TEST_CREDIT_CARD);
     await openHome(tenant);

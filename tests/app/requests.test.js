@@ -59,7 +59,7 @@ test('check 6: cancelling a reported request sets it to cancelled and removes th
   expect(queryControl('Cancel request')).toBeNull();
 });
 
-test('R7: a tenant whose cancel loses to the manager is told so', async () => {
+test('a tenant whose cancel loses to the manager is told so', async () => {
   const { requestId } = await openThread();
   await pressControl('Cancel request');
   await manager.advanceRequest(requestId, 'acknowledged');

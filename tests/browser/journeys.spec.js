@@ -77,9 +77,7 @@ test('a tenant scans an invite, reports a repair, talks to the manager and pays 
   await browser.close();
 });
 
-test('R5: a rotated 12-megapixel photo is stored upright, resized and without its location', async ({
-  page,
-}) => {
+test('a rotated 12-megapixel photo is stored upright, resized and without its location', async ({ page }) => {
   // The left half is white. Orientation 6 turns it into the top half.
   const photo = await sharp({ create: { width: 2016, height: 3024, channels: 3, background: 'white' } })
     .extend({ right: 2016, background: 'black' })

@@ -1,5 +1,5 @@
 import { createLocalStore } from '../../src/services/localStore';
-import { createOutboxStore } from '../../src/stores/outboxStore';
+import { createOutboxStore } from '../../src/stores/outbox/outboxStore';
 import { createUserStorage } from '../../src/stores/userStorage';
 import { createFaultInjector, testFaultSchedules } from '../support/faults';
 import { createMemoryStorage } from '../support/memoryStorage';

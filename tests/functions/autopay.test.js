@@ -28,7 +28,7 @@ async function setOnlineEnabled({ propertyId }, onlineEnabled) {
 }
 
 describe('runs', () => {
-  test('P5: it debits once at 06:00 local time on each side of daylight saving', async () => {
+  test('it debits once at 06:00 local time on each side of daylight saving', async () => {
     const payer = await createAutopayTenant();
     await backend.addCharge(payer, { dueDate: '2027-04-01', amountCents: 130_000 });
     const debitCounts = [];
@@ -66,7 +66,7 @@ describe('runs', () => {
     expect(backend.listDebits()).toEqual([120_000]);
   });
 
-  test('P2: a bank payment that is still processing is not debited again', async () => {
+  test('a bank payment that is still processing is not debited again', async () => {
     const payer = await createAutopayTenant();
     backend.setTime('2027-02-27T15:00Z');
     await backend.payCharge(payer);

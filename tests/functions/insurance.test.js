@@ -50,7 +50,7 @@ test.each([
   ['file-too-large', { bytes: OVERSIZED_PDF_BYTES }],
   ['invalid-input', { expiryDate: '2026-06-01' }],
   ['invalid-input', { expiryDate: '2027-02-30' }],
-])('D2: a replacement refused with %s keeps the old policy', async (expectedCode, fields) => {
+])('a replacement refused with %s keeps the old policy', async (expectedCode, fields) => {
   await savePolicy();
   expect(await savePolicy({ policyNumber: 'HM-2', ...fields })).toBe(expectedCode);
   expect(await readPolicy()).toMatchObject({ policyNumber: 'HM-1' });
@@ -89,7 +89,7 @@ test('days are counted by the property’s date, not UTC', async () => {
   expect((await readPolicy()).remindersSent).toEqual([]);
 });
 
-test('D3: a policy uploaded with 5 days left gets only the 7-day reminder', async () => {
+test('a policy uploaded with 5 days left gets only the 7-day reminder', async () => {
   await savePolicy({ expiryDate: '2027-03-06' });
   await runReminders('2027-03-01T15:15Z', '2027-03-02T15:00Z');
   expect((await readPolicy()).remindersSent).toEqual([7]);

@@ -1,4 +1,4 @@
-import { MAX_FAILED_LOOKUPS } from '../../functions/services/invites';
+import { MAX_FAILED_LOOKUPS } from '../../functions/services/accounts/invites';
 import { createBackend, getRefusalCode } from '../support/backend';
 
 let backend;

@@ -56,7 +56,7 @@ test('a dead token is removed', async () => {
   expect(await backend.listRecords('deviceTokens')).toEqual([]);
 });
 
-test('A3: a token that a second tenant registers gets none of the first tenant’s pushes', async () => {
+test('a token that a second tenant registers gets none of the first tenant’s pushes', async () => {
   await backend.registerDevice(await backend.createTenant(), token);
   await backend.collectEvents();
   await backend.addCharge(tenant);

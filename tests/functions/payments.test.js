@@ -51,14 +51,14 @@ describe('paying', () => {
     ['online-payments-off', ({ propertyId }) => `paymentSettings/${propertyId}`, { onlineEnabled: false }],
     ['amount-changed', ({ propertyId }) => `paymentSettings/${propertyId}`, { cardSurchargePercent: 3 }],
     ['amount-changed', ({ chargeId }) => `charges/${chargeId}`, { amountCents: 125_000 }],
-  ])('P8: the server answers %s after a manager’s change', async (expectedCode, getPath, changes) => {
+  ])('the server answers %s after a manager’s change', async (expectedCode, getPath, changes) => {
     const payer = await backend.createPayer(TEST_CREDIT_CARD);
     await backend.updateRecord(getPath(payer), changes);
     expect(await getRefusalCode(backend.payCharge(payer))).toBe(expectedCode);
     expect(backend.listDebits()).toEqual([]);
   });
 
-  test('P3: confirming again after a lost response makes one debit and one receipt', async () => {
+  test('confirming again after a lost response makes one debit and one receipt', async () => {
     const payer = await backend.createPayer(TEST_CREDIT_CARD);
     const { paymentId, intentId } = await backend.startPayment(payer);
     await backend.paymentGateway.confirm(intentId);
@@ -110,12 +110,12 @@ describe('a processing bank payment', () => {
     expect(await backend.readInbox(payer, /^Payment/)).toMatchObject([{ title }]);
   });
 
-  test.each(['return', 'refund'])('P4: a %s reopens the charge', async (outcome) => {
+  test.each(['return', 'refund'])('a %s reopens the charge', async (outcome) => {
     await settleThenReverse(outcome);
     expect(await readCharge(payer)).toMatchObject({ status: 'open', paidCents: 0 });
   });
 
-  test('P4: a return marks the one receipt', async () => {
+  test('a return marks the one receipt', async () => {
     await settleThenReverse('return');
     const receipts = await listReceipts();
     expect(receipts).toMatchObject([{ reversal: 'returned' }]);
@@ -124,7 +124,7 @@ describe('a processing bank payment', () => {
     );
   });
 
-  test('P4: a return sends one notification', async () => {
+  test('a return sends one notification', async () => {
     await settleThenReverse('return');
     expect(await backend.readInbox(payer, /returned/)).toHaveLength(1);
   });

@@ -50,7 +50,7 @@ describe('status changes', () => {
     expect(await setStatus(getManager(tenant), 'scheduled')).toBe('invalid-input');
   });
 
-  test('R7: of a simultaneous cancel and acknowledgement one wins', async () => {
+  test('of a simultaneous cancel and acknowledgement one wins', async () => {
     const results = await Promise.all([
       setStatus(tenant, 'cancelled'),
       setStatus(getManager(tenant), 'acknowledged'),

@@ -71,7 +71,7 @@ test('the tenant is notified of a lockout once', async () => {
   expect(await backend.readInbox(tenant, /locked/)).toHaveLength(1);
 });
 
-test('A2: of twenty parallel wrong codes, four are refused as wrong and the fifth locks the account', async () => {
+test('of twenty parallel wrong codes, four are refused as wrong and the fifth locks the account', async () => {
   const results = await Promise.all(Array.from({ length: 20 }, () => verifyCode(generateWrongCode(NOW))));
   expect(results.filter((result) => result === 'wrong-code')).toHaveLength(4);
   expect(await verifyCode(generateCode(NOW))).toBe('account-locked');

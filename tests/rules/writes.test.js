@@ -69,12 +69,12 @@ describe('creating a request', () => {
       'six photos and a link to an earlier request',
       { photos: Array(6).fill(createPhoto()), previousRequestId: 'owner-request', preferredTime: 'Mornings' },
     ],
-    ['R6: an 80-character title with emoji', { title: `${'a'.repeat(77)}💧💧💧` }],
+    ['an 80-character title with emoji', { title: `${'a'.repeat(77)}💧💧💧` }],
     ['a 2000-character description with emoji and line breaks', { description: '💧\n'.repeat(1000) }],
   ])('with %s is allowed', async (name, fields) => expect(await createRequest(fields)).toBe('allowed'));
 
   test.each([
-    ['R6: a title of three spaces', { title: '   ' }],
+    ['a title of three spaces', { title: '   ' }],
     ['a 2-character title', { title: 'ab' }],
     ['an 81-character title', { title: 'a'.repeat(81) }],
     ['a 9-character description', { description: 'a'.repeat(9) }],

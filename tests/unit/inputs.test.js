@@ -19,7 +19,7 @@ test.each([
   ['file-type-unsupported', Buffer.from('my policy')],
   ['file-type-unsupported', Buffer.alloc(0)],
   ['file-too-large', OVERSIZED_PDF_BYTES],
-])('D2: a file is refused with %s', (code, bytes) => {
+])('a file is refused with %s', (code, bytes) => {
   expect(() => validateFile(bytes)).toThrow(expect.objectContaining({ code }));
 });
 
@@ -27,7 +27,7 @@ test.each([
   [`${'a'.repeat(77)}💧💧💧`, true],
   [`${'a'.repeat(78)}💧💧💧`, false],
   ['   ', false],
-])('R6: the form’s answer for the title %j is %s', (title, expected) => {
+])('the form’s answer for the title %j is %s', (title, expected) => {
   expect(v.is(requestFormSchema.entries.title, title)).toBe(expected);
 });
 

@@ -7,9 +7,9 @@ test.each([
   'Ｋ７Ｍ２ＱＸ９Ｐ',
   'porchlight://invite/K7M2QX9P',
   'Join: porchlight://invite/k7m2qx9p?from=sms',
-])('J1: %j is read as K7M2QX9P', (input) => expect(parseInviteCode(input)).toBe('K7M2QX9P'));
+])('%j is read as K7M2QX9P', (input) => expect(parseInviteCode(input)).toBe('K7M2QX9P'));
 
-test('J2: 0 and 1 are read as O and I', () => {
+test('0 and 1 are read as O and I', () => {
   expect(parseInviteCode('R00M1234')).toBe('ROOMI234');
 });
 

@@ -15,7 +15,7 @@ function getSurcharge(baseCents, cardSurchargePercent, paymentMethod = { kind: '
 }
 
 describe('surcharge', () => {
-  test('P1: $825.00 at 2.3% + $0.30 rounds half up to $19.28', () => {
+  test('$825.00 at 2.3% + $0.30 rounds half up to $19.28', () => {
     expect(getSurcharge(82_500, 2.3)).toBe(1928);
   });
 
@@ -48,7 +48,7 @@ describe('surcharge', () => {
 
 describe('typed amounts', () => {
   test.each(['1,400', '$1400.00', ' 1400 ', '1 400', '1400,00', '1.400,00', 'USD 1,400.'])(
-    'P9: %j is 140000 cents',
+    '%j is 140000 cents',
     (input) => {
       expect(parseMoney(input, 'USD')).toBe(140_000);
     },

@@ -1,5 +1,5 @@
 import { Secret } from 'otpauth';
-import { findTotpStep, hashRecoveryCode } from '../../functions/services/oneTimeCodes';
+import { findTotpStep, hashRecoveryCode } from '../../functions/services/accounts/oneTimeCodes';
 
 const secret = Secret.fromLatin1('12345678901234567890').base32;
 
@@ -17,7 +17,7 @@ test.each([
   expect(findStep(code, seconds)).toBe(Math.floor(seconds / 30));
 });
 
-test('A1: a code with a leading zero and a space is accepted', () => {
+test('a code with a leading zero and a space is accepted', () => {
   expect(findStep('005 924', 1234567890)).not.toBeNull();
 });
 

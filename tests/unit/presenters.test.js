@@ -27,7 +27,7 @@ describe('Home’s rent card', () => {
   const summarizeCharges = (charges, today = '2027-02-24') =>
     summarizeRent({ tenancy, charges, latestRent: rent, today });
 
-  test('P6: at 21:30 on the due date in the phone’s zone, rent is due today', () => {
+  test('at 21:30 on the due date in the phone’s zone, rent is due today', () => {
     const today = toCalendarDate(new Date(2027, 2, 1, 21, 30));
     expect(summarizeCharges([rent], today)).toMatchObject({
       caption: 'Next rent · Mon, Mar 1',

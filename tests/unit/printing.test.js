@@ -1,6 +1,6 @@
-import { buildLedger } from '../../functions/domain/ledger';
-import { renderReceipt } from '../../functions/domain/printing/receipt';
-import { renderRepairRecord } from '../../functions/domain/printing/repairRecord';
+import { renderReceipt } from '../../functions/services/payments/receiptPage';
+import { renderRepairRecord } from '../../src/printing/repairRecord';
+import { buildLedger } from '../../src/utils/ledger';
 
 const parties = {
   tenantName: '山田 花子',
@@ -33,7 +33,7 @@ const createPayment = (chargeId, fields) => ({
 });
 
 describe('receipt', () => {
-  test('D4: markup in a label stays text', () => {
+  test('markup in a label stays text', () => {
     const html = renderReceipt({ payment: createPayment('<b>Rent</b> & "fees"'), parties });
     expect(html).toContain('&lt;b&gt;Rent&lt;/b&gt; &amp; &quot;fees&quot;');
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getNextAutopayRunAt } from '../../functions/domain/autopaySchedule';
-import { getDueReminderDays } from '../../functions/domain/insuranceReminder';
+import { getNextAutopayRunAt } from '../../functions/services/autopay/autopaySchedule';
+import { getDueReminderDays } from '../../functions/services/documents/insuranceReminderDays';
 
 describe('getNextAutopayRunAt', () => {
   const getRunAt = (after, dayOfMonth = 1) =>
@@ -10,7 +10,7 @@ describe('getNextAutopayRunAt', () => {
     ['2027-02-20T00:00Z', '2027-03-01T11:00Z'],
     ['2027-03-01T10:59Z', '2027-03-01T11:00Z'],
     ['2027-03-01T11:00Z', '2027-04-01T10:00Z'],
-  ])('P5: after %s it is %s', (after, expected) => expect(getRunAt(after)).toEqual(new Date(expected)));
+  ])('after %s it is %s', (after, expected) => expect(getRunAt(after)).toEqual(new Date(expected)));
 
   test('a null day means the due day', () => {
     expect(getRunAt('2027-02-20T00:00Z', null)).toEqual(new Date('2027-03-05T11:00Z'));

@@ -1,7 +1,7 @@
+import { parseRecord } from '../../functions/domain/records';
 import { createLocalStore } from '../../src/services/localStore';
-import { parseRecord } from '../../src/services/records';
 import { createDraftStore } from '../../src/stores/draftStore';
-import { createOutboxStore } from '../../src/stores/outboxStore';
+import { createOutboxStore } from '../../src/stores/outbox/outboxStore';
 import { createQueryCache } from '../../src/stores/queryCache';
 import { createUserStorage } from '../../src/stores/userStorage';
 import { createMemoryStorage } from '../support/memoryStorage';

@@ -31,7 +31,7 @@ describe.each([
       ),
       ...combineColors(
         [colors.onBrand, colors.onBrandSecondary, colors.accent],
-        [colors.brand, colors.night],
+        [colors.brand, colors.backdrop],
       ),
       ...Object.values(colors.tones).map(({ text, fill }) => [text, fill]),
       [colors.textSecondary, colors.page],
@@ -44,7 +44,7 @@ describe.each([
   test('every control outline has a contrast of 3', () => {
     const pairs = [
       ...combineColors([colors.inputBorder, colors.switchOn], [colors.page, colors.card]),
-      [colors.brandBorder, colors.night],
+      [colors.brandBorder, colors.backdrop],
     ];
     expect(pairs.filter((pair) => getContrastRatio(pair) < 3)).toEqual([]);
   });

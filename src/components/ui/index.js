@@ -18,5 +18,5 @@ export { ScreenList } from './ScreenList';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Text } from './Text';
-export { showErrorToast, showToast } from './Toast';
+export { showErrorToast, showToast } from './ToastHost';
 export { Touchable } from './Touchable';

@@ -2,7 +2,7 @@ import { NotificationBanner } from '../../components/NotificationBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { Button, ListRow, RowGroup, Screen, SectionHeading, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
-import { useProfile, useUnit } from '../../hooks/useHome';
+import { useProfile, useUnit } from '../../hooks/useHomeRecords';
 import { AppearanceRow } from './AppearanceRow';
 import { Avatar } from './Avatar';
 import { NotificationSwitches } from './NotificationSwitches';

@@ -5,7 +5,7 @@ import { CodeEntry } from '../../components/CodeEntry';
 import { Button, Column, ErrorBanner, FormField, Screen, Sheet, showToast, Text } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useProfile } from '../../hooks/useHome';
+import { useProfile } from '../../hooks/useHomeRecords';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 

@@ -3,7 +3,7 @@ import { CodeEntry } from '../../components/CodeEntry';
 import { Button, EmptyView, Screen, Sheet, showToast, Text } from '../../components/ui';
 import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useProfile } from '../../hooks/useHome';
+import { useProfile } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { RecoveryCodes } from './RecoveryCodes';
 import { TwoFactorSetup } from './TwoFactorSetup';

@@ -41,7 +41,7 @@ export function TwoFactorSetup({ secret, uri, onConfirm }) {
             backgroundColor: colors.paper,
           }}
         >
-          <QRCode value={uri} size={148} color={colors.night} backgroundColor={colors.paper} />
+          <QRCode value={uri} size={148} color={colors.backdrop} backgroundColor={colors.paper} />
         </View>
         <Text variant="amount" selectable isCentered>
           {secret.match(/.{1,4}/g).join(' ')}

@@ -13,7 +13,7 @@ export default function CodeStepScreen() {
         title="Enter your code"
         message="Your authenticator app shows 6 digits for Porchlight."
       />
-      <CodeEntry onSubmit={security.passCodeStep} />
+      <CodeEntry onSubmit={security.verifyTwoFactorCode} />
       <Button label="Sign out" variant="plain" onPress={session.signOut} />
     </Screen>
   );

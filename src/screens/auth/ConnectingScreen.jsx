@@ -18,7 +18,7 @@ export default function ConnectingScreen({ hasFailed }) {
         label={hasFailed ? 'Try again' : 'Connecting'}
         variant="accent"
         isBusy={!hasFailed}
-        onPress={session.resumeWork}
+        onPress={session.retryPendingOperations}
       />
       <Button label="Sign out" variant="brandOutline" onPress={() => session.signOut('interrupted')} />
     </BrandScreen>

@@ -49,7 +49,7 @@ const buildStyles = (colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.large,
-    backgroundColor: colors.night,
+    backgroundColor: colors.backdrop,
   },
   target: {
     height: '70%',

@@ -75,7 +75,7 @@ function EmptyDocuments({ filter, isSearching }) {
 }
 
 export default function DocumentsTab({ navigation }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState('');
@@ -106,7 +106,7 @@ export default function DocumentsTab({ navigation }) {
       <ScreenList
         data={rows}
         renderItem={renderRow}
-        onRefresh={resumeWork}
+        onRefresh={retryPendingOperations}
         onEndReached={result.loadMore}
         header={
           <>

@@ -14,7 +14,7 @@ import {
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
-import { useInsurancePolicy } from '../../hooks/useHome';
+import { useInsurancePolicy } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getInsuranceStatus } from '../../utils/insuranceStatus';

@@ -10,7 +10,7 @@ import { useServices, useTenancy, useTenantStores } from '../../context/AppConte
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
-import { useInsurancePolicy } from '../../hooks/useHome';
+import { useInsurancePolicy } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { DateField } from './DateField';
 import { PolicyFileField } from './PolicyFileField';

@@ -6,7 +6,7 @@ import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
-import { useParties } from '../../hooks/useHome';
+import { useParties } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 const WHOLE_TENANCY = 'whole';

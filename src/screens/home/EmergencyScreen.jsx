@@ -1,6 +1,6 @@
 import { Button, Card, Column, IconTile, Row, Screen, Text } from '../../components/ui';
 import { EMERGENCY_SERVICES_PHONE } from '../../config/constants';
-import { useLandlordContact } from '../../hooks/useHome';
+import { useLandlordContact } from '../../hooks/useHomeRecords';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { getEmergencyPhone } from '../../utils/contactLinks';
 

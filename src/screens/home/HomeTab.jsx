@@ -23,7 +23,7 @@ import {
   usePaymentSettings,
   useUnit,
   useUnpaidCharges,
-} from '../../hooks/useHome';
+} from '../../hooks/useHomeRecords';
 import { useOpenRequests } from '../../hooks/useRequests';
 import { useTotalUnreadCount } from '../../hooks/useUnread';
 import { LandlordCard } from './LandlordCard';
@@ -85,7 +85,7 @@ function OpenRequests({ requests, navigation }) {
 }
 
 export default function HomeTab({ navigation }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const charges = useUnpaidCharges();
@@ -101,7 +101,7 @@ export default function HomeTab({ navigation }) {
       title={unit?.label ?? 'Home'}
       subtitle={unit?.addressLine ?? ' '}
       action={<InboxButton onPress={() => navigation.navigate('Inbox')} />}
-      onRefresh={resumeWork}
+      onRefresh={retryPendingOperations}
     >
       {isLoaded(...results) ? (
         <>

@@ -53,7 +53,7 @@ const renderRow = ({ item }) => <NotificationRow {...item} />;
 
 export default function InboxScreen() {
   const { database } = useServices();
-  const { uid, resumeWork } = useTenantStores();
+  const { uid, retryPendingOperations } = useTenantStores();
   const now = useNow();
   const notifications = usePagedQuery(getNotificationsQuery(uid));
   const unreadIds = useQuery(getUnreadNotificationsQuery(uid)).data?.map(({ id }) => id) ?? [];
@@ -69,7 +69,7 @@ export default function InboxScreen() {
       <ScreenList
         data={groupRows(notifications.data ?? [], ({ createdAt }) => formatDay(createdAt, now))}
         renderItem={renderRow}
-        onRefresh={resumeWork}
+        onRefresh={retryPendingOperations}
         onEndReached={notifications.loadMore}
         header={
           <>

@@ -1,7 +1,7 @@
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
-import { useAutopay, usePaymentMethods, usePaymentSettings } from '../../hooks/useHome';
+import { useAutopay, usePaymentMethods, usePaymentSettings } from '../../hooks/useHomeRecords';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AutopayForm } from './autopay/AutopayForm';

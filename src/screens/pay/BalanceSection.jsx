@@ -14,7 +14,7 @@ import { PayButton } from '../../components/PayButton';
 import { Banner, Icon, ListRow, RowGroup, SectionHeading } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
-import { useAutopay } from '../../hooks/useHome';
+import { useAutopay } from '../../hooks/useHomeRecords';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { describeCharge } from '../../utils/paymentPresentation';
 

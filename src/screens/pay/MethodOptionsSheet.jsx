@@ -3,7 +3,7 @@ import { formatPaymentMethod } from '../../../functions/domain/payments';
 import { Banner, Button, ErrorBanner, Sheet, showToast } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useAutopay } from '../../hooks/useHome';
+import { useAutopay } from '../../hooks/useHomeRecords';
 
 function MethodOptions({ method, onClose }) {
   const { callFunction } = useTenantStores();

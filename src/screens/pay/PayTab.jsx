@@ -7,7 +7,7 @@ import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList }
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
-import { usePaymentMethods, usePaymentSettings, useUnit, useUnpaidCharges } from '../../hooks/useHome';
+import { usePaymentMethods, usePaymentSettings, useUnit, useUnpaidCharges } from '../../hooks/useHomeRecords';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';
@@ -37,7 +37,7 @@ const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLas
 const renderRow = ({ item }) => <PaymentRow {...item} />;
 
 export default function PayTab({ navigation }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const charges = useUnpaidCharges();
@@ -77,7 +77,7 @@ export default function PayTab({ navigation }) {
       <ScreenList
         data={isReady ? groupRows(payments.data, () => 'History') : []}
         renderItem={renderRow}
-        onRefresh={resumeWork}
+        onRefresh={retryPendingOperations}
         onEndReached={payments.loadMore}
         header={header}
         ListEmptyComponent={

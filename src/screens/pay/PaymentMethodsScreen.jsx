@@ -17,7 +17,7 @@ import {
 } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHome';
+import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SPACING } from '../../theme/tokens';
 import {

@@ -5,7 +5,7 @@ import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHome';
+import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { buildReview } from '../../utils/paymentReview';
 import { ReviewDetails } from './ReviewDetails';

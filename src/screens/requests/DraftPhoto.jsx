@@ -26,5 +26,5 @@ export function DraftPhoto({ draftKey, attachment, removeLabel }) {
 
 const buildStyles = (colors) => ({
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: SPACING.xs },
-  removeIcon: { padding: 3, borderRadius: RADII.pill, backgroundColor: colors.night },
+  removeIcon: { padding: 3, borderRadius: RADII.pill, backgroundColor: colors.backdrop },
 });

@@ -78,7 +78,7 @@ export default function PhotoViewerScreen({ route }) {
             onZoomChange={setIsZoomed}
           />
         )}
-        style={{ backgroundColor: useColors().night }}
+        style={{ backgroundColor: useColors().backdrop }}
       />
     </ScreenFrame>
   );

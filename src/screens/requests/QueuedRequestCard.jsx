@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, Button, Card, Row, RowContent, useConfirm } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useLandlordContact } from '../../hooks/useHome';
+import { useLandlordContact } from '../../hooks/useHomeRecords';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDelivery } from '../../hooks/useRequests';
 import { getEmergencyPhone } from '../../utils/contactLinks';

@@ -3,7 +3,7 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { HeaderButton, ScreenFrame } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useParties } from '../../hooks/useHome';
+import { useParties } from '../../hooks/useHomeRecords';
 import { useQuery } from '../../hooks/useQuery';
 import { useOutboxItems } from '../../hooks/useRequests';
 import { useMarkRead } from '../../hooks/useUnread';

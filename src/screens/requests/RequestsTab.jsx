@@ -4,7 +4,7 @@ import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../componen
 import { RequestCard } from '../../components/RequestCard';
 import { Banner, Button, Chips, EmptyView, FadeIn, ScreenFrame, ScreenList } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useUnit } from '../../hooks/useHome';
+import { useUnit } from '../../hooks/useHomeRecords';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useOpenRequests } from '../../hooks/useRequests';
 import { getClosedRequestsQuery } from '../../services/queries';
@@ -51,7 +51,7 @@ function UnreadableItemsBanner() {
 }
 
 export default function RequestsTab({ navigation }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
   const [filter, setFilter] = useState('open');
@@ -75,7 +75,7 @@ export default function RequestsTab({ navigation }) {
       <ScreenList
         data={result.data ?? []}
         renderItem={renderCard}
-        onRefresh={resumeWork}
+        onRefresh={retryPendingOperations}
         onEndReached={result.loadMore}
         header={
           <>

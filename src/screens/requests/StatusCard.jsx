@@ -4,7 +4,7 @@ import { Banner, Button, Card, showToast, Text, useConfirm } from '../../compone
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useUnit } from '../../hooks/useHome';
+import { useUnit } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { describeRequestStatus, getVisitTime } from '../../utils/requestPresentation';
 import { StatusTimeline } from './StatusTimeline';

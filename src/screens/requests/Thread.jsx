@@ -19,11 +19,13 @@ const renderRow = ({ item }) => (
 const getRowType = (row) => row.type;
 
 function ThreadPlaceholder({ result }) {
-  const { resumeWork } = useTenantStores();
+  const { retryPendingOperations } = useTenantStores();
   const isOffline = useIsOffline();
   const isLoading = !result.data;
   if (isLoading && result.hasFailed) {
-    return <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={resumeWork} />;
+    return (
+      <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={retryPendingOperations} />
+    );
   }
   if (isLoading && !isOffline) return <Skeleton shapes={['bubble']} />;
   return (

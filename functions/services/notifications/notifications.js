@@ -1,0 +1,68 @@
+import { isPushEnabled } from '../../domain/notificationKinds.js';
+import { countCharacters, truncateText } from '../../domain/text.js';
+import { readDocument, readQuery } from '../firestore.js';
+import { getDeviceTokenReference, getDeviceTokensQuery } from './deviceTokens.js';
+
+const MAX_PREVIEW_LENGTH = 240;
+
+/** Shortens `text` to fit a push payload. */
+export function truncatePreview(text) {
+  return countCharacters(text) > MAX_PREVIEW_LENGTH ? `${truncateText(text, MAX_PREVIEW_LENGTH)}…` : text;
+}
+
+async function sendPush({ firestore, pushService }, account, id, row) {
+  const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
+  if (!isPushEnabled(tenant.notificationPreferences, row.kind)) return;
+  const enrollmentId = account.twoFactorEnrollmentId;
+  const devices = (await readQuery(getDeviceTokensQuery(firestore, row.tenantId)))
+    .filter((device) => !enrollmentId || device.twoFactorEnrollmentId === enrollmentId)
+    .map(({ token, platform }) => ({ token, platform }));
+  if (devices.length === 0) return;
+  const { deadTokens } = await pushService.send(devices, {
+    title: row.title,
+    body: row.body,
+    channelId: row.kind,
+    data: { notificationId: id, tenantId: row.tenantId, tenancyId: row.tenancyId, path: row.path },
+  });
+  await Promise.all(deadTokens.map((token) => getDeviceTokenReference(firestore, token).delete()));
+}
+
+/**
+ * Writes the inbox row and sends its push, once per `id`. A repeated call sends again only if the push
+ * provider failed. `path` is an entry of the app's deep link table.
+ */
+export async function notifyTenant(
+  context,
+  { id, tenantId, tenancyId = null, kind, title, body, path, createdAt },
+) {
+  if (!tenantId) return;
+  const { firestore } = context;
+  const reference = firestore.doc(`notifications/${id}`);
+  const row = { tenantId, tenancyId, kind, title: truncatePreview(title), body: truncatePreview(body), path };
+  const recipient = await firestore.runTransaction(async (transaction) => {
+    const account = await readDocument(firestore.doc(`accounts/${tenantId}`), transaction);
+    const existingRow = await readDocument(reference, transaction);
+    if (account?.status !== 'active' || (existingRow && !existingRow.hasPushFailed)) return null;
+    if (existingRow) transaction.update(reference, { hasPushFailed: false });
+    else {
+      transaction.create(reference, {
+        ...row,
+        createdAt: createdAt ?? context.getCurrentTime(),
+        readAt: null,
+      });
+    }
+    return account;
+  });
+  if (!recipient) return;
+  try {
+    await sendPush(context, recipient, id, row);
+  } catch (error) {
+    if (error.code === 'provider-not-configured') return;
+    await reference.update({ hasPushFailed: true });
+    throw error;
+  }
+}
+
+export function notifyTenancy(context, tenancy, notification) {
+  return notifyTenant(context, { tenantId: tenancy.tenantId, tenancyId: tenancy.id, ...notification });
+}

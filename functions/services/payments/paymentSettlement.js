@@ -1,0 +1,118 @@
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { applyPaidCents } from '../../domain/charges.js';
+import { getNextPaymentStatus } from '../../domain/payments.js';
+import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
+import { getZonedDate } from '../timeZone.js';
+
+const DEFAULT_FAILURE_REASON = 'The payment was not completed.';
+
+// A bank can return a debit for 60 days. A weekly check in that window covers a webhook that never arrives.
+const RETURN_WINDOW_DAYS = 60;
+const RETURN_CHECK_INTERVAL_DAYS = 7;
+
+function getNextCheckAt(payment, status, now) {
+  if (status === 'pending') return payment.nextCheckAt;
+  if (status === 'processing') return addHours(now, 1);
+  const isReturnable =
+    status === 'succeeded' && now < addDays(payment.paidAt?.toDate() ?? now, RETURN_WINDOW_DAYS);
+  return isReturnable ? addDays(now, RETURN_CHECK_INTERVAL_DAYS) : null;
+}
+
+/** Returns the fields that a status transition changes on one charge. */
+function getChargeChanges({ payment, nextStatus, charge, amountCents }) {
+  if (payment.status === 'succeeded') return applyPaidCents(charge, -amountCents);
+  return { activePaymentId: null, ...(nextStatus === 'succeeded' && applyPaidCents(charge, amountCents)) };
+}
+
+function getPaymentChanges({ payment, nextStatus, reading, now }) {
+  const today = getZonedDate(now, payment.timeZone);
+  return {
+    status: nextStatus,
+    ...(nextStatus === 'succeeded' && { paidAt: now, paidDate: today }),
+    ...(nextStatus === 'failed' && { failureReason: reading.failureReason ?? DEFAULT_FAILURE_REASON }),
+    ...(payment.status === 'succeeded' && { reversedAt: now, reversedDate: today }),
+  };
+}
+
+/** Applies a provider reading to the payment and its charges in one transaction. Returns the updated payment. */
+function applyIntentStatus({ firestore, getCurrentTime }, paymentId, reading) {
+  const reference = firestore.doc(`payments/${paymentId}`);
+  return firestore.runTransaction(async (transaction) => {
+    const now = getCurrentTime();
+    const payment = await readDocument(reference, transaction);
+    const nextStatus = getNextPaymentStatus(payment.status, reading.status);
+    if (nextStatus && nextStatus !== 'processing') {
+      const charges = await readDocuments(firestore.collection('charges'), payment.chargeIds, transaction);
+      charges.forEach((charge, index) => {
+        const { amountCents } = payment.items[index];
+        if (charge) {
+          transaction.update(
+            firestore.doc(`charges/${charge.id}`),
+            getChargeChanges({ payment, nextStatus, charge, amountCents }),
+          );
+        }
+      });
+    }
+    const changes = {
+      ...(nextStatus && getPaymentChanges({ payment, nextStatus, reading, now })),
+      nextCheckAt: getNextCheckAt(payment, nextStatus ?? payment.status, now),
+    };
+    transaction.update(reference, changes);
+    return { ...payment, ...changes };
+  });
+}
+
+/** Returns the payment's intent id. The payment id is the idempotency key, so a repeat yields the same intent. */
+export async function ensureProviderIntent(context, payment) {
+  if (payment.providerIntentId) return payment.providerIntentId;
+  try {
+    const { intentId } = await context.paymentGateway.createIntent({
+      idempotencyKey: payment.id,
+      amountCents: payment.totalCents,
+      currency: payment.currency,
+      providerRef: payment.method.providerRef,
+    });
+    await context.firestore.doc(`payments/${payment.id}`).update({ providerIntentId: intentId });
+    return intentId;
+  } catch (error) {
+    // Only this error proves that no intent exists. After any other the charges stay reserved.
+    if (error.code === 'provider-not-configured') {
+      await applyIntentStatus(context, payment.id, {
+        status: 'failed',
+        failureReason: 'Payments are not available yet.',
+      });
+    }
+    throw error;
+  }
+}
+
+/** The tenant may have turned autopay off between an interrupted run and its reconciliation. */
+async function isAutopayStillAuthorized({ firestore }, payment) {
+  const autopay = await readDocument(firestore.doc(`autopays/${payment.tenancyId}`));
+  return autopay.enabled && !autopay.isPaused && autopay.methodId === payment.methodId;
+}
+
+/**
+ * Brings a payment in line with the provider and returns it. An unconfirmed autopay intent is confirmed;
+ * an unconfirmed manual intent is cancelled if `isAbandoned`, and otherwise left for the app to confirm.
+ */
+export async function synchronizePayment(context, paymentId, { isAbandoned = false } = {}) {
+  const { firestore, paymentGateway } = context;
+  const payment = await readDocument(firestore.doc(`payments/${paymentId}`));
+  if (!payment || payment.status === 'failed' || payment.status === 'refunded') return payment;
+  const intentId = await ensureProviderIntent(context, payment);
+  let reading = await paymentGateway.getStatus(intentId);
+  if (reading.status === 'requires-confirmation' && (payment.source === 'autopay' || isAbandoned)) {
+    const shouldConfirm = payment.source === 'autopay' && (await isAutopayStillAuthorized(context, payment));
+    await (shouldConfirm ? paymentGateway.confirm(intentId) : paymentGateway.cancel(intentId));
+    reading = await paymentGateway.getStatus(intentId);
+  }
+  return applyIntentStatus(context, paymentId, reading);
+}
+
+export function reconcilePayments(context) {
+  return processDueRecords(context, { collectionName: 'payments', fieldName: 'nextCheckAt' }, (payment) =>
+    synchronizePayment(context, payment.id, { isAbandoned: true }),
+  );
+}

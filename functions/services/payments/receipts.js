@@ -1,0 +1,44 @@
+import { getMediaPrefix } from '../../domain/media.js';
+import { formatChargeLabels, getReceiptId, getReversal } from '../../domain/payments.js';
+import { readDocument } from '../firestore.js';
+import { readHome } from '../homes/homes.js';
+import { renderReceipt } from './receiptPage.js';
+
+async function readParties(context, payment) {
+  const { firestore } = context;
+  const { unit, property } = await readHome(context, payment.tenancyId);
+  const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
+  const contact = await readDocument(firestore.doc(`landlordContacts/${property.id}`));
+  return {
+    tenantName: tenant.fullName,
+    landlordName: contact?.name || property.name,
+    unitLabel: unit.label,
+    addressLine: unit.addressLine,
+  };
+}
+
+/** Stores the one receipt of a payment that has succeeded, in the payment's current state. Idempotent. */
+export async function storeReceipt(context, paymentId) {
+  const { firestore, mediaStore } = context;
+  const paymentReference = firestore.doc(`payments/${paymentId}`);
+  const payment = await readDocument(paymentReference);
+  const html = renderReceipt({ payment, parties: await readParties(context, payment) });
+  // Each state has its own path, so a phone that cached the paid receipt downloads the reversed one.
+  const path = `${getMediaPrefix(payment.tenantId, 'receipts')}${paymentId}-${payment.status}.html`;
+  const { url } = await mediaStore.upload({ bytes: Buffer.from(html), mimeType: 'text/html' }, path);
+  await firestore.runTransaction(async (transaction) => {
+    // If the payment was reversed during the upload, the trigger for that write stores the newer receipt.
+    if ((await readDocument(paymentReference, transaction)).status !== payment.status) return;
+    transaction.set(firestore.doc(`documents/${getReceiptId(paymentId)}`), {
+      tenancyId: payment.tenancyId,
+      kind: 'receipt',
+      title: formatChargeLabels(payment.items),
+      fileUrl: url,
+      mimeType: 'text/html',
+      paymentId,
+      totalCents: payment.totalCents,
+      reversal: getReversal(payment),
+      createdAt: payment.paidAt,
+    });
+  });
+}

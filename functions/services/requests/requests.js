@@ -1,0 +1,42 @@
+import { AppError } from '../../domain/errors.js';
+import { isTransitionAllowed } from '../../domain/requests.js';
+import { readDocument, updateResults } from '../firestore.js';
+import { readHome } from '../homes/homes.js';
+
+/** Returns the request's reference if the caller is its tenant or a manager of its property. */
+async function authorizeRequest(context, caller, requestId) {
+  const reference = context.firestore.doc(`maintenanceRequests/${requestId}`);
+  const request = await readDocument(reference);
+  const home = request && (await readHome(context, request.tenancyId));
+  const isAuthorized =
+    caller.role === 'manager'
+      ? caller.propertyIds.includes(home?.property.id)
+      : home?.tenancy.tenantId === caller.uid;
+  if (!isAuthorized) throw new AppError('forbidden', `Request ${requestId} is not accessible to the caller`);
+  return reference;
+}
+
+export async function updateRequestStatus(context, caller, { requestId, status, scheduledFor }) {
+  const reference = await authorizeRequest(context, caller, requestId);
+  const isScheduling = status === 'scheduled';
+  if (isScheduling && !scheduledFor) {
+    throw new AppError('invalid-input', 'Argument scheduledFor is required when status is scheduled');
+  }
+  await context.firestore.runTransaction(async (transaction) => {
+    const request = await readDocument(reference, transaction);
+    if (request.status === status && !isScheduling) return;
+    if (!isTransitionAllowed({ role: caller.role, fromStatus: request.status, toStatus: status })) {
+      const message = `A ${caller.role} cannot move a request from ${request.status} to ${status}`;
+      throw new AppError('invalid-transition', message, { status: request.status });
+    }
+    transaction.update(reference, { status, ...(isScheduling && { scheduledFor: new Date(scheduledFor) }) });
+  });
+}
+
+/** Sets `readAt` on the other party's unread messages. */
+export async function markThreadRead(context, caller, { requestId }) {
+  const messages = (await authorizeRequest(context, caller, requestId)).collection('messages');
+  const senderRole = caller.role === 'tenant' ? 'manager' : 'tenant';
+  const unreadMessages = messages.where('senderRole', '==', senderRole).where('readAt', '==', null);
+  await updateResults(unreadMessages, { readAt: context.getCurrentTime() });
+}

@@ -1,0 +1,18 @@
+import { TZDate } from '@date-fns/tz';
+import { formatVisitTime, toCalendarDate } from '../domain/calendarDate.js';
+
+// Server only: Hermes has rejected valid IANA zones in Intl.
+
+export const getZonedDate = (instant, timeZone) => toCalendarDate(new TZDate(instant, timeZone));
+
+export const formatZonedVisitTime = (instant, timeZone) => formatVisitTime(new TZDate(instant, timeZone));
+
+/** Returns the instant at which the wall clock in `timeZone` reads `hour`:00 on `date`. */
+export function getZonedInstant(date, hour, timeZone) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(new TZDate(year, month - 1, day, hour, 0, 0, timeZone).getTime());
+}
+
+const REMINDER_HOUR = 9;
+
+export const getReminderInstant = (date, timeZone) => getZonedInstant(date, REMINDER_HOUR, timeZone);

@@ -1,0 +1,43 @@
+/** The actions that replace this phone's credentials or end its account. */
+export function createSecurityActions({ authentication, callFunction }, session) {
+  const requestSessionToken = async (code) =>
+    (await callFunction('verifyTwoFactorCode', { code })).customToken;
+
+  return {
+    async verifyTwoFactorCode(code) {
+      await authentication.signInWithToken(await requestSessionToken(code));
+      await session.resolveAccess();
+    },
+
+    /** Resolves to the recovery codes. */
+    enableTwoFactor: (code) =>
+      session.changeCredentials(async () => {
+        const { customToken, recoveryCodes } = await callFunction('confirmTwoFactorSetup', { code });
+        await authentication.signInWithToken(customToken);
+        return recoveryCodes;
+      }),
+
+    /** Reauthenticating drops the two-factor claim, so with 2FA on `code` is first exchanged for a token that has it. */
+    changePassword: ({ code, ...passwords }) =>
+      session.changeCredentials(async () => {
+        const customToken = code && (await requestSessionToken(code));
+        try {
+          await authentication.changePassword(passwords);
+        } finally {
+          if (customToken) await authentication.signInWithToken(customToken);
+        }
+      }),
+
+    deleteAccount: () =>
+      session.changeCredentials(async () => {
+        try {
+          await callFunction('deleteAccount', { confirmation: 'DELETE' });
+        } catch (error) {
+          // The response may have been lost after the deletion began.
+          const { state } = await callFunction('getAccessState');
+          if (state !== 'closed') throw error;
+        }
+        await session.signOut('deleted');
+      }),
+  };
+}
