@@ -11,6 +11,7 @@ export const ERROR_STATUSES = {
   'already-used': 'failed-precondition',
   'rate-limited': 'resource-exhausted',
   'tenancy-ended': 'failed-precondition',
+  'landlord-data-invalid': 'failed-precondition',
 
   'invalid-transition': 'failed-precondition',
 

@@ -18,6 +18,7 @@ import {
 } from '../services/autopay/autopaySettings.js';
 import { markDocumentOpened } from '../services/documents/documents.js';
 import { removeInsurancePolicy, saveInsurancePolicy } from '../services/documents/insurance.js';
+import { getUtcOffsets } from '../services/homes/utcOffsets.js';
 import { registerDeviceToken, unregisterDeviceToken } from '../services/notifications/deviceTokens.js';
 import {
   addPaymentMethod,
@@ -26,6 +27,7 @@ import {
 } from '../services/payments/paymentMethods.js';
 import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
 import { markThreadRead, updateRequestStatus } from '../services/requests/requests.js';
+import { isKnownTimeZone } from '../services/timeZone.js';
 import { createCallable } from './createCallable.js';
 import {
   allowAnyone,
@@ -86,6 +88,10 @@ const CALLABLES = {
     platform: createStringSchema(20),
   }),
   unregisterDeviceToken: defineTenantCallable(unregisterDeviceToken, { token: tokenSchema }),
+
+  getUtcOffsets: defineTenantCallable(getUtcOffsets, {
+    timeZone: v.pipe(createStringSchema(100), v.check(isKnownTimeZone)),
+  }),
 
   updateRequestStatus: {
     authorizeCaller: allowTenantOrManager,

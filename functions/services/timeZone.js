@@ -16,3 +16,12 @@ export function getZonedInstant(date, hour, timeZone) {
 const REMINDER_HOUR = 9;
 
 export const getReminderInstant = (date, timeZone) => getZonedInstant(date, REMINDER_HOUR, timeZone);
+
+/** True if Intl knows `timeZone`. The domain's schema checks only the name's shape. */
+export function isKnownTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+}
