@@ -32,6 +32,11 @@ const IMPORT_BOUNDARIES = [
     'Imports go screens → components and hooks.',
   ),
   forbidImports(
+    ['./src/hooks', './src/context'],
+    './src/components',
+    'Components use hooks, never the reverse.',
+  ),
+  forbidImports(
     ['./src/stores', './src/services', './src/utils', './src/printing'],
     ['./src/screens', './src/navigation', './src/components', './src/hooks', './src/context'],
     'Stores, services and utils do not depend on React code.',

@@ -28,10 +28,7 @@ export default function App({ services, children }) {
         <SafeAreaProvider>
           <AppearanceProvider>
             <StatusBar style="light" />
-            <ErrorBoundary
-              FallbackComponent={RecoveryScreen}
-              onError={(error) => services.crashReporter.reportError(error)}
-            >
+            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={stores.reportError}>
               <DialogProvider>
                 <RootNavigator />
                 {children}

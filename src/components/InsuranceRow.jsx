@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
-import { useInsurancePolicy } from '../hooks/useHomeRecords';
+import { useInsurancePolicy } from '../hooks/useInsurancePolicy';
 import { getInsuranceStatus } from '../utils/insuranceStatus';
 import { ListRow, RowGroup } from './ui';
 

@@ -5,7 +5,7 @@ import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/
 import { formatCount } from '../../functions/domain/text';
 import { useStyles } from '../context/AppearanceContext';
 import { useNow } from '../hooks/useClock';
-import { useDelivery, useOutboxItems } from '../hooks/useRequests';
+import { useDelivery, useOutboxItems } from '../hooks/useOutbox';
 import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
 import {

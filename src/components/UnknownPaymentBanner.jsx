@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { useTenantStores } from '../context/AppContext';
+import { useTenancy, useTenantStores } from '../context/AppContext';
 import { selectUnknownPaymentIds } from '../stores/checkoutStore';
 import { Banner } from './ui';
 
 export function UnknownPaymentBanner() {
   const navigation = useNavigation();
-  const paymentId = useStore(useTenantStores().checkout, (state) => selectUnknownPaymentIds(state)[0]);
+  const tenancyId = useTenancy().id;
+  const paymentId = useStore(useTenantStores().checkout, (state) =>
+    selectUnknownPaymentIds(state).find((id) => (state.checkouts[id].tenancyId ?? tenancyId) === tenancyId),
+  );
   if (!paymentId) return null;
   return (
     <Banner

@@ -5,13 +5,30 @@ export const ServicesContext = createContext(null);
 export const AppStoresContext = createContext(null);
 export const TenantStoresContext = createContext(null);
 export const TenancyContext = createContext(null);
+export const HomesContext = createContext(null);
+export const HomeClockContext = createContext(null);
+export const ScreenHomeNameContext = createContext(null);
 
+/** @returns {import('../services/types').Services} */
 export const useServices = () => use(ServicesContext);
+
+/** @returns {import('../stores/appStores').AppStores} */
 export const useAppStores = () => use(AppStoresContext);
+
+/** @returns {import('../stores/tenantStores').TenantStores} */
 export const useTenantStores = () => use(TenantStoresContext);
 
-/** Returns the tenancy of the home that the tenant is looking at. */
+/** @returns {import('../services/api').Api} */
+export const useApi = () => useAppStores().api;
+
+/** Returns the tenancy of the screen's home. Its id never changes while the screen is mounted. */
 export const useTenancy = () => use(TenancyContext);
+
+/** Returns every home of the tenant. @returns {import('../utils/homes').Home[]} */
+export const useHomes = () => use(HomesContext);
+
+/** Returns the name of the screen's home, or null if the tenant has one home or the screen belongs to the account. */
+export const useScreenHomeName = () => use(ScreenHomeNameContext);
 
 export const useSession = (selector) => useStore(useAppStores().session, selector);
 export const useDevice = (selector) => useStore(useAppStores().device, selector);

@@ -1,14 +1,16 @@
 import { useRef, useState } from 'react';
-import { showErrorToast } from '../components/ui/ToastHost';
-import { useServices } from '../context/AppContext';
-import { getErrorMessage, isExpectedError } from '../utils/errorMessages';
+import { useAppStores } from '../context/AppContext';
+import { showErrorToast } from '../services/toasts';
+import { getErrorMessage } from '../utils/errorMessages';
+import { useMountedRef } from './useMountedRef';
 
 /**
- * Wraps an async action: ignores a second press while it runs, and reports a failure. The failure is a
- * toast unless `isErrorInline`, in which case the screen shows `errorMessage`.
+ * Wraps an async action: ignores a second press while it runs, and reports a failure. The failure is a toast,
+ * unless `isErrorInline` and the component is still there to show `errorMessage`.
  */
 export function useAction(performAction, { isErrorInline = false, messages } = {}) {
-  const { crashReporter } = useServices();
+  const { reportError } = useAppStores();
+  const isMounted = useMountedRef();
   const isRunning = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
 
@@ -21,8 +23,8 @@ export function useAction(performAction, { isErrorInline = false, messages } = {
       setState({ isPending: false, error: null });
     } catch (error) {
       setState({ isPending: false, error });
-      if (!isExpectedError(error)) crashReporter.reportError(error);
-      if (!isErrorInline) showErrorToast(error, messages);
+      reportError(error);
+      if (!isErrorInline || !isMounted.current) showErrorToast(error, messages);
     } finally {
       isRunning.current = false;
     }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { showErrorToast } from '../components/ui/ToastHost';
 import { useTenantStores } from '../context/AppContext';
+import { showErrorToast } from '../services/toasts';
 import { useValidatedForm } from './useValidatedForm';
 
 const NO_ATTACHMENTS = [];

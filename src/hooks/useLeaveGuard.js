@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../components/ui/Dialog';
+import { useConfirm } from './useConfirm';
 
 const DISCARD_PROMPT = {
   title: 'Discard your changes?',

@@ -1,7 +1,9 @@
 import { useTenancy } from '../context/AppContext';
 import { estimateDebit } from '../utils/autopayPresentation';
+import { useLatestRent, useUnpaidCharges } from './useCharges';
 import { useToday } from './useClock';
-import { useLatestRent, usePaymentMethods, usePaymentSettings, useUnpaidCharges } from './useHomeRecords';
+import { usePaymentMethods } from './usePaymentMethods';
+import { usePaymentSettings } from './useProperty';
 
 /** Estimates what autopay would take on `runDate` with the given settings. Returns null until that is known. */
 export function useNextDebit({ runDate, methodId, maxAmountCents }) {

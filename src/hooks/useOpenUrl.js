@@ -1,5 +1,5 @@
-import { showToast } from '../components/ui/ToastHost';
 import { useServices } from '../context/AppContext';
+import { showToast } from '../services/toasts';
 import { toEmailUrl, toPhoneUrl } from '../utils/contactLinks';
 
 /** Each function opens another app, and says what to do instead on a device that has none for the job. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePaymentMethods } from './useHomeRecords';
+import { usePaymentMethods } from './usePaymentMethods';
 
 /** Returns a function that opens Review with the default method, or Payment Method if there is none. */
 export function useStartPayment() {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import { useDevice, useServices, useTenancy, useTenantStores } from '../context/AppContext';
+import { useApi, useDevice, useTenancy, useTenantStores } from '../context/AppContext';
 import { getUnreadNotificationsQuery } from '../services/queries';
 
 const selectUnread = ({ entries }, uid) => entries[getUnreadNotificationsQuery(uid).key]?.data;
@@ -33,7 +33,7 @@ export function useUnreadCount(predicate) {
  * foreground. It subscribes outside rendering, so a notification does not render the screen again.
  */
 export function useMarkRead(predicate) {
-  const { database } = useServices();
+  const api = useApi();
   const { queries, uid } = useTenantStores();
   const tenancyId = useTenancy().id;
   const isFocused = useIsFocused();
@@ -42,7 +42,7 @@ export function useMarkRead(predicate) {
   const markRead = useEffectEvent((notifications) => {
     const ids = filterNotifications(notifications, tenancyId, predicate).map(({ id }) => id);
     // A failed write leaves the notifications unread, and the next visit marks them.
-    if (ids.length > 0) Promise.allSettled([database.markNotificationsRead(ids)]);
+    if (ids.length > 0) api.markNotificationsRead(ids).catch(() => {});
   });
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { showErrorToast } from '../components/ui';
 import { TenancyContext, useAppStores, useSession, useTenantStores } from '../context/AppContext';
 import { useBackgroundQueries } from '../hooks/useBackgroundQueries';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useQuery } from '../hooks/useQuery';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
 import { getTenanciesQuery } from '../services/queries';
+import { showErrorToast } from '../services/toasts';
 import { AppStack } from './AppStack';
 import { NO_HOME_SCREENS, TENANT_SCREENS } from './screens';
 import { useForegroundPushes } from './useForegroundPushes';

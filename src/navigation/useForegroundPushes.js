@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { useEffect } from 'react';
-import { showToast } from '../components/ui';
 import { useAppStores, useServices, useTenantStores } from '../context/AppContext';
+import { showToast } from '../services/toasts';
 import { getRouteForLink } from './links';
 
 const PAYMENT_ROUTE_NAMES = ['ReviewPayment', 'PaymentResult'];

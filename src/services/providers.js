@@ -1,6 +1,9 @@
 import { createUnconfiguredProvider } from '../../functions/domain/errors';
 
 /**
+ * A method that gets no response should reject with the code `unavailable`. Any error without a known code is
+ * reported as a bug.
+ *
  * @typedef {object} PushService
  * @property {() => Promise<string>} register Resolves to this device's token.
  * @property {(handler: (push: {title: string, body: string, data: object}) => void) => () => void} onReceive

@@ -1,14 +1,25 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { createApi } from '../services/api';
+import { createErrorReporter } from '../services/errorReporter';
 import { createLocalStore } from '../services/localStore';
 import { createSecurityActions } from './session/securityActions';
+import { createSessionStorage } from './session/sessionStorage';
 import { createSessionStore } from './session/sessionStore';
+import { createTenantStores } from './tenantStores';
 
 const APPEARANCE_KEY = 'appearance';
 const APPEARANCES = ['system', 'light', 'dark'];
 const CLOCK_INTERVAL_MS = 60_000;
+const ACCESS_REFUSAL_CODES = ['access-denied', 'not-signed-in', 'permission-denied'];
 
-/** Creates the stores that outlive a sign-in. `device.pendingLink` waits until a navigator can open it. */
+/** @typedef {ReturnType<typeof createAppStores>} AppStores */
+
+/**
+ * Creates the stores that outlive a sign-in. `device.pendingLink` waits until a navigator can open it.
+ *
+ * @param {import('../services/types').Services} services
+ */
 export function createAppStores(services) {
   const localStore = createLocalStore(services.asyncStorage);
   const device = createStore(() => ({
@@ -18,7 +29,27 @@ export function createAppStores(services) {
     appearance: 'system',
     pendingLink: null,
   }));
-  const session = createSessionStore({ services, localStore, isOnline: () => device.getState().isOnline });
+  const reportError = createErrorReporter(services.crashReporter);
+  const api = createApi(services, (error) => {
+    reportError(error);
+    if (ACCESS_REFUSAL_CODES.includes(error.code)) session.handleRefusal();
+  });
+  const session = createSessionStore({
+    services,
+    api,
+    reportError,
+    storage: createSessionStorage({ services, localStore, reportError }),
+    openTenantStores: (uid) =>
+      createTenantStores({
+        uid,
+        services,
+        api,
+        reportError,
+        localStore,
+        isOnline: () => device.getState().isOnline,
+        onAccessDenied: session.handleRefusal,
+      }),
+  });
 
   const updateClock = () => device.setState({ now: services.getCurrentTime() });
   const openLink = (pendingLink) => device.setState({ pendingLink });
@@ -45,7 +76,9 @@ export function createAppStores(services) {
   return {
     device,
     session,
-    security: createSecurityActions(services, session),
+    security: createSecurityActions(services, api, session),
+    api,
+    reportError,
     openLink,
 
     setAppearance(appearance) {
@@ -56,7 +89,7 @@ export function createAppStores(services) {
     /** Resolves to the function that stops every subscription. */
     async start() {
       // An unreadable store leaves the app usable online, and nothing in it is deleted.
-      await localStore.load().catch(services.crashReporter.reportError);
+      await localStore.load().catch(reportError);
       if (APPEARANCES.includes(localStore.get(APPEARANCE_KEY))) {
         applyAppearance(localStore.get(APPEARANCE_KEY));
       }

@@ -13,6 +13,8 @@ const draftSchema = v.object({
 const hasContent = (draft) =>
   Boolean(draft) && (draft.attachments.length > 0 || Object.values(draft.fields).some(Boolean));
 
+/** @typedef {ReturnType<typeof createDraftStore>} DraftStore */
+
 /** Persists each unfinished form as `{ id, fields, attachments }`. The id becomes the sent document's id. */
 export function createDraftStore({ services, storage, userFiles, queuedIds }) {
   // A draft whose id is in the outbox was sent just before the app was killed.

@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { applyTimeout } from '../services/timeout';
+import { isConnectionFailure } from '../utils/errors';
 
 const UNREGISTER_TIMEOUT_MS = 3000;
 
+/** @typedef {ReturnType<typeof createPushStore>} PushStore */
+
 /** `permission` is `granted`, `requestable` or `denied`, and null until it has been read. */
-export function createPushStore({ services, callFunction }) {
+export function createPushStore({ services, api, reportError }) {
   const { notifications, pushService, platform } = services;
   const store = createStore(() => ({ permission: null, isUnavailable: false }));
   let registeredToken = null;
@@ -14,38 +17,39 @@ export function createPushStore({ services, callFunction }) {
     if (permission !== 'granted' || registeredToken) return;
     try {
       const token = await pushService.register();
-      await callFunction('registerDeviceToken', { token, platform });
+      await api.registerDeviceToken({ token, platform });
       registeredToken = token;
       store.setState({ isUnavailable: false });
     } catch (error) {
-      // Registration is tried again on reconnection and on each return to the foreground.
-      store.setState({ isUnavailable: error.code !== 'outcome-unknown' });
+      // A phone with no signal or no push support issues no token, which is not a defect. Registration is
+      // tried again on reconnection and on each return to the foreground.
+      store.setState({ isUnavailable: !isConnectionFailure(error) });
     }
   }
 
-  const refreshPermission = async () => applyPermission(await notifications.getPermission());
+  const refreshPermission = () => notifications.getPermission().then(applyPermission, reportError);
 
   return {
     ...store,
     refreshPermission,
-    requestPermission: async () => applyPermission(await notifications.requestPermission()),
+    requestPermission: () => notifications.requestPermission().then(applyPermission, reportError),
 
     /** Registers afresh, because a token is bound to the two-factor enrollment of the session that sent it. */
     async start() {
       registeredToken = null;
-      await notifications.configure();
+      await notifications.configure().catch(reportError);
       await refreshPermission();
     },
 
-    /** If the server cannot be reached, the invalidated token is pruned at the next push. */
-    unregister() {
+    /** Never rejects, because sign-out must finish offline. The server prunes an invalidated token at its next push. */
+    async unregister() {
       const requests = [
-        registeredToken && services.callFunction('unregisterDeviceToken', { token: registeredToken }),
+        ...(registeredToken ? [api.unregisterDeviceToken(registeredToken)] : []),
         pushService.unregister(),
         notifications.dismissAll(),
       ];
-      return Promise.allSettled(
-        requests.map((request) => applyTimeout(Promise.resolve(request), UNREGISTER_TIMEOUT_MS)),
+      await Promise.all(
+        requests.map((request) => applyTimeout(request, UNREGISTER_TIMEOUT_MS).catch(() => {})),
       );
     },
   };

@@ -5,22 +5,24 @@ import { createDraftStore } from './draftStore';
 import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
 import { createQueryStore, isServerUnreachable } from './queryStore';
+import { createTimeZoneStore } from './timeZoneStore';
 import { createUserStorage } from './userStorage';
 
-/** Creates the stores of one signed-in tenant. They read the phone at once and use the network after `start`. */
-export function createTenantStores({ uid, services, localStore, isOnline, onAccessDenied }) {
+/** @typedef {ReturnType<typeof createTenantStores>} TenantStores */
+
+/** Creates the stores of one signed-in tenant. They load persisted state at once and use the network after `start`. */
+export function createTenantStores({
+  uid,
+  services,
+  api,
+  reportError,
+  localStore,
+  isOnline,
+  onAccessDenied,
+}) {
   const getStorage = (area) => createUserStorage(localStore, uid, area);
   const userFiles = createUserFiles(services, uid);
   let isStarted = false;
-
-  async function callFunction(name, input) {
-    try {
-      return await services.callFunction(name, input);
-    } catch (error) {
-      if (error.code === 'access-denied') onAccessDenied();
-      throw error;
-    }
-  }
 
   const { database, getCurrentTime } = services;
   const queries = createQueryStore({
@@ -32,21 +34,28 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
   const outbox = createOutboxStore({
     uid,
     services,
+    api,
+    reportError,
     storage: getStorage('outbox'),
     userFiles,
     isOnline,
-    onAccessDenied,
   });
   const queuedIds = outbox.getState().items.map((item) => item.id);
   const drafts = createDraftStore({ services, storage: getStorage('drafts'), userFiles, queuedIds });
-  const checkout = createCheckoutStore({ services, storage: getStorage('payments'), callFunction });
-  const push = createPushStore({ services, callFunction });
+  const checkout = createCheckoutStore({ services, api, reportError, storage: getStorage('payments') });
+  const timeZones = createTimeZoneStore({ api, getCurrentTime, storage: getStorage('time-zones') });
+  const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
   async function retryPendingOperations() {
     if (!isStarted) return;
     queries.retryFailedQueries();
-    await Promise.all([outbox.sendQueuedItems(), checkout.checkUnknownPayments(), push.refreshPermission()]);
+    await Promise.all([
+      outbox.sendQueuedItems(),
+      checkout.checkUnknownPayments(),
+      push.refreshPermission(),
+      timeZones.refreshOffsets(),
+    ]);
   }
 
   // With a weak signal the phone never reports a disconnection, so only Firestore shows that the server is back.
@@ -57,9 +66,10 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
   return {
     retryPendingOperations,
     uid,
-    callFunction,
+    reportError,
+    timeZones,
     userFiles,
-    recordExports: createRecordExports(services, userFiles),
+    recordExports: createRecordExports(services, userFiles, reportError),
     queries,
     outbox,
     drafts,
@@ -72,12 +82,14 @@ export function createTenantStores({ uid, services, localStore, isOnline, onAcce
       outbox.start();
       checkout.checkUnknownPayments();
       push.start();
+      timeZones.start();
     },
 
     stop() {
       isStarted = false;
       queries.stop();
       outbox.stop();
+      timeZones.stop();
     },
   };
 }

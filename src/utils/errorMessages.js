@@ -1,15 +1,18 @@
 import { LIMITS } from '../../functions/domain/schemas';
+import { isBug } from './errors';
 
-const UNKNOWN_OUTCOME_MESSAGE = 'We couldn’t reach Porchlight. Check your connection and try again.';
+const TIMEOUT_MESSAGE = 'This is taking too long. Check your connection and try again.';
+const BUG_MESSAGE = 'Something went wrong on our side. We’ve been told about it.';
 
-const ERROR_MESSAGES = {
+export const ERROR_MESSAGES = {
   offline: "You're offline",
-  timeout: 'This is taking too long. Check your connection and try again.',
-  'outcome-unknown': UNKNOWN_OUTCOME_MESSAGE,
-  unavailable: UNKNOWN_OUTCOME_MESSAGE,
+  timeout: TIMEOUT_MESSAGE,
+  'deadline-exceeded': TIMEOUT_MESSAGE,
+  unavailable: 'We couldn’t reach Porchlight. Check your connection and try again.',
   'not-signed-in': 'Sign in again to continue.',
   'access-denied': 'Sign in again to continue.',
   forbidden: 'That’s no longer available on your account.',
+  'permission-denied': 'That’s no longer available on your account.',
   'invalid-input': 'Something you entered wasn’t accepted. Check it and try again.',
   'provider-not-configured': 'This isn’t available in Porchlight yet.',
   'storage-full': 'Your phone is out of storage. Free some space and try again.',
@@ -33,6 +36,8 @@ const ERROR_MESSAGES = {
   'photo-too-large': 'That photo is over 10 MB even after resizing. Try another one.',
 
   'online-payments-off': "Your landlord doesn't accept online payments",
+  'landlord-data-invalid':
+    'Your landlord needs to correct some details of your tenancy first. Nothing was charged.',
   'charge-unavailable': 'One of these charges has changed or is already being paid. Nothing was charged.',
   'amount-changed': 'The amount has changed. Nothing was charged. Check the new total.',
   'method-unavailable': 'That payment method can’t be used. Choose another one.',
@@ -53,7 +58,6 @@ const ERROR_MESSAGES = {
 
 /** Returns the tenant's words for an error. `overrides` rewords codes for one screen. */
 export function getErrorMessage(error, overrides = {}) {
+  if (isBug(error)) return BUG_MESSAGE;
   return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? 'That didn’t work. Please try again.';
 }
-
-export const isExpectedError = (error) => error.code in ERROR_MESSAGES;

@@ -1,11 +1,11 @@
 import { calculateQuote, isChargePayable, listPaymentItems } from '../../functions/domain/charges';
-import { getErrorMessage } from './errorMessages';
+import { ERROR_MESSAGES } from './errorMessages';
 import { describeSurchargeRate } from './paymentPresentation';
 
 /** Returns what Review shows, or `{ unavailableReason }` if this payment can no longer be made. */
 export function buildReview({ charges, methods, paymentSettings, chargeIds, methodId, currency }) {
   if (!paymentSettings?.onlineEnabled) {
-    return { unavailableReason: getErrorMessage({ code: 'online-payments-off' }) };
+    return { unavailableReason: ERROR_MESSAGES['online-payments-off'] };
   }
   const selectedCharges = charges.filter(
     (charge) => chargeIds.includes(charge.id) && isChargePayable(charge),

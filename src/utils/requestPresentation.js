@@ -45,6 +45,7 @@ export function describeRequestActivity(request, now) {
 /** Describes an outbox item from its delivery state. */
 export function describeDelivery(delivery, isOffline) {
   if (delivery === 'refused') return { detail: 'Porchlight couldn’t accept this', needsAttention: true };
+  if (delivery === 'failed') return { detail: 'Something went wrong on our side', needsAttention: true };
   if (isOffline) return { detail: 'Sends when you’re online', needsAttention: false };
   if (delivery === 'upload-failed') return { detail: 'A photo didn’t upload', needsAttention: true };
   return { detail: delivery === 'waiting' ? 'We’ll keep trying' : 'Sending now', needsAttention: false };

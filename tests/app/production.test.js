@@ -4,6 +4,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import * as liteSdk from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST } from '../../dev/profiles';
+import { AppError } from '../../functions/domain/errors';
 import { FUNCTIONS_REGION } from '../../functions/domain/region';
 import { readEnvironment } from '../../src/config/environment';
 import { createProductionServices } from '../../src/services/productionServices';
@@ -68,7 +69,7 @@ test('Account explains that alerts are unavailable when the server has no push p
   await openProductionHome(({ callFunction }) => ({
     callFunction: (name, input) =>
       name === 'registerDeviceToken'
-        ? Promise.reject({ code: 'provider-not-configured' })
+        ? Promise.reject(new AppError('provider-not-configured'))
         : callFunction(name, input),
   }));
   await pressControl('Account');

@@ -35,7 +35,7 @@ function createScenario() {
   const filesOnPhone = new Set(['a', 'b', 'c']);
   const documents = new Map();
   const createOnce = async (id, fields) => documents.set(id, documents.get(id) ?? fields);
-  const database = faults.wrapObject({ createRequest: createOnce, createMessage: createOnce });
+  const api = faults.wrapObject({ createRequest: createOnce, createMessage: createOnce });
   const userFiles = faults.wrapObject({
     uploadAttachment: async ({ id }) =>
       filesOnPhone.has(id) ? `media://${id}` : Promise.reject(new Error(`File ${id} is gone`)),
@@ -48,7 +48,9 @@ function createScenario() {
     const storage = createUserStorage(localStore, 'uid', 'outbox');
     return createOutboxStore({
       uid: 'uid',
-      services: { database, getCurrentTime: () => 0 },
+      services: { getCurrentTime: () => 0 },
+      api,
+      reportError() {},
       storage,
       userFiles,
       isOnline: () => true,

@@ -1,3 +1,5 @@
+import { AppError } from '../../../functions/domain/errors';
+
 /** Calls the dev-only `fakeProviders` function. It uses XMLHttpRequest because fetch reports no upload progress. */
 export function createProviderClient(baseUrl) {
   function sendAction(action, input, onProgress) {
@@ -10,7 +12,7 @@ export function createProviderClient(baseUrl) {
         if (request.status === 200) resolve(JSON.parse(request.responseText));
         else reject(new Error(`${action} failed with status ${request.status}`));
       };
-      request.onerror = () => reject(new Error(`${action} failed with a network error`));
+      request.onerror = () => reject(new AppError('unavailable', `${action} got no response`));
       request.send(JSON.stringify(input));
     });
   }

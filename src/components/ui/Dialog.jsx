@@ -1,21 +1,17 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
+import { ConfirmContext } from '../../context/ConfirmContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-const ConfirmContext = createContext(null);
-
-/** Returns `askConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to the answer. */
-export const useConfirm = () => use(ConfirmContext);
-
 export function DialogProvider({ children }) {
   const styles = useStyles(buildStyles);
   const isMotionReduced = useIsMotionReduced();
   const [prompt, setPrompt] = useState({ isOpen: false });
-  const askConfirmation = useCallback(
+  const openDialog = useCallback(
     (options) => new Promise((resolve) => setPrompt({ ...options, resolve, isOpen: true })),
     [],
   );
@@ -27,7 +23,7 @@ export function DialogProvider({ children }) {
   }
 
   return (
-    <ConfirmContext value={askConfirmation}>
+    <ConfirmContext value={openDialog}>
       {children}
       <Modal
         visible={isOpen}
@@ -45,6 +41,7 @@ export function DialogProvider({ children }) {
             style={styles.dialog}
           >
             <Column gap="sm">
+              {prompt.homeName && <Text variant="label">{prompt.homeName}</Text>}
               <Text variant="heading" role="heading">
                 {title}
               </Text>

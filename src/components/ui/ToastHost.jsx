@@ -1,26 +1,11 @@
-import { AccessibilityInfo, View } from 'react-native';
-import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING, TRANSITION_MS } from '../../theme/tokens';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const TOAST_DURATION_MS = 3000;
-const LONG_TOAST_DURATION_MS = 6000;
-
-/** With `onOpen`, the toast is an incoming notification that can be tapped. */
-export function showToast(text, { detail, isError = false, onOpen } = {}) {
-  const duration = isError || onOpen ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  showMessage({ message: text, detail, isError, onOpen, duration });
-  AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
-}
-
-/** `messages` rewords error codes for one screen. */
-export const showErrorToast = (error, messages) =>
-  showToast(getErrorMessage(error, messages), { isError: true });
 
 function getToastIcon({ isError, onOpen }) {
   if (isError) return { name: 'alert-circle', tone: 'danger' };

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { currentPasswordSchema, newPasswordSchema } from '../../../functions/domain/schemas';
 import { CodeEntry } from '../../components/CodeEntry';
-import { Button, Column, ErrorBanner, FormField, Screen, Sheet, showToast, Text } from '../../components/ui';
+import { Button, Column, ErrorBanner, FormField, Screen, Sheet, Text } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useProfile } from '../../hooks/useHomeRecords';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useProfile } from '../../hooks/useProfile';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showToast } from '../../services/toasts';
 
 const passwordsSchema = v.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
 

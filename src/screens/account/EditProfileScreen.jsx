@@ -1,22 +1,23 @@
 import { profileSchema } from '../../../functions/domain/schemas';
 import { DetailRow } from '../../components/DetailRow';
-import { Button, Column, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
-import { useServices } from '../../context/AppContext';
+import { Button, Column, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
+import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showToast } from '../../services/toasts';
 
 export default function EditProfileScreen({ route }) {
   const { profile } = route.params;
-  const { database } = useServices();
+  const api = useApi();
   const isOffline = useIsOffline();
   const form = useValidatedForm(profileSchema, { fullName: profile.fullName, phone: profile.phone ?? '' });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   const saveAction = useAction(
     async ({ fullName, phone }) => {
-      await database.updateProfile(profile.id, { fullName, phone: phone || null });
+      await api.updateProfile(profile.id, { fullName, phone: phone || null });
       showToast('Profile saved');
       leaveScreen();
     },

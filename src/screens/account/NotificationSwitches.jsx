@@ -1,15 +1,14 @@
 import { isPushEnabled, OPTIONAL_NOTIFICATION_KINDS } from '../../../functions/domain/notificationKinds';
-import { RowGroup, showErrorToast, SwitchRow } from '../../components/ui';
-import { useServices } from '../../context/AppContext';
+import { RowGroup, SwitchRow } from '../../components/ui';
+import { useApi } from '../../context/AppContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { showErrorToast } from '../../services/toasts';
 
 export function NotificationSwitches({ profile }) {
-  const { database } = useServices();
+  const api = useApi();
   const isOffline = useIsOffline();
   const setPreference = (kind, isEnabled) =>
-    database
-      .updateProfile(profile.id, { [`notificationPreferences.${kind}`]: isEnabled })
-      .catch(showErrorToast);
+    api.setPushEnabled(profile.id, kind, isEnabled).catch(showErrorToast);
   return (
     <RowGroup>
       {Object.entries(OPTIONAL_NOTIFICATION_KINDS).map(([kind, label]) => (

@@ -1,7 +1,8 @@
-import { Banner, Button, Card, Row, Screen, showToast, Text } from '../../components/ui';
+import { Banner, Button, Card, Row, Screen, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { showToast } from '../../services/toasts';
 
 const LEAVE_PROMPT = {
   title: 'Have you saved your codes?',

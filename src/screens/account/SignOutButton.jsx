@@ -1,7 +1,8 @@
 import { formatCount } from '../../../functions/domain/text';
-import { Button, useConfirm } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
 
 export function SignOutButton() {
   const { session } = useAppStores();

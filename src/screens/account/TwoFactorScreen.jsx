@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { CodeEntry } from '../../components/CodeEntry';
-import { Button, EmptyView, Screen, Sheet, showToast, Text } from '../../components/ui';
-import { useAppStores, useTenantStores } from '../../context/AppContext';
+import { Button, EmptyView, Screen, Sheet, Text } from '../../components/ui';
+import { useApi, useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useProfile } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useProfile } from '../../hooks/useProfile';
+import { showToast } from '../../services/toasts';
 import { RecoveryCodes } from './RecoveryCodes';
 import { TwoFactorSetup } from './TwoFactorSetup';
 
@@ -12,16 +13,16 @@ const TITLE = 'Two-factor authentication';
 
 export default function TwoFactorScreen() {
   const { security } = useAppStores();
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const isEnabled = useProfile().data?.twoFactorEnabled;
   const isOffline = useIsOffline();
   const [setup, setSetup] = useState(null);
   const [recoveryCodes, setRecoveryCodes] = useState(null);
   const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
-  const startSetupAction = useAction(async () => setSetup(await callFunction('startTwoFactorSetup')));
+  const startSetupAction = useAction(async () => setSetup(await api.startTwoFactorSetup()));
 
   async function disableTwoFactor(code) {
-    await callFunction('disableTwoFactor', { code });
+    await api.disableTwoFactor(code);
     setIsDisableSheetOpen(false);
     showToast('Two-factor authentication turned off');
   }

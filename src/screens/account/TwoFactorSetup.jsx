@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { CodeEntry } from '../../components/CodeEntry';
-import { Button, Card, SectionHeading, showToast, Text } from '../../components/ui';
+import { Button, Card, SectionHeading, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { showToast } from '../../services/toasts';
 import { RADII, SPACING } from '../../theme/tokens';
 
 export function TwoFactorSetup({ secret, uri, onConfirm }) {

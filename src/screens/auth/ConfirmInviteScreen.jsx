@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { fullNameSchema } from '../../../functions/domain/schemas';
 import { DetailRow } from '../../components/DetailRow';
 import { Intro } from '../../components/Intro';
-import { Button, ErrorBanner, FormField, RowGroup, Screen, showToast } from '../../components/ui';
+import { Button, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
 import { useAppStores, useSession, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showToast } from '../../services/toasts';
 
 const nameSchema = v.object({ fullName: fullNameSchema });
 

@@ -2,12 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppError } from '../../../functions/domain/errors';
 import { parseInviteCode } from '../../../functions/domain/inviteCode';
 import { Button, Screen, TextField } from '../../components/ui';
-import { useDevice, useServices } from '../../context/AppContext';
+import { useApi, useDevice, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { InviteScanner } from './InviteScanner';
 
 export default function ScanInviteScreen({ navigation, route }) {
-  const { callFunction, haptics } = useServices();
+  const api = useApi();
+  const { haptics } = useServices();
   const isOnline = useDevice((state) => state.isOnline);
   const linkedCode = route.params?.code;
   const [typedCode, setTypedCode] = useState(linkedCode ?? '');
@@ -19,7 +20,7 @@ export default function ScanInviteScreen({ navigation, route }) {
       if (!code) throw new AppError('not-found', 'input is not an 8-character invite code');
       setTypedCode(code);
       if (!isOnline) throw new AppError('offline');
-      const invite = await callFunction('validateInvite', { code });
+      const invite = await api.validateInvite(code);
       haptics.playSuccess();
       navigation.navigate('ConfirmInvite', { invite });
     },

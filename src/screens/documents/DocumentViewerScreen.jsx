@@ -12,7 +12,7 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { ZoomableImage } from '../../components/ZoomableImage';
-import { useTenantStores } from '../../context/AppContext';
+import { useApi, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
@@ -63,7 +63,8 @@ function ProblemView(props) {
 }
 
 function DocumentView({ document }) {
-  const { userFiles, callFunction } = useTenantStores();
+  const api = useApi();
+  const { userFiles } = useTenantStores();
   const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
   const [renderProblem, setRenderProblem] = useState(null);
   const { id: documentId, title } = document;
@@ -71,8 +72,8 @@ function DocumentView({ document }) {
   const shouldMarkOpened = Boolean(content) && !isOffline && isNewDocument(document);
   useEffect(() => {
     // A failed call leaves the New mark, and the next visit clears it.
-    if (shouldMarkOpened) Promise.allSettled([callFunction('markDocumentOpened', { documentId })]);
-  }, [shouldMarkOpened, callFunction, documentId]);
+    if (shouldMarkOpened) api.markDocumentOpened(documentId).catch(() => {});
+  }, [shouldMarkOpened, api, documentId]);
 
   const shareAction = useAction(() =>
     content.type === 'receipt'

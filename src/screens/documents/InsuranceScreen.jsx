@@ -1,22 +1,15 @@
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { DetailRow } from '../../components/DetailRow';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import {
-  Banner,
-  Button,
-  EmptyView,
-  ListRow,
-  RowGroup,
-  Screen,
-  showToast,
-  useConfirm,
-} from '../../components/ui';
-import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { Banner, Button, EmptyView, ListRow, RowGroup, Screen } from '../../components/ui';
+import { useApi, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
-import { useInsurancePolicy } from '../../hooks/useHomeRecords';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useInsurancePolicy } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMarkRead } from '../../hooks/useUnread';
+import { showToast } from '../../services/toasts';
 import { getInsuranceStatus } from '../../utils/insuranceStatus';
 
 const REMOVE_PROMPT = {
@@ -27,7 +20,7 @@ const REMOVE_PROMPT = {
 };
 
 function PolicyDetails({ policy, navigation }) {
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
   const status = getInsuranceStatus(policy, useToday());
@@ -35,7 +28,7 @@ function PolicyDetails({ policy, navigation }) {
 
   const removeAction = useAction(async () => {
     if (!(await askConfirmation(REMOVE_PROMPT))) return;
-    await callFunction('removeInsurancePolicy', { tenancyId, documentId });
+    await api.removeInsurancePolicy({ tenancyId, documentId });
     showToast('Policy removed');
   });
 

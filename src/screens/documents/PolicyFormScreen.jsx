@@ -5,13 +5,14 @@ import { useWatch } from 'react-hook-form';
 import { toCalendarDate } from '../../../functions/domain/calendarDate';
 import { getInsurancePath } from '../../../functions/domain/media';
 import { createPolicySchema } from '../../../functions/domain/schemas';
-import { Button, Column, FormField, ProgressBar, Screen, showToast, Text } from '../../components/ui';
-import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { Button, Column, FormField, ProgressBar, Screen, Text } from '../../components/ui';
+import { useApi, useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
-import { useInsurancePolicy } from '../../hooks/useHomeRecords';
+import { useInsurancePolicy } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { showToast } from '../../services/toasts';
 import { DateField } from './DateField';
 import { PolicyFileField } from './PolicyFileField';
 
@@ -23,7 +24,8 @@ const SAVE_MESSAGES = {
 
 export default function PolicyFormScreen({ navigation }) {
   const { haptics } = useServices();
-  const { uid, drafts, userFiles, callFunction } = useTenantStores();
+  const api = useApi();
+  const { uid, drafts, userFiles } = useTenantStores();
   const tenancyId = useTenancy().id;
   const today = useToday();
   const isOffline = useIsOffline();
@@ -44,7 +46,7 @@ export default function PolicyFormScreen({ navigation }) {
       if (!attachment) return;
       setProgress(0);
       await userFiles.uploadAttachment(attachment, getInsurancePath(uid, attachment.id), setProgress);
-      await callFunction('saveInsurancePolicy', { ...fields, tenancyId, uploadId: attachment.id });
+      await api.saveInsurancePolicy({ ...fields, tenancyId, uploadId: attachment.id });
       haptics.playSuccess();
       showToast('Policy saved');
       navigation.goBack();

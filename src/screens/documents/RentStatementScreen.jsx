@@ -6,8 +6,8 @@ import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
-import { useParties } from '../../hooks/useHomeRecords';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useParties } from '../../hooks/useParties';
 
 const WHOLE_TENANCY = 'whole';
 

@@ -1,7 +1,7 @@
 import { Button, Card, Column, IconTile, Row, Screen, Text } from '../../components/ui';
 import { EMERGENCY_SERVICES_PHONE } from '../../config/constants';
-import { useLandlordContact } from '../../hooks/useHomeRecords';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useLandlordContact } from '../../hooks/useProperty';
 import { getEmergencyPhone } from '../../utils/contactLinks';
 
 const GUIDANCE = [

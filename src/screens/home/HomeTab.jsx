@@ -16,15 +16,10 @@ import {
 } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import {
-  useAutopay,
-  useLandlordContact,
-  useLatestRent,
-  usePaymentSettings,
-  useUnit,
-  useUnpaidCharges,
-} from '../../hooks/useHomeRecords';
-import { useOpenRequests } from '../../hooks/useRequests';
+import { useAutopay } from '../../hooks/useAutopay';
+import { useLatestRent, useUnpaidCharges } from '../../hooks/useCharges';
+import { useOpenRequests } from '../../hooks/useOpenRequests';
+import { useLandlordContact, usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { useTotalUnreadCount } from '../../hooks/useUnread';
 import { LandlordCard } from './LandlordCard';
 import { RentCard } from './RentCard';

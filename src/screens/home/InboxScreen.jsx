@@ -1,19 +1,12 @@
 import { memo } from 'react';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import {
-  EmptyView,
-  GroupedRow,
-  HeaderButton,
-  ListRow,
-  ScreenFrame,
-  ScreenList,
-  showErrorToast,
-} from '../../components/ui';
-import { useAppStores, useServices, useTenantStores } from '../../context/AppContext';
+import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
+import { useApi, useAppStores, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery';
 import { getNotificationsQuery, getUnreadNotificationsQuery } from '../../services/queries';
+import { showErrorToast } from '../../services/toasts';
 import { formatDay } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
 
@@ -28,11 +21,11 @@ const KIND_ICONS = {
 };
 
 const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLastInGroup }) {
-  const { database } = useServices();
+  const api = useApi();
   const { openLink } = useAppStores();
 
   function openNotification() {
-    if (!record.readAt) database.markNotificationsRead([record.id]).catch(showErrorToast);
+    if (!record.readAt) api.markNotificationsRead([record.id]).catch(showErrorToast);
     openLink(record);
   }
 
@@ -52,7 +45,7 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
 const renderRow = ({ item }) => <NotificationRow {...item} />;
 
 export default function InboxScreen() {
-  const { database } = useServices();
+  const api = useApi();
   const { uid, retryPendingOperations } = useTenantStores();
   const now = useNow();
   const notifications = usePagedQuery(getNotificationsQuery(uid));
@@ -61,7 +54,7 @@ export default function InboxScreen() {
     <HeaderButton
       icon="checkmark-done"
       label="Mark all as read"
-      onPress={() => database.markNotificationsRead(unreadIds).catch(showErrorToast)}
+      onPress={() => api.markNotificationsRead(unreadIds).catch(showErrorToast)}
     />
   );
   return (

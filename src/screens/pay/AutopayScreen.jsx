@@ -1,9 +1,11 @@
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
-import { useAutopay, usePaymentMethods, usePaymentSettings } from '../../hooks/useHomeRecords';
+import { useAutopay } from '../../hooks/useAutopay';
+import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { usePaymentSettings } from '../../hooks/useProperty';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { AutopayForm } from './autopay/AutopayForm';
 
 export default function AutopayScreen({ navigation }) {
@@ -25,9 +27,7 @@ export default function AutopayScreen({ navigation }) {
   }
   if (!autopay.data?.enabled && (tenancy.status !== 'active' || !paymentSettings.data?.onlineEnabled)) {
     const reason =
-      tenancy.status === 'active'
-        ? getErrorMessage({ code: 'online-payments-off' })
-        : 'This tenancy has ended';
+      tenancy.status === 'active' ? ERROR_MESSAGES['online-payments-off'] : 'This tenancy has ended';
     return (
       <Screen title="Autopay">
         <EmptyView icon="repeat" tone="neutral" title="Autopay is off" message={`${reason}.`} />

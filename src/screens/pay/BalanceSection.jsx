@@ -13,9 +13,9 @@ import { BalanceCard } from '../../components/BalanceCard';
 import { PayButton } from '../../components/PayButton';
 import { Banner, Icon, ListRow, RowGroup, SectionHeading } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
+import { useAutopay } from '../../hooks/useAutopay';
 import { useToday } from '../../hooks/useClock';
-import { useAutopay } from '../../hooks/useHomeRecords';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { describeCharge } from '../../utils/paymentPresentation';
 
 function ChargeRow({ charge, isSelectable, isSelected, onToggle }) {
@@ -76,7 +76,7 @@ export function BalanceSection({ charges, isOnlineEnabled }) {
       {!isOnlineEnabled && (
         <Banner
           tone="info"
-          title={getErrorMessage({ code: 'online-payments-off' })}
+          title={ERROR_MESSAGES['online-payments-off']}
           message="Ask them how they’d like to be paid."
         />
       )}

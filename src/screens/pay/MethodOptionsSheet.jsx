@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { formatPaymentMethod } from '../../../functions/domain/payments';
-import { Banner, Button, ErrorBanner, Sheet, showToast } from '../../components/ui';
-import { useTenantStores } from '../../context/AppContext';
+import { Banner, Button, ErrorBanner, Sheet } from '../../components/ui';
+import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useAutopay } from '../../hooks/useHomeRecords';
+import { useAutopay } from '../../hooks/useAutopay';
+import { showToast } from '../../services/toasts';
 
 function MethodOptions({ method, onClose }) {
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const isUsedByAutopay = useAutopay().data?.methodId === method.id;
   const [isConfirming, setIsConfirming] = useState(false);
   const updateAction = useAction(
-    async (functionName, message) => {
-      await callFunction(functionName, { methodId: method.id });
+    async (updateMethod, message) => {
+      await updateMethod(method.id);
       onClose();
       showToast(message);
     },
@@ -36,7 +37,7 @@ function MethodOptions({ method, onClose }) {
             label="Yes, remove it"
             variant="danger"
             isBusy={updateAction.isPending}
-            onPress={() => updateAction.run('removePaymentMethod', 'Payment method removed')}
+            onPress={() => updateAction.run(api.removePaymentMethod, 'Payment method removed')}
           />
           <Button label="Keep it" variant="outline" onPress={onClose} />
         </>
@@ -47,7 +48,7 @@ function MethodOptions({ method, onClose }) {
               label="Make default"
               icon="star-outline"
               isBusy={updateAction.isPending}
-              onPress={() => updateAction.run('setDefaultPaymentMethod', 'Default method changed')}
+              onPress={() => updateAction.run(api.setDefaultPaymentMethod, 'Default method changed')}
             />
           )}
           <Button

@@ -6,8 +6,10 @@ import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../.
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useUnpaidCharges } from '../../hooks/useCharges';
 import { useNow } from '../../hooks/useClock';
-import { usePaymentMethods, usePaymentSettings, useUnit, useUnpaidCharges } from '../../hooks/useHomeRecords';
+import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';

@@ -12,13 +12,15 @@ import {
   RowGroup,
   Screen,
   SectionHeading,
-  showToast,
   Skeleton,
 } from '../../components/ui';
-import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useApi, useServices, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHomeRecords';
+import { useUnpaidCharges } from '../../hooks/useCharges';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { usePaymentSettings } from '../../hooks/useProperty';
+import { showToast } from '../../services/toasts';
 import { SPACING } from '../../theme/tokens';
 import {
   describeSurcharge,
@@ -61,7 +63,7 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
 export default function PaymentMethodsScreen({ navigation, route }) {
   const chargeIds = route.params?.chargeIds;
   const { paymentGateway } = useServices();
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const { currency } = useTenancy();
   const isOffline = useIsOffline();
   const methods = usePaymentMethods();
@@ -84,7 +86,7 @@ export default function PaymentMethodsScreen({ navigation, route }) {
     async (openProviderSheet) => {
       const result = await openProviderSheet();
       if (!result) return;
-      const { methodId } = await callFunction('addPaymentMethod', result);
+      const { methodId } = await api.addPaymentMethod(result.providerRef);
       if (chargeIds) setAddedMethodId(methodId);
       else showToast('Payment method added');
     },

@@ -72,7 +72,7 @@ export default function PaymentResultScreen({ navigation, route }) {
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
   const payment = useQuery(getDocumentQuery('payments', paymentId)).data;
-  const outcome = useStore(checkout, ({ outcomes }) => outcomes[paymentId]);
+  const outcome = useStore(checkout, ({ checkouts }) => checkouts[paymentId]?.outcome);
   const status = [payment?.status, outcome].find((candidate) => candidate in RESULTS) ?? 'unknown';
   const { icon, tone, title, message } = RESULTS[status];
   const checkAction = useAction(() => checkout.checkPayment(paymentId));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatPaymentMethod } from '../../../functions/domain/payments';
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeading } from '../../components/ui';
-import { useParties } from '../../hooks/useHomeRecords';
+import { useParties } from '../../hooks/useParties';
 import { getMethodIcon, getMethodTypeLabel } from '../../utils/paymentPresentation';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 

@@ -5,8 +5,10 @@ import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { usePaymentMethods, usePaymentSettings, useUnpaidCharges } from '../../hooks/useHomeRecords';
+import { useUnpaidCharges } from '../../hooks/useCharges';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { usePaymentSettings } from '../../hooks/useProperty';
 import { buildReview } from '../../utils/paymentReview';
 import { ReviewDetails } from './ReviewDetails';
 

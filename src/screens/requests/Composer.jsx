@@ -4,11 +4,12 @@ import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { messageBodySchema } from '../../../functions/domain/schemas';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
-import { Field, IconButton, Row, showErrorToast } from '../../components/ui';
+import { Field, IconButton, Row } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors, useStyles } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useDraftAttachments } from '../../hooks/useDraft';
+import { showErrorToast } from '../../services/toasts';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { DraftPhoto } from './DraftPhoto';
 

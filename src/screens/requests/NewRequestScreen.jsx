@@ -11,15 +11,15 @@ import {
   HeaderButton,
   RowGroup,
   Screen,
-  showToast,
   SwitchRow,
   Text,
-  useConfirm,
 } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useDraftForm } from '../../hooks/useDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { showToast } from '../../services/toasts';
 import { CategoryField } from './CategoryField';
 import { PhotosField } from './PhotosField';
 
@@ -85,7 +85,6 @@ export default function NewRequestScreen({ navigation, route }) {
     await outbox.enqueueItem({
       kind: 'request',
       id,
-      requestId: id,
       tenancyId: tenancy.id,
       fields,
       attachments,

@@ -20,7 +20,7 @@ export function QueuedPhoto({ itemId, requestId, attachment, name }) {
         {upload?.errorCode && (
           <Touchable
             label={`Retry ${name}`}
-            onPress={() => outbox.retryRequest(requestId)}
+            onPress={() => outbox.retryQueue(requestId)}
             style={styles.retry}
           >
             <Icon name="refresh" tone="danger" />

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner, Button, Card, Row, RowContent, useConfirm } from '../../components/ui';
+import { Banner, Button, Card, Row, RowContent } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useLandlordContact } from '../../hooks/useHomeRecords';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useDelivery } from '../../hooks/useRequests';
+import { useDelivery } from '../../hooks/useOutbox';
+import { useLandlordContact } from '../../hooks/useProperty';
 import { getEmergencyPhone } from '../../utils/contactLinks';
 import { useUploadProblem } from './useUploadProblem';
 
@@ -56,7 +57,7 @@ export function QueuedRequestCard({ request }) {
           label="Try again"
           variant="outline"
           isBusy={isSending}
-          onPress={() => outbox.retryRequest(request.id)}
+          onPress={() => outbox.retryQueue(request.id)}
           style={{ flexGrow: 1 }}
         />
         <Button label="Discard" variant="outline" onPress={discardRequest} style={{ flexGrow: 1 }} />

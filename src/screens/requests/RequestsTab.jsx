@@ -4,9 +4,9 @@ import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../componen
 import { RequestCard } from '../../components/RequestCard';
 import { Banner, Button, Chips, EmptyView, FadeIn, ScreenFrame, ScreenList } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useUnit } from '../../hooks/useHomeRecords';
+import { useOpenRequests } from '../../hooks/useOpenRequests';
+import { useUnit } from '../../hooks/useProperty';
 import { usePagedQuery } from '../../hooks/useQuery';
-import { useOpenRequests } from '../../hooks/useRequests';
 import { getClosedRequestsQuery } from '../../services/queries';
 import { SPACING } from '../../theme/tokens';
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatVisitTime } from '../../../functions/domain/calendarDate';
-import { Banner, Button, Card, showToast, Text, useConfirm } from '../../components/ui';
-import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { Banner, Button, Card, Text } from '../../components/ui';
+import { useApi, useServices, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useUnit } from '../../hooks/useHomeRecords';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useUnit } from '../../hooks/useProperty';
+import { showToast } from '../../services/toasts';
 import { describeRequestStatus, getVisitTime } from '../../utils/requestPresentation';
 import { StatusTimeline } from './StatusTimeline';
 
@@ -42,7 +44,7 @@ function VisitBanner({ title, visitTime }) {
 
 export function StatusCard({ request }) {
   const navigation = useNavigation();
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const askConfirmation = useConfirm();
   const isActive = useTenancy().status === 'active';
   const isOffline = useIsOffline();
@@ -52,7 +54,7 @@ export function StatusCard({ request }) {
 
   const cancelAction = useAction(async () => {
     if (!(await askConfirmation(CANCEL_PROMPT))) return;
-    await callFunction('updateRequestStatus', { requestId: request.id, status: 'cancelled' });
+    await api.cancelRequest(request.id);
     showToast('Request cancelled');
   });
 

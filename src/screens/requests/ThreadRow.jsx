@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail';
-import { Badge, Button, Row, Text, Touchable, useConfirm } from '../../components/ui';
+import { Badge, Button, Row, Text, Touchable } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
 import { useNow } from '../../hooks/useClock';
-import { useDelivery } from '../../hooks/useRequests';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDelivery } from '../../hooks/useOutbox';
 import { RADII, SPACING } from '../../theme/tokens';
 import { formatDay, formatTimeOfDay } from '../../utils/dates';
 import { QueuedPhoto } from './QueuedPhoto';
@@ -109,7 +110,7 @@ function QueuedMessage({ record }) {
             label="Retry"
             aria-label="Retry message"
             variant="plain"
-            onPress={() => outbox.retryRequest(record.requestId)}
+            onPress={() => outbox.retryQueue(record.requestId)}
           />
           <Button
             label="Discard"

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useDevice, useTenantStores } from '../../context/AppContext';
+import { useApi, useDevice } from '../../context/AppContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 /** Tells the manager that their messages were seen, while the thread is focused and the app is in the foreground. */
 export function useReadReceipts(requestId, messages) {
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const isFocused = useIsFocused();
   const isForeground = useDevice((state) => state.isForeground);
   const isOffline = useIsOffline();
@@ -13,7 +13,7 @@ export function useReadReceipts(requestId, messages) {
   useEffect(() => {
     // A failed call leaves the messages unread, and the next visit marks them.
     if (unreadId && isFocused && isForeground && !isOffline) {
-      Promise.allSettled([callFunction('markThreadRead', { requestId })]);
+      api.markThreadRead(requestId).catch(() => {});
     }
-  }, [callFunction, requestId, unreadId, isFocused, isForeground, isOffline]);
+  }, [api, requestId, unreadId, isFocused, isForeground, isOffline]);
 }

@@ -2,38 +2,24 @@ import * as v from 'valibot';
 
 export const attachmentSchema = v.looseObject({ id: v.string(), fileName: v.string(), mimeType: v.string() });
 
-const commonEntries = {
+const commonSchema = v.object({
+  kind: v.string(),
   id: v.string(),
-  requestId: v.string(),
   tenancyId: v.string(),
   createdAt: v.number(),
   attachments: v.array(attachmentSchema),
-};
+});
 
-/** The stored format of an outbox item. An uploaded attachment also has a `fileUrl`. */
-export const outboxItemSchema = v.variant('kind', [
-  v.object({
-    ...commonEntries,
-    kind: v.literal('request'),
-    fields: v.looseObject({ title: v.string(), description: v.string() }),
-  }),
-  v.object({ ...commonEntries, kind: v.literal('message'), fields: v.object({ body: v.string() }) }),
-]);
-
-export function writeOutboxItem(database, uid, { kind, id, requestId, tenancyId, fields, attachments }) {
-  if (kind === 'message') {
-    return database.createMessage(id, {
-      ...fields,
-      requestId,
-      senderId: uid,
-      photoUrl: attachments[0]?.fileUrl ?? null,
-    });
-  }
-  const photos = attachments.map((photo) => ({
-    id: photo.id,
-    fileUrl: photo.fileUrl,
-    width: photo.width,
-    height: photo.height,
-  }));
-  return database.createRequest(id, { ...fields, tenancyId, photos });
+/** Returns the stored items, oldest first, and the ids of the values that are not valid items. */
+export function readStoredItems(storage, kinds) {
+  const entries = storage.list();
+  const isReadable = ([, value]) =>
+    v.is(commonSchema, value) && value.kind in kinds && v.is(kinds[value.kind].schema, value);
+  return {
+    items: entries
+      .filter(isReadable)
+      .map(([, item]) => item)
+      .sort((left, right) => left.createdAt - right.createdAt),
+    unreadableIds: entries.filter((entry) => !isReadable(entry)).map(([id]) => id),
+  };
 }

@@ -1,39 +1,40 @@
-import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../functions/domain/errors';
 import { getMediaPrefix } from '../../../functions/domain/media';
+import { isConnectionFailure, isRefusal } from '../../utils/errors';
 import { getBackoffDelayMs } from '../backoff';
-import { outboxItemSchema, writeOutboxItem } from './outboxItems';
+import { readStoredItems } from './outboxItems';
+import { OUTBOX_KINDS } from './outboxKinds';
 
 const UPLOAD_ATTEMPT_COUNT = 3;
 
-function readStoredItems(storage) {
-  const entries = storage.list();
-  const isReadable = ([, value]) => v.is(outboxItemSchema, value);
-  return {
-    items: entries
-      .filter(isReadable)
-      .map(([, item]) => item)
-      .sort((left, right) => left.createdAt - right.createdAt),
-    unreadableIds: entries.filter((entry) => !isReadable(entry)).map(([id]) => id),
-  };
-}
+/** @typedef {ReturnType<typeof createOutboxStore>} OutboxStore */
 
 /**
- * Sends requests and messages: persist, upload, write, and delete only after the server confirms.
- * Items of one request go in order; different requests never wait for each other.
+ * Sends items of any of `kinds`: persist, upload, write, and delete only after the server confirms. Items of one
+ * queue go in order; different queues never wait for each other.
  *
- * `deliveries[itemId]` is `sending`, `waiting` (retries by itself), `upload-failed` or `refused`.
+ * `deliveries[itemId]` is `sending`, `waiting` (retries by itself), `upload-failed`, `refused` or `failed` (a bug).
  * `uploads[attachmentId]` is `{ progress }` or `{ errorCode }`.
  */
-export function createOutboxStore({ uid, services, storage, userFiles, isOnline, onAccessDenied }) {
-  const store = createStore(() => ({ ...readStoredItems(storage), deliveries: {}, uploads: {} }));
-  const activeRequestIds = new Set();
+export function createOutboxStore({
+  uid,
+  services,
+  api,
+  reportError,
+  storage,
+  userFiles,
+  isOnline,
+  kinds = OUTBOX_KINDS,
+}) {
+  const store = createStore(() => ({ ...readStoredItems(storage, kinds), deliveries: {}, uploads: {} }));
+  const activeQueueIds = new Set();
   const retries = new Map();
   let isStarted = false;
 
   const findItem = (id) => store.getState().items.find((item) => item.id === id);
-  const findNextItem = (requestId) => store.getState().items.find((item) => item.requestId === requestId);
+  const getQueueId = (item) => kinds[item.kind].getQueueId(item);
+  const listQueue = (queueId) => store.getState().items.filter((item) => getQueueId(item) === queueId);
   const setEntry = (field, id, value) =>
     store.setState((state) => ({ [field]: { ...state[field], [id]: value } }));
 
@@ -65,6 +66,7 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
         setEntry('uploads', attachment.id, undefined);
         return;
       } catch (error) {
+        reportError(error);
         errorCode = error.code ?? 'upload-failed';
       }
     }
@@ -82,65 +84,69 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
     if (item.attachments.some(({ fileUrl }) => !fileUrl)) {
       throw new AppError('upload-failed', `Item ${id} has a failed upload`);
     }
-    await writeOutboxItem(services.database, uid, item);
+    await kinds[item.kind].writeItem(item, { api, uid });
     await removeItem(item);
   }
 
-  function handleFailure({ id, requestId }, error) {
-    if (error.code === 'permission-denied') {
-      setEntry('deliveries', id, 'refused');
-      onAccessDenied();
-    } else if (error.code === 'upload-failed' && isOnline()) {
-      setEntry('deliveries', id, 'upload-failed');
-    } else {
-      setEntry('deliveries', id, 'waiting');
-      const failureCount = (retries.get(requestId)?.failureCount ?? 0) + 1;
-      const timer = setTimeout(() => sendRequestItems(requestId), getBackoffDelayMs(failureCount));
-      retries.set(requestId, { failureCount, timer });
-    }
+  function getFailedDelivery(error) {
+    if (error.code === 'upload-failed') return isOnline() ? 'upload-failed' : 'waiting';
+    if (isConnectionFailure(error)) return 'waiting';
+    return isRefusal(error) ? 'refused' : 'failed';
   }
 
-  async function sendRequestItems(requestId) {
-    if (activeRequestIds.has(requestId)) return;
-    activeRequestIds.add(requestId);
-    clearTimeout(retries.get(requestId)?.timer);
-    while (isStarted && isOnline() && findNextItem(requestId)) {
-      const item = findNextItem(requestId);
+  /** Only a connection failure is retried on a timer. Any other waits for the tenant, a reconnection or a launch. */
+  function handleFailure(item, error) {
+    reportError(error);
+    const delivery = getFailedDelivery(error);
+    setEntry('deliveries', item.id, delivery);
+    if (delivery !== 'waiting') return;
+    const queueId = getQueueId(item);
+    const failureCount = (retries.get(queueId)?.failureCount ?? 0) + 1;
+    const timer = setTimeout(() => sendQueue(queueId), getBackoffDelayMs(failureCount));
+    retries.set(queueId, { failureCount, timer });
+  }
+
+  async function sendQueue(queueId) {
+    if (activeQueueIds.has(queueId)) return;
+    activeQueueIds.add(queueId);
+    clearTimeout(retries.get(queueId)?.timer);
+    while (isStarted && isOnline() && listQueue(queueId).length > 0) {
+      const [item] = listQueue(queueId);
       try {
         await sendItem(item);
-        retries.delete(requestId);
+        retries.delete(queueId);
       } catch (error) {
         if (!findItem(item.id)) continue;
         handleFailure(item, error);
         break;
       }
     }
-    activeRequestIds.delete(requestId);
+    activeQueueIds.delete(queueId);
   }
 
   function sendQueuedItems() {
-    const requestIds = new Set(store.getState().items.map((item) => item.requestId));
-    return Promise.all([...requestIds].map(sendRequestItems));
+    const queueIds = new Set(store.getState().items.map(getQueueId));
+    return Promise.all([...queueIds].map(sendQueue));
   }
 
   async function discardItem(id) {
     const item = findItem(id);
     if (!item) return;
-    const discardedItems =
-      item.kind === 'request' ? store.getState().items.filter(({ requestId }) => requestId === id) : [item];
+    const discardedItems = getQueueId(item) === id ? listQueue(id) : [item];
     await Promise.all(discardedItems.map(removeItem));
     // Only an item with an unfinished upload is certain not to be on the server, with references to its photos.
     const fileUrls = item.attachments.map(({ fileUrl }) => fileUrl);
     if (!fileUrls.every(Boolean)) {
-      Promise.allSettled(fileUrls.filter(Boolean).map(services.mediaStore.remove));
+      // Offline this fails and leaves an unreferenced file, which account deletion removes.
+      fileUrls.filter(Boolean).forEach((fileUrl) => services.mediaStore.remove(fileUrl).catch(() => {}));
     }
-    sendRequestItems(item.requestId);
+    sendQueue(getQueueId(item));
   }
 
   return {
     ...store,
     sendQueuedItems,
-    retryRequest: sendRequestItems,
+    retryQueue: sendQueue,
     discardItem,
 
     /** Resolves once the item is on disk, before any network call. Rejects with `storage-full` otherwise. */
@@ -152,15 +158,15 @@ export function createOutboxStore({ uid, services, storage, userFiles, isOnline,
         throw error;
       });
       store.setState(({ items }) => ({ items: [...items.filter(({ id }) => id !== item.id), item] }));
-      sendRequestItems(item.requestId);
+      sendQueue(getQueueId(item));
     },
 
     async removeAttachment(itemId, attachment) {
       const item = findItem(itemId);
-      if (item.kind === 'message' && !item.fields.body) return discardItem(itemId);
+      if (item.attachments.length === 1 && kinds[item.kind].needsAttachment(item)) return discardItem(itemId);
       await updateAttachments(itemId, (all) => all.filter(({ id }) => id !== attachment.id));
       await userFiles.removeAttachment(attachment);
-      sendRequestItems(item.requestId);
+      sendQueue(getQueueId(item));
     },
 
     async discardUnreadableItems() {

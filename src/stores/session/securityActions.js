@@ -1,18 +1,17 @@
 /** The actions that replace this phone's credentials or end its account. */
-export function createSecurityActions({ authentication, callFunction }, session) {
-  const requestSessionToken = async (code) =>
-    (await callFunction('verifyTwoFactorCode', { code })).customToken;
+export function createSecurityActions({ authentication }, api, session) {
+  const requestSessionToken = async (code) => (await api.verifyTwoFactorCode(code)).customToken;
 
   return {
     async verifyTwoFactorCode(code) {
       await authentication.signInWithToken(await requestSessionToken(code));
-      await session.resolveAccess();
+      await session.requestAccessCheck();
     },
 
     /** Resolves to the recovery codes. */
     enableTwoFactor: (code) =>
       session.changeCredentials(async () => {
-        const { customToken, recoveryCodes } = await callFunction('confirmTwoFactorSetup', { code });
+        const { customToken, recoveryCodes } = await api.confirmTwoFactorSetup(code);
         await authentication.signInWithToken(customToken);
         return recoveryCodes;
       }),
@@ -31,10 +30,10 @@ export function createSecurityActions({ authentication, callFunction }, session)
     deleteAccount: () =>
       session.changeCredentials(async () => {
         try {
-          await callFunction('deleteAccount', { confirmation: 'DELETE' });
+          await api.deleteAccount();
         } catch (error) {
           // The response may have been lost after the deletion began.
-          const { state } = await callFunction('getAccessState');
+          const { state } = await api.getAccessState();
           if (state !== 'closed') throw error;
         }
         await session.signOut('deleted');

@@ -1,136 +1,148 @@
 import { createStore } from 'zustand/vanilla';
-import { createUserFiles } from '../../services/userFiles';
-import { createTenantStores } from '../tenantStores';
-import { removeCachedQueries, removeUserValues } from '../userStorage';
-
-const SESSION_KEY = 'session';
-const PENDING_INVITE_KEY = 'pending-invite';
-
-const SIGNED_OUT_STATE = {
-  status: 'signed-out',
-  user: null,
-  tenantStores: null,
-  activeTenancyId: null,
-  joinError: null,
-};
+import { isRefusal } from '../../utils/errors';
+import { getNextStatus } from './sessionMachine';
 
 /**
- * Tracks who is signed in and what they may open. `status` is `loading`, `signed-out`, `checking`,
- * `check-failed`, `needs-invite`, `needs-code` or `ready`; `tenantStores` exists only when it is `ready`.
+ * @typedef {object} SessionState
+ * @property {import('./sessionMachine').SessionStatus} status
+ * @property {?{uid: string, email: string}} user
+ * @property {?import('../tenantStores').TenantStores} tenantStores Exists only while `status` is `ready`.
+ * @property {?string} activeTenancyId
+ * @property {?Error} checkError Why `status` is `check-failed`.
+ * @property {?Error} joinError Why the invite that was accepted before sign-in was refused.
+ * @property {?('requested' | 'deleted' | 'expired' | 'interrupted')} signOutReason
+ *
+ * @typedef {ReturnType<typeof createSessionStore>} SessionStore
  */
-export function createSessionStore({ services, localStore, isOnline }) {
-  const { authentication, callFunction, crashReporter } = services;
-  const store = createStore(() => ({ ...SIGNED_OUT_STATE, status: 'loading', signOutReason: null }));
+
+const EMPTY_SESSION = {
+  user: null,
+  activeTenancyId: null,
+  checkError: null,
+  joinError: null,
+  signOutReason: null,
+};
+
+/** Tracks who is signed in and what they may open. Its status changes only through `applyEvent`. */
+export function createSessionStore({ services, api, reportError, storage, openTenantStores }) {
+  const { authentication, crashReporter } = services;
+  const store = createStore(() => ({ ...EMPTY_SESSION, status: 'loading', tenantStores: null }));
   const { getState, setState } = store;
   let isAuthRestored = false;
   let isChangingCredentials = false;
   let accessCheck = null;
 
-  // A full disk must not block signing in: without the stored value the next launch asks the server.
-  const persistValue = (key, value) =>
-    (value ? localStore.set(key, value) : localStore.remove(key)).catch(crashReporter.reportError);
+  /** Returns false, and changes nothing, if `event` does not apply in the current status. */
+  function applyEvent(event, changes = {}) {
+    const status = getNextStatus(getState().status, event);
+    if (!status) return false;
+    const { user, tenantStores: previousStores } = { ...getState(), ...changes };
+    previousStores?.stop();
+    const tenantStores = status === 'ready' ? openTenantStores(user.uid) : null;
+    setState({ ...changes, status, tenantStores });
+    if (isAuthRestored) tenantStores?.start();
+    return true;
+  }
 
   function selectTenancy(activeTenancyId) {
+    if (getState().status !== 'ready') return;
     setState({ activeTenancyId });
-    persistValue(SESSION_KEY, { user: getState().user, activeTenancyId });
+    storage.setSession({ user: getState().user, activeTenancyId });
   }
 
-  function openTenantSession(user, activeTenancyId) {
-    const tenantStores = createTenantStores({
-      uid: user.uid,
-      services,
-      localStore,
-      isOnline,
-      onAccessDenied: recheckAccess,
-    });
-    setState({ status: 'ready', user, tenantStores, activeTenancyId });
-    return tenantStores;
-  }
-
-  /** Moves to `nextState` and removes cached data. Unsent work stays for this uid unless `shouldWipe`. */
-  async function closeTenantSession(nextState, { shouldWipe = false } = {}) {
-    const { user, tenantStores } = getState();
-    tenantStores?.stop();
-    setState({ ...nextState, tenantStores: null });
-    await persistValue(SESSION_KEY, null);
-    if (!user) return;
-    const userFiles = createUserFiles(services, user.uid);
-    await (shouldWipe ? removeUserValues : removeCachedQueries)(localStore, user.uid);
-    await (shouldWipe ? userFiles.removeAll() : userFiles.removeCache());
-  }
-
-  /** `reason` is `requested`, `deleted`, `expired` or `interrupted`. The last two keep unsent work for this uid. */
+  /** `requested` and `deleted` remove unsent work. `expired` and `interrupted` keep it for this uid. */
   async function signOut(reason = 'requested') {
-    const { tenantStores, status } = getState();
+    const { user, status, tenantStores } = getState();
     tenantStores?.stop();
     await tenantStores?.push.unregister();
+    if (!applyEvent('signed-out', { ...EMPTY_SESSION, signOutReason: reason })) return;
     // Someone who has only the password, and stops at the code step, must not be able to erase unsent work.
-    const shouldWipe = reason === 'deleted' || (reason === 'requested' && status === 'ready');
-    const cleanup = closeTenantSession({ ...SIGNED_OUT_STATE, signOutReason: reason }, { shouldWipe });
-    await Promise.all([cleanup, persistValue(PENDING_INVITE_KEY, null), authentication.signOut()]);
+    const isUnsentWorkRemoved = reason === 'deleted' || (reason === 'requested' && status === 'ready');
+    await Promise.all([
+      storage.setSession(null),
+      storage.setPendingInvite(null),
+      isUnsentWorkRemoved ? storage.removeAllData(user.uid) : storage.removeCachedData(user.uid),
+      authentication.signOut().catch(reportError),
+    ]);
   }
 
-  /** Redeems the invite that was stored before sign-in. An unknown outcome keeps it for the next attempt. */
+  /** Resolves to the joined tenancy's id, or null. An unknown outcome keeps the invite for the next attempt. */
   async function redeemPendingInvite() {
-    const invite = localStore.get(PENDING_INVITE_KEY);
+    const invite = storage.getPendingInvite();
     if (!invite) return null;
     let tenancyId = null;
     try {
-      ({ tenancyId } = await callFunction('redeemInvite', invite));
+      ({ tenancyId } = await api.redeemInvite(invite));
     } catch (error) {
-      if (error.code === 'outcome-unknown') throw error;
+      if (!isRefusal(error)) throw error;
       setState({ joinError: error });
     }
-    await persistValue(PENDING_INVITE_KEY, null);
+    await storage.setPendingInvite(null);
     return tenancyId;
   }
 
-  async function resolveAccess() {
+  /** Asks the server what the user may open. Runs on each entry to `checking`. */
+  async function checkAccess() {
     const { user } = getState();
-    const isSuperseded = () => getState().user !== user || getState().status !== 'checking';
-    setState({ status: 'checking' });
+    const isSuperseded = () => getState().user !== user;
     try {
-      const { state } = await callFunction('getAccessState');
+      const { state } = await api.getAccessState();
       if (isSuperseded()) return;
       if (state === 'closed') return await signOut('deleted');
-      const tenancyId = state === 'needs-code' ? null : await redeemPendingInvite();
+      if (state === 'needs-code') return void applyEvent('code-required');
+      const tenancyId = await redeemPendingInvite();
       if (isSuperseded()) return;
-      if (state !== 'ready' && !tenancyId) return setState({ status: state });
-      openTenantSession(user, tenancyId).start();
-      selectTenancy(tenancyId);
-    } catch {
-      if (!isSuperseded()) setState({ status: 'check-failed' });
+      applyEvent(state === 'ready' || tenancyId ? 'access-granted' : 'invite-required');
+      selectTenancy(tenancyId ?? getState().activeTenancyId);
+    } catch (error) {
+      reportError(error);
+      if (isSuperseded()) return;
+      if (error.code === 'not-signed-in') await signOut('expired');
+      else applyEvent('check-failed', { checkError: error });
     }
   }
 
-  /** A refusal is also what a repeated draft or a new enrollment causes, so the server is asked once first. */
-  function recheckAccess() {
-    if (accessCheck || isChangingCredentials) return;
-    const { tenantStores } = getState();
-    const applyState = async ({ state }) => {
-      if (state === 'ready' || getState().tenantStores !== tenantStores) return;
-      if (state === 'needs-code') await closeTenantSession({ status: 'needs-code' });
-      else await signOut('expired');
-    };
-    accessCheck = callFunction('getAccessState')
-      .then(applyState, (error) => error.code === 'not-signed-in' && applyState({ state: 'closed' }))
-      .finally(() => (accessCheck = null));
+  async function requestAccessCheck() {
+    if (applyEvent('check-requested')) await checkAccess();
+  }
+
+  /** Resolves to null if the server could not be asked. */
+  async function fetchAccessState() {
+    try {
+      return (await api.getAccessState()).state;
+    } catch (error) {
+      return error.code === 'not-signed-in' ? 'closed' : null;
+    }
+  }
+
+  async function endSessionUnlessAllowed({ user, tenantStores }) {
+    const state = await fetchAccessState();
+    if (state === null || state === 'ready' || getState().tenantStores !== tenantStores) return;
+    if (state !== 'needs-code') return signOut('expired');
+    applyEvent('code-required');
+    await Promise.all([storage.setSession(null), storage.removeCachedData(user.uid)]);
+  }
+
+  /** A deleted record or a new enrollment also causes a refusal, so the server is asked once before signing out. */
+  function handleRefusal() {
+    if (getState().status !== 'ready' || accessCheck || isChangingCredentials) return;
+    accessCheck = endSessionUnlessAllowed(getState()).finally(() => (accessCheck = null));
   }
 
   function handleAuthUser(authUser) {
-    const { user, status, tenantStores } = getState();
-    const isFirstEvent = !isAuthRestored;
+    const { user, tenantStores } = getState();
+    const wasAuthRestored = isAuthRestored;
     isAuthRestored = true;
     crashReporter.setUser(authUser?.uid);
-    if (!authUser) {
-      if (user && !isChangingCredentials) signOut('expired');
-      else if (status === 'loading') setState(SIGNED_OUT_STATE);
-    } else if (authUser.uid !== user?.uid) {
-      tenantStores?.stop();
-      setState({ ...SIGNED_OUT_STATE, status: 'checking', user: authUser, signOutReason: null });
-      resolveAccess();
-    } else if (isFirstEvent) {
-      tenantStores.start();
+    if (authUser && authUser.uid !== user?.uid) {
+      applyEvent('user-changed', { ...EMPTY_SESSION, user: authUser });
+      checkAccess();
+    } else if (authUser) {
+      if (!wasAuthRestored) tenantStores?.start();
+    } else if (!user) {
+      applyEvent('signed-out');
+    } else if (!isChangingCredentials) {
+      signOut('expired');
     }
   }
 
@@ -143,13 +155,13 @@ export function createSessionStore({ services, localStore, isOnline }) {
     } finally {
       isChangingCredentials = false;
       getState().tenantStores?.start();
-      if (getState().tenantStores) recheckAccess();
+      handleRefusal();
     }
   }
 
   /** `invite` is stored first, so that a launch after a dropped connection finishes joining. */
   async function signInWithInvite(submitCredentials, credentials, invite) {
-    await persistValue(PENDING_INVITE_KEY, invite);
+    await storage.setPendingInvite(invite);
     await submitCredentials(credentials);
   }
 
@@ -157,24 +169,35 @@ export function createSessionStore({ services, localStore, isOnline }) {
     ...store,
     selectTenancy,
     signOut,
-    resolveAccess,
+    requestAccessCheck,
+    handleRefusal,
     changeCredentials,
     signIn: (credentials, invite) => signInWithInvite(authentication.signIn, credentials, invite),
     createAccount: (credentials, invite) =>
       signInWithInvite(authentication.createAccount, credentials, invite),
 
+    /** Resolves to the tenancy's id. A first home opens at once; the caller decides whether to open a later one. */
     async joinHome(invite) {
-      const { tenancyId } = await callFunction('redeemInvite', invite);
-      setState({ joinError: null });
-      if (!getState().tenantStores) openTenantSession(getState().user, tenancyId).start();
-      selectTenancy(tenancyId);
+      const { user } = getState();
+      const { tenancyId } = await api.redeemInvite(invite);
+      if (getState().user === user && applyEvent('access-granted', { joinError: null }))
+        selectTenancy(tenancyId);
+      return tenancyId;
     },
 
-    /** Opens a returning tenant's session from the phone, without waiting for Firebase Auth. */
+    /** Returns the pending invite's refusal and clears it, so that it is shown once. */
+    takeJoinError() {
+      const { joinError } = getState();
+      setState({ joinError: null });
+      return joinError;
+    },
+
+    /** Opens a returning tenant's stored session without waiting for Firebase Auth. Returns the stop function. */
     start() {
-      const storedSession = localStore.get(SESSION_KEY);
-      if (typeof storedSession?.user?.uid === 'string') {
-        openTenantSession(storedSession.user, storedSession.activeTenancyId);
+      const storedSession = storage.getSession();
+      if (storedSession) {
+        crashReporter.setUser(storedSession.user.uid);
+        applyEvent('session-restored', storedSession);
       }
       const unsubscribe = authentication.subscribe(handleAuthUser);
       return () => {
@@ -185,7 +208,7 @@ export function createSessionStore({ services, localStore, isOnline }) {
 
     retryPendingOperations: () =>
       getState().status === 'check-failed'
-        ? resolveAccess()
+        ? requestAccessCheck()
         : getState().tenantStores?.retryPendingOperations(),
   };
 }

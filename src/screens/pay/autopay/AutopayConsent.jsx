@@ -3,7 +3,7 @@ import { formatMoney } from '../../../../functions/domain/money';
 import { formatPaymentMethod } from '../../../../functions/domain/payments';
 import { DetailRow } from '../../../components/DetailRow';
 import { Banner, Button, ErrorBanner, RowGroup, Skeleton, Text } from '../../../components/ui';
-import { useTenancy, useTenantStores } from '../../../context/AppContext';
+import { useApi, useTenancy } from '../../../context/AppContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useNextDebit } from '../../../hooks/useNextDebit';
@@ -11,12 +11,10 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 
 /** Shows the first debit under `settings`, and saves them together with what the tenant was shown. */
 export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const { id: tenancyId, currency } = useTenancy();
   const { dayOfMonth } = settings;
-  const schedule = useAsyncValue(dayOfMonth, () =>
-    callFunction('getAutopayRunDate', { tenancyId, dayOfMonth }),
-  );
+  const schedule = useAsyncValue(dayOfMonth, () => api.getAutopayRunDate({ tenancyId, dayOfMonth }));
   const runDate = schedule.value?.runDate;
   const debit = useNextDebit({ ...settings, runDate });
 
@@ -24,7 +22,7 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
     async () => {
       const consent = { runDate, baseCents: debit.baseCents, surchargeCents: debit.surchargeCents };
       try {
-        await callFunction('saveAutopay', { tenancyId, ...settings, consent });
+        await api.saveAutopay({ tenancyId, ...settings, consent });
       } catch (error) {
         if (error.code === 'schedule-changed') schedule.reload();
         throw error;

@@ -8,16 +8,16 @@ import {
   Screen,
   SectionHeading,
   Sheet,
-  showToast,
   SwitchRow,
   Text,
-  useConfirm,
 } from '../../../components/ui';
-import { useServices, useTenancy, useTenantStores } from '../../../context/AppContext';
+import { useApi, useServices, useTenancy } from '../../../context/AppContext';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useClock';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { showToast } from '../../../services/toasts';
 import { describeLateness } from '../../../utils/autopayPresentation';
 import { AutopayConsent } from './AutopayConsent';
 import { AutopaySettings } from './AutopaySettings';
@@ -34,7 +34,7 @@ const TURN_OFF_PROMPT = {
 export function AutopayForm({ result, methods }) {
   const autopay = result.data;
   const { haptics } = useServices();
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const { id: tenancyId, dueDay } = useTenancy();
   const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
@@ -60,7 +60,7 @@ export function AutopayForm({ result, methods }) {
 
   const turnOffAction = useAction(async () => {
     if (!(await askConfirmation(TURN_OFF_PROMPT))) return;
-    await callFunction('disableAutopay', { tenancyId });
+    await api.disableAutopay(tenancyId);
     setEdits({});
   });
 

@@ -1,18 +1,19 @@
 import { formatWeekdayDate } from '../../../../functions/domain/calendarDate';
-import { Banner, Button, useConfirm } from '../../../components/ui';
-import { useTenantStores } from '../../../context/AppContext';
+import { Banner, Button } from '../../../components/ui';
+import { useApi } from '../../../context/AppContext';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useClock';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 
 export function SkipControl({ autopay }) {
-  const { callFunction } = useTenantStores();
+  const api = useApi();
   const askConfirmation = useConfirm();
   const today = useToday();
   const isOffline = useIsOffline();
   const { id: tenancyId, nextRunDate, skippedRunDate } = autopay;
   const updateAction = useAction((runDate, isSkipped) =>
-    callFunction('setAutopaySkipped', { tenancyId, runDate, isSkipped }),
+    api.setAutopaySkipped({ tenancyId, runDate, isSkipped }),
   );
 
   async function skipPayment() {

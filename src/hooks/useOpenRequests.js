@@ -1,24 +1,9 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useTenancy, useTenantStores } from '../context/AppContext';
+import { useTenancy } from '../context/AppContext';
 import { getOpenRequestsQuery } from '../services/queries';
-import { describeDelivery, toQueuedRequest } from '../utils/requestPresentation';
-import { useIsOffline } from './useIsOffline';
+import { toQueuedRequest } from '../utils/requestPresentation';
+import { useOutboxItems } from './useOutbox';
 import { useQuery } from './useQuery';
-
-export function useOutboxItems(predicate) {
-  return useStore(
-    useTenantStores().outbox,
-    useShallow(({ items }) => items.filter(predicate)),
-  );
-}
-
-export function useDelivery(itemId) {
-  const delivery = useStore(useTenantStores().outbox, ({ deliveries }) => deliveries[itemId]);
-  const isOffline = useIsOffline();
-  return { isSending: delivery === 'sending' && !isOffline, ...describeDelivery(delivery, isOffline) };
-}
 
 /** Lists queued requests first, then open ones by their latest activity. */
 export function useOpenRequests() {

@@ -1,0 +1,91 @@
+/** @typedef {ReturnType<typeof createApi>} Api */
+
+/**
+ * Names every callable and every direct write of the app. `onError` sees each failure before its caller does.
+ * A refusal means that nothing happened. After any other failure the outcome is unknown.
+ *
+ * @param {Pick<import('./types').Services, 'callFunction' | 'database'>} services
+ * @param {(error: Error) => void} onError
+ */
+export function createApi({ callFunction, database }, onError) {
+  function observeFailure(promise) {
+    return promise.catch((error) => {
+      onError(error);
+      throw error;
+    });
+  }
+  const callServer = (name, input) => observeFailure(callFunction(name, input));
+
+  return {
+    // Joining and access
+
+    /** @returns {Promise<{code: string, email: string, propertyName: string, unitLabel: string, addressLine: string}>} */
+    validateInvite: (code) => callServer('validateInvite', { code }),
+    /** `fullName` is required for a first home. @returns {Promise<{tenancyId: string}>} */
+    redeemInvite: ({ code, fullName }) => callServer('redeemInvite', { code, fullName }),
+    /** @returns {Promise<{state: 'ready' | 'needs-invite' | 'needs-code' | 'closed'}>} */
+    getAccessState: () => callServer('getAccessState'),
+    /** @returns {Promise<{secret: string, uri: string}>} */
+    startTwoFactorSetup: () => callServer('startTwoFactorSetup'),
+    /** @returns {Promise<{customToken: string, recoveryCodes: string[]}>} */
+    confirmTwoFactorSetup: (code) => callServer('confirmTwoFactorSetup', { code }),
+    /** `code` is a TOTP or recovery code. @returns {Promise<{customToken: string}>} */
+    verifyTwoFactorCode: (code) => callServer('verifyTwoFactorCode', { code }),
+    disableTwoFactor: (code) => callServer('disableTwoFactor', { code }),
+    deleteAccount: () => callServer('deleteAccount', { confirmation: 'DELETE' }),
+
+    // Profile, home and notifications
+
+    /** @param {{fullName?: string, phone?: ?string}} changes */
+    updateProfile: (uid, changes) => observeFailure(database.updateProfile(uid, changes)),
+    setPushEnabled: (uid, kind, isEnabled) =>
+      observeFailure(database.updateProfile(uid, { [`notificationPreferences.${kind}`]: isEnabled })),
+    /** @returns {Promise<{periods: import('../utils/homeClock').OffsetPeriod[]}>} */
+    getUtcOffsets: (timeZone) => callServer('getUtcOffsets', { timeZone }),
+    /** Offline, the write waits in the Firestore SDK's queue. */
+    markNotificationsRead: (ids) => observeFailure(database.markNotificationsRead(ids)),
+    registerDeviceToken: ({ token, platform }) => callServer('registerDeviceToken', { token, platform }),
+    unregisterDeviceToken: (token) => callServer('unregisterDeviceToken', { token }),
+
+    // Requests. Screens queue the first two in the outbox, which repeats them until the server confirms.
+
+    createRequest: (id, fields) => observeFailure(database.createRequest(id, fields)),
+    createMessage: (id, fields) => observeFailure(database.createMessage(id, fields)),
+    cancelRequest: (requestId) => callServer('updateRequestStatus', { requestId, status: 'cancelled' }),
+    markThreadRead: (requestId) => callServer('markThreadRead', { requestId }),
+
+    // Payments. Screens pay through the checkout store, which calls the last two.
+
+    /** @returns {Promise<{methodId: string}>} */
+    addPaymentMethod: (providerRef) => callServer('addPaymentMethod', { providerRef }),
+    setDefaultPaymentMethod: (methodId) => callServer('setDefaultPaymentMethod', { methodId }),
+    /** Also turns off each autopay that uses the method. */
+    removePaymentMethod: (methodId) => callServer('removePaymentMethod', { methodId }),
+    /**
+     * @param {{paymentId: string, tenancyId: string, chargeIds: string[], methodId: string, expectedTotalCents: number}} input
+     * @returns {Promise<{intentId: string}>}
+     */
+    createPaymentIntent: (input) => callServer('createPaymentIntent', input),
+    /** Moves no money, so it is safe to repeat. @returns {Promise<{status: string}>} */
+    confirmPayment: (paymentId) => callServer('confirmPayment', { paymentId }),
+
+    // Autopay
+
+    /** @returns {Promise<{runDate: string}>} */
+    getAutopayRunDate: ({ tenancyId, dayOfMonth }) =>
+      callServer('getAutopayRunDate', { tenancyId, dayOfMonth }),
+    /** @param {{tenancyId: string, methodId: string, dayOfMonth: ?number, maxAmountCents: ?number, consent: object}} input */
+    saveAutopay: (input) => callServer('saveAutopay', input),
+    disableAutopay: (tenancyId) => callServer('disableAutopay', { tenancyId }),
+    setAutopaySkipped: ({ tenancyId, runDate, isSkipped }) =>
+      callServer('setAutopaySkipped', { tenancyId, runDate, isSkipped }),
+
+    // Documents and insurance
+
+    markDocumentOpened: (documentId) => callServer('markDocumentOpened', { documentId }),
+    /** @param {{tenancyId: string, uploadId: string, insurer: string, policyNumber: string, startDate: string, expiryDate: string}} input */
+    saveInsurancePolicy: (input) => callServer('saveInsurancePolicy', input),
+    removeInsurancePolicy: ({ tenancyId, documentId }) =>
+      callServer('removeInsurancePolicy', { tenancyId, documentId }),
+  };
+}

@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+
+/**
+ * @typedef {object} OutboxItem
+ * @property {string} kind A key of `OUTBOX_KINDS`.
+ * @property {string} id The id of the document that it becomes, so that a repeated write cannot duplicate it.
+ * @property {string} tenancyId
+ * @property {object} fields
+ * @property {{id: string, fileName: string, mimeType: string, fileUrl?: string}[]} attachments
+ *
+ * @typedef {object} OutboxKind
+ * @property {object} schema Validates what a stored item has beyond the common fields.
+ * @property {(item: OutboxItem) => string} getQueueId Items of one queue are sent in order. Discarding the item
+ *   whose id is the queue's discards the queue.
+ * @property {(item: OutboxItem) => boolean} needsAttachment Whether the item is empty without its attachments.
+ * @property {(item: OutboxItem, context: {api: import('../../services/api').Api, uid: string}) => Promise<void>} writeItem
+ *   Idempotent. Runs once every attachment has its `fileUrl`.
+ */
+
+/** @type {Record<string, OutboxKind>} */
+export const OUTBOX_KINDS = {
+  request: {
+    schema: v.object({ fields: v.object({ title: v.string(), description: v.string() }) }),
+    getQueueId: (item) => item.id,
+    needsAttachment: () => false,
+    writeItem: ({ id, tenancyId, fields, attachments }, { api }) =>
+      api.createRequest(id, {
+        ...fields,
+        tenancyId,
+        photos: attachments.map(({ id: photoId, fileUrl, width, height }) => ({
+          id: photoId,
+          fileUrl,
+          width,
+          height,
+        })),
+      }),
+  },
+
+  message: {
+    schema: v.object({ requestId: v.string(), fields: v.object({ body: v.string() }) }),
+    getQueueId: (item) => item.requestId,
+    needsAttachment: (item) => !item.fields.body,
+    writeItem: ({ id, requestId, fields, attachments }, { api, uid }) =>
+      api.createMessage(id, {
+        ...fields,
+        requestId,
+        senderId: uid,
+        photoUrl: attachments[0]?.fileUrl ?? null,
+      }),
+  },
+};
