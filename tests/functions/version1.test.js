@@ -1,0 +1,96 @@
+import { createBackend } from '../support/backend';
+import { loadServerData, VERSION_1_FIXTURE } from '../support/version1Fixture';
+
+// Today's functions on the documents of format version 1. See tests/fixtures/version1/README.md.
+
+const SKIPPED_RUN = '2027-02-01T11:00Z';
+const NEXT_RUN = '2027-03-01T11:00Z';
+
+let backend;
+let tenant;
+
+beforeEach(async () => {
+  backend = createBackend({ now: '2027-01-11T15:00Z' });
+  tenant = await loadServerData(backend, VERSION_1_FIXTURE);
+  // Version 1 has already handled the triggers of these documents, so their events are discarded.
+  await backend.collectEvents();
+});
+
+const readCharge = (name) => backend.readRecord(`charges/${tenant.chargeIds[name]}`);
+const readPayment = (name) => backend.readRecord(`payments/${tenant.paymentIds[name]}`);
+
+/** Runs autopay at each of `times`, and resolves to the amounts that those runs debited. */
+async function collectAutopayDebits(times) {
+  const storedDebitCount = backend.listDebits().length;
+  for (const time of times) await backend.runJobAt('runAutopay', time);
+  return backend.listDebits().slice(storedDebitCount);
+}
+
+describe('payments', () => {
+  test('the processing payment settles and pays its charge', async () => {
+    await backend.applyPaymentOutcome(tenant.paymentIds.processing, 'settle');
+    expect(await readPayment('processing')).toMatchObject({ status: 'succeeded' });
+    expect(await readCharge('processing')).toMatchObject({ status: 'paid', paidCents: 120_000 });
+  });
+
+  test('the processing payment gets a receipt when it settles', async () => {
+    const paymentId = tenant.paymentIds.processing;
+    await backend.applyPaymentOutcome(paymentId, 'settle');
+    await backend.deliverTriggers();
+    expect(await backend.listRecords('documents', { paymentId })).toMatchObject([{ kind: 'receipt' }]);
+  });
+
+  test('reconciliation settles the payment of unknown outcome without another debit', async () => {
+    const storedDebits = backend.listDebits();
+    await backend.runJobAt('reconcilePayments', '2027-01-11T15:00Z');
+    expect(await readPayment('unknownOutcome')).toMatchObject({ status: 'succeeded' });
+    expect(backend.listDebits()).toEqual(storedDebits);
+  });
+
+  test('a refund of the card payment reopens its charge', async () => {
+    await backend.applyPaymentOutcome(tenant.paymentIds.succeeded, 'refund');
+    expect(await readCharge('paidOnline')).toMatchObject({ status: 'open', paidCents: 0 });
+  });
+});
+
+describe('autopay', () => {
+  test('the skipped run takes nothing', async () => {
+    expect(await collectAutopayDebits([SKIPPED_RUN])).toEqual([]);
+  });
+
+  test('the run after the skip takes what is unpaid, once', async () => {
+    // February rent, the returned parking charge and the remainder of the key replacement.
+    expect(await collectAutopayDebits([SKIPPED_RUN, NEXT_RUN, '2027-03-01T11:15Z'])).toEqual([
+      120_000 + 7500 + 6000,
+    ]);
+  });
+
+  test('the stored limit stops a larger debit', async () => {
+    await backend.addCharge(tenant, { label: 'March rent', dueDate: '2027-03-01' });
+    expect(await collectAutopayDebits([NEXT_RUN])).toEqual([]);
+  });
+});
+
+describe('reminders', () => {
+  test('the next autopay run is announced with its amount', async () => {
+    await backend.runJobAt('sendAutopayNotices', '2027-02-26T15:00Z');
+    expect(await backend.readInbox(tenant, /^Autopay is coming up/)).toMatchObject([
+      { body: expect.stringContaining('$1,335.00') },
+    ]);
+  });
+
+  test('with autopay off, the unpaid rent gets one reminder', async () => {
+    await backend.callFunction(tenant, 'disableAutopay', { tenancyId: tenant.tenancyId });
+    await backend.runJobAt('sendRentReminders', '2027-01-29T15:00Z');
+    await backend.runJobAt('sendRentReminders', '2027-01-30T15:00Z');
+    expect(await backend.readInbox(tenant, /^February rent is due soon/)).toHaveLength(1);
+  });
+
+  test('the policy gets one reminder 30 days before it expires', async () => {
+    await backend.runJobAt('sendInsuranceReminders', '2027-05-31T15:00Z');
+    await backend.runJobAt('sendInsuranceReminders', '2027-06-01T15:00Z');
+    expect(await backend.readInbox(tenant, /insurance expires/)).toMatchObject([
+      { title: expect.stringContaining('30 days') },
+    ]);
+  });
+});
