@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
-import { readDocument, readQuery } from '../../functions/services/firestore.js';
+import { readDocument } from '../../functions/services/firestore.js';
 import { readHome } from '../../functions/services/homes/homes.js';
 import { FAKE_WEBHOOK_SIGNATURE } from '../fakes/server/paymentGateway.js';
 import { getManagerId } from './recordBuilders.js';
+
+const toRawRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 
 /** What a manager, the payment provider and the scheduler do to existing records. */
 export function createManagerActions(context) {
@@ -27,16 +29,17 @@ export function createManagerActions(context) {
   return {
     sendPaymentEvent,
 
-    readRecord: (path) => readDocument(firestore.doc(path)),
+    /** Returns the document as stored, unparsed, or null. */
+    readRecord: async (path) => toRawRecord(await firestore.doc(path).get()),
 
-    /** Lists the records of a collection whose fields equal `fields`. */
-    listRecords: (path, fields = {}) =>
-      readQuery(
-        Object.entries(fields).reduce(
-          (query, [name, value]) => query.where(name, '==', value),
-          firestore.collection(path),
-        ),
-      ),
+    /** Lists the unparsed documents of a collection whose fields equal `fields`. */
+    async listRecords(path, fields = {}) {
+      const query = Object.entries(fields).reduce(
+        (filteredQuery, [name, value]) => filteredQuery.where(name, '==', value),
+        firestore.collection(path),
+      );
+      return (await query.get()).docs.map(toRawRecord);
+    },
 
     updateRecord: (path, fields) => firestore.doc(path).set(fields, { merge: true }),
 

@@ -1,12 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
-import {
-  INVITE_CODE_ALPHABET,
-  INVITE_CODE_LENGTH,
-  INVITE_LIFETIME_DAYS,
-} from '../../functions/domain/inviteCode.js';
+import { INVITE_CODE_LENGTH } from '../../functions/domain/inviteCode.js';
 import { TEST_PASSWORD } from '../seed/logins.js';
+
+const INVITE_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
+const INVITE_LIFETIME_DAYS = 14;
 
 const DEFAULT_CONTACT = {
   name: 'Alder Property Group',

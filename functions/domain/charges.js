@@ -3,25 +3,19 @@ import { calculateSurchargeCents } from './surcharge.js';
 
 export const UNPAID_CHARGE_STATUSES = ['open', 'partially_paid'];
 
+export const CHARGE_STATUSES = [...UNPAID_CHARGE_STATUSES, 'paid'];
+
+/** An invalid charge has no known remainder, so it adds nothing to any total. */
 export function getRemainingCents(charge) {
-  return charge.status === 'paid' ? 0 : Math.max(0, charge.amountCents - (charge.paidCents ?? 0));
+  if (charge.status === 'paid' || charge.invalidFields?.length > 0) return 0;
+  return Math.max(0, charge.amountCents - (charge.paidCents ?? 0));
 }
 
-/** True if the charge has a whole, positive remainder and no payment has reserved it. */
-export function isChargePayable(charge) {
-  const remainingCents = getRemainingCents(charge);
-  return (
-    UNPAID_CHARGE_STATUSES.includes(charge.status) &&
-    !charge.activePaymentId &&
-    Number.isSafeInteger(remainingCents) &&
-    remainingCents > 0
-  );
-}
+/** True if the charge is valid, has a remainder, and no payment has reserved it. */
+export const isChargePayable = (charge) => !charge.activePaymentId && getRemainingCents(charge) > 0;
 
 export function selectChargesDueBy(charges, date) {
-  return charges.filter(
-    (charge) => isChargePayable(charge) && Boolean(charge.dueDate) && charge.dueDate <= date,
-  );
+  return charges.filter((charge) => isChargePayable(charge) && charge.dueDate <= date);
 }
 
 export const sumRemainingCents = (charges) => sumCents(charges.map(getRemainingCents));
@@ -34,16 +28,9 @@ export const sumProcessingCents = (charges) =>
 export function listPaymentItems(charges) {
   return charges.map((charge) => ({
     chargeId: charge.id,
-    label: String(charge.label ?? 'Charge'),
+    label: charge.label,
     amountCents: getRemainingCents(charge),
   }));
-}
-
-/** Returns the charge's `paidCents` and `status` after `deltaCents` is paid (positive) or reversed (negative). */
-export function applyPaidCents(charge, deltaCents) {
-  const paidCents = Math.max(0, (charge.paidCents ?? 0) + deltaCents);
-  if (paidCents >= charge.amountCents) return { paidCents, status: 'paid' };
-  return { paidCents, status: paidCents > 0 ? 'partially_paid' : 'open' };
 }
 
 /** Prices a payment. The app displays this quote and the server recomputes it. */

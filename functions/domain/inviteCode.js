@@ -1,6 +1,4 @@
-export const INVITE_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
-export const INVITE_LIFETIME_DAYS = 14;
 
 const INVITE_LINK_PREFIX = 'porchlight://invite/';
 const INVITE_LINK_PATTERN = /porchlight:\/\/invite\/([^/?#\s]*)/i;

@@ -1,27 +1,3 @@
-const PAYMENT_STATUSES_BY_INTENT_STATUS = {
-  'requires-confirmation': 'pending',
-  processing: 'processing',
-  succeeded: 'succeeded',
-  failed: 'failed',
-  cancelled: 'failed',
-  returned: 'failed',
-  refunded: 'refunded',
-};
-
-const ALLOWED_TRANSITIONS = {
-  pending: ['processing', 'succeeded', 'failed', 'refunded'],
-  processing: ['succeeded', 'failed', 'refunded'],
-  succeeded: ['failed', 'refunded'],
-  failed: [],
-  refunded: [],
-};
-
-/** Returns the status that a provider reading moves the payment to, or null if the reading is stale or repeated. */
-export function getNextPaymentStatus(paymentStatus, intentStatus) {
-  const nextStatus = PAYMENT_STATUSES_BY_INTENT_STATUS[intentStatus];
-  return ALLOWED_TRANSITIONS[paymentStatus].includes(nextStatus) ? nextStatus : null;
-}
-
 /** Returns `returned` or `refunded` for a payment that succeeded and was then reversed, otherwise null. */
 export function getReversal(payment) {
   if (!payment.reversedAt) return null;

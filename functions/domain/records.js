@@ -1,35 +1,50 @@
 import * as v from 'valibot';
-import { isCalendarDate } from './calendarDate.js';
+import { CHARGE_STATUSES } from './charges.js';
 import { parsePaymentSettings } from './paymentSettings.js';
+import {
+  createListSchema,
+  createOptionalSchema,
+  createTextSchema,
+  flag,
+  id,
+  instant,
+  integer,
+  optionalDate,
+  optionalId,
+  optionalInstant,
+  optionalInteger,
+  optionalText,
+  requiredCurrency,
+  requiredDate,
+  requiredDayOfMonth,
+  requiredId,
+  requiredInstant,
+  requiredInteger,
+  requiredTimeZone,
+  text,
+} from './recordFields.js';
 
-// The manager console writes with server credentials, so no rule checks its documents. Each field falls
-// back to a value that renders, and a malformed document never reaches a screen. Instants are epoch
-// milliseconds, so a record survives JSON and parses again unchanged.
+// The manager console writes with server credentials, so no rule checks its documents. The app and the
+// server both read them through this module. Instants are epoch milliseconds, so a record survives JSON
+// and parses again unchanged.
 
-const createTextSchema = (fallback) => v.fallback(v.pipe(v.string(), v.trim(), v.nonEmpty()), fallback);
-const createListSchema = (itemSchema) => v.fallback(v.array(itemSchema), []);
-const createOptionalSchema = (entries) => v.fallback(v.object(entries), null);
+/** Fields that decide money. A malformed one parses to null, and the record's `invalidFields` names it. */
+const STRICT_ENTRIES = {
+  tenancies: { currency: requiredCurrency, rentAmountCents: requiredInteger, dueDay: requiredDayOfMonth },
+  properties: { timeZone: requiredTimeZone },
+  charges: {
+    tenancyId: requiredId,
+    amountCents: requiredInteger,
+    paidCents: v.nullish(v.pipe(requiredInteger, v.minValue(0)), 0),
+    dueDate: requiredDate,
+    status: v.picklist(CHARGE_STATUSES),
+  },
+};
 
-const text = createTextSchema('');
-const optionalText = createTextSchema(null);
-const flag = v.fallback(v.boolean(), false);
-const integer = v.fallback(v.pipe(v.number(), v.safeInteger()), 0);
-const optionalInteger = v.fallback(v.pipe(v.number(), v.safeInteger()), null);
-const dayOfMonth = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(28));
-const optionalDate = v.fallback(v.pipe(v.string(), v.check(isCalendarDate)), null);
-const requiredInstant = v.pipe(
-  v.any(),
-  v.transform((value) => value?.toMillis?.() ?? value),
-  v.number(),
-  v.minValue(1),
-  v.check((milliseconds) => !Number.isNaN(new Date(milliseconds).getTime())),
-);
-const instant = v.fallback(requiredInstant, 0);
-const optionalInstant = v.fallback(requiredInstant, null);
-const currency = v.fallback(v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/)), 'USD');
-const methodEntries = { kind: text, brand: optionalText, last4: text };
+const methodEntries = { kind: text, brand: optionalText, last4: text, providerRef: optionalText };
 
-const RECORD_ENTRIES = {
+/** All other fields. A malformed one falls back to a value that renders. */
+const FALLBACK_ENTRIES = {
   tenants: {
     fullName: text,
     email: text,
@@ -38,17 +53,22 @@ const RECORD_ENTRIES = {
     notificationPreferences: v.fallback(v.record(v.string(), v.boolean()), {}),
   },
   tenancies: {
-    tenantId: optionalText,
-    unitId: createTextSchema('unknown'),
+    tenantId: optionalId,
+    unitId: v.fallback(requiredId, 'unknown'),
     status: text,
     startDate: optionalDate,
     joinedAt: optionalInstant,
-    rentAmountCents: integer,
-    currency,
-    dueDay: v.fallback(dayOfMonth, 1),
   },
-  units: { propertyId: optionalText, label: createTextSchema('Your home'), addressLine: text },
-  properties: { name: text, timeZone: optionalText },
+  units: { propertyId: optionalId, label: createTextSchema('Your home'), addressLine: text },
+  properties: { name: text },
+  managers: { propertyIds: createListSchema(id) },
+  invites: {
+    tenancyId: id,
+    email: text,
+    expiresAt: instant,
+    usedAt: optionalInstant,
+    usedByTenantId: optionalId,
+  },
   landlordContacts: {
     name: optionalText,
     phone: optionalText,
@@ -57,7 +77,7 @@ const RECORD_ENTRIES = {
     emergencyPhone: optionalText,
   },
   maintenanceRequests: {
-    tenancyId: text,
+    tenancyId: id,
     category: text,
     title: createTextSchema('Repair request'),
     description: text,
@@ -69,7 +89,7 @@ const RECORD_ENTRIES = {
     status: text,
     statusTimes: v.fallback(v.record(v.string(), requiredInstant), {}),
     scheduledFor: optionalInstant,
-    lastMessage: createOptionalSchema({ senderRole: text, body: text }),
+    lastMessage: createOptionalSchema({ senderRole: text, body: text, createdAt: instant }),
     createdAt: instant,
     updatedAt: instant,
   },
@@ -80,18 +100,10 @@ const RECORD_ENTRIES = {
     createdAt: instant,
     readAt: optionalInstant,
   },
-  charges: {
-    tenancyId: text,
-    kind: text,
-    label: createTextSchema('Charge'),
-    amountCents: integer,
-    paidCents: integer,
-    dueDate: optionalDate,
-    status: text,
-    activePaymentId: optionalText,
-  },
+  charges: { kind: text, label: createTextSchema('Charge'), activePaymentId: optionalText },
   payments: {
-    tenancyId: text,
+    tenancyId: id,
+    tenantId: id,
     source: text,
     chargeIds: createListSchema(text),
     items: createListSchema(
@@ -99,8 +111,11 @@ const RECORD_ENTRIES = {
     ),
     surchargeCents: integer,
     totalCents: integer,
-    currency,
-    method: v.fallback(v.object(methodEntries), { kind: 'card', brand: null, last4: '' }),
+    currency: v.fallback(requiredCurrency, 'USD'),
+    timeZone: optionalText,
+    methodId: optionalId,
+    method: v.fallback(v.object(methodEntries), { kind: 'card', brand: null, last4: '', providerRef: null }),
+    providerIntentId: optionalText,
     status: text,
     failureReason: optionalText,
     createdAt: instant,
@@ -117,17 +132,24 @@ const RECORD_ENTRIES = {
     createdAt: instant,
   },
   autopays: {
-    tenancyId: text,
+    tenancyId: id,
+    tenantId: id,
+    propertyId: optionalId,
     enabled: flag,
+    disabledReason: optionalText,
     isPaused: flag,
     methodId: optionalText,
-    dayOfMonth: v.fallback(dayOfMonth, null),
+    dayOfMonth: v.fallback(requiredDayOfMonth, null),
     maxAmountCents: optionalInteger,
     nextRunDate: optionalDate,
+    nextRunAt: optionalInstant,
     skippedRunDate: optionalDate,
+    consent: createOptionalSchema({ baseCents: integer, surchargeCents: integer }),
+    lastRun: createOptionalSchema({ runDate: optionalDate, totalCents: integer, isOverLimit: flag }),
+    lastDebitCents: optionalInteger,
   },
   documents: {
-    tenancyId: text,
+    tenancyId: id,
     kind: v.fallback(v.picklist(['receipt', 'shared', 'insurance']), 'shared'),
     title: createTextSchema('Document'),
     fileUrl: text,
@@ -140,30 +162,51 @@ const RECORD_ENTRIES = {
     createdAt: instant,
   },
   insurancePolicies: {
-    tenancyId: text,
+    tenancyId: id,
     insurer: text,
     policyNumber: text,
     startDate: optionalDate,
     expiryDate: optionalDate,
     documentId: optionalText,
+    remindersSent: createListSchema(integer),
   },
   notifications: {
-    tenantId: optionalText,
+    tenantId: optionalId,
     tenancyId: optionalText,
     kind: text,
     title: text,
     body: text,
     path: text,
+    hasPushFailed: flag,
     createdAt: instant,
     readAt: optionalInstant,
   },
 };
 
 const RECORD_SCHEMAS = Object.fromEntries(
-  Object.entries(RECORD_ENTRIES).map(([name, entries]) => [name, v.object({ id: v.string(), ...entries })]),
+  Object.entries(FALLBACK_ENTRIES).map(([name, entries]) => [name, v.object({ id: v.string(), ...entries })]),
 );
 
+function parseStrictFields(entries, data) {
+  // In a record that was parsed before, only `invalidFields` tells a malformed optional field from an absent one.
+  const knownInvalidFields = v.parse(createListSchema(text), data.invalidFields);
+  const fields = { invalidFields: [] };
+  for (const [name, schema] of Object.entries(entries)) {
+    const result = v.safeParse(schema, data[name]);
+    const isValid = result.success && !knownInvalidFields.includes(name);
+    fields[name] = isValid ? result.output : null;
+    if (!isValid) fields.invalidFields.push(name);
+  }
+  return fields;
+}
+
+export const hasRecordSchema = (collectionName) =>
+  collectionName === 'paymentSettings' || collectionName in RECORD_SCHEMAS;
+
+/** Parses a document's fields and `id`, or an earlier result of this function. Never throws for a field's value. */
 export function parseRecord(collectionName, data) {
   if (collectionName === 'paymentSettings') return { id: data.id, ...parsePaymentSettings(data) };
-  return v.parse(RECORD_SCHEMAS[collectionName], data);
+  const record = v.parse(RECORD_SCHEMAS[collectionName], data);
+  const strictEntries = STRICT_ENTRIES[collectionName];
+  return strictEntries ? { ...record, ...parseStrictFields(strictEntries, data) } : record;
 }

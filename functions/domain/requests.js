@@ -15,11 +15,3 @@ export const REQUEST_STATUS_LABELS = {
 };
 
 export const getRequestStatusLabel = (status) => REQUEST_STATUS_LABELS[status] ?? 'Updated';
-
-/** A tenant may only cancel from `reported`. A manager may move to any later stage, or reschedule a visit. */
-export function isTransitionAllowed({ role, fromStatus, toStatus }) {
-  if (role === 'tenant') return fromStatus === 'reported' && toStatus === 'cancelled';
-  if (fromStatus === 'scheduled' && toStatus === 'scheduled') return true;
-  const fromIndex = REQUEST_STAGES.indexOf(fromStatus);
-  return fromIndex >= 0 && REQUEST_STAGES.indexOf(toStatus) > fromIndex;
-}

@@ -27,8 +27,6 @@ function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) {
   );
 }
 
-export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.-]{0,199}$/));
-
 export const createDateSchema = (message) => v.pipe(v.string(message), v.check(isCalendarDate, message));
 
 export const emailSchema = v.pipe(

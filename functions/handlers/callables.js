@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
-import { createDateSchema, createPolicySchema, fullNameSchema, idSchema, LIMITS } from '../domain/schemas.js';
+import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
@@ -44,6 +44,7 @@ const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minV
 const MAX_CENTS = 100_000_000_000;
 const MAX_EPOCH_MILLISECONDS = Date.UTC(9999, 0);
 
+const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.-]{0,199}$/));
 const codeSchema = createStringSchema(200);
 const tokenSchema = createStringSchema(4096);
 const dayOfMonthSchema = v.nullable(createIntegerSchema(1, 28));

@@ -1,50 +1,66 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
 import { handleAutopayChange } from '../services/autopay/autopayNotices.js';
-import { handlePaymentSettingsChange, handleTenancyChange } from '../services/autopay/autopaySettings.js';
 import { handleChargeChange } from '../services/charges/chargeReminders.js';
 import { handleDocumentChange } from '../services/documents/documents.js';
 import { toRecord } from '../services/firestore.js';
 import { handleContactChange } from '../services/homes/contacts.js';
+import {
+  handlePropertyChange,
+  handleTenancyChange,
+  handleTenancyDeletion,
+  handleUnitChange,
+} from '../services/homes/homeEvents.js';
+import { InvalidRecordError, requireValidFields } from '../services/invalidRecords.js';
 import { handlePaymentChange } from '../services/payments/paymentOutcomes.js';
 import { handleMessageChange, handleRequestChange } from '../services/requests/requestEvents.js';
 import { TRIGGER_OPTIONS } from './options.js';
 
+/** Each entry is `[documentPattern, handleChange, handleDeletion]`. Most triggers ignore deletions. */
 export const TRIGGERS = {
   onRequestWritten: ['maintenanceRequests/{requestId}', handleRequestChange],
   onMessageWritten: ['maintenanceRequests/{requestId}/messages/{messageId}', handleMessageChange],
   onChargeWritten: ['charges/{chargeId}', handleChargeChange],
   onPaymentWritten: ['payments/{paymentId}', handlePaymentChange],
-  onPaymentSettingsWritten: ['paymentSettings/{propertyId}', handlePaymentSettingsChange],
+  onPaymentSettingsWritten: ['paymentSettings/{propertyId}', handlePropertyChange],
   onAutopayWritten: ['autopays/{tenancyId}', handleAutopayChange],
-  onTenancyWritten: ['tenancies/{tenancyId}', handleTenancyChange],
+  onTenancyWritten: ['tenancies/{tenancyId}', handleTenancyChange, handleTenancyDeletion],
+  onUnitWritten: ['units/{unitId}', handleUnitChange],
+  onPropertyWritten: ['properties/{propertyId}', handlePropertyChange],
   onDocumentWritten: ['documents/{documentId}', handleDocumentChange],
   onContactWritten: ['landlordContacts/{propertyId}', handleContactChange],
 };
 
 /**
- * Calls `handleChange(context, change)` for each create and update. `change.time` and `change.id` derive from
- * the commit time, so every delivery of one write has the same values.
+ * Calls `handleChange(context, change)` for a create or update, then throws if the write made a field invalid.
+ * `change.time` and `change.id` derive from the commit time, so every delivery of one write has the same values.
  */
-function createTrigger(context, document, handleChange) {
-  return onDocumentWritten({ ...TRIGGER_OPTIONS, document }, async ({ data, params }) => {
-    if (!data.after.exists) return;
-    const time = data.after.updateTime;
-    const id = `${time.seconds}-${time.nanoseconds}`;
-    await handleChange(context, {
-      before: toRecord(data.before),
-      after: toRecord(data.after),
-      params,
-      time,
-      id,
-    });
+async function handleWrite(context, { data, params }, handleChange) {
+  const [before, after] = [toRecord(data.before), toRecord(data.after)];
+  const time = data.after.updateTime;
+  await handleChange(context, { before, after, params, time, id: `${time.seconds}-${time.nanoseconds}` });
+  const newInvalidFields = (after.invalidFields ?? []).filter(
+    (name) => !before?.invalidFields.includes(name),
+  );
+  requireValidFields(data.after.ref.parent.id, after, newInvalidFields);
+}
+
+/** An InvalidRecordError is logged and ends the delivery, because a retry would read the same data. */
+function createTrigger(context, [document, handleChange, handleDeletion]) {
+  return onDocumentWritten({ ...TRIGGER_OPTIONS, document }, async (event) => {
+    const { before, after } = event.data;
+    try {
+      if (after.exists) await handleWrite(context, event, handleChange);
+      else await handleDeletion?.(context, toRecord(before));
+    } catch (error) {
+      if (!(error instanceof InvalidRecordError)) throw error;
+      logger.error(`Processing ${after.ref.path} failed`, error);
+    }
   });
 }
 
 export function createTriggers(context) {
   return Object.fromEntries(
-    Object.entries(TRIGGERS).map(([name, [document, handleChange]]) => [
-      name,
-      createTrigger(context, document, handleChange),
-    ]),
+    Object.entries(TRIGGERS).map(([name, definition]) => [name, createTrigger(context, definition)]),
   );
 }

@@ -1,13 +1,29 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { hasRecordSchema, parseRecord } from '../domain/records.js';
+import { InvalidRecordError } from './invalidRecords.js';
+import { isKnownTimeZone } from './timeZone.js';
 
 // A page's records are processed concurrently, or written as one batch.
 const PAGE_SIZE = 200;
 
-export const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+/** Returns the parsed record, or null. A private collection has no schema, and keeps its Firestore types. */
+export function toRecord(snapshot) {
+  if (!snapshot.exists) return null;
+  const collectionName = snapshot.ref.parent.id;
+  const data = { ...snapshot.data(), id: snapshot.id };
+  if (collectionName === 'properties' && !isKnownTimeZone(data.timeZone)) data.timeZone = null;
+  return hasRecordSchema(collectionName) ? parseRecord(collectionName, data) : data;
+}
 
-/** Returns the document's fields and id, or null. Reads inside `transaction` if one is given. */
+/** Returns the document's record, or null. Reads inside `transaction` if one is given. */
 export async function readDocument(reference, transaction) {
   return toRecord(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+/** Follows a reference field. A malformed one has parsed to an empty `id`, which names no document. */
+export async function readDocumentById(collection, id, transaction) {
+  return id ? readDocument(collection.doc(id), transaction) : null;
 }
 
 export async function readQuery(query, transaction) {
@@ -50,26 +66,46 @@ export const updateResults = (query, changes) =>
   writeInBatches(query, (batch, reference) => batch.update(reference, changes));
 export const deleteResults = (query) => writeInBatches(query, (batch, reference) => batch.delete(reference));
 
-/** Calls `processRecord` for every result. A failure does not stop the others; it is logged and rethrown at the end. */
+/**
+ * Calls `processRecord(record, snapshot)` for every result. A failure is logged and does not stop the others.
+ * It is rethrown at the end unless it is an InvalidRecordError, which a retry cannot fix.
+ */
 export async function processQuery(query, processRecord) {
   const errors = [];
   const processSnapshot = async (snapshot) => {
     try {
-      await processRecord(toRecord(snapshot));
+      await processRecord(toRecord(snapshot), snapshot);
     } catch (error) {
       logger.error(`Processing ${snapshot.ref.path} failed`, error);
-      errors.push(error);
+      if (!(error instanceof InvalidRecordError)) errors.push(error);
     }
   };
   for await (const page of readPages(query)) await Promise.all(page.map(processSnapshot));
   if (errors.length > 0) throw new AggregateError(errors, `Processing failed for ${errors.length} documents`);
 }
 
-/** Processes each document whose timestamp `fieldName` has passed, including those that an earlier run missed. */
+/**
+ * Processes each document whose timestamp `fieldName` has passed, including those that an earlier run missed.
+ * A document that invalid data blocks stays due, so the first run after the correction processes it. Its
+ * `blockedReasons` holds the error that was logged, so that later runs do not log it again.
+ */
 export function processDueRecords(context, { collectionName, fieldName }, processRecord) {
   const query = context.firestore
     .collection(collectionName)
     .where(fieldName, '<=', context.getCurrentTime())
     .orderBy(fieldName);
-  return processQuery(query, processRecord);
+  const reasonPath = `blockedReasons.${fieldName}`;
+  return processQuery(query, async (record, snapshot) => {
+    const loggedReason = snapshot.get(reasonPath);
+    try {
+      await processRecord(record);
+      if (loggedReason) await snapshot.ref.update(reasonPath, FieldValue.delete());
+    } catch (error) {
+      if (error instanceof InvalidRecordError) {
+        if (error.message === loggedReason) return;
+        await snapshot.ref.update(reasonPath, error.message);
+      }
+      throw error;
+    }
+  });
 }

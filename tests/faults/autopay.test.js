@@ -44,3 +44,13 @@ test('an interrupted debit is cancelled if the tenant turns autopay off before i
   await backend.runJobAt('reconcilePayments', RUN_TIME + JOB_INTERVAL_MS);
   expect(backend.listIntents()).toMatchObject([{ status: 'cancelled' }]);
 });
+
+test('an interrupted debit is cancelled if the currency becomes invalid before it resumes', async () => {
+  const backend = createFaultyBackend();
+  const payer = await backend.createPayer(TEST_CREDIT_CARD);
+  await backend.enableAutopay(payer, { methodId: payer.methodId });
+  await backend.faults.interruptAt(2, () => backend.runJobAt('runAutopay', RUN_TIME));
+  await backend.updateRecord(`tenancies/${payer.tenancyId}`, { currency: 'US$' });
+  await backend.runJobAt('reconcilePayments', RUN_TIME + JOB_INTERVAL_MS);
+  expect(backend.listIntents()).toMatchObject([{ status: 'cancelled' }]);
+});

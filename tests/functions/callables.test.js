@@ -25,6 +25,7 @@ beforeEach(async () => {
     disableTwoFactor: { code: '123456' },
     registerDeviceToken: { token, platform: 'ios' },
     unregisterDeviceToken: { token },
+    getUtcOffsets: { timeZone: 'America/New_York' },
     updateRequestStatus: { requestId, status: 'cancelled' },
     markThreadRead: { requestId },
     addPaymentMethod: { providerRef },

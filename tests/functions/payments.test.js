@@ -78,8 +78,8 @@ describe('paying', () => {
   test('20 concurrent confirmations racing autopay make one debit', async () => {
     const payer = await backend.createPayer();
     await backend.enableAutopay(payer, { methodId: payer.methodId });
-    const confirmations = Array.from({ length: 20 }, () => backend.payCharge(payer));
-    await Promise.allSettled([...confirmations, backend.runJobAt('runAutopay', '2027-03-01T11:00Z')]);
+    const attempts = Array.from({ length: 20 }, () => getRefusalCode(backend.payCharge(payer)));
+    await Promise.all([...attempts, backend.runJobAt('runAutopay', '2027-03-01T11:00Z')]);
     expect(backend.listDebits()).toEqual([120_000]);
   });
 });

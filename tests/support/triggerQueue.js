@@ -14,11 +14,16 @@ export function createTriggerQueue({ firestore, functions }) {
   const snapshotsByPath = new Map();
 
   async function collectTriggerEvents([name, [pattern]]) {
-    const { docs } = await firestore.collectionGroup(pattern.split('/').at(-2)).get();
-    return docs.flatMap((after) => {
+    const collectionName = pattern.split('/').at(-2);
+    const { docs } = await firestore.collectionGroup(collectionName).get();
+    const deletedDocuments = [...snapshotsByPath.values()]
+      .filter(({ exists, ref }) => exists && ref.parent.id === collectionName)
+      .filter(({ ref }) => !docs.some((snapshot) => snapshot.ref.path === ref.path))
+      .map(({ ref }) => ({ ...MISSING_SNAPSHOT, ref }));
+    return [...docs, ...deletedDocuments].flatMap((after) => {
       const before = snapshotsByPath.get(after.ref.path) ?? MISSING_SNAPSHOT;
       snapshotsByPath.set(after.ref.path, after);
-      return before.updateTime?.isEqual(after.updateTime)
+      return after.exists && before.updateTime?.isEqual(after.updateTime)
         ? []
         : [{ name, data: { before, after }, params: getParams(pattern, after.ref.path) }];
     });

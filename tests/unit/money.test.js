@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { applyPaidCents, isChargePayable } from '../../functions/domain/charges';
+import { isChargePayable } from '../../functions/domain/charges';
 import { formatMoney, parseMoney } from '../../functions/domain/money';
 import { parsePaymentSettings } from '../../functions/domain/paymentSettings';
+import { parseRecord } from '../../functions/domain/records';
 import { calculateSurchargeCents } from '../../functions/domain/surcharge';
+import { applyPaidCents } from '../../functions/services/payments/paymentTransitions';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 
@@ -82,10 +84,20 @@ describe('charges', () => {
     });
   });
 
+  test.each([
+    [{ amountCents: null, paidCents: 400 }, 600, { paidCents: 1000, status: 'paid' }],
+    [{ amountCents: 1000, paidCents: null }, 600, { paidCents: 1000, status: 'paid' }],
+    [{ amountCents: null, paidCents: 1000 }, -600, { paidCents: 400, status: 'partially_paid' }],
+    [{ amountCents: 1000, paidCents: null }, -600, { paidCents: 400, status: 'partially_paid' }],
+  ])('the invalid charge %j after %d cents is %j', (charge, deltaCents, expected) => {
+    expect(applyPaidCents(charge, deltaCents)).toEqual(expected);
+  });
+
   test.each([{ amountCents: -5 }, { amountCents: 10.5 }, { status: 'void' }, { activePaymentId: 'other' }])(
     'a charge with %j is not payable',
     (fields) => {
-      expect(isChargePayable({ status: 'open', amountCents: 1000, ...fields })).toBe(false);
+      const data = { id: 'c', tenancyId: 't', status: 'open', amountCents: 1000, dueDate: '2027-03-01' };
+      expect(isChargePayable(parseRecord('charges', { ...data, ...fields }))).toBe(false);
     },
   );
 });

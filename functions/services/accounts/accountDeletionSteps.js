@@ -1,5 +1,6 @@
 import { getMediaPrefix } from '../../domain/media.js';
 import { deleteResults, processQuery, readDocument, updateResults } from '../firestore.js';
+import { getTenanciesQuery } from '../homes/homes.js';
 import { getDeviceTokensQuery } from '../notifications/deviceTokens.js';
 import { getPaymentMethodsQuery } from '../payments/paymentMethods.js';
 
@@ -14,7 +15,7 @@ async function ignoreErrorCode(code, promise) {
 }
 
 function processTenancies(firestore, uid, processTenancy) {
-  return processQuery(firestore.collection('tenancies').where('tenantId', '==', uid), processTenancy);
+  return processQuery(getTenanciesQuery(firestore, uid), processTenancy);
 }
 
 /** Deleting the Auth user also revokes its refresh tokens. */

@@ -4,7 +4,7 @@ import { AppError } from '../../domain/errors.js';
 import { parseInviteCode } from '../../domain/inviteCode.js';
 import { readDocument } from '../firestore.js';
 import { hashValue } from '../hashing.js';
-import { readHome } from '../homes/homes.js';
+import { findTenancy, readHome } from '../homes/homes.js';
 
 export const MAX_FAILED_LOOKUPS = 10;
 const LOOKUP_WINDOW_MINUTES = 15;
@@ -13,14 +13,15 @@ function getInviteRefusal({ invite, tenancy, uid, now }) {
   if (!invite || !tenancy) return 'not-found';
   if (invite.usedAt) return uid && invite.usedByTenantId === uid ? null : 'already-used';
   if (tenancy.status === 'active') return 'already-used';
-  return invite.expiresAt.toDate() <= now || tenancy.status !== 'invited' ? 'expired' : null;
+  return invite.expiresAt <= now.getTime() || tenancy.status !== 'invited' ? 'expired' : null;
 }
 
 /**
  * Runs `onUsableInvite(transaction, invite)` if the caller may use the invite. A failure is counted in the
  * same transaction as the lookup, so parallel guesses cannot exceed the limit.
  */
-async function runInviteTransaction({ firestore, getCurrentTime }, caller, input, onUsableInvite) {
+async function runInviteTransaction(context, caller, input, onUsableInvite) {
+  const { firestore, getCurrentTime } = context;
   const now = getCurrentTime();
   const code = parseInviteCode(input);
   const counterReference = firestore.doc(`inviteLookups/${hashValue(caller.address)}`);
@@ -33,8 +34,7 @@ async function runInviteTransaction({ firestore, getCurrentTime }, caller, input
     if (failedCount >= MAX_FAILED_LOOKUPS) return { refusal: 'rate-limited' };
 
     const invite = code && (await readDocument(firestore.doc(`invites/${code}`), transaction));
-    const tenancy =
-      invite && (await readDocument(firestore.doc(`tenancies/${invite.tenancyId}`), transaction));
+    const tenancy = invite && (await findTenancy(context, invite.tenancyId, transaction));
     const inviteRefusal = getInviteRefusal({ invite, tenancy, uid: caller.uid, now });
     if (!inviteRefusal) return { result: await onUsableInvite(transaction, invite) };
     transaction.set(counterReference, { failedCount: failedCount + 1, expiresAt });
@@ -54,7 +54,7 @@ export async function validateInvite(context, caller, { code }) {
   const { unit, property } = await readHome(context, invite.tenancyId);
   return {
     code: invite.id,
-    email: invite.email ?? '',
+    email: invite.email,
     propertyName: property.name,
     unitLabel: unit.label,
     addressLine: unit.addressLine,
@@ -66,6 +66,7 @@ export function redeemInvite(context, caller, { code, fullName }) {
   const { uid } = caller;
   return runInviteTransaction(context, caller, code, async (transaction, invite) => {
     if (invite.usedAt) return { tenancyId: invite.tenancyId };
+    const { unit, property } = await readHome(context, invite.tenancyId, transaction);
     const accountReference = firestore.doc(`accounts/${uid}`);
     const account = await readDocument(accountReference, transaction);
     if (!account) {
@@ -82,8 +83,8 @@ export function redeemInvite(context, caller, { code, fullName }) {
       });
     }
     const scope = {
-      propertyIds: FieldValue.arrayUnion(invite.propertyId),
-      unitIds: FieldValue.arrayUnion(invite.unitId),
+      propertyIds: FieldValue.arrayUnion(property.id),
+      unitIds: FieldValue.arrayUnion(unit.id),
     };
     const newAccount = account ? {} : { status: 'active', twoFactorEnrollmentId: null };
     transaction.set(accountReference, { ...newAccount, ...scope }, { merge: true });

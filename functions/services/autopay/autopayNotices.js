@@ -2,7 +2,13 @@ import { addCalendarDays, countDaysBetween, formatWeekdayDate } from '../../doma
 import { formatMoney } from '../../domain/money.js';
 import { formatPaymentMethod } from '../../domain/payments.js';
 import { processDueRecords, readQuery, updateIfUnchanged } from '../firestore.js';
-import { readHome, readPaymentSettings } from '../homes/homes.js';
+import {
+  readHome,
+  readPaymentSettings,
+  readTenancy,
+  requireBillableHome,
+  requireCurrency,
+} from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 import { CHANGED_AMOUNT_NOTICE_DAYS, REGULAR_NOTICE_DAYS } from './autopayFields.js';
@@ -18,13 +24,13 @@ const DISABLED_SENTENCES = {
  * The notification id contains the amount, so each new amount is announced once.
  */
 export async function sendAutopayNotice(context, home, autopay) {
-  if (!autopay?.nextRunDate) return;
+  requireBillableHome(home);
   const { tenancy, property } = home;
   const daysAhead = countDaysBetween(
     getZonedDate(context.getCurrentTime(), property.timeZone),
     autopay.nextRunDate,
   );
-  if (daysAhead > CHANGED_AMOUNT_NOTICE_DAYS) return;
+  if (daysAhead < 0 || daysAhead > CHANGED_AMOUNT_NOTICE_DAYS) return;
   const paymentSettings = await readPaymentSettings(context, property.id);
   const unpaidCharges = await readQuery(
     getUnpaidChargesQuery(context.firestore).where('tenancyId', '==', tenancy.id),
@@ -69,7 +75,7 @@ export function sendAutopayNotices(context) {
   );
 }
 
-function describeAutopayChange(before, after, currency) {
+function describeStateChange(before, after) {
   if (before.enabled && !after.enabled) {
     const body = DISABLED_SENTENCES[after.disabledReason];
     return body && { title: 'Autopay is off', body };
@@ -86,20 +92,23 @@ function describeAutopayChange(before, after, currency) {
       body: `Your next payment is on ${formatWeekdayDate(after.nextRunDate)}.`,
     };
   }
-  if (after.lastRun?.isOverLimit && after.lastRun.runDate !== before.lastRun?.runDate) {
-    return {
-      title: 'Autopay took nothing this time',
-      body: `${formatMoney(after.lastRun.totalCents, currency)} was above your ${formatMoney(after.maxAmountCents, currency)} limit. Pay it from the Pay tab.`,
-    };
-  }
   return null;
+}
+
+function describeOverLimitRun({ lastRun, maxAmountCents }, currency) {
+  return {
+    title: 'Autopay took nothing this time',
+    body: `${formatMoney(lastRun.totalCents, currency)} was above your ${formatMoney(maxAmountCents, currency)} limit. Pay it from the Pay tab.`,
+  };
 }
 
 export async function handleAutopayChange(context, { before, after, id, time }) {
   if (!before) return;
-  const { tenancy } = await readHome(context, after.id);
-  const description = describeAutopayChange(before, after, tenancy.currency);
-  if (!description) return;
+  const stateDescription = describeStateChange(before, after);
+  const isNewOverLimitRun = after.lastRun?.isOverLimit && after.lastRun.runDate !== before.lastRun?.runDate;
+  if (!stateDescription && !isNewOverLimitRun) return;
+  const tenancy = await readTenancy(context, after.id);
+  const description = stateDescription ?? describeOverLimitRun(after, requireCurrency(tenancy));
   await notifyTenancy(context, tenancy, {
     id: `autopay-${after.id}-${id}`,
     kind: 'payments',

@@ -6,7 +6,7 @@ import {
   UNPAID_CHARGE_STATUSES,
 } from '../../domain/charges.js';
 import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
-import { readHome, readPaymentSettings } from '../homes/homes.js';
+import { readHome, readPaymentSettings, requireBillableHome } from '../homes/homes.js';
 import { readOwnMethod } from '../payments/paymentMethods.js';
 import { reservePayment } from '../payments/paymentReservation.js';
 import { synchronizePayment } from '../payments/paymentSettlement.js';
@@ -48,14 +48,15 @@ async function reserveAutopayDebit(context, tenancyId, chargeIds) {
   const reference = firestore.doc(`autopays/${tenancyId}`);
   return firestore.runTransaction(async (transaction) => {
     const autopay = await readDocument(reference, transaction);
-    const runAt = autopay.nextRunAt?.toDate();
-    if (!runAt || runAt > context.getCurrentTime()) return null;
+    const runAt = autopay.nextRunAt;
+    if (!runAt || runAt > context.getCurrentTime().getTime()) return null;
     const paymentSettings = await readPaymentSettings(context, home.property.id, transaction);
     const suspension = createSuspensionFields(home, paymentSettings);
     if (suspension) {
       transaction.update(reference, suspension);
       return null;
     }
+    requireBillableHome(home);
     const unpaidCharges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
     const { isOverLimit, ...debit } = await quoteNextDebit(
       context,

@@ -1,17 +1,16 @@
 import { AppError } from '../../domain/errors.js';
-import { processQuery, readDocument } from '../firestore.js';
+import { readDocument } from '../firestore.js';
 import {
-  readHome,
   readOwnActiveHome,
-  readOwnHome,
-  readPaymentSettings,
+  readOwnTenancy,
+  requireBillableHome,
   requireOnlinePayments,
 } from '../homes/homes.js';
 import { readOwnMethod } from '../payments/paymentMethods.js';
-import { createDisabledFields, createScheduleFields, createSuspensionFields } from './autopayFields.js';
+import { createDisabledFields, createScheduleFields, resolveScheduleFields } from './autopayFields.js';
 
 /** Passes the stored autopay, or null, to `getChanges` in a transaction and merges the fields it returns. */
-function updateAutopay({ firestore }, tenancyId, getChanges) {
+export function updateAutopay({ firestore }, tenancyId, getChanges) {
   const reference = firestore.doc(`autopays/${tenancyId}`);
   return firestore.runTransaction(async (transaction) => {
     const changes = await getChanges(await readDocument(reference, transaction), transaction);
@@ -19,11 +18,8 @@ function updateAutopay({ firestore }, tenancyId, getChanges) {
   });
 }
 
-/** An unchanged day keeps its scheduled run, so that editing another setting cannot drop a run that is due. */
 function getScheduleForDay(context, home, autopay, dayOfMonth) {
-  const isDayUnchanged = autopay?.nextRunAt && autopay.dayOfMonth === dayOfMonth;
-  const after = isDayUnchanged ? new Date(autopay.nextRunAt.toMillis() - 1) : context.getCurrentTime();
-  return createScheduleFields(home, { dayOfMonth, skippedRunDate: autopay?.skippedRunDate }, after);
+  return resolveScheduleFields(home, { ...autopay, dayOfMonth }, context.getCurrentTime());
 }
 
 export async function getAutopayRunDate(context, caller, { tenancyId, dayOfMonth }) {
@@ -36,6 +32,7 @@ export async function getAutopayRunDate(context, caller, { tenancyId, dayOfMonth
 export async function saveAutopay(context, caller, { consent, ...settings }) {
   const { tenancyId, methodId, dayOfMonth } = settings;
   const home = await readOwnActiveHome(context, caller, tenancyId);
+  requireBillableHome(home);
   await updateAutopay(context, tenancyId, async (autopay, transaction) => {
     await requireOnlinePayments(context, home.property.id, transaction);
     await readOwnMethod(context, caller.uid, methodId, transaction);
@@ -60,7 +57,7 @@ export async function saveAutopay(context, caller, { consent, ...settings }) {
 }
 
 export async function disableAutopay(context, caller, { tenancyId }) {
-  await readOwnHome(context, caller, tenancyId);
+  await readOwnTenancy(context, caller, tenancyId);
   await updateAutopay(context, tenancyId, (autopay) => autopay && createDisabledFields('tenant'));
 }
 
@@ -71,44 +68,11 @@ export async function setAutopaySkipped(context, caller, { tenancyId, runDate, i
     if (isSkipped && autopay?.skippedRunDate === runDate) return null;
     const skippedRunDate = isSkipped ? runDate : null;
     if (autopay?.nextRunAt) {
-      const after = isSkipped ? autopay.nextRunAt.toDate() : context.getCurrentTime();
+      const after = isSkipped ? autopay.nextRunAt : context.getCurrentTime();
       const schedule = createScheduleFields(home, { dayOfMonth: autopay.dayOfMonth }, after);
       const affectedRunDate = isSkipped ? autopay.nextRunDate : schedule.nextRunDate;
       if (affectedRunDate === runDate) return { ...schedule, skippedRunDate };
     }
     throw new AppError('schedule-changed', `No run is scheduled for runDate ${runDate}`);
   });
-}
-
-/** Pauses, resumes, disables or reschedules an autopay from current data, so the order of events does not matter. */
-async function reconcileAutopay(context, tenancyId, { hasDueDayChanged = false } = {}) {
-  const home = await readHome(context, tenancyId);
-  await updateAutopay(context, tenancyId, async (autopay, transaction) => {
-    if (!autopay?.enabled) return null;
-    const suspension = createSuspensionFields(
-      home,
-      await readPaymentSettings(context, home.property.id, transaction),
-    );
-    if (suspension) return suspension;
-    const needsSchedule = autopay.isPaused || (hasDueDayChanged && autopay.dayOfMonth === null);
-    return (
-      needsSchedule && { isPaused: false, ...createScheduleFields(home, autopay, context.getCurrentTime()) }
-    );
-  });
-}
-
-export async function handlePaymentSettingsChange(context, { after }) {
-  const query = context.firestore
-    .collection('autopays')
-    .where('propertyId', '==', after.id)
-    .where('enabled', '==', true);
-  await processQuery(query, (autopay) => reconcileAutopay(context, autopay.id));
-}
-
-export async function handleTenancyChange(context, { before, after }) {
-  if (!before) return;
-  const hasDueDayChanged = before.dueDay !== after.dueDay;
-  if (hasDueDayChanged || after.status === 'ended') {
-    await reconcileAutopay(context, after.id, { hasDueDayChanged });
-  }
 }

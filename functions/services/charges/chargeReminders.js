@@ -1,9 +1,10 @@
-import { addCalendarDays, formatWeekdayDate, isCalendarDate } from '../../domain/calendarDate.js';
+import { addCalendarDays, formatWeekdayDate } from '../../domain/calendarDate.js';
 import { getRemainingCents, isChargePayable } from '../../domain/charges.js';
 import { formatMoney } from '../../domain/money.js';
 import { sendAutopayNotice } from '../autopay/autopayNotices.js';
 import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
-import { readHome } from '../homes/homes.js';
+import { readHome, readTenancy, requireCurrency, requireTimeZone } from '../homes/homes.js';
+import { requireValidFields } from '../invalidRecords.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 
@@ -20,36 +21,47 @@ function scheduleReminder({ firestore }, { id, dueDate }, nextReminderAt) {
 
 function describeAmountDue(charge, tenancy) {
   return {
-    amount: formatMoney(getRemainingCents(charge), tenancy.currency),
+    amount: formatMoney(getRemainingCents(charge), requireCurrency(tenancy)),
     date: formatWeekdayDate(charge.dueDate),
   };
 }
 
-/** Announces a new or changed charge, schedules its reminders, and announces its effect on autopay. */
+function hasNewTerms(before, after) {
+  if (!before || before.invalidFields.length > 0) return true;
+  return ['tenancyId', 'amountCents', 'dueDate'].some((name) => before[name] !== after[name]);
+}
+
+/** Announces a new, changed or corrected charge, queues it for reminders, and announces its effect on autopay. */
 export async function handleChargeChange(context, { before, after, id, time }) {
-  const hasChanged = before?.amountCents !== after.amountCents || before?.dueDate !== after.dueDate;
-  if (!hasChanged || !isChargePayable(after) || !isCalendarDate(after.dueDate)) return;
-  const { firestore } = context;
-  const home = await readHome(context, after.tenancyId);
-  if (!home) return;
-  await scheduleReminder(context, after, getDueSoonAt(after, home.property.timeZone));
-  const { amount, date } = describeAmountDue(after, home.tenancy);
-  await notifyTenancy(context, home.tenancy, {
+  if (!hasNewTerms(before, after) || !isChargePayable(after)) return;
+  // The job derives the reminder times from the home, so invalid home data delays them and does not lose them.
+  await scheduleReminder(context, after, context.getCurrentTime());
+  const tenancy = await readTenancy(context, after.tenancyId);
+  const { amount, date } = describeAmountDue(after, tenancy);
+  await notifyTenancy(context, tenancy, {
     id: `charge-${after.id}-${id}`,
     kind: 'payments',
-    title: `${before ? 'Charge updated' : 'New charge'}: ${after.label}`,
+    title: `${before?.tenancyId === after.tenancyId ? 'Charge updated' : 'New charge'}: ${after.label}`,
     body: `${amount} is due ${date}.`,
     path: 'pay',
     createdAt: time,
   });
-  await sendAutopayNotice(context, home, await readDocument(firestore.doc(`autopays/${after.tenancyId}`)));
+  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancy.id}`));
+  if (autopay?.nextRunDate) await sendAutopayNotice(context, await readHome(context, tenancy.id), autopay);
 }
 
 async function sendRentReminder(context, charge) {
-  const { firestore } = context;
+  requireValidFields('charges', charge, charge.invalidFields);
   const { tenancy, property } = await readHome(context, charge.tenancyId);
-  const autopay = await readDocument(firestore.doc(`autopays/${tenancy.id}`));
-  const isOverdue = charge.dueDate < getZonedDate(context.getCurrentTime(), property.timeZone);
+  const timeZone = requireTimeZone(property);
+  const now = context.getCurrentTime();
+  const dueSoonAt = getDueSoonAt(charge, timeZone);
+  if (now < dueSoonAt) {
+    await scheduleReminder(context, charge, dueSoonAt);
+    return;
+  }
+  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancy.id}`));
+  const isOverdue = charge.dueDate < getZonedDate(now, timeZone);
   const isAutopayActive = autopay?.enabled && !autopay.isPaused;
   if (isChargePayable(charge) && !isAutopayActive) {
     const { amount, date } = describeAmountDue(charge, tenancy);
@@ -61,7 +73,7 @@ async function sendRentReminder(context, charge) {
       path: 'pay',
     });
   }
-  await scheduleReminder(context, charge, isOverdue ? null : getOverdueAt(charge, property.timeZone));
+  await scheduleReminder(context, charge, isOverdue ? null : getOverdueAt(charge, timeZone));
 }
 
 export function sendRentReminders(context) {

@@ -1,13 +1,13 @@
 import { AppError } from '../../domain/errors.js';
 import { getInsurancePath, toFileUrl, validateInsuranceFile } from '../../domain/media.js';
 import { readDocument } from '../firestore.js';
-import { readOwnActiveHome, readOwnHome } from '../homes/homes.js';
+import { readOwnActiveTenancy, readOwnTenancy } from '../homes/homes.js';
 
 /** Makes an uploaded file the current policy and archives the previous one. Idempotent per `uploadId`. */
 export async function saveInsurancePolicy(context, caller, { uploadId, ...fields }) {
   const { firestore, mediaStore } = context;
   const { tenancyId } = fields;
-  await readOwnActiveHome(context, caller, tenancyId);
+  await readOwnActiveTenancy(context, caller, tenancyId);
   const fileUrl = toFileUrl(getInsurancePath(caller.uid, uploadId));
   const bytes = await mediaStore.read(fileUrl);
   if (!bytes) throw new AppError('file-missing', `No file was uploaded for uploadId ${uploadId}`);
@@ -48,7 +48,7 @@ export async function saveInsurancePolicy(context, caller, { uploadId, ...fields
 /** `documentId` names the policy that the tenant saw, so a late repeat cannot remove its replacement. */
 export async function removeInsurancePolicy(context, caller, { tenancyId, documentId }) {
   const { firestore, mediaStore } = context;
-  await readOwnHome(context, caller, tenancyId);
+  await readOwnTenancy(context, caller, tenancyId);
   const policyReference = firestore.doc(`insurancePolicies/${tenancyId}`);
   const documentReference = firestore.doc(`documents/${documentId}`);
   const removedDocument = await firestore.runTransaction(async (transaction) => {

@@ -5,7 +5,7 @@ import {
   formatFullDate,
 } from '../../domain/calendarDate.js';
 import { processDueRecords, updateIfUnchanged } from '../firestore.js';
-import { readHome } from '../homes/homes.js';
+import { readHome, requireTimeZone } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 import { getDueReminderDays, INSURANCE_REMINDER_DAYS } from './insuranceReminderDays.js';
@@ -20,7 +20,8 @@ function getNextReminderAt({ expiryDate }, today, timeZone) {
 async function sendInsuranceReminder(context, policy) {
   const { firestore } = context;
   const { tenancy, property } = await readHome(context, policy.tenancyId);
-  const today = getZonedDate(context.getCurrentTime(), property.timeZone);
+  const timeZone = requireTimeZone(property);
+  const today = getZonedDate(context.getCurrentTime(), timeZone);
   const reminderDays = tenancy.status === 'active' ? getDueReminderDays({ ...policy, today }) : null;
   if (reminderDays) {
     const daysLeft = countDaysBetween(today, policy.expiryDate);
@@ -36,7 +37,7 @@ async function sendInsuranceReminder(context, policy) {
     firestore.doc(`insurancePolicies/${policy.id}`),
     { documentId: policy.documentId },
     {
-      nextReminderAt: getNextReminderAt(policy, today, property.timeZone),
+      nextReminderAt: getNextReminderAt(policy, today, timeZone),
       ...(reminderDays && { remindersSent: [...policy.remindersSent, reminderDays] }),
     },
   );

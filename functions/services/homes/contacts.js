@@ -4,10 +4,10 @@ import { notifyTenancy } from '../notifications/notifications.js';
 const CONTACT_FIELDS = ['name', 'phone', 'email', 'officeHours', 'emergencyPhone'];
 
 /** A trigger can run late. Someone who joined after the change never saw the old details. */
-const hasJoinedAfter = (tenancy, time) => tenancy.joinedAt?.toMillis() > time.toMillis();
+const hasJoinedAfter = (tenancy, time) => tenancy.joinedAt > time.toMillis();
 
 export async function handleContactChange(context, { before, after, id, time }) {
-  if (CONTACT_FIELDS.every((field) => (before?.[field] ?? null) === (after[field] ?? null))) return;
+  if (CONTACT_FIELDS.every((field) => (before?.[field] ?? null) === after[field])) return;
   const { firestore } = context;
   const notifyUnit = (unit) =>
     processQuery(

@@ -1,37 +1,81 @@
 import { AppError } from '../../domain/errors.js';
 import { parsePaymentSettings } from '../../domain/paymentSettings.js';
-import { readDocument } from '../firestore.js';
+import { readDocument, readDocumentById } from '../firestore.js';
+import { requireRecord, requireValidFields } from '../invalidRecords.js';
 
-/** Reads a tenancy with its unit and property. Returns null if the tenancy does not exist. */
-export async function readHome({ firestore }, tenancyId) {
-  const tenancy = await readDocument(firestore.doc(`tenancies/${tenancyId}`));
-  if (!tenancy) return null;
-  const unit = await readDocument(firestore.doc(`units/${tenancy.unitId}`));
-  const property = await readDocument(firestore.doc(`properties/${unit.propertyId}`));
-  return { tenancy: { ...tenancy, currency: tenancy.currency.toUpperCase() }, unit, property };
+export const getTenanciesQuery = (firestore, tenantId) =>
+  firestore.collection('tenancies').where('tenantId', '==', tenantId);
+
+export const findTenancy = ({ firestore }, tenancyId, transaction) =>
+  readDocumentById(firestore.collection('tenancies'), tenancyId, transaction);
+
+export const findUnit = ({ firestore }, tenancy, transaction) =>
+  readDocumentById(firestore.collection('units'), tenancy?.unitId, transaction);
+
+export async function readTenancy(context, tenancyId, transaction) {
+  return requireRecord(await findTenancy(context, tenancyId, transaction), `tenancies/${tenancyId}`);
+}
+
+/** Reads a tenancy with its unit and property. Each is null if it does not exist. */
+export async function findHome(context, tenancyId, transaction) {
+  const tenancy = await findTenancy(context, tenancyId, transaction);
+  const unit = await findUnit(context, tenancy, transaction);
+  const property = await readDocumentById(
+    context.firestore.collection('properties'),
+    unit?.propertyId,
+    transaction,
+  );
+  return { tenancy, unit, property };
+}
+
+/** Reads a tenancy with its unit and property. Throws an InvalidRecordError if one does not exist. */
+export async function readHome(context, tenancyId, transaction) {
+  const home = await findHome(context, tenancyId, transaction);
+  const { unitId } = requireRecord(home.tenancy, `tenancies/${tenancyId}`);
+  const { propertyId } = requireRecord(home.unit, `units/${unitId}`);
+  requireRecord(home.property, `properties/${propertyId}`);
+  return home;
+}
+
+export function requireCurrency(tenancy) {
+  requireValidFields('tenancies', tenancy, ['currency']);
+  return tenancy.currency;
+}
+
+export function requireTimeZone(property) {
+  requireValidFields('properties', property, ['timeZone']);
+  return property.timeZone;
+}
+
+/** Throws unless the home has the currency and the time zone that every payment needs. */
+export function requireBillableHome({ tenancy, property }) {
+  requireCurrency(tenancy);
+  requireTimeZone(property);
 }
 
 /** A missing tenancy and another tenant's tenancy get the same refusal, which reveals neither. */
-export async function readOwnHome(context, caller, tenancyId) {
-  const home = await readHome(context, tenancyId);
-  if (home?.tenancy.tenantId !== caller.uid) {
+export async function readOwnTenancy(context, caller, tenancyId) {
+  const tenancy = await findTenancy(context, tenancyId);
+  if (tenancy?.tenantId !== caller.uid) {
     throw new AppError('forbidden', `Tenancy ${tenancyId} does not belong to the caller`);
   }
-  return home;
+  return tenancy;
+}
+
+export async function readOwnActiveTenancy(context, caller, tenancyId) {
+  const tenancy = await readOwnTenancy(context, caller, tenancyId);
+  if (tenancy.status !== 'active') throw new AppError('tenancy-ended', `Tenancy ${tenancyId} is not active`);
+  return tenancy;
 }
 
 export async function readOwnActiveHome(context, caller, tenancyId) {
-  const home = await readOwnHome(context, caller, tenancyId);
-  if (home.tenancy.status !== 'active') {
-    throw new AppError('tenancy-ended', `Tenancy ${tenancyId} is not active`);
-  }
-  return home;
+  await readOwnActiveTenancy(context, caller, tenancyId);
+  return readHome(context, tenancyId);
 }
 
 export async function readPaymentSettings({ firestore }, propertyId, transaction) {
-  return parsePaymentSettings(
-    await readDocument(firestore.doc(`paymentSettings/${propertyId}`), transaction),
-  );
+  const paymentSettings = await readDocument(firestore.doc(`paymentSettings/${propertyId}`), transaction);
+  return paymentSettings ?? parsePaymentSettings(null);
 }
 
 /** Returns the property's payment settings, or throws if it does not accept online payments. */

@@ -1,6 +1,8 @@
+import { formatHomeName } from '../../domain/homeName.js';
 import { isPushEnabled } from '../../domain/notificationKinds.js';
 import { countCharacters, truncateText } from '../../domain/text.js';
 import { readDocument, readQuery } from '../firestore.js';
+import { findUnit, getTenanciesQuery } from '../homes/homes.js';
 import { getDeviceTokenReference, getDeviceTokensQuery } from './deviceTokens.js';
 
 const MAX_PREVIEW_LENGTH = 240;
@@ -10,7 +12,18 @@ export function truncatePreview(text) {
   return countCharacters(text) > MAX_PREVIEW_LENGTH ? `${truncateText(text, MAX_PREVIEW_LENGTH)}…` : text;
 }
 
-async function sendPush({ firestore, pushService }, account, id, row) {
+/** Prefixes the row's body with its home's name if the recipient has several tenancies. */
+async function formatPushBody(context, { tenantId, tenancyId, body }) {
+  if (!tenancyId) return body;
+  const tenancies = await readQuery(getTenanciesQuery(context.firestore, tenantId));
+  if (tenancies.length < 2) return body;
+  const tenancy = tenancies.find(({ id }) => id === tenancyId);
+  const unit = await findUnit(context, tenancy);
+  return unit ? truncatePreview(`${formatHomeName(unit)} · ${body}`) : body;
+}
+
+async function sendPush(context, account, id, row) {
+  const { firestore, pushService } = context;
   const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
   if (!isPushEnabled(tenant.notificationPreferences, row.kind)) return;
   const enrollmentId = account.twoFactorEnrollmentId;
@@ -20,7 +33,7 @@ async function sendPush({ firestore, pushService }, account, id, row) {
   if (devices.length === 0) return;
   const { deadTokens } = await pushService.send(devices, {
     title: row.title,
-    body: row.body,
+    body: await formatPushBody(context, row),
     channelId: row.kind,
     data: { notificationId: id, tenantId: row.tenantId, tenancyId: row.tenancyId, path: row.path },
   });

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { applyPaidCents } from '../../domain/charges.js';
-import { getNextPaymentStatus } from '../../domain/payments.js';
 import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
-import { getZonedDate } from '../timeZone.js';
+import { findTenancy } from '../homes/homes.js';
+import { getZonedDate, isKnownTimeZone } from '../timeZone.js';
+import { applyPaidCents, getNextPaymentStatus } from './paymentTransitions.js';
 
 const DEFAULT_FAILURE_REASON = 'The payment was not completed.';
 
@@ -12,10 +12,8 @@ const RETURN_WINDOW_DAYS = 60;
 const RETURN_CHECK_INTERVAL_DAYS = 7;
 
 function getNextCheckAt(payment, status, now) {
-  if (status === 'pending') return payment.nextCheckAt;
   if (status === 'processing') return addHours(now, 1);
-  const isReturnable =
-    status === 'succeeded' && now < addDays(payment.paidAt?.toDate() ?? now, RETURN_WINDOW_DAYS);
+  const isReturnable = status === 'succeeded' && now < addDays(payment.paidAt ?? now, RETURN_WINDOW_DAYS);
   return isReturnable ? addDays(now, RETURN_CHECK_INTERVAL_DAYS) : null;
 }
 
@@ -26,7 +24,8 @@ function getChargeChanges({ payment, nextStatus, charge, amountCents }) {
 }
 
 function getPaymentChanges({ payment, nextStatus, reading, now }) {
-  const today = getZonedDate(now, payment.timeZone);
+  // The money has moved, so a stored zone that Intl does not know must not block settlement.
+  const today = getZonedDate(now, isKnownTimeZone(payment.timeZone) ? payment.timeZone : 'UTC');
   return {
     status: nextStatus,
     ...(nextStatus === 'succeeded' && { paidAt: now, paidDate: today }),
@@ -35,13 +34,14 @@ function getPaymentChanges({ payment, nextStatus, reading, now }) {
   };
 }
 
-/** Applies a provider reading to the payment and its charges in one transaction. Returns the updated payment. */
+/** Applies a provider reading to the payment and its charges in one transaction. Returns the payment with its new status. */
 function applyIntentStatus({ firestore, getCurrentTime }, paymentId, reading) {
   const reference = firestore.doc(`payments/${paymentId}`);
   return firestore.runTransaction(async (transaction) => {
     const now = getCurrentTime();
     const payment = await readDocument(reference, transaction);
     const nextStatus = getNextPaymentStatus(payment.status, reading.status);
+    if (!nextStatus && payment.status === 'pending') return payment;
     if (nextStatus && nextStatus !== 'processing') {
       const charges = await readDocuments(firestore.collection('charges'), payment.chargeIds, transaction);
       charges.forEach((charge, index) => {
@@ -87,10 +87,12 @@ export async function ensureProviderIntent(context, payment) {
   }
 }
 
-/** The tenant may have turned autopay off between an interrupted run and its reconciliation. */
-async function isAutopayStillAuthorized({ firestore }, payment) {
-  const autopay = await readDocument(firestore.doc(`autopays/${payment.tenancyId}`));
-  return autopay.enabled && !autopay.isPaused && autopay.methodId === payment.methodId;
+/** Between an interrupted run and its reconciliation, autopay may have been turned off or the currency changed. */
+async function isAutopayStillAuthorized(context, payment) {
+  const autopay = await readDocument(context.firestore.doc(`autopays/${payment.tenancyId}`));
+  const tenancy = await findTenancy(context, payment.tenancyId);
+  const isSameCurrency = tenancy?.currency === payment.currency;
+  return autopay.enabled && !autopay.isPaused && autopay.methodId === payment.methodId && isSameCurrency;
 }
 
 /**

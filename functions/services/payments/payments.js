@@ -1,7 +1,7 @@
 import { calculateQuote, isChargePayable } from '../../domain/charges.js';
 import { AppError } from '../../domain/errors.js';
 import { readDocument, readDocuments } from '../firestore.js';
-import { readOwnHome, requireOnlinePayments } from '../homes/homes.js';
+import { readHome, readOwnTenancy, requireBillableHome, requireOnlinePayments } from '../homes/homes.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
 import { ensureProviderIntent, synchronizePayment } from './paymentSettlement.js';
@@ -30,13 +30,15 @@ function requireExpectedTotal(totalCents, expectedTotalCents) {
 /** Reserves the charges and returns the intent for the app to confirm. Idempotent per `paymentId`; moves no money. */
 export async function createPaymentIntent(context, caller, input) {
   const { paymentId, tenancyId, methodId, expectedTotalCents } = input;
-  const home = await readOwnHome(context, caller, tenancyId);
+  await readOwnTenancy(context, caller, tenancyId);
   const payment = await context.firestore.runTransaction(async (transaction) => {
     const existingPayment = await readOwnPayment(context, caller, paymentId, transaction);
     if (existingPayment) {
       requireExpectedTotal(existingPayment.totalCents, expectedTotalCents);
       return existingPayment;
     }
+    const home = await readHome(context, tenancyId, transaction);
+    requireBillableHome(home);
     const paymentSettings = await requireOnlinePayments(context, home.property.id, transaction);
     const method = await readOwnMethod(context, caller.uid, methodId, transaction);
     const charges = await readPayableCharges(context, transaction, input);

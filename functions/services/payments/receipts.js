@@ -1,19 +1,20 @@
 import { getMediaPrefix } from '../../domain/media.js';
 import { formatChargeLabels, getReceiptId, getReversal } from '../../domain/payments.js';
-import { readDocument } from '../firestore.js';
-import { readHome } from '../homes/homes.js';
+import { readDocument, readDocumentById } from '../firestore.js';
+import { findHome } from '../homes/homes.js';
 import { renderReceipt } from './receiptPage.js';
 
+/** A receipt proves a payment, so it is issued without the names of records that no longer exist. */
 async function readParties(context, payment) {
   const { firestore } = context;
-  const { unit, property } = await readHome(context, payment.tenancyId);
+  const { unit, property } = await findHome(context, payment.tenancyId);
   const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
-  const contact = await readDocument(firestore.doc(`landlordContacts/${property.id}`));
+  const contact = await readDocumentById(firestore.collection('landlordContacts'), unit?.propertyId);
   return {
     tenantName: tenant.fullName,
-    landlordName: contact?.name || property.name,
-    unitLabel: unit.label,
-    addressLine: unit.addressLine,
+    landlordName: contact?.name ?? property?.name,
+    unitLabel: unit?.label,
+    addressLine: unit?.addressLine,
   };
 }
 
@@ -38,7 +39,7 @@ export async function storeReceipt(context, paymentId) {
       paymentId,
       totalCents: payment.totalCents,
       reversal: getReversal(payment),
-      createdAt: payment.paidAt,
+      createdAt: new Date(payment.paidAt),
     });
   });
 }

@@ -1,6 +1,7 @@
 import { getRequestStatusLabel } from '../../domain/requests.js';
 import { readDocument } from '../firestore.js';
-import { readHome } from '../homes/homes.js';
+import { findHome, readTenancy } from '../homes/homes.js';
+import { requireRecord } from '../invalidRecords.js';
 import { notifyTenancy, truncatePreview } from '../notifications/notifications.js';
 import { formatZonedVisitTime } from '../timeZone.js';
 
@@ -11,24 +12,26 @@ const STATUS_SENTENCES = {
   cancelled: 'This request was cancelled.',
 };
 
-const getVisitMillis = (request) => request.scheduledFor?.toMillis?.() ?? null;
-
-const isLater = (time, storedTime) => !storedTime?.toMillis || time.toMillis() > storedTime.toMillis();
+/** Returns the field that moves `updatedAt` to `time`, unless a later event has already been handled. */
+const createUpdateTimeField = (request, time) => time.toMillis() > request.updatedAt && { updatedAt: time };
 
 /** Adds one system message and one notification for a status change or a rescheduled visit. */
 export async function handleRequestChange(context, { before, after, id, time }) {
   if (!before) return;
-  const visitMillis = after.status === 'scheduled' ? getVisitMillis(after) : null;
+  const visitMillis = after.status === 'scheduled' ? after.scheduledFor : null;
   const hasStatusChanged = before.status !== after.status;
-  if (!hasStatusChanged && (!visitMillis || visitMillis === getVisitMillis(before))) return;
+  if (!hasStatusChanged && (!visitMillis || visitMillis === before.scheduledFor)) return;
 
   const { firestore } = context;
-  const { tenancy, property } = await readHome(context, after.tenancyId);
+  const { tenancy, property } = await findHome(context, after.tenancyId);
+  requireRecord(tenancy, `tenancies/${after.tenancyId}`);
   const label = hasStatusChanged ? getRequestStatusLabel(after.status) : 'Rescheduled';
-  const body = visitMillis ? `${label} for ${formatZonedVisitTime(visitMillis, property.timeZone)}` : label;
+  const timeZone = property?.timeZone;
+  const body =
+    visitMillis && timeZone ? `${label} for ${formatZonedVisitTime(visitMillis, timeZone)}` : label;
   const reference = firestore.doc(`maintenanceRequests/${after.id}`);
   await firestore.runTransaction(async (transaction) => {
-    const request = await readDocument(reference, transaction);
+    const request = requireRecord(await readDocument(reference, transaction), reference.path);
     transaction.set(reference.collection('messages').doc(`status-${id}`), {
       requestId: after.id,
       senderRole: 'system',
@@ -38,10 +41,11 @@ export async function handleRequestChange(context, { before, after, id, time }) 
       createdAt: time,
       readAt: null,
     });
-    transaction.update(reference, {
-      updatedAt: isLater(time, request.updatedAt) ? time : request.updatedAt,
-      ...(hasStatusChanged && { statusTimes: { ...request.statusTimes, [after.status]: time } }),
-    });
+    const changes = {
+      ...createUpdateTimeField(request, time),
+      ...(hasStatusChanged && after.status && { statusTimes: { [after.status]: time } }),
+    };
+    transaction.set(reference, changes, { merge: true });
   });
   await notifyTenancy(context, tenancy, {
     id: `status-${after.id}-${id}`,
@@ -58,19 +62,19 @@ export async function handleMessageChange(context, { before, after, params, time
   if (before || after.senderRole === 'system') return;
   const { firestore } = context;
   const reference = firestore.doc(`maintenanceRequests/${params.requestId}`);
-  const preview = truncatePreview(String(after.body || 'Sent a photo'));
+  const preview = truncatePreview(after.body || 'Sent a photo');
   const request = await firestore.runTransaction(async (transaction) => {
-    const current = await readDocument(reference, transaction);
-    if (current && isLater(time, current.lastMessage?.createdAt)) {
+    const current = requireRecord(await readDocument(reference, transaction), reference.path);
+    if (!current.lastMessage || time.toMillis() >= current.lastMessage.createdAt) {
       transaction.update(reference, {
-        lastMessage: { senderRole: after.senderRole ?? 'manager', body: preview, createdAt: time },
-        updatedAt: isLater(time, current.updatedAt) ? time : current.updatedAt,
+        lastMessage: { senderRole: after.senderRole, body: preview, createdAt: time },
+        ...createUpdateTimeField(current, time),
       });
     }
     return current;
   });
-  if (!request || after.senderRole === 'tenant') return;
-  await notifyTenancy(context, await readDocument(firestore.doc(`tenancies/${request.tenancyId}`)), {
+  if (after.senderRole === 'tenant') return;
+  await notifyTenancy(context, await readTenancy(context, request.tenancyId), {
     id: `message-${request.id}-${after.id}`,
     kind: 'messages',
     title: request.title,

@@ -1,17 +1,25 @@
 import { AppError } from '../../domain/errors.js';
-import { isTransitionAllowed } from '../../domain/requests.js';
+import { REQUEST_STAGES } from '../../domain/requests.js';
 import { readDocument, updateResults } from '../firestore.js';
-import { readHome } from '../homes/homes.js';
+import { findHome } from '../homes/homes.js';
+
+/** A tenant may only cancel from `reported`. A manager may move to any later stage, or reschedule a visit. */
+function isTransitionAllowed({ role, fromStatus, toStatus }) {
+  if (role === 'tenant') return fromStatus === 'reported' && toStatus === 'cancelled';
+  if (fromStatus === 'scheduled' && toStatus === 'scheduled') return true;
+  const fromIndex = REQUEST_STAGES.indexOf(fromStatus);
+  return fromIndex >= 0 && REQUEST_STAGES.indexOf(toStatus) > fromIndex;
+}
 
 /** Returns the request's reference if the caller is its tenant or a manager of its property. */
 async function authorizeRequest(context, caller, requestId) {
   const reference = context.firestore.doc(`maintenanceRequests/${requestId}`);
   const request = await readDocument(reference);
-  const home = request && (await readHome(context, request.tenancyId));
+  const { tenancy, unit } = await findHome(context, request?.tenancyId);
   const isAuthorized =
     caller.role === 'manager'
-      ? caller.propertyIds.includes(home?.property.id)
-      : home?.tenancy.tenantId === caller.uid;
+      ? caller.propertyIds.includes(unit?.propertyId)
+      : tenancy?.tenantId === caller.uid;
   if (!isAuthorized) throw new AppError('forbidden', `Request ${requestId} is not accessible to the caller`);
   return reference;
 }
