@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogProvider } from './components/ui/Dialog';
 import { ToastHost } from './components/ui/ToastHost';
 import { AppStoresContext, ServicesContext } from './context/AppContext';
 import { AppearanceProvider } from './context/AppearanceContext';
@@ -29,10 +28,8 @@ export default function App({ services, children }) {
           <AppearanceProvider>
             <StatusBar style="light" />
             <ErrorBoundary FallbackComponent={RecoveryScreen} onError={stores.reportError}>
-              <DialogProvider>
-                <RootNavigator />
-                {children}
-              </DialogProvider>
+              <RootNavigator />
+              {children}
             </ErrorBoundary>
             <ToastHost />
           </AppearanceProvider>

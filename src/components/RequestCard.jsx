@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
 import { formatCount } from '../../functions/domain/text';
 import { useStyles } from '../context/AppearanceContext';
-import { useNow } from '../hooks/useClock';
+import { useHomeClock, useNow } from '../hooks/useClock';
 import { useDelivery, useOutboxItems } from '../hooks/useOutbox';
 import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
@@ -38,6 +38,7 @@ function describePreview({ lastMessage }, unsentCount, unreadCount) {
 export const RequestCard = memo(function RequestCard({ request }) {
   const navigation = useNavigation();
   const now = useNow();
+  const clock = useHomeClock();
   const delivery = useDelivery(request.id);
   const unreadCount = useUnreadCount(({ path }) => path === `requests/${request.id}`);
   const unsentCount = useOutboxItems(
@@ -45,7 +46,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
   ).length;
   const { icon, tone } = describeCategory(request.category);
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
-  const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now);
+  const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now, clock);
   const content = {
     title: request.title,
     subtitle: request.isUrgent && !isClosed ? `Urgent · ${activity}` : activity,

@@ -5,7 +5,6 @@ export const ServicesContext = createContext(null);
 export const AppStoresContext = createContext(null);
 export const TenantStoresContext = createContext(null);
 export const TenancyContext = createContext(null);
-export const HomesContext = createContext(null);
 export const HomeClockContext = createContext(null);
 export const ScreenHomeNameContext = createContext(null);
 
@@ -23,9 +22,6 @@ export const useApi = () => useAppStores().api;
 
 /** Returns the tenancy of the screen's home. Its id never changes while the screen is mounted. */
 export const useTenancy = () => use(TenancyContext);
-
-/** Returns every home of the tenant. @returns {import('../utils/homes').Home[]} */
-export const useHomes = () => use(HomesContext);
 
 /** Returns the name of the screen's home, or null if the tenant has one home or the screen belongs to the account. */
 export const useScreenHomeName = () => use(ScreenHomeNameContext);

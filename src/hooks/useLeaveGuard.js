@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useConfirm } from './useConfirm';
+import { useScreenNavigation } from './useScreenNavigation';
 
 const DISCARD_PROMPT = {
   title: 'Discard your changes?',
@@ -12,6 +13,7 @@ const DISCARD_PROMPT = {
 /** Asks before the back button or gesture leaves the screen. Returns a function that leaves without asking. */
 export function useLeaveGuard(isActive, prompt = DISCARD_PROMPT) {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenNavigation();
   const askConfirmation = useConfirm();
   const isLeaving = useRef(false);
 
@@ -21,6 +23,6 @@ export function useLeaveGuard(isActive, prompt = DISCARD_PROMPT) {
 
   return function leaveScreen() {
     isLeaving.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }

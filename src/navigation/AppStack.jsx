@@ -6,9 +6,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { DialogProvider } from '../components/ui/Dialog';
 import { useAppStores, useDevice } from '../context/AppContext';
 import { useColors, useIsMotionReduced } from '../context/AppearanceContext';
-import { getRouteForLink } from './links';
+import { getRouteForLink, openRoute } from './links';
 
 const Stack = createNativeStackNavigator();
 
@@ -16,10 +17,11 @@ const Stack = createNativeStackNavigator();
 const getScreenId = ({ params }) => params?.requestId ?? params?.paymentId ?? params?.documentId;
 
 /**
- * A stack of `screens`, keyed by route name. A pending link opens as soon as a stack has its screen, and
- * `prepareLink(link)` returns whether it may. `onReady` receives the navigation container.
+ * A stack of `screens`, keyed by route name, with its own dialog. A pending link waits until the stack has its
+ * screen and `isLinkReady(link)`, and then goes to `onLink(navigation, route, link)`. `onReady` receives the
+ * navigation container.
  */
-export function AppStack({ screens, prepareLink = () => true, onReady }) {
+export function AppStack({ screens, screenLayout, isLinkReady = () => true, onLink = openRoute, onReady }) {
   const colors = useColors();
   const isMotionReduced = useIsMotionReduced();
   const { openLink } = useAppStores();
@@ -31,11 +33,12 @@ export function AppStack({ screens, prepareLink = () => true, onReady }) {
     const route = getRouteForLink(link);
     if (route && !screens[route.name]) return;
     openLink(null);
-    if (route && prepareLink(link)) navigationRef.navigate(route.name, route.params, { pop: true });
+    if (route) onLink(navigationRef, route, link);
   });
+  const readyLink = isReady && pendingLink && isLinkReady(pendingLink) ? pendingLink : null;
   useEffect(() => {
-    if (isReady && pendingLink) followLink(pendingLink);
-  }, [isReady, pendingLink]);
+    if (readyLink) followLink(readyLink);
+  }, [readyLink]);
 
   function handleReady() {
     setIsReady(true);
@@ -45,14 +48,17 @@ export function AppStack({ screens, prepareLink = () => true, onReady }) {
   const baseTheme = colors.isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <DialogProvider>
+      <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
+        <Stack.Navigator
+          screenLayout={screenLayout}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </DialogProvider>
   );
 }

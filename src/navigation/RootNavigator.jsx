@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { TenantStoresContext, useServices, useSession } from '../context/AppContext';
 import CodeStepScreen from '../screens/auth/CodeStepScreen';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
+import { isConnectionFailure } from '../utils/errors';
 import { AppStack } from './AppStack';
 import { NO_HOME_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import TenantNavigator from './TenantNavigator';
@@ -12,6 +13,7 @@ export default function RootNavigator() {
   const { hideSplashScreen } = useServices();
   const status = useSession((state) => state.status);
   const tenantStores = useSession((state) => state.tenantStores);
+  const checkError = useSession((state) => state.checkError);
   const isLoading = status === 'loading';
 
   useEffect(() => {
@@ -34,6 +36,6 @@ export default function RootNavigator() {
         </TenantStoresContext>
       );
     default:
-      return <ConnectingScreen hasFailed={status === 'check-failed'} />;
+      return <ConnectingScreen isOffline={isConnectionFailure(checkError)} hasFailed={Boolean(checkError)} />;
   }
 }

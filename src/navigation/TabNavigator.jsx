@@ -9,15 +9,28 @@ import HomeTab from '../screens/home/HomeTab';
 import PayTab from '../screens/pay/PayTab';
 import RequestsTab from '../screens/requests/RequestsTab';
 import { RADII, SPACING } from '../theme/tokens';
+import { HomeNameScope } from './HomeNameScope';
 
 const Tabs = createBottomTabNavigator();
+
+const renderHomeLayout = ({ children }) => <HomeNameScope>{children}</HomeNameScope>;
 
 // `kinds` are the notification kinds that the tab's badge counts.
 const TABS = {
   Home: { component: HomeTab, icon: 'home', kinds: [] },
-  Requests: { component: RequestsTab, icon: 'construct', kinds: ['repairs', 'messages'] },
-  Pay: { component: PayTab, icon: 'card', kinds: ['payments'] },
-  Documents: { component: DocumentsTab, icon: 'folder', kinds: ['documents', 'insurance'] },
+  Requests: {
+    component: RequestsTab,
+    icon: 'construct',
+    kinds: ['repairs', 'messages'],
+    layout: renderHomeLayout,
+  },
+  Pay: { component: PayTab, icon: 'card', kinds: ['payments'], layout: renderHomeLayout },
+  Documents: {
+    component: DocumentsTab,
+    icon: 'folder',
+    kinds: ['documents', 'insurance'],
+    layout: renderHomeLayout,
+  },
   Account: { component: AccountTab, icon: 'person', kinds: [] },
 };
 
@@ -69,8 +82,8 @@ const renderTabBar = (props) => <TabBar {...props} />;
 export default function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {Object.entries(TABS).map(([name, { component }]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {Object.entries(TABS).map(([name, { component, layout }]) => (
+        <Tabs.Screen key={name} name={name} component={component} layout={layout} />
       ))}
     </Tabs.Navigator>
   );

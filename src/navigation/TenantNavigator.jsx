@@ -1,52 +1,61 @@
-import { useRef } from 'react';
-import { TenancyContext, useAppStores, useSession, useTenantStores } from '../context/AppContext';
-import { useBackgroundQueries } from '../hooks/useBackgroundQueries';
+import { useEffect, useRef } from 'react';
+import { formatHomeName } from '../../functions/domain/homeName';
+import { useAppStores, useSession, useTenantStores } from '../context/AppContext';
+import { useTenancies } from '../hooks/useHomes';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useQuery } from '../hooks/useQuery';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
-import { getTenanciesQuery } from '../services/queries';
-import { showErrorToast } from '../services/toasts';
+import { getDocumentQuery } from '../services/queries';
+import { showToast } from '../services/toasts';
 import { AppStack } from './AppStack';
-import { NO_HOME_SCREENS, TENANT_SCREENS } from './screens';
-import { useForegroundPushes } from './useForegroundPushes';
+import { HomeNavigator } from './HomeNavigator';
+import { NO_HOME_SCREENS } from './screens';
 
-function HomeNavigator({ tenancy }) {
+/** Stores a default choice as the selection, so that a home joined or ended later does not change it. */
+function useSelectedTenancy(tenancies) {
   const { session } = useAppStores();
-  const { uid, drafts } = useTenantStores();
-  const navigationRef = useRef(null);
-  useBackgroundQueries(tenancy.id);
-  useForegroundPushes(navigationRef);
+  const activeTenancyId = useSession((state) => state.activeTenancyId);
+  const tenancy = tenancies.find(({ id }) => id === activeTenancyId) ?? tenancies[0];
+  useEffect(() => {
+    if (tenancy.id !== activeTenancyId) session.selectTenancy(tenancy.id);
+  }, [session, tenancy.id, activeTenancyId]);
+  return tenancy;
+}
 
-  function prepareLink({ tenantId, tenancyId }) {
-    if (tenantId && tenantId !== uid) return false;
-    if (tenancyId && tenancyId !== tenancy.id) session.selectTenancy(tenancyId);
-    return true;
-  }
+function useSwitchAnnouncement(tenancy) {
+  const unit = useQuery(getDocumentQuery('units', tenancy.unitId)).data;
+  const announcedId = useRef(tenancy.id);
+  useEffect(() => {
+    if (announcedId.current === tenancy.id || !unit) return;
+    announcedId.current = tenancy.id;
+    showToast(`Switched to ${formatHomeName(unit)}`);
+  }, [tenancy.id, unit]);
+}
 
-  async function handleReady(navigation) {
-    navigationRef.current = navigation;
-    const { joinError } = session.getState();
-    if (joinError) showErrorToast(joinError);
-    const route = await drafts.recoverPickedPhotos().catch(showErrorToast);
-    if (route) navigation.navigate(route.name, route.params);
-  }
+/** Keeps every home's name on the phone, for the switcher and the inbox. */
+function useWatchedUnits(tenancies) {
+  const { queries } = useTenantStores();
+  useEffect(() => {
+    const unitQueries = tenancies.map(({ unitId }) => getDocumentQuery('units', unitId)).filter(Boolean);
+    const stopFunctions = unitQueries.map((query) => queries.watchQuery(query));
+    return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+  }, [queries, tenancies]);
+}
 
-  return (
-    <TenancyContext value={tenancy}>
-      <AppStack screens={TENANT_SCREENS} prepareLink={prepareLink} onReady={handleReady} />
-    </TenancyContext>
-  );
+function SelectedHome({ tenancies }) {
+  const tenancy = useSelectedTenancy(tenancies);
+  useSwitchAnnouncement(tenancy);
+  useWatchedUnits(tenancies);
+  return <HomeNavigator key={tenancy.id} tenancy={tenancy} tenancies={tenancies} />;
 }
 
 export default function TenantNavigator() {
-  const { uid } = useTenantStores();
-  const activeTenancyId = useSession((state) => state.activeTenancyId);
-  const { data: tenancies, hasFailed } = useQuery(getTenanciesQuery(uid));
+  const { data: tenancies, hasFailed } = useTenancies();
   const isOffline = useIsOffline();
-  if (!tenancies) return <ConnectingScreen hasFailed={hasFailed || isOffline} />;
-  const tenancy =
-    tenancies.find(({ id }) => id === activeTenancyId) ??
-    tenancies.find(({ status }) => status === 'active') ??
-    tenancies[0];
-  return tenancy ? <HomeNavigator tenancy={tenancy} /> : <AppStack screens={NO_HOME_SCREENS} />;
+  if (!tenancies) return <ConnectingScreen isOffline={isOffline} hasFailed={hasFailed} />;
+  return tenancies.length > 0 ? (
+    <SelectedHome tenancies={tenancies} />
+  ) : (
+    <AppStack screens={NO_HOME_SCREENS} />
+  );
 }

@@ -18,10 +18,13 @@ const LINK_CONFIG = {
 // Parameters become Firestore paths, so a link may contain only id characters.
 const PATH_PATTERN = /^[a-z]+(\/\w[\w.-]*)?$/;
 
-/** Returns `{ name, params }` for a link's `path` or `url`, or null if the table has no such entry. */
-export function getRouteForLink({ path, url }) {
+/** Returns `{ name, params }` for a link's `route`, `path` or `url`, or null if the table has no such entry. */
+export function getRouteForLink({ route: resolvedRoute, path, url }) {
+  if (resolvedRoute) return resolvedRoute;
   const linkPath = String(path ?? url).replace(/^porchlight:\/\//, '');
   const route = PATH_PATTERN.test(linkPath) && getStateFromPath(linkPath, LINK_CONFIG)?.routes[0];
   if (!route) return null;
   return { name: route.name, params: route.state ? { screen: route.state.routes[0].name } : route.params };
 }
+
+export const openRoute = (navigation, { name, params }) => navigation.navigate(name, params, { pop: true });

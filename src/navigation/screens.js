@@ -16,6 +16,7 @@ import PolicyFormScreen from '../screens/documents/PolicyFormScreen';
 import RentStatementScreen from '../screens/documents/RentStatementScreen';
 import EmergencyScreen from '../screens/home/EmergencyScreen';
 import InboxScreen from '../screens/home/InboxScreen';
+import SwitchHomeScreen from '../screens/home/SwitchHomeScreen';
 import AutopayScreen from '../screens/pay/AutopayScreen';
 import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
 import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
@@ -26,7 +27,7 @@ import PhotoViewerScreen from '../screens/requests/PhotoViewerScreen';
 import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
 import TabNavigator from './TabNavigator';
 
-// The first screen of each table is its stack's initial route.
+// The first screen of a stack's table is its initial route.
 
 const INVITE_SCREENS = { ScanInvite: ScanInviteScreen, ConfirmInvite: ConfirmInviteScreen };
 
@@ -44,9 +45,8 @@ export const NO_HOME_SCREENS = {
   DeleteAccount: DeleteAccountScreen,
 };
 
-export const TENANT_SCREENS = {
-  Tabs: TabNavigator,
-  Inbox: InboxScreen,
+/** The screens that show or change one home. They name it when the tenant has several. */
+export const HOME_SCREENS = {
   Emergency: EmergencyScreen,
   NewRequest: NewRequestScreen,
   RequestDetail: RequestDetailScreen,
@@ -60,6 +60,13 @@ export const TENANT_SCREENS = {
   Insurance: InsuranceScreen,
   PolicyForm: PolicyFormScreen,
   RentStatement: RentStatementScreen,
+};
+
+export const TENANT_SCREENS = {
+  Tabs: TabNavigator,
+  ...HOME_SCREENS,
+  SwitchHome: SwitchHomeScreen,
+  Inbox: InboxScreen,
   EditProfile: EditProfileScreen,
   ChangePassword: EditPasswordScreen,
   TwoFactor: TwoFactorScreen,

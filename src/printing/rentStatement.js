@@ -5,9 +5,9 @@ import { listPartyFacts, renderPage } from '../../functions/domain/printing/layo
 import { buildLedger } from '../utils/ledger';
 
 /** `year` is null for the whole tenancy. `charges` and `payments` are the tenancy's full history. */
-export function renderRentStatement({ tenancy, charges, payments, year, parties, today }) {
+export function renderRentStatement({ tenancy, charges, payments, year, parties, today, clock }) {
   const dueCharges = charges.filter((charge) => charge.dueDate <= today);
-  const { openingCents, entries, closingCents } = buildLedger({ charges: dueCharges, payments, year });
+  const { openingCents, entries, closingCents } = buildLedger({ charges: dueCharges, payments, year, clock });
   const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
   const renderEntry = ({ date, label, detail, deltaCents, uncountedCents, balanceCents }) =>
     renderMarkup`<tr><td class="nowrap">${formatFullDate(date)}</td>

@@ -1,4 +1,3 @@
-import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { detectMimeType } from '../../functions/domain/media';
 import { renderRentStatement } from '../printing/rentStatement';
 import { renderRepairRecord } from '../printing/repairRecord';
@@ -6,19 +5,20 @@ import { describeCategory } from '../utils/requestPresentation';
 import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
 /** Builds the tenant's records from the full history on the server, and shares them as PDF. */
-export function createRecordExports({ readHistory, files, getCurrentTime }, userFiles) {
+export function createRecordExports({ readHistory, files, getCurrentTime }, userFiles, reportError) {
   /** Resolves to null for a photo that cannot be retrieved; the record then says so in its place. */
   async function readPhotoDataUri(fileUrl) {
     try {
       const uri = await userFiles.getLocalUri(fileUrl);
       return `data:${detectMimeType((await files.inspect(uri)).header)};base64,${await files.readBase64(uri)}`;
-    } catch {
+    } catch (error) {
+      reportError(error);
       return null;
     }
   }
 
   return {
-    async shareRepairRecord({ request, parties }) {
+    async shareRepairRecord({ request, parties, clock }) {
       const messages = (await readHistory(getMessagesQuery(request.id))).reverse();
       const fileUrls = [
         ...request.photos.map((photo) => photo.fileUrl),
@@ -33,23 +33,25 @@ export function createRecordExports({ readHistory, files, getCurrentTime }, user
         messages,
         photoDataUris: Object.fromEntries(await Promise.all(photoEntries)),
         parties,
+        clock,
         now: getCurrentTime(),
       });
       await userFiles.shareHtmlAsPdf({ html, title: `Repair record - ${request.title}` });
     },
 
-    async shareRentStatement({ tenancy, year, parties }) {
+    async shareRentStatement({ tenancy, year, parties, clock }) {
       const [charges, payments] = await Promise.all([
         readHistory(getAllChargesQuery(tenancy.id)),
         readHistory(getPaymentsQuery(tenancy.id)),
       ]);
-      const today = toCalendarDate(getCurrentTime());
+      const today = clock.getDate(getCurrentTime());
       const html = renderRentStatement({
         tenancy,
         charges: charges.map((charge) => ({ ...charge, dueDate: charge.dueDate ?? today })),
         payments,
         year,
         parties,
+        clock,
         today,
       });
       await userFiles.shareHtmlAsPdf({ html, title: `Rent statement - ${year ?? 'whole tenancy'}` });

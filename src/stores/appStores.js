@@ -11,7 +11,7 @@ import { createTenantStores } from './tenantStores';
 const APPEARANCE_KEY = 'appearance';
 const APPEARANCES = ['system', 'light', 'dark'];
 const CLOCK_INTERVAL_MS = 60_000;
-const ACCESS_REFUSAL_CODES = ['access-denied', 'not-signed-in', 'permission-denied'];
+const ACCESS_REFUSAL_CODES = ['access-denied', 'permission-denied'];
 
 /** @typedef {ReturnType<typeof createAppStores>} AppStores */
 

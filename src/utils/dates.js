@@ -1,29 +1,35 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-import { countDaysBetween, formatDayCount } from '../../functions/domain/calendarDate';
+import {
+  countDaysBetween,
+  formatDayCount,
+  formatFullDate,
+  formatMonthDay,
+} from '../../functions/domain/calendarDate';
 import { formatCount } from '../../functions/domain/text';
+import { PHONE_CLOCK } from './homeClock';
 
 const MINUTE_MS = 60_000;
 
-export const formatTimeOfDay = (instant) => format(instant, 'h:mm a');
+export const formatTimeOfDay = PHONE_CLOCK.formatTime;
 
-export const formatInstantDate = (instant, now) =>
-  format(instant, isSameYear(instant, now) ? 'MMM d' : 'MMM d, yyyy');
+/** Adds the year only if it is not `today`'s. */
+export const formatShortDate = (date, today) =>
+  date.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(date) : formatFullDate(date);
 
 /** Returns "Today", "Yesterday" or the date. */
-export function formatDay(instant, now) {
-  return ['Today', 'Yesterday'][differenceInCalendarDays(now, instant)] ?? formatInstantDate(instant, now);
+export function formatDay(instant, now, clock = PHONE_CLOCK) {
+  const [date, today] = [instant, now].map(clock.getDate);
+  return ['Today', 'Yesterday'][countDaysBetween(date, today)] ?? formatShortDate(date, today);
 }
 
 /** Returns a phrase that can follow a verb: "just now", "2 hours ago", "yesterday" or the date. */
-export function formatTimeAgo(instant, now) {
+export function formatTimeAgo(instant, now, clock) {
   const minuteCount = Math.floor((now - instant) / MINUTE_MS);
-  const dayCount = differenceInCalendarDays(now, instant);
+  const [date, today] = [instant, now].map(clock.getDate);
+  const dayCount = countDaysBetween(date, today);
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
   if (dayCount === 0) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
-  return dayCount === 1 ? 'yesterday' : formatInstantDate(instant, now);
+  return dayCount === 1 ? 'yesterday' : formatShortDate(date, today);
 }
 
 /** Compares calendar dates, never instants, so the phone's time zone cannot shift the due day. */

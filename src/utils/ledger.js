@@ -1,4 +1,3 @@
-import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { getRemainingCents } from '../../functions/domain/charges';
 import { sumCents } from '../../functions/domain/money';
 import { formatChargeLabels, formatPaymentMethod, getReversal } from '../../functions/domain/payments';
@@ -22,11 +21,11 @@ function listChargeEntries(charge, onlinePaidCents) {
   return entries;
 }
 
-function listPaymentEntries(payment) {
+function listPaymentEntries(payment, clock) {
   const detail = `${formatChargeLabels(payment.items)} · ${formatPaymentMethod(payment.method)}`;
   if (!payment.paidAt) {
     const label = UNCOUNTED_PAYMENT_LABELS[payment.status] ?? 'Payment processing';
-    const date = toCalendarDate(payment.createdAt);
+    const date = clock.getDate(payment.createdAt);
     return [{ date, label, detail, deltaCents: 0, uncountedCents: payment.totalCents }];
   }
   const date = payment.paidDate;
@@ -50,13 +49,15 @@ function listPaymentEntries(payment) {
 }
 
 /** Builds a running-balance ledger for `year`, or for the whole tenancy if `year` is null. */
-export function buildLedger({ charges, payments, year }) {
+export function buildLedger({ charges, payments, year, clock }) {
   const paidItems = payments.filter(({ status }) => status === 'succeeded').flatMap(({ items }) => items);
   const getOnlinePaidCents = (charge) =>
     sumCents(paidItems.filter((item) => item.chargeId === charge.id).map((item) => item.amountCents));
   const allEntries = [
     ...charges.flatMap((charge) => listChargeEntries(charge, getOnlinePaidCents(charge))),
-    ...[...payments].sort((left, right) => left.createdAt - right.createdAt).flatMap(listPaymentEntries),
+    ...[...payments]
+      .sort((left, right) => left.createdAt - right.createdAt)
+      .flatMap((payment) => listPaymentEntries(payment, clock)),
   ].sort((left, right) => left.date.localeCompare(right.date));
 
   const getYear = (entry) => Number(entry.date.slice(0, 4));

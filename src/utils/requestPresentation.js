@@ -1,4 +1,3 @@
-import { formatVisitTime } from '../../functions/domain/calendarDate';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
 import { formatTimeAgo } from './dates';
 
@@ -35,11 +34,11 @@ export const describeRequestStatus = (status) => ({
 
 export const getVisitTime = (request) => (request.status === 'scheduled' ? request.scheduledFor : null);
 
-export function describeRequestActivity(request, now) {
+export function describeRequestActivity(request, now, clock) {
   const visitTime = getVisitTime(request);
   return visitTime
-    ? `Visit ${formatVisitTime(visitTime)}`
-    : `Updated ${formatTimeAgo(request.updatedAt, now)}`;
+    ? `Visit ${clock.formatVisitTime(visitTime)}`
+    : `Updated ${formatTimeAgo(request.updatedAt, now, clock)}`;
 }
 
 /** Describes an outbox item from its delivery state. */

@@ -2,6 +2,7 @@ import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { ERROR_STATUSES } from '../../functions/domain/errors';
 import { describeLateness, estimateDebit } from '../../src/utils/autopayPresentation';
 import { ERROR_MESSAGES } from '../../src/utils/errorMessages';
+import { PHONE_CLOCK } from '../../src/utils/homeClock';
 import { getInsuranceStatus } from '../../src/utils/insuranceStatus';
 import { summarizeRent } from '../../src/utils/rentSummary';
 import { buildThreadRows } from '../../src/utils/threadRows';
@@ -98,6 +99,7 @@ test('a message that is both confirmed and still queued appears once', () => {
   const rows = buildThreadRows(
     [{ id: 'message', senderRole: 'tenant', createdAt: 1 }],
     [{ id: 'message', createdAt: 1 }],
+    PHONE_CLOCK,
   );
   expect(rows.map(({ type }) => type)).toEqual(['day', 'tenant']);
 });

@@ -1,5 +1,6 @@
 import { renderReceipt } from '../../functions/services/payments/receiptPage';
 import { renderRepairRecord } from '../../src/printing/repairRecord';
+import { PHONE_CLOCK as clock } from '../../src/utils/homeClock';
 import { buildLedger } from '../../src/utils/ledger';
 
 const parties = {
@@ -48,7 +49,8 @@ describe('receipt', () => {
 });
 
 describe('ledger', () => {
-  const getClosingCents = (charges, payments) => buildLedger({ charges, payments, year: null }).closingCents;
+  const getClosingCents = (charges, payments) =>
+    buildLedger({ charges, payments, year: null, clock }).closingCents;
 
   test('a card payment with a surcharge clears its charge', () => {
     expect(
@@ -79,7 +81,7 @@ describe('ledger', () => {
 
   test('a year opens with the balance of earlier years and leaves out later ones', () => {
     const charges = ['2025-12-01', '2026-06-01', '2027-01-01'].map((date) => createCharge(date, date));
-    expect(buildLedger({ charges, payments: [], year: 2026 })).toMatchObject({
+    expect(buildLedger({ charges, payments: [], year: 2026, clock })).toMatchObject({
       openingCents: 1000,
       entries: [{ label: '2026-06-01' }],
       closingCents: 2000,
@@ -102,6 +104,7 @@ describe('repair record', () => {
       messages: [],
       photoDataUris: {},
       parties,
+      clock,
       now: Date.UTC(2027, 1, 1, 18),
     });
 

@@ -2,16 +2,19 @@ import { useState } from 'react';
 import { isChargePayable, sumProcessingCents, sumRemainingCents } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
-import { useAppStores, useDevice, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAppStores, useDevice, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useQuery } from '../../hooks/useQuery';
-import { getTenanciesQuery, getUnpaidChargesQuery } from '../../services/queries';
+import { getUnpaidChargesQuery } from '../../services/queries';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 function MoneyWarnings({ tenancy }) {
   const charges = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
+  const homeName = useHomeName(tenancy.id);
+  const suffix = homeName ? ` at ${homeName}` : '';
   const owedCents = sumRemainingCents(charges.filter(isChargePayable));
   const processingCents = sumProcessingCents(charges);
   return (
@@ -20,7 +23,7 @@ function MoneyWarnings({ tenancy }) {
         <Banner
           tone="warning"
           icon="warning-outline"
-          title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid`}
+          title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid${suffix}`}
           message="Deleting your account doesn’t cancel it."
         />
       )}
@@ -28,7 +31,7 @@ function MoneyWarnings({ tenancy }) {
         <Banner
           tone="info"
           icon="time-outline"
-          title={`${formatMoney(processingCents, tenancy.currency)} is processing`}
+          title={`${formatMoney(processingCents, tenancy.currency)} is processing${suffix}`}
           message="That payment will still go through."
         />
       )}
@@ -74,7 +77,7 @@ function DeletionForm({ isOffline, children }) {
 }
 
 function TenantDeletion({ navigation }) {
-  const tenancies = useQuery(getTenanciesQuery(useTenantStores().uid)).data;
+  const tenancies = useTenancies().data;
   return (
     <DeletionForm isOffline={useIsOffline()}>
       {tenancies.map((tenancy) => (

@@ -3,8 +3,9 @@ import { fullNameSchema } from '../../../functions/domain/schemas';
 import { DetailRow } from '../../components/DetailRow';
 import { Intro } from '../../components/Intro';
 import { Button, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
-import { useAppStores, useSession, useTenancy } from '../../context/AppContext';
+import { useAppStores, useSession } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showToast } from '../../services/toasts';
 
@@ -12,16 +13,16 @@ const nameSchema = v.object({ fullName: fullNameSchema });
 
 export default function ConfirmInviteScreen({ navigation, route }) {
   const { invite } = route.params;
-  const { session } = useAppStores();
+  const { session, openLink } = useAppStores();
   const status = useSession((state) => state.status);
-  const hasHome = useTenancy() !== null;
+  const { isInView } = useScreenNavigation();
   const form = useValidatedForm(nameSchema, { fullName: '' });
 
   const joinAction = useAction(
     async ({ fullName } = {}) => {
-      await session.joinHome({ code: invite.code, fullName });
+      const tenancyId = await session.joinHome({ code: invite.code, fullName });
       showToast(`Welcome to ${invite.unitLabel}`);
-      if (hasHome) navigation.popTo('Tabs', { screen: 'Home' });
+      if (isInView()) openLink({ tenancyId, path: 'home' });
     },
     { isErrorInline: true },
   );

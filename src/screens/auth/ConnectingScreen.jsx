@@ -2,22 +2,26 @@ import { BrandScreen } from '../../components/BrandScreen';
 import { Button } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 
+const CONNECTING_TEXT = { title: 'Opening your home', message: 'This only takes a moment.' };
+const OFFLINE_TEXT = {
+  title: 'We can’t reach Porchlight',
+  message: 'You’re signed in. We’ll finish as soon as you’re connected.',
+};
+const FAILURE_TEXT = {
+  title: 'Your home didn’t open',
+  message: 'Something went wrong on our side. We’ve been told about it, and nothing of yours is lost.',
+};
+
 /** Shown between sign-in and the first sight of a home. */
-export default function ConnectingScreen({ hasFailed }) {
+export default function ConnectingScreen({ isOffline, hasFailed }) {
   const { session } = useAppStores();
+  const problemText = (isOffline && OFFLINE_TEXT) || (hasFailed && FAILURE_TEXT);
   return (
-    <BrandScreen
-      title={hasFailed ? 'We can’t reach Porchlight' : 'Opening your home'}
-      message={
-        hasFailed
-          ? 'You’re signed in. We’ll finish as soon as you’re connected.'
-          : 'This only takes a moment.'
-      }
-    >
+    <BrandScreen {...(problemText || CONNECTING_TEXT)}>
       <Button
-        label={hasFailed ? 'Try again' : 'Connecting'}
+        label={problemText ? 'Try again' : 'Connecting'}
         variant="accent"
-        isBusy={!hasFailed}
+        isBusy={!problemText}
         onPress={session.retryPendingOperations}
       />
       <Button label="Sign out" variant="brandOutline" onPress={() => session.signOut('interrupted')} />

@@ -3,19 +3,21 @@ import { emailSchema, fullNameSchema, newPasswordSchema } from '../../../functio
 import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { EmailField } from './EmailField';
 
 const accountSchema = v.object({ fullName: fullNameSchema, email: emailSchema, password: newPasswordSchema });
 
-export default function CreateAccountScreen({ navigation, route }) {
+export default function CreateAccountScreen({ route }) {
   const { invite } = route.params;
   const { session } = useAppStores();
+  const { openScreen } = useScreenNavigation();
   const form = useValidatedForm(accountSchema, { fullName: '', email: invite.email, password: '' });
 
   function openSignIn({ isEmailInUse }) {
     const { email, fullName } = form.getValues();
-    navigation.navigate('SignIn', { invite, email, fullName: fullName.trim() || null, isEmailInUse });
+    openScreen('SignIn', { invite, email, fullName: fullName.trim() || null, isEmailInUse });
   }
 
   const createAction = useAction(

@@ -4,11 +4,13 @@ import { parseInviteCode } from '../../../functions/domain/inviteCode';
 import { Button, Screen, TextField } from '../../components/ui';
 import { useApi, useDevice, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { InviteScanner } from './InviteScanner';
 
-export default function ScanInviteScreen({ navigation, route }) {
+export default function ScanInviteScreen({ route }) {
   const api = useApi();
   const { haptics } = useServices();
+  const { openScreen } = useScreenNavigation();
   const isOnline = useDevice((state) => state.isOnline);
   const linkedCode = route.params?.code;
   const [typedCode, setTypedCode] = useState(linkedCode ?? '');
@@ -22,7 +24,7 @@ export default function ScanInviteScreen({ navigation, route }) {
       if (!isOnline) throw new AppError('offline');
       const invite = await api.validateInvite(code);
       haptics.playSuccess();
-      navigation.navigate('ConfirmInvite', { invite });
+      openScreen('ConfirmInvite', { invite });
     },
     { isErrorInline: true },
   );

@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useClock';
 import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
 import { useInsurancePolicy } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 import { DateField } from './DateField';
 import { PolicyFileField } from './PolicyFileField';
@@ -22,10 +23,11 @@ const SAVE_MESSAGES = {
   'provider-not-configured': 'File uploads aren’t available yet. Send your policy to your landlord directly.',
 };
 
-export default function PolicyFormScreen({ navigation }) {
+export default function PolicyFormScreen() {
   const { haptics } = useServices();
   const api = useApi();
   const { uid, drafts, userFiles } = useTenantStores();
+  const { closeScreen } = useScreenNavigation();
   const tenancyId = useTenancy().id;
   const today = useToday();
   const isOffline = useIsOffline();
@@ -49,7 +51,7 @@ export default function PolicyFormScreen({ navigation }) {
       await api.saveInsurancePolicy({ ...fields, tenancyId, uploadId: attachment.id });
       haptics.playSuccess();
       showToast('Policy saved');
-      navigation.goBack();
+      closeScreen();
       await drafts.discardDraft(draftKey);
     },
     { messages: SAVE_MESSAGES },

@@ -5,7 +5,7 @@ import { Button, EmptyView, Field, Screen, Text, useInputStyle } from '../../com
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
-import { useToday } from '../../hooks/useClock';
+import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useParties } from '../../hooks/useParties';
 
@@ -22,6 +22,7 @@ export default function RentStatementScreen() {
   const boxStyle = useInputStyle({});
   const { recordExports } = useTenantStores();
   const tenancy = useTenancy();
+  const clock = useHomeClock();
   const parties = useParties();
   const isOffline = useIsOffline();
   const years = listYears(tenancy.startDate, useToday());
@@ -30,6 +31,7 @@ export default function RentStatementScreen() {
     recordExports.shareRentStatement({
       tenancy,
       parties,
+      clock,
       year: period === WHOLE_TENANCY ? null : Number(period),
     }),
   );

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { formatCount } from '../../../functions/domain/text';
 import { AutopayRow } from '../../components/AutopayRow';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
+import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
@@ -13,11 +15,13 @@ import {
   RowGroup,
   Screen,
   SectionHeading,
+  Sheet,
 } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
 import { useLatestRent, useUnpaidCharges } from '../../hooks/useCharges';
+import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { useLandlordContact, usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { useTotalUnreadCount } from '../../hooks/useUnread';
@@ -89,12 +93,21 @@ export default function HomeTab({ navigation }) {
   const requests = useOpenRequests();
   const contact = useLandlordContact();
   const autopay = useAutopay().data;
+  const hasOtherHomes = useTenancies().data.length > 1;
+  const homeName = useHomeName(tenancy.id);
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const closeSwitcher = () => setIsSwitcherOpen(false);
   const results = [charges, latestRent, paymentSettings, requests, contact];
 
   return (
     <Screen
       title={unit?.label ?? 'Home'}
       subtitle={unit?.addressLine ?? ' '}
+      titleMenu={
+        hasOtherHomes
+          ? { label: `Switch home, ${homeName ?? 'Home'}`, onPress: () => setIsSwitcherOpen(true) }
+          : undefined
+      }
       action={<InboxButton onPress={() => navigation.navigate('Inbox')} />}
       onRefresh={retryPendingOperations}
     >
@@ -125,6 +138,9 @@ export default function HomeTab({ navigation }) {
         <QueryPlaceholder results={results} shapes={['balance', 'heading', 'row', 'row', 'heading', 'row']} />
       )}
       <EmergencyBanner />
+      <Sheet isOpen={isSwitcherOpen} title="Your homes" onClose={closeSwitcher}>
+        <HomeList onChoose={closeSwitcher} />
+      </Sheet>
     </Screen>
   );
 }

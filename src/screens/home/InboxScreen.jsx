@@ -4,9 +4,10 @@ import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../componen
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
 import { useApi, useAppStores, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
+import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery';
 import { getNotificationsQuery, getUnreadNotificationsQuery } from '../../services/queries';
-import { showErrorToast } from '../../services/toasts';
+import { showErrorToast, showToast } from '../../services/toasts';
 import { formatDay } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
 
@@ -23,10 +24,13 @@ const KIND_ICONS = {
 const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLastInGroup }) {
   const api = useApi();
   const { openLink } = useAppStores();
+  const homeName = useHomeName(record.tenancyId);
+  const isHomeListed = useTenancies().data.some(({ id }) => id === record.tenancyId);
 
   function openNotification() {
     if (!record.readAt) api.markNotificationsRead([record.id]).catch(showErrorToast);
-    openLink(record);
+    if (isHomeListed || !record.tenancyId) openLink(record);
+    else showToast('That home is no longer on your account.', { isError: true });
   }
 
   return (
@@ -34,7 +38,7 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
       <ListRow
         {...(KIND_ICONS[record.kind] ?? KIND_ICONS.contact)}
         title={record.title}
-        subtitle={record.body}
+        subtitle={[record.body, homeName].filter(Boolean).join('\n')}
         badge={record.readAt ? undefined : { label: 'New', tone: 'gold' }}
         onPress={openNotification}
       />

@@ -7,13 +7,13 @@ import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList }
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useUnpaidCharges } from '../../hooks/useCharges';
-import { useNow } from '../../hooks/useClock';
+import { useHomeClock, useToday } from '../../hooks/useClock';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';
-import { formatInstantDate } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
 import { getPaymentState } from '../../utils/paymentPresentation';
 import { BalanceSection } from './BalanceSection';
@@ -21,7 +21,8 @@ import { BalanceSection } from './BalanceSection';
 const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const { label, icon, tone } = getPaymentState(payment);
-  const date = formatInstantDate(payment.reversedAt ?? payment.paidAt ?? payment.createdAt, useNow());
+  const startDate = useHomeClock().getDate(payment.createdAt);
+  const date = formatShortDate(payment.reversedDate ?? payment.paidDate ?? startDate, useToday());
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow

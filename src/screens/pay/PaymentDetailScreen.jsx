@@ -1,13 +1,13 @@
-import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
+import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
 import { DetailRow } from '../../components/DetailRow';
 import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Badge, Banner, RowGroup, Screen } from '../../components/ui';
-import { useQuery } from '../../hooks/useQuery';
+import { useHomeClock } from '../../hooks/useClock';
+import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getDocumentQuery } from '../../services/queries';
 import { getPaymentState } from '../../utils/paymentPresentation';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 import { ReceiptButton } from './ReceiptButton';
@@ -21,7 +21,8 @@ function describeStatus({ status, failureReason }) {
 
 export default function PaymentDetailScreen({ route }) {
   const { paymentId } = route.params;
-  const result = useQuery(getDocumentQuery('payments', paymentId));
+  const result = useHomeRecord('payments', paymentId);
+  const clock = useHomeClock();
   const payment = result.data;
   useMarkRead(({ path }) => path === `payments/${paymentId}`);
 
@@ -53,7 +54,7 @@ export default function PaymentDetailScreen({ route }) {
         <DetailRow term="Method" value={formatPaymentMethod(payment.method)} />
         <DetailRow
           term={payment.source === 'autopay' ? 'Started by autopay' : 'Started'}
-          value={formatFullDate(toCalendarDate(payment.createdAt))}
+          value={formatFullDate(clock.getDate(payment.createdAt))}
         />
         {payment.paidDate && <DetailRow term="Cleared" value={formatFullDate(payment.paidDate)} />}
         {payment.reversedDate && (

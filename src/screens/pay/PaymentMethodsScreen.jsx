@@ -20,6 +20,7 @@ import { useUnpaidCharges } from '../../hooks/useCharges';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 import { SPACING } from '../../theme/tokens';
 import {
@@ -60,19 +61,19 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
   );
 }
 
-export default function PaymentMethodsScreen({ navigation, route }) {
+export default function PaymentMethodsScreen({ route }) {
   const chargeIds = route.params?.chargeIds;
   const { paymentGateway } = useServices();
   const api = useApi();
   const { currency } = useTenancy();
+  const { openScreen } = useScreenNavigation();
   const isOffline = useIsOffline();
   const methods = usePaymentMethods();
   const charges = useUnpaidCharges();
   const settings = usePaymentSettings();
   const [options, setOptions] = useState({ isOpen: false });
 
-  const openReview = (methodId) =>
-    navigation.navigate('ReviewPayment', { chargeIds, methodId }, { pop: true });
+  const openReview = (methodId) => openScreen('ReviewPayment', { chargeIds, methodId }, { pop: true });
 
   // Review reads the method from its listener, which can deliver it after the callable has answered.
   const [addedMethodId, setAddedMethodId] = useState(null);

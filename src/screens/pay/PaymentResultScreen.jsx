@@ -9,9 +9,8 @@ import { useServices, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useQuery } from '../../hooks/useQuery';
+import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getDocumentQuery } from '../../services/queries';
 import { RADII, SPACING } from '../../theme/tokens';
 import { ReceiptButton } from './ReceiptButton';
 
@@ -71,7 +70,7 @@ export default function PaymentResultScreen({ navigation, route }) {
   const { paymentId } = route.params;
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
-  const payment = useQuery(getDocumentQuery('payments', paymentId)).data;
+  const payment = useHomeRecord('payments', paymentId).data;
   const outcome = useStore(checkout, ({ checkouts }) => checkouts[paymentId]?.outcome);
   const status = [payment?.status, outcome].find((candidate) => candidate in RESULTS) ?? 'unknown';
   const { icon, tone, title, message } = RESULTS[status];

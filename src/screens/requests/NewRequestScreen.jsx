@@ -19,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDraftForm } from '../../hooks/useDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 import { CategoryField } from './CategoryField';
 import { PhotosField } from './PhotosField';
@@ -60,10 +61,11 @@ function SwitchField({ form, name, ...props }) {
   return <SwitchRow value={value} onChange={onChange} {...props} />;
 }
 
-export default function NewRequestScreen({ navigation, route }) {
+export default function NewRequestScreen({ route }) {
   const previousRequest = route.params?.previousRequest;
   const { haptics } = useServices();
   const { drafts, outbox } = useTenantStores();
+  const { closeScreen, replaceScreen } = useScreenNavigation();
   const tenancy = useTenancy();
   const askConfirmation = useConfirm();
   const isOffline = useIsOffline();
@@ -91,7 +93,7 @@ export default function NewRequestScreen({ navigation, route }) {
     });
     await drafts.releaseDraft(draftKey);
     haptics.playTap();
-    navigation.replace('RequestDetail', { requestId: id });
+    replaceScreen('RequestDetail', { requestId: id });
   });
 
   // The first problem may be scrolled out of view.
@@ -101,7 +103,7 @@ export default function NewRequestScreen({ navigation, route }) {
   async function discardDraft() {
     if (!(await askConfirmation(DISCARD_PROMPT))) return;
     await drafts.discardDraft(draftKey);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

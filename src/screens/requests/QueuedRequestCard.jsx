@@ -5,6 +5,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDelivery } from '../../hooks/useOutbox';
 import { useLandlordContact } from '../../hooks/useProperty';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { getEmergencyPhone } from '../../utils/contactLinks';
 import { useUploadProblem } from './useUploadProblem';
 
@@ -31,7 +32,7 @@ function UrgentCallBanner() {
 }
 
 export function QueuedRequestCard({ request }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenNavigation();
   const { outbox } = useTenantStores();
   const askConfirmation = useConfirm();
   const { detail, needsAttention, isSending } = useDelivery(request.id);
@@ -39,7 +40,7 @@ export function QueuedRequestCard({ request }) {
 
   async function discardRequest() {
     if (!(await askConfirmation(DISCARD_PROMPT))) return;
-    navigation.goBack();
+    closeScreen();
     await outbox.discardItem(request.id);
   }
 

@@ -3,11 +3,11 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { HeaderButton, ScreenFrame } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useHomeClock } from '../../hooks/useClock';
+import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useParties } from '../../hooks/useParties';
-import { useQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getDocumentQuery } from '../../services/queries';
 import { describeRequestStatus, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { RequestSummary } from './RequestSummary';
@@ -15,8 +15,9 @@ import { Thread } from './Thread';
 
 function ShareRecordButton({ request }) {
   const { recordExports } = useTenantStores();
+  const clock = useHomeClock();
   const parties = useParties();
-  const shareAction = useAction(() => recordExports.shareRepairRecord({ request, parties }));
+  const shareAction = useAction(() => recordExports.shareRepairRecord({ request, parties, clock }));
   return (
     <HeaderButton
       icon="share-outline"
@@ -38,7 +39,7 @@ export default function RequestDetailScreen({ route }) {
   const { requestId } = route.params;
   const isActive = useTenancy().status === 'active';
   const [outboxItem] = useOutboxItems(({ id }) => id === requestId);
-  const result = useQuery(getDocumentQuery('maintenanceRequests', requestId), { isWatched: !outboxItem });
+  const result = useHomeRecord('maintenanceRequests', requestId, { isWatched: !outboxItem });
   const queuedRequest = useQueuedRequest(outboxItem);
   const request = result.data ?? queuedRequest;
   useMarkRead(({ path }) => path === `requests/${requestId}`);

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatVisitTime } from '../../../functions/domain/calendarDate';
+import { formatHomeName } from '../../../functions/domain/homeName';
 import { Banner, Button, Card, Text } from '../../components/ui';
 import { useApi, useServices, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHomeClock } from '../../hooks/useClock';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUnit } from '../../hooks/useProperty';
@@ -22,11 +23,12 @@ const CANCEL_PROMPT = {
 
 function VisitBanner({ title, visitTime }) {
   const { calendar } = useServices();
+  const clock = useHomeClock();
   const unit = useUnit().data;
   const addToCalendarAction = useAction(() =>
     calendar.addEvent({
       title: `Repair visit: ${title}`,
-      location: [unit?.label, unit?.addressLine].filter(Boolean).join(', '),
+      location: unit ? formatHomeName(unit) : '',
       startDate: new Date(visitTime),
       endDate: new Date(visitTime + VISIT_DURATION_MS),
     }),
@@ -35,7 +37,7 @@ function VisitBanner({ title, visitTime }) {
     <Banner
       tone="info"
       icon="calendar-outline"
-      title={formatVisitTime(visitTime)}
+      title={clock.formatVisitTime(visitTime)}
       actionLabel="Add to calendar"
       onPress={addToCalendarAction.run}
     />

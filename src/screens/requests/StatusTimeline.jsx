@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { getRequestStatusLabel, REQUEST_STAGES } from '../../../functions/domain/requests';
 import { Icon, Text } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
-import { useNow } from '../../hooks/useClock';
+import { useHomeClock, useNow } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dates';
 
 const DOT_SIZE = 26;
 const CURRENT_STAGE_ICONS = { scheduled: 'calendar', in_progress: 'construct', cancelled: 'close' };
 
-function listStages(request, now) {
+function listStages(request, now, clock) {
   const statuses = request.status === 'cancelled' ? ['reported', 'cancelled'] : REQUEST_STAGES;
   const currentIndex = Math.max(0, statuses.indexOf(request.status));
   const times = { ...request.statusTimes, reported: request.createdAt };
   return statuses.map((status, index) => ({
     label: getRequestStatusLabel(status),
-    date: index <= currentIndex && times[status] ? formatDay(times[status], now) : '',
+    date: index <= currentIndex && times[status] ? formatDay(times[status], now, clock) : '',
     icon: (index === currentIndex && CURRENT_STAGE_ICONS[status]) || 'checkmark',
     isReached: index <= currentIndex,
     isPassed: index < currentIndex,
@@ -57,7 +57,7 @@ function Stage({ label, date, icon, isReached, isPassed, isLast, isVertical }) {
 /** Runs across the card, and turns vertical when its widest label does not fit a fifth of the width. */
 export function StatusTimeline({ request }) {
   const styles = useStyles(buildStyles);
-  const stages = listStages(request, useNow());
+  const stages = listStages(request, useNow(), useHomeClock());
   const [width, setWidth] = useState(Infinity);
   const [labelWidth, setLabelWidth] = useState(0);
   const isVertical = labelWidth > width / stages.length;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
+import { useHomeClock } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { usePagedQuery } from '../../hooks/useQuery';
@@ -44,7 +45,8 @@ export function Thread({ request, summary }) {
   const result = usePagedQuery(getMessagesQuery(request.id), { isWatched: !request.isQueued });
   const messages = result.data ?? NO_MESSAGES;
   const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
-  const rows = useMemo(() => buildThreadRows(messages, queuedItems), [messages, queuedItems]);
+  const clock = useHomeClock();
+  const rows = useMemo(() => buildThreadRows(messages, queuedItems, clock), [messages, queuedItems, clock]);
   const followProps = useFollowNewestRow(rows.at(-1));
   useReadReceipts(request.id, messages);
 

@@ -5,11 +5,11 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Badge, Button, Row, Text, Touchable } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
-import { useNow } from '../../hooks/useClock';
+import { useHomeClock, useNow } from '../../hooks/useClock';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDelivery } from '../../hooks/useOutbox';
 import { RADII, SPACING } from '../../theme/tokens';
-import { formatDay, formatTimeOfDay } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { QueuedPhoto } from './QueuedPhoto';
 import { useUploadProblem } from './useUploadProblem';
 
@@ -26,7 +26,7 @@ function DayDivider({ record }) {
     <Row style={styles.day}>
       <View style={styles.rule} />
       <Text variant="caption" color="textSecondary">
-        {formatDay(record.createdAt, useNow())}
+        {formatDay(record.createdAt, useNow(), useHomeClock())}
       </Text>
       <View style={styles.rule} />
     </Row>
@@ -36,7 +36,7 @@ function DayDivider({ record }) {
 function SystemMessage({ record }) {
   return (
     <Badge
-      label={`${formatTimeOfDay(record.createdAt)} · ${record.body}`}
+      label={`${useHomeClock().formatTime(record.createdAt)} · ${record.body}`}
       style={useStyles(buildStyles).system}
     />
   );
@@ -63,7 +63,7 @@ function Bubble({ isOwn, body, photo, caption, children }) {
 function ConfirmedMessage({ record, hasReceipt }) {
   const navigation = useNavigation();
   const isOwn = record.senderRole === 'tenant';
-  const time = formatTimeOfDay(record.createdAt);
+  const time = useHomeClock().formatTime(record.createdAt);
   const ownCaption = hasReceipt ? `${time} · ${record.readAt ? 'Seen' : 'Sent'}` : time;
   const photo = { fileUrl: record.photoUrl };
   const photoButton = record.photoUrl && (

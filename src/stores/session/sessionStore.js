@@ -103,7 +103,7 @@ export function createSessionStore({ services, api, reportError, storage, openTe
   }
 
   async function requestAccessCheck() {
-    if (applyEvent('check-requested')) await checkAccess();
+    if (applyEvent('check-requested', { checkError: null })) await checkAccess();
   }
 
   /** Resolves to null if the server could not be asked. */
@@ -180,8 +180,9 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     async joinHome(invite) {
       const { user } = getState();
       const { tenancyId } = await api.redeemInvite(invite);
-      if (getState().user === user && applyEvent('access-granted', { joinError: null }))
+      if (getState().user === user && applyEvent('access-granted', { joinError: null })) {
         selectTenancy(tenancyId);
+      }
       return tenancyId;
     },
 

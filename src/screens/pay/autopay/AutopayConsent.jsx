@@ -3,7 +3,7 @@ import { formatMoney } from '../../../../functions/domain/money';
 import { formatPaymentMethod } from '../../../../functions/domain/payments';
 import { DetailRow } from '../../../components/DetailRow';
 import { Banner, Button, ErrorBanner, RowGroup, Skeleton, Text } from '../../../components/ui';
-import { useApi, useTenancy } from '../../../context/AppContext';
+import { useApi, useScreenHomeName, useTenancy } from '../../../context/AppContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useNextDebit } from '../../../hooks/useNextDebit';
@@ -13,6 +13,7 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
   const api = useApi();
   const { id: tenancyId, currency } = useTenancy();
+  const homeName = useScreenHomeName();
   const { dayOfMonth } = settings;
   const schedule = useAsyncValue(dayOfMonth, () => api.getAutopayRunDate({ tenancyId, dayOfMonth }));
   const runDate = schedule.value?.runDate;
@@ -42,6 +43,7 @@ export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
     <>
       <ErrorBanner message={saveAction.errorMessage} />
       <RowGroup>
+        {homeName && <DetailRow term="Home" value={homeName} />}
         <DetailRow term={isEnabled ? 'Next payment' : 'First payment'} value={formatWeekdayDate(runDate)} />
         <DetailRow term={debit.summary} value={formatMoney(debit.baseCents, currency)} />
         <DetailRow term="Surcharge" value={formatMoney(debit.surchargeCents, currency)} />
