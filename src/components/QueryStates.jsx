@@ -3,6 +3,8 @@ import { useTenantStores } from '../context/AppContext';
 import { useNow } from '../hooks/useClock';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { formatDay, formatTimeOfDay } from '../utils/dates';
+import { getErrorMessage } from '../utils/errorMessages';
+import { isBug } from '../utils/errors';
 import { Banner, Button, EmptyView, Skeleton } from './ui';
 
 export const isLoaded = (...results) => results.every((result) => result.data !== undefined);
@@ -21,13 +23,15 @@ export function QueryPlaceholder({ results, shapes }) {
       />
     );
   }
-  if (!results.some((result) => result.hasFailed)) return <Skeleton shapes={shapes} />;
+  const errors = results.map((result) => result.error).filter(Boolean);
+  if (errors.length === 0) return <Skeleton shapes={shapes} />;
+  const bug = errors.find(isBug);
   return (
     <EmptyView
       icon="alert-circle-outline"
       tone="danger"
       title="This didn’t load"
-      message="Porchlight’s server didn’t answer. Nothing of yours is lost."
+      message={bug ? getErrorMessage(bug) : 'Porchlight’s server didn’t answer. Nothing of yours is lost.'}
     >
       <Button label="Retry" icon="refresh" variant="outline" onPress={retryPendingOperations} />
     </EmptyView>
@@ -36,7 +40,7 @@ export function QueryPlaceholder({ results, shapes }) {
 
 function OfflineBanner({ queryKey }) {
   const now = useNow();
-  const updatedAt = useStore(useTenantStores().queries, ({ entries }) => entries[queryKey]?.updatedAt);
+  const updatedAt = useStore(useTenantStores().queries, ({ results }) => results.get(queryKey)?.updatedAt);
   const day = updatedAt && formatDay(updatedAt, now);
   const updatedText = updatedAt
     ? ` · last updated ${day === 'Today' ? formatTimeOfDay(updatedAt) : day}`

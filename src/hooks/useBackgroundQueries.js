@@ -20,6 +20,8 @@ export function useBackgroundQueries(tenancyId) {
       getClosedRequestsQuery(tenancyId),
       getPaymentsQuery(tenancyId),
       getDocumentsQuery(tenancyId),
+      // The current policy may be older than that page, and its file must leave the phone when it is removed.
+      { ...getDocumentsQuery(tenancyId, 'insurance'), limit: 1 },
     ].map(queries.watchQuery);
     return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
   }, [queries, uid, tenancyId]);

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useDevice, useTenantStores } from '../context/AppContext';
-import { isServerUnreachable } from '../stores/queryStore';
+import { isServerUnreachable } from '../stores/queries/selectors';
 
 /** True with no connection, and also when the phone is connected but Firestore does not answer. */
 export function useIsOffline() {

@@ -1,12 +1,10 @@
 import { useTenantStores } from '../context/AppContext';
-import { useAsyncValue } from './useAsyncValue';
-import { useIsOffline } from './useIsOffline';
+import { useDownload } from './useDownload';
 
-/** `photo` is an attachment on the phone (`fileName`) or a stored file (`fileUrl`). It loads again on reconnection. */
+/** `photo` is an attachment on the phone (`fileName`) or a stored file (`fileUrl`). */
 export function usePhotoUri(photo) {
   const { userFiles } = useTenantStores();
-  const isOffline = useIsOffline();
-  return useAsyncValue(`${photo.fileName ?? photo.fileUrl}:${isOffline}`, () =>
+  return useDownload(photo.fileName ?? photo.fileUrl, () =>
     photo.fileName ? userFiles.getAttachmentUri(photo) : userFiles.getLocalUri(photo.fileUrl),
   );
 }

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { useApi, useDevice, useTenancy, useTenantStores } from '../context/AppContext';
 import { getUnreadNotificationsQuery } from '../services/queries';
+import { selectQueryData } from '../stores/queries/selectors';
 
-const selectUnread = ({ entries }, uid) => entries[getUnreadNotificationsQuery(uid).key]?.data;
+const selectUnread = (state, uid) => selectQueryData(state, getUnreadNotificationsQuery(uid));
 
 function filterNotifications(notifications = [], tenancyId, predicate) {
   return notifications.filter(
@@ -50,7 +52,7 @@ export function useMarkRead(predicate) {
     markRead(selectUnread(queries.getState(), uid));
     return queries.subscribe((state, previousState) => {
       const notifications = selectUnread(state, uid);
-      if (notifications !== selectUnread(previousState, uid)) markRead(notifications);
+      if (!shallow(notifications, selectUnread(previousState, uid))) markRead(notifications);
     });
   }, [queries, uid, tenancyId, isFocused, isForeground]);
 }

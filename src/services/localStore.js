@@ -33,12 +33,10 @@ export function createLocalStore(asyncStorage) {
     get: (key) => values.get(key),
     /** Returns `[name, value]` pairs, where `name` is the part of the key after `prefix`. */
     list: (prefix) => listKeys(prefix).map((key) => [key.slice(prefix.length), values.get(key)]),
-    /** Resolves to the stored length in characters. */
     async set(key, value) {
       const serialized = JSON.stringify({ version: FORMAT_VERSION, value });
       values.set(key, value);
       await asyncStorage.setItem(KEY_PREFIX + key, serialized);
-      return serialized.length;
     },
     remove: (key) => removeKeys([key]),
     removeAll: (prefix) => removeKeys(listKeys(prefix)),

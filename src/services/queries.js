@@ -2,8 +2,18 @@ import { UNPAID_CHARGE_STATUSES } from '../../functions/domain/charges';
 import { CLOSED_REQUEST_STATUSES } from '../../functions/domain/requests';
 import { LIST_PAGE_SIZE, THREAD_PAGE_SIZE } from '../config/constants';
 
-// A query is plain data. Its `key` names its listener and its cache entry, and leaves out `limit` so that
-// a longer page replaces a shorter one.
+/**
+ * @typedef {object} Query Plain data that describes one document or one list.
+ * @property {string} key Names the listener and the cached result. It is a document's path, and leaves out a
+ *   list's `limit` so that one page length replaces another.
+ * @property {string} collectionName
+ * @property {string} [documentId] Set for a document, which has none of the properties below.
+ * @property {string} [path] The collection's path.
+ * @property {[string, '==' | 'in' | 'not-in', unknown][]} [filters] The cache evaluates these too, so each
+ *   field, and that of `order`, must be in the record's schema.
+ * @property {[string, 'asc' | 'desc']} [order]
+ * @property {number} [limit]
+ */
 
 const MAX_UNREAD_NOTIFICATIONS = 50;
 const NEWEST_FIRST = ['createdAt', 'desc'];

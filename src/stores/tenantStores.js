@@ -1,10 +1,12 @@
+import { createDownloads } from '../services/downloads';
 import { createRecordExports } from '../services/recordExports';
 import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
 import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
-import { createQueryStore, isServerUnreachable } from './queryStore';
+import { createQueryStore } from './queries/queryStore';
+import { isServerUnreachable } from './queries/selectors';
 import { createTimeZoneStore } from './timeZoneStore';
 import { createUserStorage } from './userStorage';
 
@@ -21,13 +23,23 @@ export function createTenantStores({
   onAccessDenied,
 }) {
   const getStorage = (area) => createUserStorage(localStore, uid, area);
-  const userFiles = createUserFiles(services, uid);
+  const { database, files, mediaStore, getCurrentTime } = services;
+  const downloads = createDownloads({
+    uid,
+    files,
+    mediaStore,
+    reportError,
+    storage: getStorage('downloads'),
+  });
+  const userFiles = createUserFiles(services, uid, downloads);
+  userFiles.removeExports().catch(reportError);
   let isStarted = false;
 
-  const { database, getCurrentTime } = services;
   const queries = createQueryStore({
     database,
     getCurrentTime,
+    downloads,
+    reportError,
     storage: getStorage('cache'),
     onAccessDenied,
   });
@@ -88,6 +100,7 @@ export function createTenantStores({
     stop() {
       isStarted = false;
       queries.stop();
+      downloads.stop();
       outbox.stop();
       timeZones.stop();
     },

@@ -1,6 +1,6 @@
 import { AppError } from '../../functions/domain/errors';
 
-/** Scopes the local store to one uid and one `area`: `cache`, `outbox`, `drafts` or `payments`. */
+/** Scopes the local store to one uid and one `area`: `cache`, `downloads`, `outbox`, `drafts` or `payments`. */
 export function createUserStorage(localStore, uid, area) {
   const prefix = `${getUserPrefix(uid)}${area}:`;
   return {
@@ -24,6 +24,7 @@ export function createUserStorage(localStore, uid, area) {
 
 const getUserPrefix = (uid) => `user:${uid}:`;
 
-export const removeCachedQueries = (localStore, uid) => localStore.removeAll(`${getUserPrefix(uid)}cache:`);
+export const removeCachedQueries = (localStore, uid) =>
+  Promise.all(['cache', 'downloads'].map((area) => localStore.removeAll(`${getUserPrefix(uid)}${area}:`)));
 
 export const removeUserValues = (localStore, uid) => localStore.removeAll(getUserPrefix(uid));

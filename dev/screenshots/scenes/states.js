@@ -51,8 +51,8 @@ async function signInToHome(app, login) {
   await app.waitForText('Renters insurance');
 }
 
-const ALL_BUT_HOME_NAME = /:cache:(?!tenancies|units)/;
-const DETAIL_QUERIES = /:cache:(paymentMethods|.*messages)/;
+const ALL_BUT_HOME_NAME = /:cache:(record|result):(?!tenancies|units)/;
+const DETAIL_QUERIES = /:cache:(record|result):(paymentMethods|.*messages)/;
 
 /** Restarts the app without the cache entries that match `keyPattern`. */
 async function reloadWithoutCache(page, keyPattern = ALL_BUT_HOME_NAME) {

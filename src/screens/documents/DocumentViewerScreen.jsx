@@ -20,6 +20,8 @@ import { useMarkRead } from '../../hooks/useUnread';
 import { getDocumentQuery } from '../../services/queries';
 import { SPACING } from '../../theme/tokens';
 import { isNewDocument } from '../../utils/documentPresentation';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { isBug } from '../../utils/errors';
 import { IsolatedWebView } from './IsolatedWebView';
 import { PdfView } from './PdfView';
 import { useDocumentContent } from './useDocumentContent';
@@ -35,6 +37,7 @@ function describeDownloadError(error, isOffline) {
   if (error.code === 'provider-not-configured') {
     return { title: 'Files aren’t available yet', message: 'Ask your landlord for a copy of this document.' };
   }
+  if (isBug(error)) return { title: 'This didn’t open', message: getErrorMessage(error) };
   if (isOffline) {
     return {
       title: "You're offline",

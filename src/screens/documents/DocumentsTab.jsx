@@ -13,7 +13,7 @@ import {
   TextField,
 } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { usePagedQuery, useQuery } from '../../hooks/useQuery';
+import { usePagedQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
 import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
 
@@ -80,15 +80,12 @@ export default function DocumentsTab({ navigation }) {
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
-  // Firestore has no text search, so a search reads the whole list once and filters it here.
+  // Firestore has no text search, so a search watches the whole list and filters it here.
   const result = usePagedQuery(getDocumentsQuery(tenancy.id, kind), { isExhaustive: isSearching });
-  // The unfiltered first page is always cached, and stands in until a filter's own query has data.
-  const recentDocuments = useQuery(getDocumentsQuery(tenancy.id)).data;
-
-  const rows = useMemo(() => {
-    const documents = result.data ?? recentDocuments?.filter((document) => document.kind === kind) ?? [];
-    return groupDocumentsByMonth(searchDocuments(documents, searchText));
-  }, [result.data, recentDocuments, kind, searchText]);
+  const rows = useMemo(
+    () => groupDocumentsByMonth(searchDocuments(result.data ?? [], searchText)),
+    [result.data, searchText],
+  );
   const isComplete = result.data && !result.isLoadingMore;
 
   return (
@@ -110,7 +107,7 @@ export default function DocumentsTab({ navigation }) {
         onEndReached={result.loadMore}
         header={
           <>
-            <StaleBanner result={{ ...result, data: result.data ?? (rows.length > 0 ? rows : undefined) }} />
+            <StaleBanner result={result} />
             <TextField
               label="Search documents"
               isLabelHidden

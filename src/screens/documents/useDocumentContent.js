@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { detectMimeType } from '../../../functions/domain/media';
 import { useServices, useTenantStores } from '../../context/AppContext';
-import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useDownload } from '../../hooks/useDownload';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 // The viewer holds a PDF in memory three times over. A larger file can still be shared.
@@ -28,5 +28,5 @@ export function useDocumentContent(document) {
     return { ...file, type: 'pdf', base64: await files.readBase64(uri) };
   }
 
-  return { ...useAsyncValue(document.fileUrl, loadContent), progress, isOffline };
+  return { ...useDownload(document.fileUrl, loadContent), progress, isOffline };
 }

@@ -5,6 +5,8 @@ import { ZoomableImage } from '../../components/ZoomableImage';
 import { useColors } from '../../context/AppearanceContext';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { SPACING } from '../../theme/tokens';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { isBug } from '../../utils/errors';
 
 function PhotoPage({ photo, label, size, onZoomChange }) {
   const colors = useColors();
@@ -16,7 +18,7 @@ function PhotoPage({ photo, label, size, onZoomChange }) {
       {error && (
         <Column style={{ alignItems: 'center', padding: SPACING.xxl }}>
           <Text color="onBrand" isCentered>
-            This photo didn’t load. Check your connection.
+            This photo didn’t load. {isBug(error) ? getErrorMessage(error) : 'Check your connection.'}
           </Text>
           <Button label="Retry" variant="brandOutline" onPress={reload} />
         </Column>

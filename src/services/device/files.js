@@ -1,41 +1,64 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { FILE_HEADER_BYTES } from '../../../functions/domain/media';
 
-// A `name` is relative to the document directory, whose absolute path changes when iOS updates the app.
+/** A `name` is relative to `Paths[rootName]`, whose absolute path changes when iOS updates the app. */
+function createFileArea(rootName) {
+  const getFile = (name) => new File(Paths[rootName], name);
+  const getDirectory = (name) => new Directory(Paths[rootName], name);
 
-const getFile = (name) => new File(Paths.document, name);
+  function prepareDestination(name) {
+    const file = getFile(name);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
 
-function prepareDestination(name) {
-  const file = getFile(name);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  async function remove(name) {
+    if (getFile(name).exists) getFile(name).delete();
+  }
+
+  return {
+    remove,
+
+    /** Resolves to null if the file does not exist. */
+    getUri: async (name) => (getFile(name).exists ? getFile(name).uri : null),
+
+    copy: (sourceUri, name) => new File(sourceUri).copy(prepareDestination(name), { overwrite: true }),
+
+    move: (sourceUri, name) => new File(sourceUri).move(prepareDestination(name), { overwrite: true }),
+
+    /** `onProgress` receives `{ bytesWritten, totalBytes }`, and `totalBytes` is not positive when unknown. */
+    async download(url, name, { signal, onProgress }) {
+      // Android writes straight to the destination, so a dropped connection would leave a truncated file there.
+      const partialName = `${name}.partial`;
+      const options = { idempotent: true, signal, onProgress };
+      try {
+        const partialFile = await File.downloadFileAsync(url, prepareDestination(partialName), options);
+        await partialFile.move(getFile(name), { overwrite: true });
+      } finally {
+        await remove(partialName);
+      }
+    },
+
+    /** Resolves to `{ baseName, byteCount }` for each file directly inside the directory. */
+    async listFiles(name) {
+      const entries = getDirectory(name).exists ? getDirectory(name).list() : [];
+      return entries
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({ baseName: file.name, byteCount: file.size }));
+    },
+
+    async removeDirectory(name) {
+      if (getDirectory(name).exists) getDirectory(name).delete();
+    },
+  };
 }
 
 export const files = {
-  /** Resolves to null if the file does not exist. */
-  getUri: async (name) => (getFile(name).exists ? getFile(name).uri : null),
+  /** Backed up, and never purged by the system. */
+  documents: createFileArea('document'),
 
-  copy: (sourceUri, name) => new File(sourceUri).copy(prepareDestination(name), { overwrite: true }),
-
-  move: (sourceUri, name) => new File(sourceUri).move(prepareDestination(name), { overwrite: true }),
-
-  async download(url, name, onProgress) {
-    // Android writes straight to the destination, so a dropped connection would leave a truncated file there.
-    const partialFile = await File.downloadFileAsync(url, prepareDestination(`${name}.partial`), {
-      idempotent: true,
-      onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && onProgress(bytesWritten / totalBytes),
-    });
-    await partialFile.move(getFile(name), { overwrite: true });
-  },
-
-  async remove(name) {
-    if (getFile(name).exists) getFile(name).delete();
-  },
-
-  async removeDirectory(name) {
-    const directory = new Directory(Paths.document, name);
-    if (directory.exists) directory.delete();
-  },
+  /** Not backed up. The system may purge it when storage is low. */
+  cache: createFileArea('cache'),
 
   readBase64: (uri) => new File(uri).base64(),
 

@@ -8,6 +8,7 @@ export const Paths = {
   get document() {
     return phone.documentDirectory;
   },
+  cache: 'file:///cache',
 };
 
 export class Directory {
@@ -18,13 +19,20 @@ export class Directory {
   get exists() {
     return this.listUris().length > 0;
   }
+  list() {
+    const childNames = this.listUris().map((uri) => uri.slice(this.uri.length + 1).split('/')[0]);
+    return [...new Set(childNames)].map((name) => {
+      const file = new File(this, name);
+      return file.exists ? file : new Directory(this, name);
+    });
+  }
   create() {}
   delete = () => this.listUris().forEach((uri) => phone.files.delete(uri));
 }
 
 export class File {
-  static async downloadFileAsync(url, destination) {
-    const response = await fetch(url);
+  static async downloadFileAsync(url, destination, { signal }) {
+    const response = await fetch(url, { signal });
     if (!response.ok) throw new Error(`UnableToDownload: status ${response.status}`);
     phone.files.set(destination.uri, Buffer.from(await response.arrayBuffer()));
     return destination;
@@ -32,6 +40,7 @@ export class File {
 
   constructor(...parts) {
     this.uri = joinUri(parts);
+    this.name = this.uri.split('/').at(-1);
     this.parentDirectory = new Directory(this.uri.replace(/\/[^/]*$/, ''));
   }
   get exists() {
