@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatMoney } from '../../functions/domain/money';
 import { groupRows } from './groupedRows';
 
@@ -12,8 +13,11 @@ const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? 'File';
 
 export const isNewDocument = (document) => document.kind === 'shared' && !document.openedAt;
 
-export function describeDocument(document, currency) {
-  const date = format(document.createdAt, 'MMM d');
+const formatCreationDate = (document, pattern, clock) =>
+  format(parseISO(clock.getDate(document.createdAt)), pattern);
+
+export function describeDocument(document, currency, clock) {
+  const date = formatCreationDate(document, 'MMM d', clock);
   const fileType = getFileTypeLabel(document.mimeType);
   if (document.kind === 'receipt') {
     const subtitle = `Receipt · ${date} · ${formatMoney(document.totalCents, currency)}`;
@@ -45,5 +49,5 @@ export function searchDocuments(documents, searchText) {
   return documents.filter((document) => words.every((word) => foldText(document.title).includes(word)));
 }
 
-export const groupDocumentsByMonth = (documents) =>
-  groupRows(documents, (document) => format(document.createdAt, 'MMMM yyyy'));
+export const groupDocumentsByMonth = (documents, clock) =>
+  groupRows(documents, (document) => formatCreationDate(document, 'MMMM yyyy', clock));

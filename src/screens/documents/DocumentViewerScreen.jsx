@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
+import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
   Button,
@@ -15,9 +15,9 @@ import { ZoomableImage } from '../../components/ZoomableImage';
 import { useApi, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
-import { useQuery } from '../../hooks/useQuery';
+import { useHomeClock } from '../../hooks/useClock';
+import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getDocumentQuery } from '../../services/queries';
 import { SPACING } from '../../theme/tokens';
 import { isNewDocument } from '../../utils/documentPresentation';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -67,6 +67,7 @@ function ProblemView(props) {
 
 function DocumentView({ document }) {
   const api = useApi();
+  const clock = useHomeClock();
   const { userFiles } = useTenantStores();
   const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
   const [renderProblem, setRenderProblem] = useState(null);
@@ -130,7 +131,7 @@ function DocumentView({ document }) {
   return (
     <ScreenFrame
       title={title}
-      subtitle={formatFullDate(toCalendarDate(document.createdAt))}
+      subtitle={formatFullDate(clock.getDate(document.createdAt))}
       action={content && !problem && <HeaderButton {...shareProps} />}
       footer={problem && <Button {...shareProps} />}
     >
@@ -141,7 +142,7 @@ function DocumentView({ document }) {
 
 export default function DocumentViewerScreen({ route }) {
   const { documentId } = route.params;
-  const result = useQuery(getDocumentQuery('documents', documentId));
+  const result = useHomeRecord('documents', documentId);
   useMarkRead(({ path }) => path === `documents/${documentId}`);
   if (result.data) return <DocumentView document={result.data} />;
   return (

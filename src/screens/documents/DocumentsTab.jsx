@@ -13,6 +13,7 @@ import {
   TextField,
 } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useHomeClock } from '../../hooks/useClock';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
 import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
@@ -47,11 +48,12 @@ const DOCUMENT_FILTERS = [
 const DocumentRow = memo(function DocumentRow({ record, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const { currency } = useTenancy();
+  const clock = useHomeClock();
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow
         title={record.title}
-        {...describeDocument(record, currency)}
+        {...describeDocument(record, currency, clock)}
         onPress={() => navigation.navigate('DocumentViewer', { documentId: record.id })}
       />
     </GroupedRow>
@@ -77,14 +79,15 @@ function EmptyDocuments({ filter, isSearching }) {
 export default function DocumentsTab({ navigation }) {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
+  const clock = useHomeClock();
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   // Firestore has no text search, so a search watches the whole list and filters it here.
   const result = usePagedQuery(getDocumentsQuery(tenancy.id, kind), { isExhaustive: isSearching });
   const rows = useMemo(
-    () => groupDocumentsByMonth(searchDocuments(result.data ?? [], searchText)),
-    [result.data, searchText],
+    () => groupDocumentsByMonth(searchDocuments(result.data ?? [], searchText), clock),
+    [result.data, searchText, clock],
   );
   const isComplete = result.data && !result.isLoadingMore;
 
