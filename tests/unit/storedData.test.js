@@ -73,12 +73,12 @@ test('a store that is still full refuses the item, so that the form keeps it', a
   await expect(outbox.enqueueItem(newMessage)).rejects.toMatchObject({ code: 'storage-full' });
 });
 
-test('a malformed record gets values that render', () => {
+test('a malformed display field falls back, and a malformed amount or date does not', () => {
   const record = parseRecord('charges', {
     id: 'c1',
     label: { en: 'Rent' },
     amountCents: '1200',
     dueDate: '03/01/2027',
   });
-  expect(record).toMatchObject({ label: 'Charge', amountCents: 0, dueDate: null });
+  expect(record).toMatchObject({ label: 'Charge', amountCents: null, dueDate: null });
 });
