@@ -1,18 +1,23 @@
 import BigNumber from 'bignumber.js';
 
+const UNKNOWN_CURRENCY_OPTIONS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+
 const formattersByCurrency = new Map();
 
 // Constructing Intl.NumberFormat costs far more than formatting, most of all on Hermes.
 function getCurrencyFormatter(currency) {
   if (!formattersByCurrency.has(currency)) {
-    const numberFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency });
+    const numberFormat = new Intl.NumberFormat(
+      'en-US',
+      currency ? { style: 'currency', currency } : UNKNOWN_CURRENCY_OPTIONS,
+    );
     const fractionDigits = numberFormat.resolvedOptions().maximumFractionDigits;
     formattersByCurrency.set(currency, { numberFormat, fractionDigits });
   }
   return formattersByCurrency.get(currency);
 }
 
-/** Formats an integer count of the currency's minor unit. */
+/** Formats an integer count of the currency's minor unit. A null `currency` gives no symbol. */
 export function formatMoney(cents, currency) {
   const { numberFormat, fractionDigits } = getCurrencyFormatter(currency);
   return numberFormat.format(cents / 10 ** fractionDigits);

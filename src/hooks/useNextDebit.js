@@ -13,6 +13,7 @@ export function useNextDebit({ runDate, methodId, maxAmountCents }) {
   const latestRents = useLatestRent().data;
   const paymentSettings = usePaymentSettings().data;
   const paymentMethod = usePaymentMethods().data?.find((method) => method.id === methodId);
+  if (tenancy.invalidFields.length > 0) return null;
   if (!runDate || !charges || !latestRents || !paymentSettings || !paymentMethod) return null;
   const inputs = {
     tenancy,

@@ -3,9 +3,7 @@ import { expectNoText, expectText, findControl, pressControl } from '../support/
 import { openHome, openThread } from '../support/app/flows';
 import { restartApp } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
-import { phone } from '../support/app/phone';
-
-const createTap = (data) => ({ notification: { request: { content: { data } } } });
+import { createNotificationResponse, phone, tapNotification } from '../support/app/phone';
 
 test('check 5: scheduling a request sends a push, and the thread shows the message and the status', async () => {
   const { uid, requestId } = await openThread();
@@ -23,16 +21,20 @@ test('every notification kind has an Android channel before permission is asked'
 
 test('a tapped notification opens its screen from a cold start', async () => {
   const { uid, tenancyId, requestId } = await openThread();
-  phone.launchNotification = createTap({ tenantId: uid, tenancyId, path: `requests/${requestId}` });
+  phone.launchNotification = createNotificationResponse({
+    tenantId: uid,
+    tenancyId,
+    path: `requests/${requestId}`,
+  });
   await restartApp();
   expect(await findControl('Cancel request')).toBeOnTheScreen();
 });
 
 test('a notification for another tenant opens nothing', async () => {
   const { uid } = await openHome();
-  phone.emit('notification-tap', createTap({ tenantId: 'someone-else', path: 'insurance' }));
+  tapNotification({ tenantId: 'someone-else', path: 'insurance' });
   await pressControl('Account');
-  phone.emit('notification-tap', createTap({ tenantId: uid, path: 'autopay' }));
+  tapNotification({ tenantId: uid, path: 'autopay' });
   await pressControl('Back');
   await expectText('Profile, security and alerts');
 });

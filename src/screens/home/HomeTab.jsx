@@ -4,6 +4,7 @@ import { AutopayRow } from '../../components/AutopayRow';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
+import { LandlordDataBanner } from '../../components/LandlordDataBanner';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
 import {
@@ -123,11 +124,15 @@ export default function HomeTab({ navigation }) {
             />
           )}
           <UnknownPaymentBanner />
-          <RentCard
-            charges={charges.data}
-            latestRent={latestRent.data[0]}
-            isOnlineEnabled={paymentSettings.data?.onlineEnabled}
-          />
+          {tenancy.invalidFields.length > 0 ? (
+            <LandlordDataBanner />
+          ) : (
+            <RentCard
+              charges={charges.data}
+              latestRent={latestRent.data[0]}
+              isOnlineEnabled={paymentSettings.data?.onlineEnabled}
+            />
+          )}
           {autopay?.enabled && <AutopayRow autopay={autopay} />}
           <OpenRequests requests={requests.data} navigation={navigation} />
           <InsuranceRow />

@@ -3,6 +3,8 @@ import { phone } from './phone';
 async function fetchFromPhone(url, options = {}) {
   phone.requestedUrls.push(url);
   if (phone.stalledRequests?.test(url)) await new Promise(() => {});
+  if (phone.heldRequests?.pattern.test(url)) await phone.heldRequests.released;
+  if (phone.failingRequests?.test(url)) return new Response('', { status: 500 });
   if (!phone.isConnected || phone.blockedRequests?.test(url)) throw new TypeError('Network request failed');
   // Each phone has its own address, as the invite rate limit sees it.
   const response = await globalThis.nodeFetch(url, {

@@ -12,6 +12,9 @@ export function resetPhone() {
     blockedRequests: null,
     lostResponses: null,
     stalledRequests: null,
+    /** Requests whose URL matches get the status 500. */
+    failingRequests: null,
+    heldRequests: null,
     requestedUrls: [],
     files: new Map(),
     documentDirectory: 'file:///container-1/Documents',
@@ -32,6 +35,17 @@ export function setConnected(isConnected) {
   phone.isConnected = isConnected;
   phone.emit('connectivity', { isConnected });
 }
+
+/** Delays each request whose URL matches `pattern` until the returned function is called. */
+export function holdRequests(pattern) {
+  let releaseRequests;
+  phone.heldRequests = { pattern, released: new Promise((resolve) => (releaseRequests = resolve)) };
+  return releaseRequests;
+}
+
+export const createNotificationResponse = (data) => ({ notification: { request: { content: { data } } } });
+
+export const tapNotification = (data) => phone.emit('notification-tap', createNotificationResponse(data));
 
 /** Adds a file to the cache directory, where pickers leave theirs, and returns its URI. */
 export function addCacheFile(bytes) {
