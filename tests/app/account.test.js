@@ -43,7 +43,8 @@ async function deleteAccount() {
 describe('profile', () => {
   test('an edited name and phone are saved', async () => {
     const { uid } = await openHome();
-    await pressControl('Account', 'Maya Ortiz');
+    await pressControl('Account');
+    await pressControl('Maya Ortiz');
     await fillFields({ 'Full name': ' Maya Ortiz-Lee ', 'Phone (optional)': '555 010 0100' });
     await pressControl('Save');
     await expectText('Profile saved');
@@ -55,7 +56,8 @@ describe('profile', () => {
 
   test('leaving with unsaved typing asks first', async () => {
     await openHome();
-    await pressControl('Account', 'Maya Ortiz');
+    await pressControl('Account');
+    await pressControl('Maya Ortiz');
     await fillFields({ 'Full name': 'May' });
     await pressControl('Back');
     await expectText('Discard your changes?');
@@ -63,13 +65,16 @@ describe('profile', () => {
 
   test('a notification switch is stored', async () => {
     const { email } = await openHome();
-    await pressControl('Account', 'Messages');
+    await pressControl('Account');
+    await pressControl('Messages');
     await waitForRecords('tenants', { email, 'notificationPreferences.messages': false });
   });
 
   test('the chosen appearance survives a restart', async () => {
     await openHome();
-    await pressControl('Account', 'Appearance', 'Dark');
+    await pressControl('Account');
+    await pressControl('Appearance');
+    await pressControl('Dark');
     await restartApp();
     await pressControl('Account');
     expect(await findControl('Appearance, Dark')).toBeOnTheScreen();
@@ -81,14 +86,19 @@ describe('signing out', () => {
     await openHome();
     setConnected(false);
     await sendRequest();
-    await pressControl('Back', 'Account', 'Sign out');
+    await pressControl('Back');
+    await pressControl('Account');
+    await pressControl('Sign out');
     await expectText('You have 1 unsent item');
   });
 
   test('leaves none of the tenant’s data, drafts or files for the next tenant', async () => {
     const { uid } = await openHome();
     await fillRequest({ title: 'Private draft', photoCount: 1 });
-    await pressControl('Back', 'Account', 'Sign out', 'Sign out and discard');
+    await pressControl('Back');
+    await pressControl('Account');
+    await pressControl('Sign out');
+    await pressControl('Sign out and discard');
     await submitSignIn(await manager.createTenant({ unit: { label: 'Apt 9Z' } }));
     await expectText('Apt 9Z');
     const storedText = JSON.stringify([
@@ -112,14 +122,19 @@ describe('moving', () => {
 
   test('a tenant joins a second home and switches back', async () => {
     await openHome();
-    await pressControl('Account', 'Your homes', 'Join another home');
+    await pressControl('Account');
+    await pressControl('Your homes');
+    await pressControl('Join another home');
     await fillFields({
       'Invite code': (await manager.createInvite({ unit: { label: 'Apt 7A', addressLine: '9 Birch Road' } }))
         .code,
     });
-    await pressControl('Continue', 'Yes, this is my home');
+    await pressControl('Continue');
+    await pressControl('Yes, this is my home');
     await expectText('No open requests', '9 Birch Road');
-    await pressControl('Account', 'Your homes', 'Apt 4B');
+    await pressControl('Account');
+    await pressControl('Your homes');
+    await pressControl('Apt 4B');
     await expectText('No open requests', '218 Alder Street');
   });
 });
@@ -127,7 +142,10 @@ describe('moving', () => {
 describe('two-factor authentication', () => {
   test('enabling it shows recovery codes and keeps this phone signed in', async () => {
     const tenant = await openHome();
-    await pressControl('Account', 'Two-factor authentication', 'Set up', 'Open in authenticator');
+    await pressControl('Account');
+    await pressControl('Two-factor authentication');
+    await pressControl('Set up');
+    await pressControl('Open in authenticator');
     await fillFields({ [CODE_FIELD]: generateCode(Date.now(), /secret=(\w+)/.exec(phone.openedUrls[0])[1]) });
     await expectText('Recovery codes');
     expect(screen.getAllByText(/^\w{4}-\w{4}-\w{4}$/)).toHaveLength(8);
@@ -170,7 +188,8 @@ describe('two-factor authentication', () => {
 
   test('a password change does not lock this phone out', async () => {
     const tenant = await openHomeWithTwoFactor();
-    await pressControl('Account', 'Change password');
+    await pressControl('Account');
+    await pressControl('Change password');
     await fillFields({ 'Current password': tenant.password, 'New password': 'another password' });
     await pressControl('Change password');
     await fillFields({ [CODE_FIELD]: generateCode(Date.now() + 30_000) });
@@ -215,7 +234,8 @@ describe('deletion', () => {
 
   test('it mentions an unpaid balance', async () => {
     await manager.addCharge(await openHome());
-    await pressControl('Account', 'Delete account');
+    await pressControl('Account');
+    await pressControl('Delete account');
     await expectText('You have $1,200.00 unpaid');
   });
 
@@ -224,7 +244,8 @@ describe('deletion', () => {
     ['DELETE', false],
   ])('it is disabled with %j typed and connected: %s', async (word, isConnected) => {
     await openHome();
-    await pressControl('Account', 'Delete account');
+    await pressControl('Account');
+    await pressControl('Delete account');
     setConnected(isConnected);
     await fillFields({ 'Type DELETE to confirm': word });
     await expectText(isConnected ? 'Delete my account' : 'You need a connection to delete your account.');

@@ -18,7 +18,8 @@ import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
 
 async function chooseFile(name, bytes) {
   phone.pickerResult = { assets: [{ name, uri: addCacheFile(bytes) }] };
-  await pressControl('Add a PDF or photo', 'Upload a PDF');
+  await pressControl('Add a PDF or photo');
+  await pressControl('Upload a PDF');
 }
 
 async function chooseDate(label, date) {
@@ -28,7 +29,8 @@ async function chooseDate(label, date) {
 }
 
 async function fillPolicy({ fileName = 'policy.pdf', daysLeft = 200 } = {}) {
-  await pressControl('Renters insurance', 'Add policy');
+  await pressControl('Renters insurance');
+  await pressControl('Add policy');
   await chooseFile(fileName, PDF_BYTES);
   await expectText(fileName);
   await fillFields({ Insurer: 'Harbor Mutual', 'Policy number': 'HM-204817' });
@@ -41,7 +43,8 @@ async function openSharedDocument(fields) {
   const tenant = await manager.createTenant();
   await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES, ...fields });
   await openHome(tenant);
-  await pressControl('Documents', /^Lease, .*New$/);
+  await pressControl('Documents');
+  await pressControl(/^Lease, .*New$/);
   await findControl('Share');
 }
 
@@ -71,7 +74,8 @@ describe('insurance', () => {
     [/^That file is over 15 MB/, OVERSIZED_PDF_BYTES],
   ])('a bad file is refused with %p', async (message, bytes) => {
     await openHome();
-    await pressControl('Renters insurance', 'Add policy');
+    await pressControl('Renters insurance');
+    await pressControl('Add policy');
     await chooseFile('policy.pdf', bytes);
     await expectText(message);
   });
@@ -106,7 +110,8 @@ describe('viewer', () => {
     await openSharedDocument();
     setConnected(false);
     await restartApp();
-    await pressControl('Documents', 'Lease');
+    await pressControl('Documents');
+    await pressControl('Lease');
     expect(await findControl('Share')).toBeOnTheScreen();
     expect(await findNativeView('WebView')).toBeTruthy();
   });
@@ -114,7 +119,8 @@ describe('viewer', () => {
   test('the PDF viewer starts before the download has finished', async () => {
     await manager.shareDocument(await openHome(), { title: 'Lease', bytes: PDF_BYTES });
     phone.stalledRequests = /fakeProviders\/media/;
-    await pressControl('Documents', 'Lease');
+    await pressControl('Documents');
+    await pressControl('Lease');
     await findNativeView('WebView');
     expect(screen.getByLabelText('Downloading')).toBeOnTheScreen();
   });
@@ -171,7 +177,9 @@ describe('records', () => {
     await manager.addCharge(tenant, { label: 'First rent', dueDate: '2019-01-01', status: 'paid' });
     await manager.addCharge(tenant);
     await openHome(tenant);
-    await pressControl('Documents', 'Rent statement', 'Share as PDF');
+    await pressControl('Documents');
+    await pressControl('Rent statement');
+    await pressControl('Share as PDF');
     expect(await waitForSharedFile()).toMatchObject({
       name: 'Rent statement - whole tenancy.pdf',
       text: expect.stringContaining('First rent'),

@@ -12,13 +12,16 @@ test('a tenant with nothing yet sees the empty states', async () => {
 
 test('Call and Email open the phone’s own apps', async () => {
   await openHome();
-  await pressControl('Call', 'Email');
+  await pressControl('Call');
+  await pressControl('Email');
   expect(phone.openedUrls).toEqual(['tel:5550100142', 'mailto:office@alder.example']);
 });
 
 test('emergency help calls the landlord’s emergency line or emergency services', async () => {
   await openHome();
-  await pressControl(/Get help now/, 'Call the emergency line', 'Call 911');
+  await pressControl(/Get help now/);
+  await pressControl('Call the emergency line');
+  await pressControl('Call 911');
   expect(phone.openedUrls).toEqual(['tel:5550100199', 'tel:911']);
 });
 
@@ -70,7 +73,12 @@ test('malformed manager documents leave every tab usable', async () => {
   });
   await manager.updateRecord(`documents/${tenant.uid}`, { tenancyId: tenant.tenancyId, createdAt: 'today' });
   await openHome(tenant);
-  await pressControl('Pay', 'Documents', 'Document', 'Back', 'Requests', 'Kitchen sink is leaking');
+  await pressControl('Pay');
+  await pressControl('Documents');
+  await pressControl('Document');
+  await pressControl('Back');
+  await pressControl('Requests');
+  await pressControl('Kitchen sink is leaking');
   await expectText(/^Your manager updated this request/);
 });
 

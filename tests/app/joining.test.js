@@ -130,7 +130,8 @@ describe('signing in', () => {
   test('a reset link is sent to the typed address', async () => {
     const { email } = await manager.createUser();
     launchApp();
-    await pressControl('Sign in', 'Forgot password?');
+    await pressControl('Sign in');
+    await pressControl('Forgot password?');
     await fillFields({ Email: email });
     await pressControl('Send reset link');
     await expectText('Check your email');

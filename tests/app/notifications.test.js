@@ -7,7 +7,8 @@ import { createNotificationResponse, phone, tapNotification } from '../support/a
 
 test('check 5: scheduling a request sends a push, and the thread shows the message and the status', async () => {
   const { uid, requestId } = await openThread();
-  await pressControl(/Turn on notifications$/, 'Back');
+  await pressControl(/Turn on notifications$/);
+  await pressControl('Back');
   await waitForRecords('deviceTokens', { tenantId: uid });
   await manager.advanceRequest(requestId, 'scheduled', Date.UTC(2031, 0, 28, 16));
   await pressControl(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
@@ -46,16 +47,21 @@ describe('with permission denied', () => {
 
   test('a manager’s message badges the tab until it is opened from the inbox', async () => {
     const { requestId } = await openThread();
-    await pressControl('Back', 'Home');
+    await pressControl('Back');
+    await pressControl('Home');
     await manager.sendMessage(requestId, 'We come on Tuesday.');
     await findControl('Requests, 1 unread');
-    await pressControl('Inbox, 1 unread', /Manager: We come on Tuesday.*New$/, 'Back', 'Back');
+    await pressControl('Inbox, 1 unread');
+    await pressControl(/Manager: We come on Tuesday.*New$/);
+    await pressControl('Back');
+    await pressControl('Back');
     expect(await findControl(/^Requests$/)).toBeOnTheScreen();
   });
 
   test('Account links to settings, and rechecks on return', async () => {
     await openHome();
-    await pressControl('Account', /^Notifications are off.*Open Settings$/);
+    await pressControl('Account');
+    await pressControl(/^Notifications are off.*Open Settings$/);
     expect(phone.openedUrls).toEqual(['settings']);
     phone.notificationPermission = { granted: true };
     phone.emit('app-state', 'active');
@@ -67,6 +73,8 @@ test('signing out unregisters the device', async () => {
   phone.notificationPermission = { granted: true };
   const { uid } = await openHome();
   await waitForRecords('deviceTokens', { tenantId: uid });
-  await pressControl('Account', 'Sign out', 'Yes, sign out');
+  await pressControl('Account');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
   await waitForRecords('deviceTokens', { tenantId: uid }, 0);
 });

@@ -106,7 +106,9 @@ test('an urgent request that is still unsent offers the call', async () => {
   await openHome();
   setConnected(false);
   await fillRequest();
-  await pressControl('Urgent', 'Send request', /hasn’t reached your manager/);
+  await pressControl('Urgent');
+  await pressControl('Send request');
+  await pressControl(/hasn’t reached your manager/);
   expect(phone.openedUrls).toEqual(['tel:5550100199']);
 });
 
@@ -114,7 +116,8 @@ test('a discarded request leaves the list', async () => {
   await openHome();
   setConnected(false);
   await sendRequest();
-  await pressControl('Discard', 'Discard request');
+  await pressControl('Discard');
+  await pressControl('Discard request');
   await expectText('No open requests');
 });
 
@@ -196,7 +199,8 @@ describe('an unfinished form', () => {
     await fillRequest({ title: 'Half written' });
     let isCameraOpen = false;
     phone.pickerResult = { then: () => (isCameraOpen = true) };
-    await pressControl('Add photos', 'Take a photo');
+    await pressControl('Add photos');
+    await pressControl('Take a photo');
     await waitFor(() => expect(isCameraOpen).toBe(true));
     phone.pendingPickerResult = createPickerResult(1);
     await restartApp();

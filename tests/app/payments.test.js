@@ -38,17 +38,23 @@ test('check 7: with online payments off the Pay tab shows the notice and no Pay 
 
 test('check 8: Review shows a $35.10 surcharge for the card and $0 for the bank', async () => {
   await openHomeAsPayer([TEST_CREDIT_CARD, TEST_BANK_ACCOUNT]);
-  await pressControl(PAY_TAB, 'Pay $1,200.00', 'Visa ••4242');
+  await pressControl(PAY_TAB);
+  await pressControl('Pay $1,200.00');
+  await pressControl('Visa ••4242');
   await expectText('$35.10', 'Confirm $1,235.10');
-  await pressControl('Change payment method', 'Checking ••6789');
+  await pressControl('Change payment method');
+  await pressControl('Checking ••6789');
   await expectText('$0.00', 'Confirm $1,200.00');
 });
 
 test('check 9: after two taps from Home, Documents lists a receipt linked to the payment', async () => {
   const { tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
-  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Confirm $1,235.10');
   await expectText('Payment received');
-  await pressControl('Done', 'Documents', /^March rent, Receipt/);
+  await pressControl('Done');
+  await pressControl('Documents');
+  await pressControl(/^March rent, Receipt/);
   const [payment] = await manager.listRecords('payments', { tenancyId });
   expect((await findNativeView('WebView')).props.source.html).toContain(payment.providerIntentId);
   expect(await manager.listRecords('documents', { tenancyId })).toMatchObject([{ paymentId: payment.id }]);
@@ -56,7 +62,8 @@ test('check 9: after two taps from Home, Documents lists a receipt linked to the
 
 test('a new debit card goes straight to Review with no surcharge', async () => {
   await openHomeAsPayer([]);
-  await pressControl('Pay $1,200.00', 'Add a card');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Add a card');
   await fillFields({ 'Card number': TEST_CARDS.debit, Expiry: '08/31', 'Security code': '123' });
   await pressControl('Save card');
   await expectText('Debit card', 'Confirm $1,200.00');
@@ -65,7 +72,11 @@ test('a new debit card goes straight to Review with no surcharge', async () => {
 test('only the selected charges are paid', async () => {
   const payer = await openHomeAsPayer([TEST_BANK_ACCOUNT]);
   await manager.addCharge(payer, { kind: 'other', label: 'Water', amountCents: 4850 });
-  await pressControl(PAY_TAB, 'March rent', 'Pay $48.50', 'Checking ••6789', 'Confirm $48.50');
+  await pressControl(PAY_TAB);
+  await pressControl('March rent');
+  await pressControl('Pay $48.50');
+  await pressControl('Checking ••6789');
+  await pressControl('Confirm $48.50');
   await expectText('Payment on its way');
   await pressControl('Done');
   await expectText('$48.50 is processing');
@@ -73,9 +84,11 @@ test('only the selected charges are paid', async () => {
 
 test('a declined card shows the reason and offers another method', async () => {
   await openHomeAsPayer([TEST_DECLINED_CARD, TEST_BANK_ACCOUNT]);
-  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Confirm $1,235.10');
   await expectText('Your card was declined. Your charges are still open.');
-  await pressControl('Try another method', 'Checking ••6789');
+  await pressControl('Try another method');
+  await pressControl('Checking ••6789');
   await expectText('Confirm $1,200.00');
 });
 
@@ -91,7 +104,8 @@ test('a change while Review is open shows the new total and charges nothing', as
 test('an unknown outcome is re-read after a restart and never resent', async () => {
   const { tenancyId } = await openHomeAsPayer([TEST_CREDIT_CARD]);
   phone.blockedRequests = /confirmPayment/;
-  await pressControl('Pay $1,200.00', 'Confirm $1,235.10');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Confirm $1,235.10');
   await expectText('Checking your payment');
   await restartApp();
   await pressControl(/checking your last payment/);
@@ -105,7 +119,9 @@ test('an unknown outcome is re-read after a restart and never resent', async () 
 test('a lost reservation response releases the charge without a debit', async () => {
   await openHomeAsPayer([TEST_CREDIT_CARD]);
   phone.lostResponses = /createPaymentIntent/;
-  await pressControl('Pay $1,200.00', 'Confirm $1,235.10', 'Done');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Confirm $1,235.10');
+  await pressControl('Done');
   expect(await findControl('Pay $1,200.00')).toBeOnTheScreen();
 });
 
@@ -122,7 +138,10 @@ describe('autopay', () => {
     await manager.enableAutopay(payer, { methodId: payer.methodIds[0] });
     await pressControl(PAY_TAB);
     await findControl(/^Autopay, .*, On$/);
-    await pressControl('Payment methods', 'Options for Visa ••4242', 'Remove', 'Yes, remove it');
+    await pressControl('Payment methods');
+    await pressControl('Options for Visa ••4242');
+    await pressControl('Remove');
+    await pressControl('Yes, remove it');
     await expectText('No payment method yet');
     await pressControl('Back');
     expect(await findControl(/^Autopay, .*, Off$/)).toBeOnTheScreen();
@@ -132,9 +151,13 @@ describe('autopay', () => {
     const tenant = await manager.createTenant();
     await manager.addPaymentMethod(tenant, TEST_CREDIT_CARD);
     await openHome(tenant);
-    await pressControl(PAY_TAB, 'Autopay', 'Never take more than');
+    await pressControl(PAY_TAB);
+    await pressControl('Autopay');
+    await pressControl('Never take more than');
     await fillFields({ Limit: '1,400' });
-    await pressControl('Use this limit', 'Review and turn on', 'Agree and turn on');
+    await pressControl('Use this limit');
+    await pressControl('Review and turn on');
+    await pressControl('Agree and turn on');
     expect(await waitForRecords('autopays', { tenancyId: tenant.tenancyId })).toMatchObject([
       { maxAmountCents: 140_000, consent: { maxAmountCents: 140_000 } },
     ]);
@@ -142,7 +165,10 @@ describe('autopay', () => {
 
   test('a day after the due day warns that rent would be late', async () => {
     await openHomeAsPayer([TEST_BANK_ACCOUNT]);
-    await pressControl(PAY_TAB, 'Autopay', 'Day of the month', '5');
+    await pressControl(PAY_TAB);
+    await pressControl('Autopay');
+    await pressControl('Day of the month');
+    await pressControl('5');
     await expectText(/4 days late\.$/);
   });
 });

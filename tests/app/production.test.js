@@ -48,13 +48,15 @@ test('a request explains that photos are unavailable, and sends without them', a
 
 test('adding a payment method explains that paying is unavailable', async () => {
   await manager.addCharge(await openProductionHome());
-  await pressControl('Pay $1,200.00', 'Add a card');
+  await pressControl('Pay $1,200.00');
+  await pressControl('Add a card');
   await expectText(/^Paying in the app isn’t available yet/);
 });
 
 test('the viewer explains that files are unavailable', async () => {
   await manager.shareDocument(await openProductionHome(), { title: 'Lease', bytes: PDF_BYTES });
-  await pressControl('Documents', 'Lease');
+  await pressControl('Documents');
+  await pressControl('Lease');
   await expectText('Files aren’t available yet');
 });
 

@@ -14,7 +14,9 @@ import { createPickerResult, phone } from '../support/app/phone';
 test('check 3: a request with 2 photos is listed as reported, with both photos', async () => {
   await openHome();
   await sendRequest({ photoCount: 2 });
-  await pressControl('Back', 'Requests', /^Kitchen sink is leaking, .*Reported$/);
+  await pressControl('Back');
+  await pressControl('Requests');
+  await pressControl(/^Kitchen sink is leaking, .*Reported$/);
   await findControl('Open photo 2 of 2');
   await waitFor(() => expect(screen.UNSAFE_queryAllByType('ExpoImage').length).toBe(2));
 });
@@ -30,14 +32,17 @@ test('a large photo is stored at 2048 pixels on its long edge', async () => {
 test('no more than six photos are attached', async () => {
   await openHome();
   phone.pickerResult = createPickerResult(8);
-  await pressControl('New request', 'Add photos', 'Choose from library');
+  await pressControl('New request');
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
   await expectText('Photos · 6 of 6');
   expect(queryControl('Add photos')).toBeNull();
 });
 
 test('an empty form names each problem', async () => {
   await openHome();
-  await pressControl('New request', 'Send request');
+  await pressControl('New request');
+  await pressControl('Send request');
   await expectText(
     'Choose what needs fixing.',
     'Give it a title of at least 3 characters.',
@@ -48,13 +53,17 @@ test('an empty form names each problem', async () => {
 test('a denied camera explains itself and links to settings', async () => {
   await openHome();
   phone.isCameraGranted = false;
-  await pressControl('New request', 'Add photos', 'Take a photo', /can’t use your camera.*Open Settings/);
+  await pressControl('New request');
+  await pressControl('Add photos');
+  await pressControl('Take a photo');
+  await pressControl(/can’t use your camera.*Open Settings/);
   expect(phone.openedUrls).toEqual(['settings']);
 });
 
 test('check 6: cancelling a reported request sets it to cancelled and removes the button', async () => {
   await openThread();
-  await pressControl('Cancel request', 'Yes, cancel it');
+  await pressControl('Cancel request');
+  await pressControl('Yes, cancel it');
   await expectText('This request was cancelled, so no one will visit.');
   expect(queryControl('Cancel request')).toBeNull();
 });
@@ -81,7 +90,8 @@ test('a visit can be added to the calendar', async () => {
 
 test('Still not fixed sends a prefilled follow-up that links to the original', async () => {
   const { requestId } = await openThread({ status: 'resolved' });
-  await pressControl('Still not fixed', 'Send request');
+  await pressControl('Still not fixed');
+  await pressControl('Send request');
   expect(await waitForRecords('maintenanceRequests', { previousRequestId: requestId })).toMatchObject([
     { title: 'Still not fixed: Kitchen sink is leaking' },
   ]);
@@ -90,7 +100,9 @@ test('Still not fixed sends a prefilled follow-up that links to the original', a
 test('discarding a draft starts the next request empty', async () => {
   await openHome();
   await fillRequest({ photoCount: 1 });
-  await pressControl('Discard this draft', 'Discard draft', 'New request');
+  await pressControl('Discard this draft');
+  await pressControl('Discard draft');
+  await pressControl('New request');
   expect(await findControl('Title')).toHaveDisplayValue('');
 });
 
@@ -113,7 +125,9 @@ describe('thread', () => {
   test('a message can be just a photo', async () => {
     const { requestId, uid } = await openThread();
     phone.pickerResult = createPickerResult(1);
-    await pressControl('Attach a photo', 'Take a photo', 'Send message');
+    await pressControl('Attach a photo');
+    await pressControl('Take a photo');
+    await pressControl('Send message');
     const [message] = await waitForRecords(`maintenanceRequests/${requestId}/messages`);
     expect(message.photoUrl).toMatch(`media://tenants/${uid}/photos/`);
   });
@@ -132,7 +146,8 @@ describe('thread', () => {
       await manager.sendMessage(requestId, `Update ${index}`, { senderRole: 'system' });
     }
     await openHome(tenant);
-    await pressControl('Kitchen sink is leaking', 'Show earlier messages');
+    await pressControl('Kitchen sink is leaking');
+    await pressControl('Show earlier messages');
     await expectText(/· Update 0$/);
     await expectNoText('Show earlier messages');
   });

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { validateInsuranceFile } from '../../functions/domain/media';
-import { emailSchema, profileSchema, requestFormSchema } from '../../functions/domain/schemas';
 import { toEmailUrl, toPhoneUrl } from '../../src/utils/contactLinks';
 import { searchDocuments } from '../../src/utils/documentPresentation';
 import { toFileName } from '../../src/utils/fileName';
+import { emailSchema, profileSchema, requestFormSchema } from '../../src/utils/formSchemas';
 import { JPEG_BYTES, OVERSIZED_PDF_BYTES, PDF_BYTES, PNG_BYTES } from '../support/files';
 
 const validateFile = (bytes) => validateInsuranceFile({ header: bytes, byteCount: bytes.length });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import * as v from 'valibot';
-import { currentPasswordSchema, newPasswordSchema } from '../../../functions/domain/schemas';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Button, Column, ErrorBanner, FormField, Screen, Sheet, Text } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
@@ -9,6 +8,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showToast } from '../../services/toasts';
+import { currentPasswordSchema, newPasswordSchema } from '../../utils/formSchemas';
 
 const passwordsSchema = v.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
 

@@ -1,4 +1,3 @@
-import { profileSchema } from '../../../functions/domain/schemas';
 import { DetailRow } from '../../components/DetailRow';
 import { Button, Column, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
@@ -7,6 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showToast } from '../../services/toasts';
+import { profileSchema } from '../../utils/formSchemas';
 
 export default function EditProfileScreen({ route }) {
   const { profile } = route.params;

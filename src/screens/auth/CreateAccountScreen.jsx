@@ -1,10 +1,11 @@
 import * as v from 'valibot';
-import { emailSchema, fullNameSchema, newPasswordSchema } from '../../../functions/domain/schemas';
+import { fullNameSchema } from '../../../functions/domain/schemas';
 import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { emailSchema, newPasswordSchema } from '../../utils/formSchemas';
 import { EmailField } from './EmailField';
 
 const accountSchema = v.object({ fullName: fullNameSchema, email: emailSchema, password: newPasswordSchema });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import * as v from 'valibot';
-import { emailSchema } from '../../../functions/domain/schemas';
 import { Intro } from '../../components/Intro';
 import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { emailSchema } from '../../utils/formSchemas';
 import { EmailField } from './EmailField';
 
 const resetSchema = v.object({ email: emailSchema });

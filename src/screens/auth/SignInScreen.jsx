@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { currentPasswordSchema, emailSchema } from '../../../functions/domain/schemas';
 import { Intro } from '../../components/Intro';
 import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { currentPasswordSchema, emailSchema } from '../../utils/formSchemas';
 import { EmailField } from './EmailField';
 
 const credentialsSchema = v.object({ email: emailSchema, password: currentPasswordSchema });

@@ -2,7 +2,6 @@ import { memo, useState } from 'react';
 import { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
-import { messageBodySchema } from '../../../functions/domain/schemas';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -11,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDraftAttachments } from '../../hooks/useDraft';
 import { showErrorToast } from '../../services/toasts';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
+import { messageBodySchema } from '../../utils/formSchemas';
 import { DraftPhoto } from './DraftPhoto';
 
 export const Composer = memo(function Composer({ requestId }) {

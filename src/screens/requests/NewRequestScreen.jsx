@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useStore } from 'zustand';
-import { LIMITS, requestFormSchema } from '../../../functions/domain/schemas';
+import { LIMITS } from '../../../functions/domain/schemas';
 import { truncateText } from '../../../functions/domain/text';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import {
@@ -21,6 +21,7 @@ import { useDraftForm } from '../../hooks/useDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
+import { requestFormSchema } from '../../utils/formSchemas';
 import { CategoryField } from './CategoryField';
 import { PhotosField } from './PhotosField';
 

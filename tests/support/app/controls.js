@@ -38,8 +38,8 @@ export function findControl(name) {
   });
 }
 
-export async function pressControl(...names) {
-  for (const name of names) fireEvent.press(await findControl(name));
+export async function pressControl(name) {
+  fireEvent.press(await findControl(name));
 }
 
 export async function fillFields(valuesByLabel) {

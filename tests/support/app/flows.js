@@ -24,11 +24,13 @@ export async function openHome(tenant) {
 }
 
 export async function fillRequest({ title = 'Kitchen sink is leaking', photoCount = 0 } = {}) {
-  await pressControl('New request', 'Plumbing');
+  await pressControl('New request');
+  await pressControl('Plumbing');
   await fillFields({ Title: title, Description: 'Drips from the pipe whenever the tap runs.' });
   if (photoCount === 0) return;
   phone.pickerResult = createPickerResult(photoCount);
-  await pressControl('Add photos', 'Choose from library');
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
   await expectText(`Photos · ${photoCount} of 6`);
   await expectNoText('Add photos');
 }
@@ -50,11 +52,9 @@ export async function openThread(requestFields) {
   const tenant = await manager.createTenant();
   const requestId = await manager.addRequest(tenant, requestFields);
   await openHome(tenant);
-  await pressControl(
-    'Requests',
-    ...(requestFields?.status === 'resolved' ? [/^Closed/] : []),
-    'Kitchen sink is leaking',
-  );
+  await pressControl('Requests');
+  if (requestFields?.status === 'resolved') await pressControl(/^Closed/);
+  await pressControl('Kitchen sink is leaking');
   await expectText(/^No messages yet/);
   await waitForSync();
   return { ...tenant, requestId };

@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { REQUEST_CATEGORIES } from '../../functions/domain/requests';
+import { createTextSchema, fullNameSchema, LIMITS } from '../../functions/domain/schemas';
+
+// The rules of forms that no callable receives. firestore.rules repeats the limits of direct writes.
+
+export const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.rfcEmail('Enter an email address, like name@example.com.'),
+);
+
+export const newPasswordSchema = v.pipe(
+  v.string(),
+  v.minLength(8, 'Use at least 8 characters.'),
+  v.maxLength(256, 'Use at most 256 characters.'),
+);
+
+export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
+
+export const profileSchema = v.object({
+  fullName: fullNameSchema,
+  phone: v.pipe(
+    createTextSchema({ maxLength: 30 }),
+    v.check(
+      (phone) =>
+        phone === '' ||
+        /^\+?\d{7,15}((x|ext)\d+)?$/i.test(phone.replace(/[\s()./\u2010-\u2015\u202a-\u202e-]/g, '')),
+      'Enter a phone number with its area code.',
+    ),
+  ),
+});
+
+export const requestFormSchema = v.object({
+  category: v.picklist(REQUEST_CATEGORIES, 'Choose what needs fixing.'),
+  title: createTextSchema({
+    minLength: 3,
+    maxLength: LIMITS.titleLength,
+    tooShortMessage: 'Give it a title of at least 3 characters.',
+  }),
+  description: createTextSchema({
+    minLength: 10,
+    maxLength: LIMITS.descriptionLength,
+    tooShortMessage: 'Describe the problem in at least 10 characters.',
+  }),
+  preferredTime: createTextSchema({ maxLength: LIMITS.preferredTimeLength }),
+  entryAllowed: v.boolean(),
+  isUrgent: v.boolean(),
+});
+
+export const messageBodySchema = createTextSchema({ maxLength: LIMITS.messageLength });
