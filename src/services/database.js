@@ -43,12 +43,16 @@ export function createDatabase(firestore) {
     /** On React Native the SDK cannot see connectivity, and would wait out a backoff of up to a minute. */
     setOnline: (isOnline) => (isOnline ? sdk.enableNetwork(firestore) : sdk.disableNetwork(firestore)),
 
-    /** Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable`, never `onData`. */
+    /**
+     * Calls `onData(data, rowCount)`, where `rowCount` includes unconfirmed creates, which count toward the limit.
+     * Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable` instead.
+     */
     watchQuery: (query, { onData, onUnreachable, onError }) =>
       sdk.onSnapshot(
         toReference(query),
         { includeMetadataChanges: true },
-        (snapshot) => (snapshot.metadata.fromCache ? onUnreachable() : onData(toResult(query, snapshot))),
+        (snapshot) =>
+          snapshot.metadata.fromCache ? onUnreachable() : onData(toResult(query, snapshot), snapshot.size),
         onError,
       ),
 

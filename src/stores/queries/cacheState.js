@@ -100,13 +100,13 @@ function mergeRecords(records, entries) {
  * @param {CacheState} state
  * @returns {CacheState}
  */
-export function applySnapshot(state, { query, data, updatedAt, liveKeys = [] }) {
+export function applySnapshot(state, { query, data, rowCount, updatedAt, liveKeys = [] }) {
   const rows = query.documentId ? [data].filter(Boolean) : data;
   const entries = rows.map((record) => [getRecordPath(query, record), record]);
   const result = {
     recordPaths: entries.map(([recordPath]) => recordPath),
     limit: query.limit,
-    hasMore: Boolean(query.limit) && rows.length >= query.limit,
+    hasMore: Boolean(query.limit) && (rowCount ?? rows.length) >= query.limit,
     updatedAt,
   };
 

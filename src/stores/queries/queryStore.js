@@ -69,11 +69,11 @@ export function createQueryStore({
     });
   }
 
-  function handleData(watcher, data) {
+  function handleData(watcher, data, rowCount) {
     const { query } = watcher;
     const state = store.getState();
     const liveKeys = [...watchers.keys()].filter((key) => state.listeners[key]?.status === 'live');
-    const cacheState = applySnapshot(state, { query, data, updatedAt: getCurrentTime(), liveKeys });
+    const cacheState = applySnapshot(state, { query, data, rowCount, updatedAt: getCurrentTime(), liveKeys });
     watcher.failureCount = 0;
     setListenerState(query.key, { status: 'live' }, cacheState);
     for (const fileUrl of findUnreferencedFileUrls(state.records, cacheState.records)) {
@@ -100,7 +100,7 @@ export function createQueryStore({
     stopListening(watcher);
     if (!isStarted) return;
     watcher.unsubscribe = database.watchQuery(watcher.query, {
-      onData: (data) => handleData(watcher, data),
+      onData: (data, rowCount) => handleData(watcher, data, rowCount),
       onUnreachable: () => setListenerState(watcher.query.key, { status: 'unreachable' }),
       onError: (error) => handleError(watcher, error),
     });

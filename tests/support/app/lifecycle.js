@@ -18,9 +18,9 @@ function trackQueries(database) {
     isLiveByKey.set(query.key, false);
     const unsubscribe = database.watchQuery(query, {
       ...listener,
-      onData(data) {
+      onData(...parameters) {
         isLiveByKey.set(query.key, true);
-        listener.onData(data);
+        listener.onData(...parameters);
       },
     });
     return () => {
@@ -40,11 +40,15 @@ export function createTestServices() {
 }
 
 export function launchApp(services = createTestServices()) {
-  runningApp = render(
-    <App services={{ ...services, database: trackQueries(services.database) }}>
+  // A killed app reports nothing, but here its unfinished work goes on and meets a deleted Firebase app.
+  const reportError = (error) => runningApp === app && services.crashReporter.reportError(error);
+  const crashReporter = { ...services.crashReporter, reportError };
+  const app = render(
+    <App services={{ ...services, crashReporter, database: trackQueries(services.database) }}>
       {services.paymentGateway.sheetStore && <GatewaySheets />}
     </App>,
   );
+  runningApp = app;
 }
 
 /** Kills the app. Its storage, files and sign-in stay on the phone. */
