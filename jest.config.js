@@ -35,7 +35,6 @@ export default {
     ...['ios', 'android'].map((platform) => createAppProject(platform, '<rootDir>/tests/app/**/*.test.js')),
   ],
   testTimeout: 180_000,
-  maxWorkers: '75%',
   // Firebase's SDKs keep timers and sockets open.
   forceExit: true,
 };

@@ -27,6 +27,15 @@ export const PROFILES = {
   tools: createProfile('tools', 20_000),
 };
 
+/**
+ * Each Jest worker has its own emulators, which it empties between tests: the Firestore emulator runs every
+ * listener's query again on each write, so a shared one slows down with each test. `workerId` starts at 1.
+ */
+export function getWorkerProfile(workerId) {
+  const workerIndex = Number(workerId) - 1;
+  return workerIndex === 0 ? PROFILES.test : createProfile(`test-${workerId}`, 10_000 + 10 * workerIndex);
+}
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export function getFunctionUrl({ projectId, ports }, functionName, host = LOOPBACK_HOST) {

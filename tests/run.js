@@ -1,19 +1,27 @@
+import { availableParallelism } from 'node:os';
 import { findChromium } from '../dev/browser/launch.js';
-import { PROFILES } from '../dev/profiles.js';
+import { getWorkerProfile, PROFILES } from '../dev/profiles.js';
 import { startEmulators } from '../dev/runner/emulators.js';
 import { servePreviewBuild } from '../dev/runner/preview.js';
 import { runCommand, runProcess } from '../dev/runner/processes.js';
 
 // Usage: npm test [-- <Jest arguments>]. With arguments, only Jest runs.
 
+const MAX_WORKER_COUNT = 4;
+const workerCount = Number(
+  process.env.TEST_WORKER_COUNT ?? Math.min(MAX_WORKER_COUNT, Math.ceil(availableParallelism() * 0.75)),
+);
+
 await runCommand(async (addCleanup) => {
   const jestArguments = process.argv.slice(2);
   const includesBrowser = jestArguments.length === 0;
   if (includesBrowser) findChromium();
-  await startEmulators(PROFILES.test, addCleanup);
+  const profiles = Array.from({ length: workerCount }, (value, index) => getWorkerProfile(index + 1));
+  // In turn, because the Firebase CLI downloads its Firestore emulator on first use.
+  for (const profile of profiles) await startEmulators(profile, addCleanup);
 
   // A zone west of UTC exposes code that confuses an instant with a calendar date.
-  const jestExitCode = await runProcess('npx', ['jest', ...jestArguments], {
+  const jestExitCode = await runProcess('npx', ['jest', `--maxWorkers=${workerCount}`, ...jestArguments], {
     env: { TZ: 'America/Chicago' },
   });
   if (jestExitCode !== 0 || !includesBrowser) return jestExitCode;

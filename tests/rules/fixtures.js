@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
-import { LOOPBACK_HOST, PROFILES } from '../../dev/profiles';
+import { getWorkerProfile, LOOPBACK_HOST } from '../../dev/profiles';
 
 /** One document per readable collection, all belonging to the tenant `uid`. */
 export function getOwnedDocuments(uid) {
@@ -58,7 +58,7 @@ export function setUpRulesEnvironment() {
     setLogLevel('silent');
     const firestore = {
       host: LOOPBACK_HOST,
-      port: PROFILES.test.ports.firestore,
+      port: getWorkerProfile(process.env.JEST_WORKER_ID).ports.firestore,
       rules: readFileSync('firestore.rules', 'utf8'),
     };
     environment = await initializeTestEnvironment({

@@ -4,7 +4,7 @@ import { createMemoryRecordStore } from '../../dev/fakes/server/recordStores';
 import { TEST_BANK_ACCOUNT } from '../../dev/fakes/testCards';
 import { createManagerConsole } from '../../dev/manager/console';
 import { sortByCreation } from '../../dev/manager/lookups';
-import { PROFILES } from '../../dev/profiles';
+import { getWorkerProfile, PROFILES } from '../../dev/profiles';
 import { createTriggerQueue } from './triggerQueue';
 
 const openBackends = [];
@@ -22,7 +22,7 @@ afterEach(async () => {
 export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = {}) {
   let currentTime = new Date(now);
   const profile = {
-    ...PROFILES[process.env.PORCHLIGHT_PROFILE ?? 'test'],
+    ...(PROFILES[process.env.PORCHLIGHT_PROFILE] ?? getWorkerProfile(process.env.JEST_WORKER_ID)),
     projectId: `demo-${randomUUID().slice(0, 18)}`,
   };
   const manager = createManagerConsole(profile, {

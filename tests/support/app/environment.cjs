@@ -12,8 +12,9 @@ module.exports = class AppEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     const { createManagerConsole } = require('../../../dev/manager/console.js');
-    const { PROFILES } = require('../../../dev/profiles.js');
-    this.global.managerConsole = { ...createManagerConsole(PROFILES.test), profile: PROFILES.test };
+    const { getWorkerProfile } = require('../../../dev/profiles.js');
+    const profile = getWorkerProfile(process.env.JEST_WORKER_ID);
+    this.global.managerConsole = { ...createManagerConsole(profile), profile };
   }
 
   async teardown() {
