@@ -7,6 +7,10 @@ import { getErrorMessage } from '../utils/errorMessages';
 import { isBug } from '../utils/errors';
 import { Banner, Button, EmptyView, Skeleton } from './ui';
 
+const LOAD_MESSAGES = {
+  'permission-denied': 'Your account can’t open this right now. Nothing of yours is lost.',
+};
+
 export const isLoaded = (...results) => results.every((result) => result.data !== undefined);
 
 /** Stands in for content whose queries have no data: a skeleton, or why the data is missing. */
@@ -25,13 +29,12 @@ export function QueryPlaceholder({ results, shapes }) {
   }
   const errors = results.map((result) => result.error).filter(Boolean);
   if (errors.length === 0) return <Skeleton shapes={shapes} />;
-  const bug = errors.find(isBug);
   return (
     <EmptyView
       icon="alert-circle-outline"
       tone="danger"
       title="This didn’t load"
-      message={bug ? getErrorMessage(bug) : 'Porchlight’s server didn’t answer. Nothing of yours is lost.'}
+      message={getErrorMessage(errors.find(isBug) ?? errors[0], LOAD_MESSAGES)}
     >
       <Button label="Retry" icon="refresh" variant="outline" onPress={retryPendingOperations} />
     </EmptyView>

@@ -1,3 +1,4 @@
+import { isRefusal } from '../utils/errors';
 import { QueryPlaceholder } from './QueryStates';
 import { EmptyView, Screen } from './ui';
 
@@ -5,7 +6,7 @@ import { EmptyView, Screen } from './ui';
 export function RecordPlaceholder({ result, title, recordName, tabName, shapes }) {
   return (
     <Screen title={title}>
-      {result.data === null ? (
+      {result.data === null || isRefusal(result.error) ? (
         <EmptyView
           icon="search-outline"
           tone="neutral"

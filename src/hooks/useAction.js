@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useAppStores } from '../context/AppContext';
+import { useAppStores, useScreenHomeName } from '../context/AppContext';
 import { showErrorToast } from '../services/toasts';
 import { getErrorMessage } from '../utils/errorMessages';
 import { useMountedRef } from './useMountedRef';
@@ -10,6 +10,7 @@ import { useMountedRef } from './useMountedRef';
  */
 export function useAction(performAction, { isErrorInline = false, messages } = {}) {
   const { reportError } = useAppStores();
+  const homeName = useScreenHomeName();
   const isMounted = useMountedRef();
   const isRunning = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
@@ -24,7 +25,7 @@ export function useAction(performAction, { isErrorInline = false, messages } = {
     } catch (error) {
       setState({ isPending: false, error });
       reportError(error);
-      if (!isErrorInline || !isMounted.current) showErrorToast(error, messages);
+      if (!isErrorInline || !isMounted.current) showErrorToast(error, messages, homeName);
     } finally {
       isRunning.current = false;
     }

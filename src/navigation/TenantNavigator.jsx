@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { formatHomeName } from '../../functions/domain/homeName';
-import { useAppStores, useSession, useTenantStores } from '../context/AppContext';
+import { TenancyContext, useAppStores, useSession } from '../context/AppContext';
 import { useTenancies } from '../hooks/useHomes';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { useLandlordContact } from '../hooks/useProperty';
 import { useQuery } from '../hooks/useQuery';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
 import { getDocumentQuery } from '../services/queries';
@@ -32,21 +33,25 @@ function useSwitchAnnouncement(tenancy) {
   }, [tenancy.id, unit]);
 }
 
-/** Keeps every home's name on the phone, for the switcher and the inbox. */
-function useWatchedUnits(tenancies) {
-  const { queries } = useTenantStores();
-  useEffect(() => {
-    const unitQueries = tenancies.map(({ unitId }) => getDocumentQuery('units', unitId)).filter(Boolean);
-    const stopFunctions = unitQueries.map((query) => queries.watchQuery(query));
-    return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
-  }, [queries, tenancies]);
+/** Keeps a home's name and emergency line on the phone, also while another home is selected. */
+function HomeWatcher() {
+  useLandlordContact();
+  return null;
 }
 
 function SelectedHome({ tenancies }) {
   const tenancy = useSelectedTenancy(tenancies);
   useSwitchAnnouncement(tenancy);
-  useWatchedUnits(tenancies);
-  return <HomeNavigator key={tenancy.id} tenancy={tenancy} tenancies={tenancies} />;
+  return (
+    <>
+      <HomeNavigator key={tenancy.id} tenancy={tenancy} tenancies={tenancies} />
+      {tenancies.map((watchedTenancy) => (
+        <TenancyContext key={`watcher-${watchedTenancy.id}`} value={watchedTenancy}>
+          <HomeWatcher />
+        </TenancyContext>
+      ))}
+    </>
+  );
 }
 
 export default function TenantNavigator() {

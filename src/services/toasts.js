@@ -13,5 +13,5 @@ export function showToast(text, { detail, isError = false, onOpen } = {}) {
 }
 
 /** `messages` rewords error codes for one screen. */
-export const showErrorToast = (error, messages) =>
-  showToast(getErrorMessage(error, messages), { isError: true });
+export const showErrorToast = (error, messages, detail) =>
+  showToast(getErrorMessage(error, messages), { isError: true, detail });

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import { isConnectionFailure } from '../utils/errors';
+import { getBackoffDelayMs } from './backoff';
 
 // Governments change their zones' rules with a few months of notice.
 const REFRESH_INTERVAL_MS = 30 * 24 * 60 * 60_000;
@@ -20,9 +22,10 @@ export function createTimeZoneStore({ api, storage, getCurrentTime }) {
     zones: Object.fromEntries(storage.list().filter(([, zone]) => v.is(zoneSchema, zone))),
   }));
   const requestedZones = new Set();
+  const retryTimers = new Map();
   let isStarted = false;
 
-  async function fetchOffsets(timeZone) {
+  async function fetchOffsets(timeZone, failureCount = 0) {
     const storedZone = store.getState().zones[timeZone];
     if (!isStarted || getCurrentTime() - storedZone?.fetchedAt < REFRESH_INTERVAL_MS) return;
     try {
@@ -30,12 +33,19 @@ export function createTimeZoneStore({ api, storage, getCurrentTime }) {
       if (!isStarted) return;
       store.setState(({ zones }) => ({ zones: { ...zones, [timeZone]: zone } }));
       await storage.set(timeZone, zone);
-    } catch {
+    } catch (error) {
       // The api has reported any bug, and the next reconnection or return to the app asks again.
+      if (!isConnectionFailure(error)) return;
+      clearTimeout(retryTimers.get(timeZone));
+      const delayMs = getBackoffDelayMs(failureCount + 1);
+      retryTimers.set(
+        timeZone,
+        setTimeout(() => fetchOffsets(timeZone, failureCount + 1), delayMs),
+      );
     }
   }
 
-  const refreshOffsets = () => Promise.all([...requestedZones].map(fetchOffsets));
+  const refreshOffsets = () => Promise.all([...requestedZones].map((timeZone) => fetchOffsets(timeZone)));
 
   return {
     ...store,
@@ -53,6 +63,7 @@ export function createTimeZoneStore({ api, storage, getCurrentTime }) {
 
     stop() {
       isStarted = false;
+      retryTimers.forEach((timer) => clearTimeout(timer));
     },
   };
 }

@@ -43,7 +43,10 @@ export function createClock(periods = []) {
     getDate,
     formatTime,
     formatTimeWithZone,
-    formatVisitTime: (instant) => `${formatWeekdayDate(getDate(instant))} at ${formatTime(instant)}`,
+
+    /** Without periods the zone may not be the property's, so it is named. */
+    formatVisitTime: (instant) =>
+      `${formatWeekdayDate(getDate(instant))} at ${(periods.length > 0 ? formatTime : formatTimeWithZone)(instant)}`,
   };
 }
 

@@ -13,7 +13,7 @@ import {
 import { openHome, openThread } from '../support/app/flows';
 import { restartApp } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
-import { addCacheFile, phone, setConnected } from '../support/app/phone';
+import { addCacheFile, holdRequests, phone, setConnected } from '../support/app/phone';
 import { OVERSIZED_PDF_BYTES, PDF_BYTES } from '../support/files';
 
 async function chooseFile(name, bytes) {
@@ -85,6 +85,36 @@ describe('insurance', () => {
     await fillPolicy({ daysLeft: -200 });
     await pressControl('Save policy');
     await expectText('Choose an expiry date after the start date.');
+  });
+
+  describe('a save that ends after the form was left', () => {
+    let releaseRequests;
+
+    beforeEach(async () => {
+      await openHome();
+      await fillPolicy();
+      releaseRequests = holdRequests(/saveInsurancePolicy/);
+      await pressControl('Save policy');
+      await pressControl('Back');
+    });
+
+    test('leaves New Request open', async () => {
+      await pressControl('Back');
+      await pressControl('New request');
+      releaseRequests();
+      await expectText('Policy saved');
+      expect(await findControl('Send request')).toBeOnTheScreen();
+    });
+
+    test('keeps what was typed since', async () => {
+      await pressControl('Add policy');
+      await fillFields({ 'Policy number': 'HM-2' });
+      releaseRequests();
+      await expectText('Policy saved');
+      await pressControl('Back');
+      await pressControl('Replace policy');
+      expect(await findControl('Policy number')).toHaveDisplayValue('HM-2');
+    });
   });
 
   test('a failed upload keeps the typed fields and can be repeated', async () => {

@@ -3,7 +3,7 @@ import { expectText, findControl, pressControl } from '../support/app/controls';
 import { openHome } from '../support/app/flows';
 import { createTestServices, restartApp } from '../support/app/lifecycle';
 import { manager } from '../support/app/manager';
-import { setConnected } from '../support/app/phone';
+import { phone, setConnected } from '../support/app/phone';
 
 // The phone is in Chicago, where this instant is 23:30 on January 10.
 const AFTER_MIDNIGHT = Date.parse('2031-01-11T05:30Z');
@@ -29,6 +29,15 @@ test('the property’s time is known after an offline restart', async () => {
   setConnected(false);
   await restartApp();
   await expectText(/^Offline/, /10:00 AM EST$/);
+});
+
+test('a visit names the phone’s zone until the property’s offsets arrive', async () => {
+  await manager.advanceRequest(await manager.addRequest(tenant), 'scheduled', VISIT_TIME);
+  phone.blockedRequests = /getUtcOffsets/;
+  await openHome(tenant);
+  await expectText(/9:00 AM GMT-6$/);
+  phone.blockedRequests = null;
+  await expectText(/10:00 AM EST$/);
 });
 
 test('a charge is overdue from midnight at the property', async () => {

@@ -11,7 +11,7 @@ import {
 import { fillRequest, openHome, submitSignIn } from '../support/app/flows';
 import { restartApp, waitForSync } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
-import { phone, tapNotification } from '../support/app/phone';
+import { phone, setConnected, tapNotification } from '../support/app/phone';
 
 const ALDER_NAME = 'Apt 4B, 218 Alder Street';
 const BIRCH_NAME = 'Apt 7A, 9 Birch Road';
@@ -75,6 +75,13 @@ describe('with two homes, and Alder Street joined last', () => {
   test('the selection stays when its tenancy ends', async () => {
     await manager.updateRecord(`tenancies/${alder.tenancyId}`, { status: 'ended' });
     await expectText('This tenancy has ended', 'Apt 4B');
+  });
+
+  test('the other home’s emergency line is on the phone offline', async () => {
+    setConnected(false);
+    await switchHome('Apt 7A');
+    await pressControl(/Get help now/);
+    expect(await findControl('Call the emergency line')).toBeOnTheScreen();
   });
 
   test('a form names its home', async () => {

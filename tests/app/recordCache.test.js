@@ -189,3 +189,13 @@ test('a missing index is reported once and is not blamed on the connection', asy
   await expectText(/^Something went wrong on our side/);
   expect(reportError.mock.calls).toEqual([[error]]);
 });
+
+test('offline, a filter with no documents agrees with a complete All', async () => {
+  const tenant = await manager.createTenant();
+  await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES });
+  await openHome(tenant);
+  setConnected(false);
+  await pressControl('Documents');
+  await pressControl('Receipts');
+  await expectText('No receipts yet');
+});

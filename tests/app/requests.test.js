@@ -76,6 +76,15 @@ test('a tenant whose cancel loses to the manager is told so', async () => {
   await expectText(/^Your manager has just picked this up/);
 });
 
+test('a request that the manager deletes just after it was sent is not shown as unsent', async () => {
+  const { tenancyId } = await openHome();
+  await sendRequest();
+  await findControl('Cancel request');
+  const [request] = await manager.listRecords('maintenanceRequests', { tenancyId });
+  await manager.firestore.doc(`maintenanceRequests/${request.id}`).delete();
+  await expectText('This request isn’t here');
+});
+
 test('a visit can be added to the calendar', async () => {
   const { requestId } = await openThread();
   const visitTime = Date.UTC(2031, 0, 28, 16);

@@ -29,9 +29,11 @@ function Toast({ message: toast }) {
     >
       <Icon size={22} {...getToastIcon(toast)} />
       <View style={styles.text}>
-        <Text variant="strong">{toast.message}</Text>
+        <Text variant="strong" numberOfLines={toast.isError ? undefined : 3}>
+          {toast.message}
+        </Text>
         {toast.detail ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={3}>
             {toast.detail}
           </Text>
         ) : null}

@@ -14,6 +14,7 @@ import {
 } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
 import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
@@ -76,6 +77,18 @@ function EmptyDocuments({ filter, isSearching }) {
   return <EmptyView icon="folder-open-outline" title={filter.emptyTitle} message={filter.emptyMessage} />;
 }
 
+function IncompleteResult({ result, isOffline }) {
+  if (!isOffline) return <QueryPlaceholder results={[result]} />;
+  return (
+    <EmptyView
+      icon="cloud-offline-outline"
+      tone="neutral"
+      title="No matches on this phone"
+      message="Older documents will load when you’re connected."
+    />
+  );
+}
+
 export default function DocumentsTab({ navigation }) {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
@@ -89,7 +102,10 @@ export default function DocumentsTab({ navigation }) {
     () => groupDocumentsByMonth(searchDocuments(result.data ?? [], searchText), clock),
     [result.data, searchText, clock],
   );
-  const isComplete = result.data && !result.isLoadingMore;
+  // Once every document is on the phone, a filter needs no answer of its own.
+  const allResult = usePagedQuery(getDocumentsQuery(tenancy.id));
+  const isComplete = (result.data && !result.isLoadingMore) || (allResult.data && !allResult.hasMore);
+  const isOffline = useIsOffline();
 
   return (
     <ScreenFrame
@@ -133,7 +149,7 @@ export default function DocumentsTab({ navigation }) {
               isSearching={isSearching}
             />
           ) : (
-            <QueryPlaceholder results={[result]} />
+            <IncompleteResult result={result} isOffline={isOffline && Boolean(allResult.data)} />
           )
         }
         ListFooterComponent={rows.length > 0 ? <NextPageIndicator result={result} /> : null}

@@ -46,13 +46,15 @@ export default function PolicyFormScreen() {
   const saveAction = useAction(
     async (fields) => {
       if (!attachment) return;
+      const savedDraft = drafts.getDraft(draftKey);
       setProgress(0);
       await userFiles.uploadAttachment(attachment, getInsurancePath(uid, attachment.id), setProgress);
       await api.saveInsurancePolicy({ ...fields, tenancyId, uploadId: attachment.id });
       haptics.playSuccess();
       showToast('Policy saved');
       closeScreen();
-      await drafts.discardDraft(draftKey);
+      // The tenant may have reopened the form and edited it while the save was in flight.
+      if (drafts.getDraft(draftKey) === savedDraft) await drafts.discardDraft(draftKey);
     },
     { messages: SAVE_MESSAGES },
   );

@@ -25,12 +25,12 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
   const api = useApi();
   const { openLink } = useAppStores();
   const homeName = useHomeName(record.tenancyId);
-  const isHomeListed = useTenancies().data.some(({ id }) => id === record.tenancyId);
+  const isHomeRemoved = useTenancies().data.every(({ id }) => record.tenancyId && id !== record.tenancyId);
 
   function openNotification() {
     if (!record.readAt) api.markNotificationsRead([record.id]).catch(showErrorToast);
-    if (isHomeListed || !record.tenancyId) openLink(record);
-    else showToast('That home is no longer on your account.', { isError: true });
+    if (isHomeRemoved) showToast('That home is no longer on your account.', { isError: true });
+    else openLink(record);
   }
 
   return (
@@ -38,7 +38,7 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
       <ListRow
         {...(KIND_ICONS[record.kind] ?? KIND_ICONS.contact)}
         title={record.title}
-        subtitle={[record.body, homeName].filter(Boolean).join('\n')}
+        subtitle={[record.body, isHomeRemoved ? 'Former home' : homeName].filter(Boolean).join('\n')}
         badge={record.readAt ? undefined : { label: 'New', tone: 'gold' }}
         onPress={openNotification}
       />

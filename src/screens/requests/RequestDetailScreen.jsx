@@ -29,9 +29,10 @@ function ShareRecordButton({ request }) {
 }
 
 /** Keeps the last queued version on screen between the outbox's removal of it and its first snapshot. */
-function useQueuedRequest(item) {
+function useQueuedRequest(item, hasLoaded) {
   const [lastItem, setLastItem] = useState(item);
   if (item && item !== lastItem) setLastItem(item);
+  if (!item && hasLoaded && lastItem) setLastItem(undefined);
   return lastItem && toQueuedRequest(lastItem);
 }
 
@@ -40,7 +41,7 @@ export default function RequestDetailScreen({ route }) {
   const isActive = useTenancy().status === 'active';
   const [outboxItem] = useOutboxItems(({ id }) => id === requestId);
   const result = useHomeRecord('maintenanceRequests', requestId, { isWatched: !outboxItem });
-  const queuedRequest = useQueuedRequest(outboxItem);
+  const queuedRequest = useQueuedRequest(outboxItem, Boolean(result.data));
   const request = result.data ?? queuedRequest;
   useMarkRead(({ path }) => path === `requests/${requestId}`);
 
