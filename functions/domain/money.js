@@ -1,26 +1,34 @@
 import BigNumber from 'bignumber.js';
+import currencies from 'currency-codes/data.js';
 
-const UNKNOWN_CURRENCY_OPTIONS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+const UNKNOWN_CURRENCY_DIGITS = 2;
+
+// Intl follows cash usage instead, and gives HUF, IDR and COP no minor unit.
+const DIGITS_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, digits]));
+
+export const isKnownCurrency = (currency) => DIGITS_BY_CURRENCY.has(currency);
 
 const formattersByCurrency = new Map();
 
 // Constructing Intl.NumberFormat costs far more than formatting, most of all on Hermes.
 function getCurrencyFormatter(currency) {
   if (!formattersByCurrency.has(currency)) {
-    const numberFormat = new Intl.NumberFormat(
-      'en-US',
-      currency ? { style: 'currency', currency } : UNKNOWN_CURRENCY_OPTIONS,
-    );
-    const fractionDigits = numberFormat.resolvedOptions().maximumFractionDigits;
+    const fractionDigits = DIGITS_BY_CURRENCY.get(currency) ?? UNKNOWN_CURRENCY_DIGITS;
+    const numberFormat = new Intl.NumberFormat('en-US', {
+      ...(currency && { style: 'currency', currency }),
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
     formattersByCurrency.set(currency, { numberFormat, fractionDigits });
   }
   return formattersByCurrency.get(currency);
 }
 
-/** Formats an integer count of the currency's minor unit. A null `currency` gives no symbol. */
+/** Formats an integer count of the currency's ISO 4217 minor unit. A null `currency` gives no symbol. */
 export function formatMoney(cents, currency) {
   const { numberFormat, fractionDigits } = getCurrencyFormatter(currency);
-  return numberFormat.format(cents / 10 ** fractionDigits);
+  // `|| 0` turns a negated zero into zero, and the hyphen becomes a minus sign.
+  return numberFormat.format(cents / 10 ** fractionDigits || 0).replace('-', '−');
 }
 
 // A separator before exactly three digits groups thousands; before one or two final digits it is the decimal mark.

@@ -4,14 +4,19 @@ export function getReversal(payment) {
   return payment.status === 'refunded' ? 'refunded' : 'returned';
 }
 
+/** True for an entry that mirrors the landlord's books. It has no receipt, and a correction has a negative total. */
+export const isRecordedPayment = (payment) => payment.source === 'landlord';
+
 export const getReceiptId = (paymentId) => `receipt-${paymentId}`;
 
 export function formatPaymentMethod({ kind, brand, last4 }) {
+  if (kind === 'landlord') return brand ?? 'Paid to your landlord';
   return `${brand ?? (kind === 'bank' ? 'Bank account' : 'Card')} ••${last4}`;
 }
 
-/** Summarizes the labels of charges or payment items in one line. */
+/** Summarizes the labels of charges or payment items in one line. Credit is named only if there is nothing else. */
 export function formatChargeLabels(items) {
-  const labels = items.map((item) => item.label);
+  const chargeItems = items.filter(({ amountCents }) => amountCents > 0);
+  const labels = (chargeItems.length > 0 ? chargeItems : items).map((item) => item.label);
   return labels.length <= 2 ? labels.join(' and ') : `${labels[0]} and ${labels.length - 1} more`;
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { isCalendarDate } from './calendarDate.js';
+import { isKnownCurrency } from './money.js';
 
 // Schemas that reject a malformed value.
 
 export const requiredInteger = v.pipe(v.number(), v.safeInteger());
 export const requiredDate = v.pipe(v.string(), v.check(isCalendarDate));
 export const requiredDayOfMonth = v.pipe(requiredInteger, v.minValue(1), v.maxValue(28));
-export const requiredCurrency = v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/));
+export const requiredCurrency = v.pipe(v.string(), v.toUpperCase(), v.check(isKnownCurrency));
 
 /** Checks only the shape of an IANA name, because Hermes rejects valid zones. The server also asks Intl. */
 export const requiredTimeZone = v.pipe(v.string(), v.regex(/^[A-Za-z][\w+-]*(\/[\w+-]+)*$/));

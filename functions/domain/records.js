@@ -100,14 +100,25 @@ const FALLBACK_ENTRIES = {
     createdAt: instant,
     readAt: optionalInstant,
   },
-  charges: { kind: text, label: createTextSchema('Charge'), activePaymentId: optionalText },
+  charges: {
+    kind: text,
+    label: createTextSchema('Charge'),
+    createdAt: optionalInstant,
+    paidDate: optionalDate,
+    paidMethod: optionalText,
+    activePaymentId: optionalText,
+    reservations: createListSchema(v.object({ paymentId: v.string(), amountCents: requiredInteger })),
+    creditUsedCents: integer,
+    serverAppliedCents: integer,
+    isUnreconciled: flag,
+  },
   payments: {
     tenancyId: id,
     tenantId: id,
     source: text,
-    chargeIds: createListSchema(text),
+    chargeIds: createListSchema(id),
     items: createListSchema(
-      v.object({ chargeId: text, label: createTextSchema('Charge'), amountCents: integer }),
+      v.object({ chargeId: id, label: createTextSchema('Charge'), amountCents: integer }),
     ),
     surchargeCents: integer,
     totalCents: integer,
@@ -121,6 +132,7 @@ const FALLBACK_ENTRIES = {
     createdAt: instant,
     paidAt: optionalInstant,
     paidDate: optionalDate,
+    isPaidDateEstimated: flag,
     reversedAt: optionalInstant,
     reversedDate: optionalDate,
   },
@@ -187,9 +199,17 @@ const RECORD_SCHEMAS = Object.fromEntries(
   Object.entries(FALLBACK_ENTRIES).map(([name, entries]) => [name, v.object({ id: v.string(), ...entries })]),
 );
 
+/** A part payment of no amount, or a payment toward a credit, leaves the remainder unknown. */
+function hasContradictoryPaidCents({ amountCents, paidCents, status }) {
+  return amountCents < 0 ? paidCents > 0 : status === 'partially_paid' && !paidCents;
+}
+
 function parseStrictFields(entries, data) {
   // In a record that was parsed before, only `invalidFields` tells a malformed optional field from an absent one.
-  const knownInvalidFields = v.parse(createListSchema(text), data.invalidFields);
+  const knownInvalidFields = [
+    ...v.parse(createListSchema(text), data.invalidFields),
+    ...(hasContradictoryPaidCents(data) ? ['paidCents'] : []),
+  ];
   const fields = { invalidFields: [] };
   for (const [name, schema] of Object.entries(entries)) {
     const result = v.safeParse(schema, data[name]);

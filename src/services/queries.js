@@ -89,6 +89,17 @@ export const getLatestRentQuery = (tenancyId) =>
     limit: 1,
   });
 
+/** Finds rent that was billed without a `kind`. A deposit can have the same amount, so it reads a few. */
+export const getRentSizedChargesQuery = (tenancyId, rentAmountCents) =>
+  createTenancyQuery('charges', tenancyId, {
+    filters: [['amountCents', '==', rentAmountCents]],
+    order: ['dueDate', 'desc'],
+    limit: 3,
+  });
+
+export const getUnreconciledChargesQuery = (tenancyId) =>
+  createTenancyQuery('charges', tenancyId, { filters: [['isUnreconciled', '==', true]] });
+
 export const getAutopayQuery = (tenancyId) => createTenancyQuery('autopays', tenancyId, {});
 
 export const getInsurancePolicyQuery = (tenancyId) => createTenancyQuery('insurancePolicies', tenancyId, {});

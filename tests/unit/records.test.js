@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getRemainingCents } from '../../functions/domain/charges';
+import { getNetCents } from '../../functions/domain/charges';
 import { parseRecord } from '../../functions/domain/records';
 
 const VALID_DOCUMENTS = {
@@ -59,7 +59,7 @@ test('a malformed label falls back and leaves the charge valid', () => {
 });
 
 test('an invalid charge has no remainder', () => {
-  expect(getRemainingCents(parseWith('charges', { paidCents: '500' }))).toBe(0);
+  expect(getNetCents(parseWith('charges', { paidCents: '500' }))).toBe(0);
 });
 
 test.each([...Object.keys(VALID_DOCUMENTS), 'payments', 'autopays', 'maintenanceRequests'])(

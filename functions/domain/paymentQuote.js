@@ -1,0 +1,66 @@
+import { allocateCents, sumLines } from './balance.js';
+import { calculateSurchargeCents } from './surcharge.js';
+
+/**
+ * @typedef {object} PaymentItem
+ * @property {string} chargeId
+ * @property {string} label
+ * @property {number} amountCents Negative for credit that the payment uses.
+ *
+ * @typedef {object} Allocation
+ * @property {PaymentItem[]} items Charges oldest first, then credits. They add up to `baseCents`.
+ * @property {number} owedCents The selected charges less credit. At 0 there is nothing to pay, and no item.
+ * @property {number} baseCents What the bank or card pays, before any surcharge.
+ */
+
+const toItems = (lines, amounts, getLabel) =>
+  lines
+    .map(({ charge }, index) => ({
+      chargeId: charge.id,
+      label: getLabel(charge),
+      amountCents: amounts[index],
+    }))
+    .filter(({ amountCents }) => amountCents !== 0);
+
+/** Credit is a charge with a negative amount, or what was paid beyond a charge. */
+export const getCreditLabel = (charge) =>
+  charge.amountCents < 0 ? charge.label : `Overpayment of ${charge.label}`;
+
+/**
+ * Spreads the open credit and the tenant's money over the payable charges among `chargeIds`, oldest first. Review
+ * shows the result, and the server computes it again.
+ *
+ * @param {object} input
+ * @param {import('./balance.js').Balance} input.balance
+ * @param {string[]} input.chargeIds
+ * @param {?number} [input.partCents] Pays only this much, up to what is owed.
+ * @returns {Allocation}
+ */
+export function allocatePayment({ balance, chargeIds, partCents = null }) {
+  const lines = [...balance.due, ...balance.upcoming].filter(({ charge }) => chargeIds.includes(charge.id));
+  const owedCents = sumLines(lines) - balance.creditCents;
+  if (owedCents <= 0) return { items: [], owedCents: 0, baseCents: 0 };
+  const baseCents = Math.min(partCents ?? owedCents, owedCents);
+  const items = [
+    ...toItems(lines, allocateCents(lines, baseCents + balance.creditCents), ({ label }) => label),
+    ...toItems(
+      balance.credits,
+      balance.credits.map(({ amountCents }) => -amountCents),
+      getCreditLabel,
+    ),
+  ];
+  return { items, owedCents, baseCents };
+}
+
+/** Adds the surcharge, which is on what the card pays. */
+export function quotePayment({ paymentMethod, paymentSettings, ...selection }) {
+  const allocation = allocatePayment(selection);
+  const { baseCents } = allocation;
+  const surchargeCents =
+    baseCents > 0 ? calculateSurchargeCents({ baseCents, paymentMethod, paymentSettings }) : 0;
+  return { ...allocation, surchargeCents, totalCents: baseCents + surchargeCents };
+}
+
+/** Autopay's limit includes the surcharge. A null `maxAmountCents` is no limit. */
+export const exceedsAutopayLimit = (quote, maxAmountCents) =>
+  maxAmountCents !== null && quote.totalCents > maxAmountCents;
