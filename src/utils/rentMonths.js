@@ -1,0 +1,91 @@
+import { allocateCents, getCoveredDueDate, sumLines } from '../../functions/domain/balance';
+import { getAvailableCents, getNetCents, isRentCharge } from '../../functions/domain/charges';
+import { isRecordedPayment } from '../../functions/domain/payments';
+import { getPaymentDate, isPaymentCounted, sumCountedItems } from './chargeHistory';
+
+/**
+ * @typedef {object} RentMonth
+ * @property {string} month `YYYY-MM`.
+ * @property {'late' | 'pending' | 'unknown' | 'onTime'} status `pending` is not yet due, or processing.
+ */
+
+/** A month with several rent charges takes the first of these that any of them has. */
+const STATUS_PRECEDENCE = ['late', 'pending', 'unknown', 'onTime'];
+
+const mergeStatuses = (statuses) => STATUS_PRECEDENCE.find((status) => statuses.includes(status));
+
+/** An online payment counts from the day it was started, however long it took to clear. */
+const getTenantPaidDate = (payment, clock) =>
+  isRecordedPayment(payment) ? getPaymentDate(payment, clock) : clock.getDate(payment.createdAt);
+
+function getPaymentStatus({ payment, paidDate }, dueDate, clock) {
+  if (!payment.isPaidDateEstimated) return paidDate <= dueDate ? 'onTime' : 'late';
+  // An estimate proves only that the money had arrived when the entry was written. Imported history has its due date.
+  return clock.getDate(payment.createdAt) <= dueDate ? 'onTime' : 'unknown';
+}
+
+/** A payment spends its credit on its oldest charges first. */
+function isPaidByCredit(payment, chargeId) {
+  const chargeItems = payment.items.filter(({ amountCents }) => amountCents > 0);
+  const creditShares = allocateCents(chargeItems, sumLines(chargeItems) - sumLines(payment.items));
+  return chargeItems.some(
+    (item, index) => item.chargeId === chargeId && item.amountCents === creditShares[index],
+  );
+}
+
+/** Returns the payments that made up the charge's amount. A correction cancels the latest ones before it. */
+function listCompletingItems(charge, items, clock) {
+  const keptItems = [];
+  for (const { payment, amountCents } of items.filter((item) => isPaymentCounted(item.payment))) {
+    if (amountCents > 0)
+      keptItems.push({ payment, amountCents, paidDate: getTenantPaidDate(payment, clock) });
+    if (amountCents < 0 && isRecordedPayment(payment)) {
+      const newestItems = keptItems.filter((item) => isRecordedPayment(item.payment)).reverse();
+      allocateCents(newestItems, -amountCents).forEach((cents, index) => {
+        newestItems[index].amountCents -= cents;
+      });
+    }
+  }
+  keptItems.sort((left, right) => left.paidDate.localeCompare(right.paidDate));
+  const shares = allocateCents(keptItems, charge.amountCents);
+  return keptItems.filter((item, index) => shares[index] > 0);
+}
+
+function getRentStatus(charge, { items, isCoveredByCredit, today, clock }) {
+  if (charge.dueDate > today) return 'pending';
+  if (getNetCents(charge) > 0) {
+    if (charge.dueDate === today || getAvailableCents(charge) === 0) return 'pending';
+    return isCoveredByCredit ? 'unknown' : 'late';
+  }
+  if (sumCountedItems(items) + charge.creditUsedCents < charge.amountCents) return 'unknown';
+  const statuses = listCompletingItems(charge, items, clock)
+    .filter(({ payment }) => !isPaidByCredit(payment, charge.id))
+    .map((item) => getPaymentStatus(item, charge.dueDate, clock));
+  return mergeStatuses(statuses) ?? 'unknown';
+}
+
+/** @returns {RentMonth[]} One for each month that a rent charge among the valid `charges` covers, oldest first. */
+export function listRentMonths({ tenancy, charges, itemsByChargeId, balance, today, clock }) {
+  const coveredIds = new Set(
+    balance.due.filter(({ uncoveredCents }) => uncoveredCents === 0).map(({ charge }) => charge.id),
+  );
+  const statusesByMonth = new Map();
+  for (const charge of charges.filter((candidate) => isRentCharge(candidate, tenancy))) {
+    const month = (tenancy.dueDay ? getCoveredDueDate(charge, tenancy.dueDay) : charge.dueDate).slice(0, 7);
+    const items = itemsByChargeId.get(charge.id) ?? [];
+    const status = getRentStatus(charge, {
+      items,
+      isCoveredByCredit: coveredIds.has(charge.id),
+      today,
+      clock,
+    });
+    statusesByMonth.set(month, mergeStatuses([status, statusesByMonth.get(month)]));
+  }
+  return [...statusesByMonth.keys()].sort().map((month) => ({ month, status: statusesByMonth.get(month) }));
+}
+
+export function countRentMonths(rentMonths) {
+  const countStatus = (status) => rentMonths.filter((rentMonth) => rentMonth.status === status).length;
+  const onTimeCount = countStatus('onTime');
+  return { onTimeCount, knownCount: onTimeCount + countStatus('late'), unknownCount: countStatus('unknown') };
+}
