@@ -3,8 +3,25 @@ import { useStyles } from '../context/AppearanceContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { Badge, Column, Row, Text } from './ui';
 
-/** The navy card that leads Home, Pay and Autopay. `children` hold its button. */
-export function BalanceCard({ caption, amount, badge, notes = [], children }) {
+function AmountLine({ label, amount }) {
+  const styles = useStyles(buildStyles);
+  return (
+    <Row accessible isWrapping style={styles.line}>
+      <Text variant="secondary" color="onBrandSecondary" style={styles.lineLabel}>
+        {label}
+      </Text>
+      <Text variant="secondary" color="onBrand" style={styles.lineAmount}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * The navy card that leads Home, Pay and Autopay. `parts` add up to `amount`, `footnote` is an amount that is not
+ * in it, and `children` hold the button.
+ */
+export function BalanceCard({ caption, amount, badge, parts = [], notes = [], footnote, children }) {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.card}>
@@ -18,6 +35,9 @@ export function BalanceCard({ caption, amount, badge, notes = [], children }) {
         <Text variant="display" color="onBrand">
           {amount}
         </Text>
+        {parts.map((part, index) => (
+          <AmountLine key={index} {...part} />
+        ))}
         {notes.map((note) => (
           <Text key={note} variant="secondary" color="onBrandSecondary">
             {note}
@@ -25,10 +45,22 @@ export function BalanceCard({ caption, amount, badge, notes = [], children }) {
         ))}
       </Column>
       {children}
+      {footnote && (
+        <View style={styles.footnote}>
+          <AmountLine {...footnote} />
+          <Text variant="secondary" color="onBrandSecondary">
+            {footnote.detail}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
 
 const buildStyles = (colors) => ({
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.large, backgroundColor: colors.brand },
+  line: { alignItems: 'flex-start', rowGap: 0 },
+  lineLabel: { flexGrow: 1, flexBasis: '60%' },
+  lineAmount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  footnote: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.brandControl },
 });

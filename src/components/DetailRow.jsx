@@ -2,7 +2,7 @@ import { SPACING } from '../theme/tokens';
 import { Row, Text } from './ui';
 
 /** A term and its value, for a RowGroup. */
-export function DetailRow({ term, value, isTotal = false }) {
+export function DetailRow({ term, value, valueTone, isTotal = false }) {
   return (
     <Row
       accessible
@@ -13,7 +13,12 @@ export function DetailRow({ term, value, isTotal = false }) {
       <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textSecondary'}>
         {term}
       </Text>
-      <Text variant={isTotal ? 'heading' : 'amount'} selectable style={{ flexGrow: 1, textAlign: 'right' }}>
+      <Text
+        variant={isTotal ? 'heading' : 'amount'}
+        tone={valueTone}
+        selectable
+        style={{ flexGrow: 1, textAlign: 'right' }}
+      >
         {value}
       </Text>
     </Row>

@@ -1,7 +1,8 @@
 import { useTenancy } from '../context/AppContext';
 import { estimateDebit } from '../utils/autopayPresentation';
-import { useLatestRent, useUnpaidCharges } from './useCharges';
+import { useBalance } from './useBalance';
 import { useToday } from './useClock';
+import { useInvalidData } from './useInvalidData';
 import { usePaymentMethods } from './usePaymentMethods';
 import { usePaymentSettings } from './useProperty';
 
@@ -9,21 +10,11 @@ import { usePaymentSettings } from './useProperty';
 export function useNextDebit({ runDate, methodId, maxAmountCents }) {
   const tenancy = useTenancy();
   const today = useToday();
-  const charges = useUnpaidCharges().data;
-  const latestRents = useLatestRent().data;
+  const balance = useBalance().data;
   const paymentSettings = usePaymentSettings().data;
   const paymentMethod = usePaymentMethods().data?.find((method) => method.id === methodId);
-  if (tenancy.invalidFields.length > 0) return null;
-  if (!runDate || !charges || !latestRents || !paymentSettings || !paymentMethod) return null;
-  const inputs = {
-    tenancy,
-    charges,
-    latestRent: latestRents[0],
-    runDate,
-    today,
-    paymentMethod,
-    paymentSettings,
-    maxAmountCents,
-  };
+  const { isPaymentBlocked } = useInvalidData();
+  if (isPaymentBlocked || !runDate || !balance || !paymentSettings || !paymentMethod) return null;
+  const inputs = { tenancy, balance, runDate, today, paymentMethod, paymentSettings, maxAmountCents };
   return { ...estimateDebit(inputs), paymentMethod };
 }

@@ -62,7 +62,7 @@ export function createApi({ callFunction, database }, onError) {
     /** Also turns off each autopay that uses the method. */
     removePaymentMethod: (methodId) => callServer('removePaymentMethod', { methodId }),
     /**
-     * @param {{paymentId: string, tenancyId: string, chargeIds: string[], methodId: string, expectedTotalCents: number}} input
+     * @param {{paymentId: string, tenancyId: string, chargeIds: string[], methodId: string, expectedTotalCents: number, part?: {amountCents: number, expectedOwedCents: number}}} input
      * @returns {Promise<{intentId: string}>}
      */
     createPaymentIntent: (input) => callServer('createPaymentIntent', input),

@@ -1,3 +1,4 @@
+import { getNextUnbilledDueDate } from '../../functions/domain/balance';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -6,42 +7,56 @@ import {
   formatWeekdayDate,
   getNextMonthlyDate,
 } from '../../functions/domain/calendarDate';
-import { calculateQuote, exceedsAutopayLimit, selectChargesDueBy } from '../../functions/domain/charges';
+import { exceedsAutopayLimit, quotePayment } from '../../functions/domain/paymentQuote';
 import { formatChargeLabels } from '../../functions/domain/payments';
 
 export const describeAutopayDay = (dayOfMonth) =>
   dayOfMonth === null ? 'On the due date' : `Day ${dayOfMonth} of each month`;
 
-/** Estimates the debit on `runDate`. Rent that is due by then but not billed yet counts at the tenancy's rate. */
+/** Returns a balance line, at the tenancy's rate, for each rent that is due by `runDate` and not billed yet. */
+function listExpectedRentLines({ tenancy, charges, runDate, today }) {
+  const lines = [];
+  let dueDate = getNextUnbilledDueDate({ tenancy, charges, today });
+  while (dueDate && dueDate <= runDate) {
+    const charge = { id: `expected/${dueDate}`, label: `${formatMonthDay(dueDate)} rent`, dueDate };
+    lines.push({ charge, amountCents: tenancy.rentAmountCents });
+    dueDate = getNextMonthlyDate(addCalendarDays(dueDate, 1), tenancy.dueDay);
+  }
+  return lines;
+}
+
+function summarizeDebit(items, chargeCount) {
+  if (chargeCount === 0) return 'Nothing is due by then';
+  if (items.length === 0) return 'Your credit covers it';
+  const hasCredit = items.some(({ amountCents }) => amountCents < 0);
+  return `${formatChargeLabels(items)}${hasCredit ? ', less credit' : ''}`;
+}
+
+/** Estimates the debit on `runDate`, with credit and with rent that is not billed yet. */
 export function estimateDebit({
   tenancy,
-  charges,
-  latestRent,
+  balance,
   runDate,
   today,
   paymentMethod,
   paymentSettings,
   maxAmountCents,
 }) {
-  const dueCharges = selectChargesDueBy(charges, runDate);
-  const expectedCharges = [];
-  let dueDate = getNextMonthlyDate(today, tenancy.dueDay);
-  while (dueDate <= runDate) {
-    if (dueDate > (latestRent?.dueDate ?? '') && dueDate >= (tenancy.startDate ?? '')) {
-      expectedCharges.push({
-        label: `${formatMonthDay(dueDate)} rent`,
-        amountCents: tenancy.rentAmountCents,
-        status: 'open',
-      });
-    }
-    dueDate = getNextMonthlyDate(addCalendarDays(dueDate, 1), tenancy.dueDay);
-  }
-  const allCharges = [...dueCharges, ...expectedCharges];
-  const quote = calculateQuote({ charges: allCharges, paymentMethod, paymentSettings });
+  const expectedLines = listExpectedRentLines({ tenancy, charges: balance.charges, runDate, today });
+  const upcoming = [...balance.upcoming, ...expectedLines];
+  const chargeIds = [...balance.due, ...upcoming]
+    .filter(({ charge }) => charge.dueDate <= runDate)
+    .map(({ charge }) => charge.id);
+  const quote = quotePayment({
+    balance: { ...balance, upcoming },
+    chargeIds,
+    paymentMethod,
+    paymentSettings,
+  });
   return {
     ...quote,
-    summary: allCharges.length > 0 ? formatChargeLabels(allCharges) : 'Nothing is due by then',
-    isEstimate: expectedCharges.length > 0,
+    summary: summarizeDebit(quote.items, chargeIds.length),
+    isEstimate: expectedLines.length > 0,
     isOverLimit: exceedsAutopayLimit(quote, maxAmountCents),
   };
 }

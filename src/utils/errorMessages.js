@@ -40,6 +40,8 @@ export const ERROR_MESSAGES = {
     'Your landlord needs to correct some details of your tenancy first. Nothing was charged.',
   'charge-unavailable': 'One of these charges has changed or is already being paid. Nothing was charged.',
   'amount-changed': 'The amount has changed. Nothing was charged. Check the new total.',
+  'part-payments-off': 'Your landlord doesn’t accept part payments. Pay the full amount instead.',
+  'too-many-charges': `One payment covers up to ${LIMITS.chargeCount} charges. Select fewer. Nothing was charged.`,
   'method-unavailable': 'That payment method can’t be used. Choose another one.',
   'too-many-methods': `You can save up to ${LIMITS.paymentMethodCount} payment methods. Remove one first.`,
   'schedule-changed': 'The date of your next payment has changed. Check it and try again.',

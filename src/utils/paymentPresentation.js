@@ -1,7 +1,7 @@
-import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
-import { getReversal } from '../../functions/domain/payments';
-import { describeDueDate } from './dates';
+import { formatPaymentMethod, getReversal, isRecordedPayment } from '../../functions/domain/payments';
+import { describeDueDate, formatShortDate } from './dates';
+import { preventLineBreaks } from './lineBreaks';
 
 const PROCESSING = { label: 'Processing', icon: 'time-outline', tone: 'info' };
 
@@ -14,10 +14,32 @@ const PAYMENT_STATES = {
   refunded: { label: 'Refunded', icon: 'arrow-undo-outline', tone: 'warning' },
 };
 
+const ADJUSTMENT = { label: 'Adjusted', icon: 'swap-vertical', tone: 'neutral' };
+
 const FUNDING_LABELS = { credit: 'Credit card', debit: 'Debit card', prepaid: 'Prepaid card' };
 
-export const getPaymentState = (payment) =>
-  PAYMENT_STATES[getReversal(payment) ?? payment.status] ?? PROCESSING;
+/** True for a landlord's entry that takes back an earlier one or closes a credit. */
+export const isAdjustment = (payment) => isRecordedPayment(payment) && payment.totalCents < 0;
+
+export function getPaymentState(payment) {
+  if (isAdjustment(payment)) return ADJUSTMENT;
+  return PAYMENT_STATES[getReversal(payment) ?? payment.status] ?? PROCESSING;
+}
+
+export const formatMethodName = (method) => preventLineBreaks(formatPaymentMethod(method));
+
+/** Returns the subtitle of a history row. `startDate` is the property's date of `createdAt`. */
+export function describePayment(payment, { startDate, today }) {
+  const date = preventLineBreaks(
+    formatShortDate(payment.reversedDate ?? payment.paidDate ?? startDate, today),
+  );
+  if (!isRecordedPayment(payment)) {
+    return `${getPaymentState(payment).label} ${date} · ${formatMethodName(payment.method)}`;
+  }
+  if (isAdjustment(payment)) return `${date} · adjusted by your landlord`;
+  const dateText = payment.isPaidDateEstimated ? date : `Paid ${date}`;
+  return [dateText, payment.method.brand, 'recorded by your landlord'].filter(Boolean).join(' · ');
+}
 
 export const getMethodIcon = (method) => (method.kind === 'bank' ? 'business-outline' : 'card-outline');
 
@@ -36,11 +58,12 @@ export function describeSurchargeRate({ cardSurchargePercent, cardSurchargeFixed
   return parts.filter(Boolean).join(' + ');
 }
 
-export function describeCharge(charge, currency, today) {
-  if (charge.activePaymentId) return { detail: 'Payment processing', tone: 'info' };
-  if (!charge.dueDate) return { detail: 'No due date' };
+/** Returns the subtitle of a due or upcoming charge. One that credit covers is never overdue. */
+export function describeChargeLine({ charge, isCovered, currency, today }) {
+  if (isCovered) return { subtitle: 'Covered by your credit', subtitleTone: 'success' };
   const { label, isOverdue } = describeDueDate(charge.dueDate, today);
-  const dueText = isOverdue || charge.dueDate === today ? label : `Due ${formatMonthDay(charge.dueDate)}`;
+  const dueText =
+    charge.dueDate <= today ? label : `Due ${preventLineBreaks(formatShortDate(charge.dueDate, today))}`;
   const paidText = charge.paidCents > 0 ? ` · ${formatMoney(charge.paidCents, currency)} already paid` : '';
-  return { detail: `${dueText}${paidText}`, tone: isOverdue ? 'danger' : undefined };
+  return { subtitle: `${dueText}${paidText}`, subtitleTone: isOverdue ? 'danger' : undefined };
 }

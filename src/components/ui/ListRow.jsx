@@ -7,7 +7,18 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The badge or amount drops below the text when both do not fit on one line. */
-export function RowContent({ icon, tone, leading, title, subtitle, subtitleTone, badge, amount, trailing }) {
+export function RowContent({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  subtitleTone,
+  badge,
+  amount,
+  amountTone,
+  trailing,
+}) {
   return (
     <View style={styles.content}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
@@ -21,7 +32,11 @@ export function RowContent({ icon, tone, leading, title, subtitle, subtitleTone,
           ) : null}
         </View>
         {badge && <Badge label={badge.label} tone={badge.tone} />}
-        {amount && <Text variant="amount">{amount}</Text>}
+        {amount && (
+          <Text variant="amount" tone={amountTone}>
+            {amount}
+          </Text>
+        )}
       </View>
       {trailing}
     </View>

@@ -1,22 +1,28 @@
 import { useState } from 'react';
-import { isChargePayable, sumProcessingCents, sumRemainingCents } from '../../../functions/domain/charges';
+import { calculateBalance } from '../../../functions/domain/balance';
+import { mergeCharges } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
 import { useAppStores, useDevice, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
 import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useQuery } from '../../hooks/useQuery';
-import { getUnpaidChargesQuery } from '../../services/queries';
+import { getUnpaidChargesQuery, getUnreconciledChargesQuery } from '../../services/queries';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 function MoneyWarnings({ tenancy }) {
-  const charges = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
+  const unpaid = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
+  const unreconciled = useQuery(getUnreconciledChargesQuery(tenancy.id)).data ?? [];
+  const { dueCents, upcomingCents, creditCents, processingCents } = calculateBalance(
+    mergeCharges(unpaid, unreconciled),
+    useToday(),
+  );
   const homeName = useHomeName(tenancy.id);
   const suffix = homeName ? ` at ${homeName}` : '';
-  const owedCents = sumRemainingCents(charges.filter(isChargePayable));
-  const processingCents = sumProcessingCents(charges);
+  const owedCents = dueCents + upcomingCents - creditCents;
   return (
     <>
       {owedCents > 0 && (
@@ -25,6 +31,14 @@ function MoneyWarnings({ tenancy }) {
           icon="warning-outline"
           title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid${suffix}`}
           message="Deleting your account doesn’t cancel it."
+        />
+      )}
+      {owedCents < 0 && (
+        <Banner
+          tone="info"
+          icon="pricetag-outline"
+          title={`You have ${formatMoney(-owedCents, tenancy.currency)} of credit${suffix}`}
+          message="Ask your landlord about it before you go."
         />
       )}
       {processingCents > 0 && (

@@ -4,7 +4,6 @@ import { AutopayRow } from '../../components/AutopayRow';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
-import { LandlordDataBanner } from '../../components/LandlordDataBanner';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
 import {
@@ -21,7 +20,7 @@ import {
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
-import { useLatestRent, useUnpaidCharges } from '../../hooks/useCharges';
+import { useBalance } from '../../hooks/useBalance';
 import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { useLandlordContact, usePaymentSettings, useUnit } from '../../hooks/useProperty';
@@ -88,8 +87,7 @@ export default function HomeTab({ navigation }) {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
-  const charges = useUnpaidCharges();
-  const latestRent = useLatestRent();
+  const balance = useBalance();
   const paymentSettings = usePaymentSettings();
   const requests = useOpenRequests();
   const contact = useLandlordContact();
@@ -98,7 +96,7 @@ export default function HomeTab({ navigation }) {
   const homeName = useHomeName(tenancy.id);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const closeSwitcher = () => setIsSwitcherOpen(false);
-  const results = [charges, latestRent, paymentSettings, requests, contact];
+  const results = [balance, paymentSettings, requests, contact];
 
   return (
     <Screen
@@ -114,7 +112,7 @@ export default function HomeTab({ navigation }) {
     >
       {isLoaded(...results) ? (
         <>
-          <StaleBanner result={charges} />
+          <StaleBanner result={balance} />
           {tenancy.status === 'ended' && (
             <Banner
               title="This tenancy has ended"
@@ -124,15 +122,7 @@ export default function HomeTab({ navigation }) {
             />
           )}
           <UnknownPaymentBanner />
-          {tenancy.invalidFields.length > 0 ? (
-            <LandlordDataBanner />
-          ) : (
-            <RentCard
-              charges={charges.data}
-              latestRent={latestRent.data[0]}
-              isOnlineEnabled={paymentSettings.data?.onlineEnabled}
-            />
-          )}
+          <RentCard balance={balance.data} isOnlineEnabled={paymentSettings.data?.onlineEnabled} />
           {autopay?.enabled && <AutopayRow autopay={autopay} />}
           <OpenRequests requests={requests.data} navigation={navigation} />
           <InsuranceRow />

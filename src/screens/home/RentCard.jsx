@@ -1,29 +1,30 @@
 import { memo } from 'react';
-import { formatMoney } from '../../../functions/domain/money';
+import { allocatePayment } from '../../../functions/domain/paymentQuote';
 import { BalanceCard } from '../../components/BalanceCard';
+import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { PayButton } from '../../components/PayButton';
 import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
+import { useInvalidData } from '../../hooks/useInvalidData';
 import { useStartPayment } from '../../hooks/useStartPayment';
-import { summarizeRent } from '../../utils/rentSummary';
+import { describeHomeBalance, listHomeChargeIds } from '../../utils/balancePresentation';
 
-export const RentCard = memo(function RentCard({ charges, latestRent, isOnlineEnabled }) {
-  const tenancy = useTenancy();
+export const RentCard = memo(function RentCard({ balance, isOnlineEnabled }) {
+  const { currency } = useTenancy();
   const startPayment = useStartPayment();
-  const { caption, amountCents, badge, notes, dueCharges } = summarizeRent({
-    tenancy,
-    charges,
-    latestRent,
-    today: useToday(),
-  });
+  const invalidData = useInvalidData(balance);
+  const { notes, ...card } = describeHomeBalance(balance, currency, useToday());
+  const chargeIds = listHomeChargeIds(balance);
+  const { owedCents } = allocatePayment({ balance, chargeIds });
+  const isPaidDirectly = !isOnlineEnabled && !invalidData.isPaymentBlocked;
   return (
-    <BalanceCard
-      caption={caption}
-      amount={formatMoney(amountCents, tenancy.currency)}
-      badge={badge}
-      notes={isOnlineEnabled ? notes : [...notes, 'Pay your landlord directly']}
-    >
-      {isOnlineEnabled && dueCharges.length > 0 && <PayButton charges={dueCharges} onPress={startPayment} />}
-    </BalanceCard>
+    <>
+      <BalanceCard {...card} notes={isPaidDirectly ? [...notes, 'Pay your landlord directly'] : notes}>
+        {isOnlineEnabled && !invalidData.isPaymentBlocked && owedCents > 0 && (
+          <PayButton owedCents={owedCents} onPress={() => startPayment(chargeIds)} />
+        )}
+      </BalanceCard>
+      <InvalidDataBanner {...invalidData} />
+    </>
   );
 });

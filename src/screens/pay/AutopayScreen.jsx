@@ -2,17 +2,26 @@ import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
+import { useInvalidData } from '../../hooks/useInvalidData';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
 import { useMarkRead } from '../../hooks/useUnread';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { INVALID_DATA_TITLE } from '../../utils/invalidDataMessages';
 import { AutopayForm } from './autopay/AutopayForm';
+
+function findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings }) {
+  if (tenancy.status !== 'active') return 'This tenancy has ended';
+  if (isPaymentBlocked) return INVALID_DATA_TITLE;
+  return paymentSettings?.onlineEnabled ? null : ERROR_MESSAGES['online-payments-off'];
+}
 
 export default function AutopayScreen({ navigation }) {
   const tenancy = useTenancy();
   const autopay = useAutopay();
   const methods = usePaymentMethods();
   const paymentSettings = usePaymentSettings();
+  const { isPaymentBlocked } = useInvalidData();
   useMarkRead(({ path }) => path === 'autopay');
 
   if (!isLoaded(autopay, methods, paymentSettings)) {
@@ -25,9 +34,8 @@ export default function AutopayScreen({ navigation }) {
       </Screen>
     );
   }
-  if (!autopay.data?.enabled && (tenancy.status !== 'active' || !paymentSettings.data?.onlineEnabled)) {
-    const reason =
-      tenancy.status === 'active' ? ERROR_MESSAGES['online-payments-off'] : 'This tenancy has ended';
+  const reason = findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings: paymentSettings.data });
+  if (reason && !autopay.data?.enabled) {
     return (
       <Screen title="Autopay">
         <EmptyView icon="repeat" tone="neutral" title="Autopay is off" message={`${reason}.`} />

@@ -1,104 +1,95 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import {
-  getRemainingCents,
-  isChargePayable,
-  sumProcessingCents,
-  sumRemainingCents,
-} from '../../../functions/domain/charges';
-import { formatMoney } from '../../../functions/domain/money';
-import { formatCount } from '../../../functions/domain/text';
+import { Children, useState } from 'react';
+import { allocatePayment } from '../../../functions/domain/paymentQuote';
+import { LIMITS } from '../../../functions/domain/schemas';
 import { AutopayRow } from '../../components/AutopayRow';
 import { BalanceCard } from '../../components/BalanceCard';
+import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { PayButton } from '../../components/PayButton';
-import { Banner, Icon, ListRow, RowGroup, SectionHeading } from '../../components/ui';
+import { Banner, RowGroup, SectionHeading } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
-import { useToday } from '../../hooks/useClock';
+import { useInvalidData } from '../../hooks/useInvalidData';
+import { describeBalance, listDueChargeIds } from '../../utils/balancePresentation';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
-import { describeCharge } from '../../utils/paymentPresentation';
+import { ChargeRow, CreditRow, ProcessingRow } from './ChargeRows';
 
-function ChargeRow({ charge, isSelectable, isSelected, onToggle }) {
-  const { currency } = useTenancy();
-  const { detail, tone } = describeCharge(charge, currency, useToday());
-  const content = {
-    title: charge.label,
-    subtitle: detail,
-    subtitleTone: tone,
-    amount: formatMoney(getRemainingCents(charge), currency),
-  };
-  if (charge.activePaymentId) {
-    return <ListRow {...content} leading={<Icon name="time-outline" size={24} tone="info" />} />;
-  }
-  if (!isSelectable) return <ListRow {...content} />;
-  const checkbox = (
-    <Icon
-      name={isSelected ? 'checkbox' : 'square-outline'}
-      size={24}
-      color={isSelected ? 'primary' : 'inputBorder'}
-    />
-  );
+function LineGroup({ title, children }) {
+  if (Children.toArray(children).length === 0) return null;
   return (
-    <ListRow {...content} role="checkbox" isChecked={isSelected} leading={checkbox} onPress={onToggle} />
+    <>
+      <SectionHeading title={title} />
+      <RowGroup>{children}</RowGroup>
+    </>
   );
 }
 
-/** The balance card and the charges behind it. Every payable charge starts selected. */
-export function BalanceSection({ charges, isOnlineEnabled }) {
+/** The balance card and the lines behind it. Due charges start selected. */
+export function BalanceSection({ balance, isOnlineEnabled }) {
   const navigation = useNavigation();
   const tenancy = useTenancy();
   const autopay = useAutopay().data;
-  const [deselectedIds, setDeselectedIds] = useState([]);
-  const owedCharges = charges.filter((charge) => getRemainingCents(charge) > 0);
-  const payableCharges = owedCharges.filter(isChargePayable);
-  const selectedCharges = payableCharges.filter(({ id }) => !deselectedIds.includes(id));
-  const processingCents = sumProcessingCents(charges);
-  const toggleCharge = (id) =>
-    setDeselectedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  const invalidData = useInvalidData(balance);
+  const [choicesById, setChoicesById] = useState(new Map());
+
+  const canPay = isOnlineEnabled && !invalidData.isPaymentBlocked;
+  const lines = [...balance.due, ...balance.upcoming];
+  const dueIds = listDueChargeIds(balance);
+  const chargeIds = lines
+    .map(({ charge }) => charge.id)
+    .filter((id) => choicesById.get(id) ?? dueIds.includes(id))
+    .slice(0, LIMITS.chargeCount);
+  const { owedCents } = allocatePayment({ balance, chargeIds });
+  const isPaying = canPay && owedCents > 0;
+  const isAtLimit = chargeIds.length === LIMITS.chargeCount;
+
+  function renderCharge(line) {
+    const { id } = line.charge;
+    const isSelected = chargeIds.includes(id);
+    return (
+      <ChargeRow
+        key={id}
+        line={line}
+        // A payment takes all open credit, so it leaves none for a charge that is not selected.
+        isCovered={line.uncoveredCents === 0 && (isSelected || !isPaying)}
+        isSelected={isSelected}
+        isDisabled={isAtLimit && !isSelected}
+        onToggle={canPay ? () => setChoicesById(new Map(choicesById).set(id, !isSelected)) : undefined}
+      />
+    );
+  }
 
   return (
     <>
-      <BalanceCard
-        caption="Balance due"
-        amount={formatMoney(sumRemainingCents(payableCharges), tenancy.currency)}
-        badge={{
-          label: payableCharges.length > 0 ? formatCount(payableCharges.length, 'charge') : 'Nothing due',
-        }}
-        notes={processingCents > 0 ? [`${formatMoney(processingCents, tenancy.currency)} is processing`] : []}
-      >
-        {isOnlineEnabled && payableCharges.length > 0 && (
+      <BalanceCard {...describeBalance(balance, tenancy.currency)}>
+        {canPay && lines.some(({ uncoveredCents }) => uncoveredCents > 0) && (
           <PayButton
-            charges={selectedCharges}
-            onPress={(chargeIds) => navigation.navigate('PaymentMethods', { chargeIds })}
+            owedCents={owedCents}
+            onPress={() => navigation.navigate('PaymentMethods', { chargeIds })}
           />
         )}
       </BalanceCard>
-      {!isOnlineEnabled && (
+      <InvalidDataBanner {...invalidData} />
+      {!isOnlineEnabled && !invalidData.isPaymentBlocked && (
         <Banner
           tone="info"
           title={ERROR_MESSAGES['online-payments-off']}
           message="Ask them how they’d like to be paid."
         />
       )}
-      {tenancy.status === 'active' && (isOnlineEnabled || autopay?.enabled) && (
-        <AutopayRow autopay={autopay} />
-      )}
-      {owedCharges.length > 0 && (
-        <>
-          <SectionHeading title="Charges" />
-          <RowGroup>
-            {owedCharges.map((charge) => (
-              <ChargeRow
-                key={charge.id}
-                charge={charge}
-                isSelectable={isOnlineEnabled}
-                isSelected={selectedCharges.includes(charge)}
-                onToggle={() => toggleCharge(charge.id)}
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      {tenancy.status === 'active' && (canPay || autopay?.enabled) && <AutopayRow autopay={autopay} />}
+      <LineGroup title={balance.due.length > 0 ? 'Due' : 'Credit'}>
+        {balance.due.map(renderCharge)}
+        {balance.credits.map((line) => (
+          <CreditRow key={line.charge.id} line={line} isApplied={isPaying} />
+        ))}
+      </LineGroup>
+      <LineGroup title="Upcoming">{balance.upcoming.map(renderCharge)}</LineGroup>
+      <LineGroup title="Processing">
+        {balance.processing.map((line) => (
+          <ProcessingRow key={line.charge.id} line={line} />
+        ))}
+      </LineGroup>
     </>
   );
 }

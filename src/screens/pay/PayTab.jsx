@@ -1,35 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
-import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
+import { formatChargeLabels } from '../../../functions/domain/payments';
 import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
+import {
+  EmptyView,
+  GroupedRow,
+  HeaderButton,
+  ListRow,
+  RowGroup,
+  ScreenFrame,
+  ScreenList,
+} from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useUnpaidCharges } from '../../hooks/useCharges';
+import { useBalance } from '../../hooks/useBalance';
 import { useHomeClock, useToday } from '../../hooks/useClock';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getPaymentsQuery } from '../../services/queries';
-import { formatShortDate } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
-import { getPaymentState } from '../../utils/paymentPresentation';
+import { describePayment, getPaymentState } from '../../utils/paymentPresentation';
 import { BalanceSection } from './BalanceSection';
 
 const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
-  const { label, icon, tone } = getPaymentState(payment);
+  const { icon, tone } = getPaymentState(payment);
   const startDate = useHomeClock().getDate(payment.createdAt);
-  const date = formatShortDate(payment.reversedDate ?? payment.paidDate ?? startDate, useToday());
+  const today = useToday();
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow
         icon={icon}
         tone={tone}
         title={formatChargeLabels(payment.items)}
-        subtitle={`${label} ${date} · ${formatPaymentMethod(payment.method)}`}
+        subtitle={describePayment(payment, { startDate, today })}
         amount={formatMoney(payment.totalCents, payment.currency)}
         onPress={() => navigation.navigate('PaymentDetail', { paymentId: payment.id })}
       />
@@ -43,10 +50,10 @@ export default function PayTab({ navigation }) {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const unit = useUnit().data;
-  const charges = useUnpaidCharges();
+  const balance = useBalance();
   const paymentSettings = usePaymentSettings();
   const payments = usePagedQuery(getPaymentsQuery(tenancy.id));
-  const results = [charges, paymentSettings, payments];
+  const results = [balance, paymentSettings, payments];
   const isReady = isLoaded(...results);
   const isOnlineEnabled = Boolean(paymentSettings.data?.onlineEnabled);
   const hasMethods = usePaymentMethods().data?.length > 0;
@@ -54,19 +61,27 @@ export default function PayTab({ navigation }) {
 
   const header = isReady ? (
     <>
-      <StaleBanner result={charges} />
+      <StaleBanner result={balance} />
       <UnknownPaymentBanner />
-      <BalanceSection charges={charges.data} isOnlineEnabled={isOnlineEnabled} />
+      {/* The key resets the selection after each payment. */}
+      <BalanceSection key={payments.data[0]?.id} balance={balance.data} isOnlineEnabled={isOnlineEnabled} />
+      <RowGroup>
+        <ListRow
+          icon="document-text-outline"
+          title="Rent statement"
+          subtitle="Every charge and payment"
+          onPress={() => navigation.navigate('RentStatement')}
+        />
+      </RowGroup>
     </>
   ) : (
     <QueryPlaceholder results={results} shapes={['balance', 'row', 'heading', 'row', 'row']} />
   );
-  const isHistoryExpected = isReady && isOnlineEnabled;
 
   return (
     <ScreenFrame
       title="Pay"
-      subtitle={`Rent and charges for ${unit?.label ?? 'your home'}`}
+      subtitle={unit?.label ?? 'Your home'}
       action={
         (isOnlineEnabled || hasMethods) && (
           <HeaderButton
@@ -84,11 +99,11 @@ export default function PayTab({ navigation }) {
         onEndReached={payments.loadMore}
         header={header}
         ListEmptyComponent={
-          isHistoryExpected ? (
+          isReady ? (
             <EmptyView
               icon="receipt-outline"
               title="No payments yet"
-              message="Each payment will appear here with its receipt."
+              message="Payments you make here, and those your landlord records, will be listed."
             />
           ) : null
         }

@@ -15,15 +15,21 @@ export function AmountHeading({ caption, amount, children }) {
   );
 }
 
-export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCents, currency }) {
+/** A payment that the landlord recorded has no surcharge, and its negative items are not credit that it used. */
+export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCents, currency, isRecorded }) {
   const surchargeTerm =
     surchargeCents > 0 ? `Card surcharge${surchargeRate ? ` (${surchargeRate})` : ''}` : 'Surcharge';
   return (
     <RowGroup>
       {items.map(({ chargeId, label, amountCents }) => (
-        <DetailRow key={chargeId} term={label} value={formatMoney(amountCents, currency)} />
+        <DetailRow
+          key={chargeId}
+          term={label}
+          value={formatMoney(amountCents, currency)}
+          valueTone={amountCents < 0 && !isRecorded ? 'success' : undefined}
+        />
       ))}
-      <DetailRow term={surchargeTerm} value={formatMoney(surchargeCents, currency)} />
+      {!isRecorded && <DetailRow term={surchargeTerm} value={formatMoney(surchargeCents, currency)} />}
       <DetailRow term="Total" value={formatMoney(totalCents, currency)} isTotal />
     </RowGroup>
   );

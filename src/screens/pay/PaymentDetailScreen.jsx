@@ -1,16 +1,24 @@
-import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { formatMoney } from '../../../functions/domain/money';
-import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
-import { DetailRow } from '../../components/DetailRow';
+import { formatChargeLabels, isRecordedPayment } from '../../../functions/domain/payments';
 import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { Badge, Banner, RowGroup, Screen } from '../../components/ui';
-import { useHomeClock } from '../../hooks/useClock';
+import { Badge, Banner, Screen } from '../../components/ui';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
-import { getPaymentState } from '../../utils/paymentPresentation';
+import { getPaymentState, isAdjustment } from '../../utils/paymentPresentation';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
+import { PaymentFacts } from './PaymentFacts';
 import { ReceiptButton } from './ReceiptButton';
+
+function describeRecordedPayment(payment) {
+  if (isAdjustment(payment)) {
+    return 'Your landlord corrected an earlier payment or closed a credit. No money was taken through Porchlight.';
+  }
+  const dateNote = payment.isPaidDateEstimated
+    ? ' They didn’t give the day you paid, so the date is when it was recorded or due.'
+    : '';
+  return `Your landlord recorded this payment.${dateNote}`;
+}
 
 function describeStatus({ status, failureReason }) {
   if (status === 'succeeded') return null;
@@ -22,7 +30,6 @@ function describeStatus({ status, failureReason }) {
 export default function PaymentDetailScreen({ route }) {
   const { paymentId } = route.params;
   const result = useHomeRecord('payments', paymentId);
-  const clock = useHomeClock();
   const payment = result.data;
   useMarkRead(({ path }) => path === `payments/${paymentId}`);
 
@@ -38,9 +45,13 @@ export default function PaymentDetailScreen({ route }) {
     );
   }
   const state = getPaymentState(payment);
-  const statusMessage = describeStatus(payment);
+  const isRecorded = isRecordedPayment(payment);
+  const statusMessage = isRecorded ? describeRecordedPayment(payment) : describeStatus(payment);
   return (
-    <Screen title="Payment details" footer={payment.paidAt && <ReceiptButton payment={payment} />}>
+    <Screen
+      title="Payment details"
+      footer={!isRecorded && payment.paidAt && <ReceiptButton payment={payment} />}
+    >
       <StaleBanner result={result} />
       <AmountHeading
         caption={formatChargeLabels(payment.items)}
@@ -48,19 +59,9 @@ export default function PaymentDetailScreen({ route }) {
       >
         <Badge label={state.label} tone={state.tone} />
       </AmountHeading>
-      {statusMessage && <Banner tone={state.tone} message={statusMessage} />}
-      <PaymentBreakdown {...payment} />
-      <RowGroup>
-        <DetailRow term="Method" value={formatPaymentMethod(payment.method)} />
-        <DetailRow
-          term={payment.source === 'autopay' ? 'Started by autopay' : 'Started'}
-          value={formatFullDate(clock.getDate(payment.createdAt))}
-        />
-        {payment.paidDate && <DetailRow term="Cleared" value={formatFullDate(payment.paidDate)} />}
-        {payment.reversedDate && (
-          <DetailRow term={state.label} value={formatFullDate(payment.reversedDate)} />
-        )}
-      </RowGroup>
+      {statusMessage && <Banner tone={isRecorded ? 'neutral' : state.tone} message={statusMessage} />}
+      <PaymentBreakdown {...payment} isRecorded={isRecorded} />
+      <PaymentFacts payment={payment} />
     </Screen>
   );
 }

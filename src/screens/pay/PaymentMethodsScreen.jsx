@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { calculateQuote } from '../../../functions/domain/charges';
-import { formatMoney } from '../../../functions/domain/money';
-import { formatPaymentMethod } from '../../../functions/domain/payments';
+import { formatMoney, parseMoney } from '../../../functions/domain/money';
+import { quotePayment } from '../../../functions/domain/paymentQuote';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import {
   EmptyView,
@@ -16,7 +15,7 @@ import {
 } from '../../components/ui';
 import { useApi, useServices, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useUnpaidCharges } from '../../hooks/useCharges';
+import { useBalance } from '../../hooks/useBalance';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
@@ -26,6 +25,7 @@ import { SPACING } from '../../theme/tokens';
 import {
   describeSurcharge,
   describeSurchargeRate,
+  formatMethodName,
   getMethodIcon,
   getMethodTypeLabel,
 } from '../../utils/paymentPresentation';
@@ -38,7 +38,7 @@ const ADD_MESSAGES = {
 /** With a `quote` the row chooses the method for a payment; without one it opens the method's options. */
 function MethodRow({ method, quote, onChoose, onOpenOptions }) {
   const { currency } = useTenancy();
-  const title = formatPaymentMethod(method);
+  const title = formatMethodName(method);
   const content = {
     icon: getMethodIcon(method),
     title,
@@ -62,18 +62,19 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
 }
 
 export default function PaymentMethodsScreen({ route }) {
-  const chargeIds = route.params?.chargeIds;
+  const { chargeIds, partText } = route.params ?? {};
   const { paymentGateway } = useServices();
   const api = useApi();
   const { currency } = useTenancy();
   const { openScreen } = useScreenNavigation();
   const isOffline = useIsOffline();
   const methods = usePaymentMethods();
-  const charges = useUnpaidCharges();
+  const balance = useBalance();
   const settings = usePaymentSettings();
   const [options, setOptions] = useState({ isOpen: false });
 
-  const openReview = (methodId) => openScreen('ReviewPayment', { chargeIds, methodId }, { pop: true });
+  const openReview = (methodId) =>
+    openScreen('ReviewPayment', { chargeIds, methodId, partText }, { pop: true });
 
   // Review reads the method from its listener, which can deliver it after the callable has answered.
   const [addedMethodId, setAddedMethodId] = useState(null);
@@ -94,20 +95,20 @@ export default function PaymentMethodsScreen({ route }) {
     { isErrorInline: true, messages: ADD_MESSAGES },
   );
 
-  if (!isLoaded(methods, charges, settings)) {
+  if (!isLoaded(methods, balance, settings)) {
     return (
       <Screen title="Payment method">
-        <QueryPlaceholder results={[methods, charges, settings]} />
+        <QueryPlaceholder results={[methods, balance, settings]} />
       </Screen>
     );
   }
 
   const paymentSettings = settings.data;
-  const selectedCharges = charges.data.filter(({ id }) => chargeIds?.includes(id));
+  const partCents = parseMoney(partText ?? '', currency) || null;
   const getQuote = (paymentMethod) =>
     chargeIds &&
     paymentSettings &&
-    calculateQuote({ charges: selectedCharges, paymentMethod, paymentSettings });
+    quotePayment({ balance: balance.data, chargeIds, partCents, paymentMethod, paymentSettings });
   const surchargeRate = paymentSettings && describeSurchargeRate(paymentSettings, currency);
   const sortedMethods = [...methods.data].sort((left, right) => left.createdAt - right.createdAt);
 

@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatMoney } from '../../../functions/domain/money';
-import { formatChargeLabels, formatPaymentMethod } from '../../../functions/domain/payments';
-import { DetailRow } from '../../components/DetailRow';
-import { Button, Column, FadeIn, Icon, RowGroup, Screen, Text } from '../../components/ui';
+import { Button, Column, FadeIn, Icon, Screen, Text } from '../../components/ui';
 import { useServices, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
@@ -12,6 +9,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
 import { RADII, SPACING } from '../../theme/tokens';
+import { PaymentBreakdown } from './PaymentBreakdown';
+import { PaymentFacts } from './PaymentFacts';
 import { ReceiptButton } from './ReceiptButton';
 
 const RESULTS = {
@@ -26,7 +25,7 @@ const RESULTS = {
     tone: 'info',
     title: 'Payment on its way',
     message:
-      'Bank payments take a few days to clear. We’ll tell you when it does, and these charges can’t be paid twice in the meantime.',
+      'Bank payments take a few days to clear. We’ll tell you when it does, and this amount can’t be paid twice in the meantime.',
   },
   failed: {
     icon: 'close',
@@ -67,7 +66,7 @@ function ResultMark({ icon, tone }) {
 }
 
 export default function PaymentResultScreen({ navigation, route }) {
-  const { paymentId } = route.params;
+  const { paymentId, partText } = route.params;
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
   const payment = useHomeRecord('payments', paymentId).data;
@@ -87,7 +86,7 @@ export default function PaymentResultScreen({ navigation, route }) {
       {status === 'failed' && payment && (
         <Button
           label="Try another method"
-          onPress={() => navigation.replace('PaymentMethods', { chargeIds: payment.chargeIds })}
+          onPress={() => navigation.replace('PaymentMethods', { chargeIds: payment.chargeIds, partText })}
         />
       )}
       {status === 'unknown' && (
@@ -108,11 +107,10 @@ export default function PaymentResultScreen({ navigation, route }) {
         </Text>
       </Column>
       {payment && (
-        <RowGroup>
-          <DetailRow term="For" value={formatChargeLabels(payment.items)} />
-          <DetailRow term="Method" value={formatPaymentMethod(payment.method)} />
-          <DetailRow term="Total" value={formatMoney(payment.totalCents, payment.currency)} isTotal />
-        </RowGroup>
+        <>
+          <PaymentBreakdown {...payment} />
+          <PaymentFacts payment={payment} />
+        </>
       )}
     </Screen>
   );

@@ -1,31 +1,64 @@
 import { useState } from 'react';
+import { sumLines } from '../../../functions/domain/balance';
 import { formatMoney } from '../../../functions/domain/money';
-import { formatPaymentMethod } from '../../../functions/domain/payments';
+import { DetailRow } from '../../components/DetailRow';
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeading } from '../../components/ui';
 import { useParties } from '../../hooks/useParties';
-import { getMethodIcon, getMethodTypeLabel } from '../../utils/paymentPresentation';
+import { formatMethodName, getMethodIcon, getMethodTypeLabel } from '../../utils/paymentPresentation';
+import { PartAmountField } from './PartAmountField';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 
-export function ReviewDetails({ review, errorMessage, onChangeMethod, onSelectMethod }) {
-  const { totalCents, surchargeCents, currency, paymentMethod, bankAccount } = review;
-  const { landlordName } = useParties();
-  const [firstTotalCents] = useState(totalCents);
-  const changeMessage =
-    totalCents !== firstTotalCents &&
-    `The total changed from ${formatMoney(firstTotalCents, currency)}. Check it before you confirm.`;
+/** Reports a difference from the amounts of its first render, so its key must change with each edit by the tenant. */
+function ChangeBanner({ review: { quote, owedCents, partText, currency }, errorMessage }) {
+  const [initial] = useState({ totalCents: quote?.totalCents, owedCents });
+  const describeChange = (subject, cents) =>
+    `${subject} changed from ${formatMoney(cents, currency)}. Check it before you confirm.`;
+  const owedMessage =
+    partText !== null && owedCents !== initial.owedCents && describeChange('What you owe', initial.owedCents);
+  const totalMessage =
+    quote &&
+    initial.totalCents &&
+    quote.totalCents !== initial.totalCents &&
+    describeChange('The total', initial.totalCents);
+  return <ErrorBanner message={errorMessage || owedMessage || totalMessage} />;
+}
+
+function Remainders({ remainders, currency }) {
+  if (remainders.length === 0) return null;
   return (
     <>
-      <ErrorBanner message={errorMessage || changeMessage} />
+      <SectionHeading title="Left after this payment" />
+      <RowGroup>
+        {remainders.map(({ chargeId, label, amountCents }) => (
+          <DetailRow key={chargeId} term={label} value={formatMoney(amountCents, currency)} />
+        ))}
+        {remainders.length > 1 && (
+          <DetailRow term="Left to pay" value={formatMoney(sumLines(remainders), currency)} isTotal />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export function ReviewDetails({ review, errorMessage, onChangePartText, onChangeMethod, onSelectMethod }) {
+  const { quote, owedCents, partText, currency, paymentMethod, bankAccount } = review;
+  const { landlordName } = useParties();
+  const payee = landlordName || 'your landlord';
+  return (
+    <>
+      <ChangeBanner key={`${paymentMethod.id}/${partText}`} review={review} errorMessage={errorMessage} />
       <AmountHeading
-        caption={`Total to ${landlordName || 'your landlord'}`}
-        amount={formatMoney(totalCents, currency)}
+        caption={quote ? `Total to ${payee}` : `Owed to ${payee}`}
+        amount={formatMoney(quote?.totalCents ?? owedCents, currency)}
       />
-      <PaymentBreakdown {...review} />
+      <PartAmountField review={review} onChange={onChangePartText} />
+      {quote && <PaymentBreakdown {...quote} surchargeRate={review.surchargeRate} currency={currency} />}
+      <Remainders remainders={review.remainders} currency={currency} />
       <SectionHeading title="Paying with" />
       <RowGroup>
         <ListRow
           icon={getMethodIcon(paymentMethod)}
-          title={formatPaymentMethod(paymentMethod)}
+          title={formatMethodName(paymentMethod)}
           subtitle={getMethodTypeLabel(paymentMethod)}
           trailing={
             <Button
@@ -37,12 +70,12 @@ export function ReviewDetails({ review, errorMessage, onChangeMethod, onSelectMe
           }
         />
       </RowGroup>
-      {surchargeCents > 0 && (
+      {quote?.surchargeCents > 0 && (
         <Banner
           tone="success"
           icon="business-outline"
-          title={`Save ${formatMoney(surchargeCents, currency)} by paying from your bank`}
-          actionLabel={bankAccount ? `Use ${formatPaymentMethod(bankAccount)}` : 'Add a bank account'}
+          title={`Save ${formatMoney(quote.surchargeCents, currency)} by paying from your bank`}
+          actionLabel={bankAccount ? `Use ${formatMethodName(bankAccount)}` : 'Add a bank account'}
           onPress={bankAccount ? () => onSelectMethod(bankAccount.id) : onChangeMethod}
         />
       )}

@@ -5,11 +5,12 @@ import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useUnpaidCharges } from '../../hooks/useCharges';
+import { useBalance } from '../../hooks/useBalance';
+import { useInvalidData } from '../../hooks/useInvalidData';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
-import { buildReview } from '../../utils/paymentReview';
+import { buildReview, toPaymentInput } from '../../utils/paymentReview';
 import { ReviewDetails } from './ReviewDetails';
 
 const TITLE = 'Review payment';
@@ -24,9 +25,11 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   const { checkout } = useTenantStores();
   const { id: tenancyId, currency } = useTenancy();
   const isOffline = useIsOffline();
-  const charges = useUnpaidCharges();
+  const balance = useBalance();
+  const { isPaymentBlocked } = useInvalidData();
   const methods = usePaymentMethods();
   const settings = usePaymentSettings();
+  const [partText, setPartText] = useState(route.params.partText ?? null);
   // Confirming reserves the charges, so the screen holds what was confirmed instead of following them.
   const [confirmedReview, setConfirmedReview] = useState(null);
   const [paymentId, setPaymentId] = useState(null);
@@ -36,13 +39,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
       setConfirmedReview(review);
       haptics.playTap();
       try {
-        const input = {
-          tenancyId,
-          methodId,
-          chargeIds: review.items.map((item) => item.chargeId),
-          expectedTotalCents: review.totalCents,
-        };
-        setPaymentId(await checkout.submitPayment(input));
+        setPaymentId(await checkout.submitPayment({ tenancyId, ...toPaymentInput(review) }));
       } catch (error) {
         setConfirmedReview(null);
         throw error;
@@ -56,25 +53,28 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   useEffect(() => {
     if (!paymentId) return;
     const [tabsRoute] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [tabsRoute, { name: 'PaymentResult', params: { paymentId } }] });
-  }, [navigation, paymentId]);
+    navigation.reset({
+      index: 1,
+      routes: [tabsRoute, { name: 'PaymentResult', params: { paymentId, partText } }],
+    });
+  }, [navigation, paymentId, partText]);
 
-  if (!isLoaded(charges, methods, settings)) {
+  if (!isLoaded(balance, methods, settings)) {
     return (
       <Screen title={TITLE}>
-        <QueryPlaceholder results={[charges, methods, settings]} shapes={['balance', 'heading', 'row']} />
+        <QueryPlaceholder results={[balance, methods, settings]} shapes={['balance', 'heading', 'row']} />
       </Screen>
     );
   }
   const review =
     confirmedReview ??
     buildReview({
-      charges: charges.data,
+      balance: balance.data,
       methods: methods.data,
       paymentSettings: settings.data,
-      chargeIds,
-      methodId,
+      isPaymentBlocked,
       currency,
+      selection: { chargeIds, methodId, partText },
     });
   if (review.unavailableReason) {
     return (
@@ -99,11 +99,11 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   const footer = (
     <>
       <Button
-        label={`Confirm ${formatMoney(review.totalCents, currency)}`}
+        label={review.quote ? `Confirm ${formatMoney(review.quote.totalCents, currency)}` : 'Enter an amount'}
         icon="lock-closed"
         variant="accent"
         isBusy={confirmedReview !== null}
-        isDisabled={isOffline}
+        isDisabled={isOffline || !review.quote}
         onPress={() => payAction.run(review)}
       />
       <Text variant="secondary" isCentered>
@@ -114,11 +114,11 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   return (
     <Screen title={TITLE} footer={footer}>
       <ReviewDetails
-        key={review.paymentMethod.id}
         review={review}
         errorMessage={payAction.errorMessage}
+        onChangePartText={(text) => !confirmedReview && setPartText(text)}
         onChangeMethod={() =>
-          !confirmedReview && navigation.navigate('PaymentMethods', { chargeIds }, { pop: true })
+          !confirmedReview && navigation.navigate('PaymentMethods', { chargeIds, partText }, { pop: true })
         }
         onSelectMethod={(nextMethodId) =>
           !confirmedReview && navigation.setParams({ methodId: nextMethodId })

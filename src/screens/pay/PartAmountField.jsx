@@ -1,0 +1,30 @@
+import { formatMoney } from '../../../functions/domain/money';
+import { Button, Column, TextField } from '../../components/ui';
+
+/** Switches between the full amount and a typed part. `onChange` receives the text, or null for the full amount. */
+export function PartAmountField({ review, onChange }) {
+  const { partPaymentsEnabled, partText, partError, owedCents, currency } = review;
+  if (partText === null) {
+    if (!partPaymentsEnabled) return null;
+    return (
+      <Button label="Pay part of this" icon="create-outline" variant="outline" onPress={() => onChange('')} />
+    );
+  }
+  const owedAmount = formatMoney(owedCents, currency);
+  return (
+    <Column gap="xs">
+      <TextField
+        label="Amount to pay"
+        hint={`Up to ${owedAmount}. It goes to the oldest charge first.`}
+        error={partError}
+        value={partText}
+        onChangeText={onChange}
+        autoFocus={partText === ''}
+        maxLength={15}
+        inputMode="decimal"
+        returnKeyType="done"
+      />
+      <Button label={`Pay the full ${owedAmount}`} variant="plain" onPress={() => onChange(null)} />
+    </Column>
+  );
+}

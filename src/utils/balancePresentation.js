@@ -1,0 +1,116 @@
+import { sumLines } from '../../functions/domain/balance';
+import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../functions/domain/calendarDate';
+import { formatMoney } from '../../functions/domain/money';
+import { LIMITS } from '../../functions/domain/schemas';
+import { formatCount } from '../../functions/domain/text';
+import { describeDueDate, formatShortDate } from './dates';
+import { preventLineBreaks } from './lineBreaks';
+
+const MAX_PART_COUNT = 4;
+
+export const CHARGE_LIMIT_MESSAGE = `One payment covers up to ${LIMITS.chargeCount} charges, so the oldest ${LIMITS.chargeCount} are selected.`;
+
+/** Returns the charges that Home and Pay preselect: the oldest due ones that fit in one payment. */
+export const listDueChargeIds = (balance) =>
+  balance.due.slice(0, LIMITS.chargeCount).map(({ charge }) => charge.id);
+
+/** With nothing due, Home pays the billed next rent. Due charges stay selected, so that they keep their credit. */
+export function listHomeChargeIds(balance) {
+  const dueIds = listDueChargeIds(balance);
+  const rentId = balance.balanceDueCents === 0 && balance.nextRent?.charge?.id;
+  return rentId ? [...new Set([...dueIds, rentId])].slice(0, LIMITS.chargeCount) : dueIds;
+}
+
+function listNotes(balance, currency) {
+  const { processingCents, invalidCharges, due } = balance;
+  const spareCreditCents = balance.creditCents - balance.dueCents;
+  return [
+    processingCents > 0 && `${formatMoney(processingCents, currency)} is processing`,
+    spareCreditCents > 0 && `${formatMoney(spareCreditCents, currency)} of credit goes to your next charges`,
+    invalidCharges.length > 0 &&
+      `Not counting ${formatCount(invalidCharges.length, 'charge')} that your landlord must fix`,
+    due.length > LIMITS.chargeCount && CHARGE_LIMIT_MESSAGE,
+  ].filter(Boolean);
+}
+
+const isNothingDue = (balance) => balance.balanceDueCents === 0 && balance.invalidCharges.length === 0;
+
+function describeBadge(balance, currency) {
+  if (balance.overdueCents > 0) {
+    return { label: `${formatMoney(balance.overdueCents, currency)} overdue`, isOverdue: true };
+  }
+  return isNothingDue(balance) ? { label: 'Nothing due' } : undefined;
+}
+
+/** Returns the BalanceCard props that Home and Pay share. */
+export function describeBalance(balance, currency) {
+  return {
+    caption: 'Balance due',
+    amount: formatMoney(balance.balanceDueCents, currency),
+    badge: describeBadge(balance, currency),
+    notes: listNotes(balance, currency),
+  };
+}
+
+const formatRentLabel = (name, dueDate) => `${name} · ${preventLineBreaks(formatWeekdayDate(dueDate))}`;
+
+function describeDuePart({ charge, uncoveredCents }, nextRent, today) {
+  const lateDayCount = countDaysBetween(charge.dueDate, today);
+  const overdueText = preventLineBreaks(`${formatDayCount(lateDayCount)} overdue`);
+  if (charge.id === nextRent?.charge?.id) {
+    if (lateDayCount > 0) return `${formatRentLabel('Rent', charge.dueDate)} · ${overdueText}`;
+    const label = formatRentLabel('Next rent', charge.dueDate);
+    return lateDayCount === 0 ? `${label} · ${preventLineBreaks('due today')}` : label;
+  }
+  if (uncoveredCents === 0) return `${charge.label} · covered by credit`;
+  if (lateDayCount > 0) return `${charge.label} · ${overdueText}`;
+  const dueText = lateDayCount === 0 ? 'today' : formatShortDate(charge.dueDate, today);
+  return `${charge.label} · ${preventLineBreaks(`due ${dueText}`)}`;
+}
+
+/** Lists the amounts that add up to the balance due. The next rent is first, so it is never collapsed. */
+function listParts({ due, nextRent, creditCents }, today) {
+  const isNextRent = ({ charge }) => charge.id === nextRent?.charge?.id;
+  const lines = [...due.filter(isNextRent), ...due.filter((line) => !isNextRent(line))];
+  const visibleCount = lines.length > MAX_PART_COUNT ? MAX_PART_COUNT - 1 : MAX_PART_COUNT;
+  const hiddenLines = lines.slice(visibleCount);
+  return [
+    ...lines
+      .slice(0, visibleCount)
+      .map((line) => ({ label: describeDuePart(line, nextRent, today), amountCents: line.amountCents })),
+    hiddenLines.length > 0 && { label: `${hiddenLines.length} more`, amountCents: sumLines(hiddenLines) },
+    creditCents > 0 && { label: 'Credit', amountCents: -creditCents },
+  ].filter(Boolean);
+}
+
+function describeNextRentHeadline(balance, currency, today) {
+  const { charge, dueDate, amountCents } = balance.nextRent;
+  const isCovered = [...balance.due, ...balance.upcoming].some(
+    (line) => line.charge.id === charge?.id && line.uncoveredCents === 0,
+  );
+  const billedLabel = isCovered ? 'Covered by credit' : describeDueDate(dueDate, today).label;
+  return {
+    caption: formatRentLabel('Next rent', dueDate),
+    amount: formatMoney(amountCents, currency),
+    badge: { label: charge ? billedLabel : 'Estimate' },
+    notes: [...(isNothingDue(balance) ? ['Nothing to pay right now'] : []), ...listNotes(balance, currency)],
+  };
+}
+
+/** Returns the BalanceCard props for Home: the balance due and its parts, or the next rent if nothing is due. */
+export function describeHomeBalance(balance, currency, today) {
+  const { nextRent } = balance;
+  if (balance.balanceDueCents === 0) {
+    return nextRent ? describeNextRentHeadline(balance, currency, today) : describeBalance(balance, currency);
+  }
+  const formatLine = ({ label, amountCents }) => ({ label, amount: formatMoney(amountCents, currency) });
+  const isRentSeparate = nextRent && !balance.due.some(({ charge }) => charge.id === nextRent.charge?.id);
+  return {
+    ...describeBalance(balance, currency),
+    parts: listParts(balance, today).map(formatLine),
+    footnote: isRentSeparate && {
+      ...formatLine({ ...nextRent, label: formatRentLabel('Next rent', nextRent.dueDate) }),
+      detail: nextRent.charge ? 'Not due yet, so not in your balance' : 'Estimate, not in your balance',
+    },
+  };
+}

@@ -1,0 +1,47 @@
+const TENANCY_MESSAGES = {
+  currency: 'Your rent has no valid currency.',
+  rentAmountCents: 'Your monthly rent amount isn’t valid.',
+  dueDay: 'The day your rent is due isn’t valid.',
+};
+
+const CHARGE_FIELD_NAMES = {
+  amountCents: 'amount',
+  paidCents: 'amount paid',
+  dueDate: 'due date',
+  status: 'status',
+  tenancyId: 'tenancy',
+};
+
+export const INVALID_DATA_TITLE = 'Your landlord needs to fix your rent details';
+
+function describeInvalidCharge({ label, status, invalidFields }) {
+  if (status === 'partially_paid' && invalidFields.join() === 'paidCents') {
+    return `${label} is marked as partly paid, with no valid amount. Ask your landlord for the remainder.`;
+  }
+  const fieldNames = invalidFields.map((field) => CHARGE_FIELD_NAMES[field]).join(' or ');
+  return `${label} has no valid ${fieldNames}, so it can’t be paid yet.`;
+}
+
+function describeInvalidHome(unit, property) {
+  if (unit === null) return 'Your tenancy isn’t linked to a home.';
+  if (property === null) return 'Your home isn’t linked to a property.';
+  return property?.invalidFields.length > 0 ? 'Your property’s time zone isn’t valid.' : null;
+}
+
+/**
+ * Describes the money data that the landlord must fix. `unit` and `property` are null if they do not exist, and
+ * undefined while they load. Invalid charges and rent terms do not block the payment of valid charges.
+ *
+ * @returns {{messages: string[], isPaymentBlocked: boolean}}
+ */
+export function describeInvalidData({ tenancy, unit, property, invalidCharges }) {
+  const homeMessage = describeInvalidHome(unit, property);
+  return {
+    messages: [
+      homeMessage,
+      ...tenancy.invalidFields.map((field) => TENANCY_MESSAGES[field]),
+      ...invalidCharges.map(describeInvalidCharge),
+    ].filter(Boolean),
+    isPaymentBlocked: homeMessage !== null || tenancy.invalidFields.includes('currency'),
+  };
+}
