@@ -14,7 +14,8 @@ import { getRouteForLink, openRoute } from './links';
 const Stack = createNativeStackNavigator();
 
 // Screens are told apart by the record they show, so a link to another record opens a new screen.
-const getScreenId = ({ params }) => params?.requestId ?? params?.paymentId ?? params?.documentId;
+const getScreenId = ({ params }) =>
+  params?.requestId ?? params?.chargeId ?? params?.paymentId ?? params?.documentId;
 
 /**
  * A stack of `screens`, keyed by route name, with its own dialog. A pending link waits until the stack has its

@@ -18,6 +18,7 @@ import EmergencyScreen from '../screens/home/EmergencyScreen';
 import InboxScreen from '../screens/home/InboxScreen';
 import SwitchHomeScreen from '../screens/home/SwitchHomeScreen';
 import AutopayScreen from '../screens/pay/AutopayScreen';
+import ChargeDetailScreen from '../screens/pay/ChargeDetailScreen';
 import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
 import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
 import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
@@ -54,6 +55,7 @@ export const HOME_SCREENS = {
   PaymentMethods: PaymentMethodsScreen,
   ReviewPayment: ReviewPaymentScreen,
   PaymentResult: PaymentResultScreen,
+  ChargeDetail: ChargeDetailScreen,
   PaymentDetail: PaymentDetailScreen,
   Autopay: AutopayScreen,
   DocumentViewer: DocumentViewerScreen,

@@ -2,34 +2,58 @@ import { formatFullDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { renderMarkup } from '../../functions/domain/printing/html';
 import { listPartyFacts, renderPage } from '../../functions/domain/printing/layout';
-import { buildLedger } from '../utils/ledger';
+import {
+  describeEntry,
+  describeInvalidCharges,
+  describeRentMonths,
+  isEntryUndated,
+} from '../utils/ledgerPresentation';
+import { formatMonthYear } from '../utils/statementPeriods';
 
-/** `year` is null for the whole tenancy. `charges` and `payments` are the tenancy's full history. */
-export function renderRentStatement({ tenancy, charges, payments, year, parties, today, clock }) {
-  const dueCharges = charges.filter((charge) => charge.dueDate <= today);
-  const { openingCents, entries, closingCents } = buildLedger({ charges: dueCharges, payments, year, clock });
+function renderEntry(entry, context, formatAmount) {
+  const { title, subject, detail } = describeEntry(entry, context);
+  const details = [subject, detail].filter(Boolean).join(' · ');
+  return renderMarkup`<tr><td class="nowrap">${isEntryUndated(entry) ? 'Not dated' : formatFullDate(entry.date)}</td>
+<td><bdi>${title}</bdi>${details && renderMarkup`<div class="secondary"><bdi>${details}</bdi></div>`}</td>
+<td class="amount">${entry.chargedCents !== 0 && formatAmount(entry.chargedCents)}</td>
+<td class="amount">${entry.paidCents !== 0 && formatAmount(entry.paidCents)}</td>
+<td class="amount">${formatAmount(entry.balanceCents)}</td></tr>`;
+}
+
+function formatPeriod(period, today) {
+  if (!period) return 'Whole tenancy';
+  return `${formatFullDate(period.startDate)} to ${formatFullDate(period.endDate < today ? period.endDate : today)}`;
+}
+
+/** Prints the `ledger` that the statement screen shows. `contact` is the landlord's, and may be missing. */
+export function renderRentStatement({ ledger, periodOption, tenancy, parties, contact, today, clock }) {
   const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
-  const renderEntry = ({ date, label, detail, deltaCents, uncountedCents, balanceCents }) =>
-    renderMarkup`<tr><td class="nowrap">${formatFullDate(date)}</td>
-<td><bdi>${label}</bdi>${uncountedCents && ` (${formatAmount(uncountedCents)}, not counted)`}
-${detail && renderMarkup`<div class="secondary"><bdi>${detail}</bdi></div>`}</td>
-<td class="amount">${deltaCents > 0 && formatAmount(deltaCents)}</td>
-<td class="amount">${deltaCents < 0 && formatAmount(-deltaCents)}</td>
-<td class="amount">${formatAmount(balanceCents)}</td></tr>`;
-  const renderBalance = (label, cents, className) =>
-    renderMarkup`<tr class="${className}"><td colspan="4">${label}</td><td class="amount">${formatAmount(cents)}</td></tr>`;
+  const { figure, unknownNote } = describeRentMonths(ledger.rentMonths);
+  const lateMonths = ledger.rentMonths.filter(({ status }) => status === 'late');
+  const notes = [
+    `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. A charge appears once it is due within 7 days or has a payment, and a payment on the day it cleared. A negative balance is credit. Rent is on time if the tenant paid it by its due date, however long the payment took to clear.`,
+    unknownNote,
+  ];
 
   return renderPage({
     title: 'Rent statement',
     subtitle: `Prepared ${formatFullDate(today)}`,
+    warning: describeInvalidCharges(ledger.invalidCharges),
     facts: [
       ...listPartyFacts(parties),
-      ['Period', year === null ? 'Whole tenancy' : `January 1 to December 31, ${year}`],
+      ['Landlord’s contact', [contact?.phone, contact?.email].filter(Boolean).join(' · ')],
+      ['Period', formatPeriod(periodOption.period, today)],
       ['Tenancy began', tenancy.startDate && formatFullDate(tenancy.startDate)],
-      ['Closing balance', formatAmount(closingCents)],
+      ['Charged', formatAmount(ledger.chargedCents)],
+      ['Paid', formatAmount(ledger.paidCents)],
+      ['Closing balance', formatAmount(ledger.closingCents)],
+      ['Months of rent on time', figure],
+      ['Late', lateMonths.map(({ month }) => formatMonthYear(month)).join(', ')],
     ],
     content: renderMarkup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
-${renderBalance('Opening balance', openingCents)}${entries.map(renderEntry)}${renderBalance('Closing balance', closingCents, 'total')}</tbody></table>`,
-    note: `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. Charges appear once they are due, and payments on the day they cleared. A negative balance is rent paid ahead of its due date.`,
+<tr><td colspan="4">Opening balance</td><td class="amount">${formatAmount(ledger.openingCents)}</td></tr>
+${ledger.entries.map((entry) => renderEntry(entry, { tenancy, clock }, formatAmount))}
+<tr class="total"><td colspan="2">Totals and closing balance</td>${[ledger.chargedCents, ledger.paidCents, ledger.closingCents].map((cents) => renderMarkup`<td class="amount">${formatAmount(cents)}</td>`)}</tr></tbody></table>`,
+    note: notes.filter(Boolean).join(' '),
   });
 }

@@ -9,8 +9,8 @@ import { LIST_PAGE_SIZE, THREAD_PAGE_SIZE } from '../config/constants';
  * @property {string} collectionName
  * @property {string} [documentId] Set for a document, which has none of the properties below.
  * @property {string} [path] The collection's path.
- * @property {[string, '==' | 'in' | 'not-in', unknown][]} [filters] The cache evaluates these too, so each
- *   field, and that of `order`, must be in the record's schema.
+ * @property {[string, '==' | 'in' | 'not-in' | 'array-contains', unknown][]} [filters] The cache evaluates these
+ *   too, so each field, and that of `order`, must be in the record's schema.
  * @property {[string, 'asc' | 'desc']} [order]
  * @property {number} [limit]
  */
@@ -108,6 +108,9 @@ export const getAllChargesQuery = (tenancyId) => createTenancyQuery('charges', t
 
 export const getPaymentsQuery = (tenancyId) =>
   createTenancyQuery('payments', tenancyId, { order: NEWEST_FIRST, limit: LIST_PAGE_SIZE });
+
+export const getChargePaymentsQuery = (tenancyId, chargeId) =>
+  createTenancyQuery('payments', tenancyId, { filters: [['chargeIds', 'array-contains', chargeId]] });
 
 export const getDocumentsQuery = (tenancyId, kind) =>
   createTenancyQuery('documents', tenancyId, {

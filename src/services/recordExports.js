@@ -39,22 +39,17 @@ export function createRecordExports({ readHistory, files, getCurrentTime }, user
       await userFiles.shareHtmlAsPdf({ html, title: `Repair record - ${request.title}` });
     },
 
-    async shareRentStatement({ tenancy, year, parties, clock }) {
+    async readRentHistory(tenancyId) {
       const [charges, payments] = await Promise.all([
-        readHistory(getAllChargesQuery(tenancy.id)),
-        readHistory(getPaymentsQuery(tenancy.id)),
+        readHistory(getAllChargesQuery(tenancyId)),
+        readHistory(getPaymentsQuery(tenancyId)),
       ]);
-      const today = clock.getDate(getCurrentTime());
-      const html = renderRentStatement({
-        tenancy,
-        charges: charges.map((charge) => ({ ...charge, dueDate: charge.dueDate ?? today })),
-        payments,
-        year,
-        parties,
-        clock,
-        today,
-      });
-      await userFiles.shareHtmlAsPdf({ html, title: `Rent statement - ${year ?? 'whole tenancy'}` });
+      return { charges, payments };
+    },
+
+    shareRentStatement(statement) {
+      const title = `Rent statement - ${statement.periodOption.label.toLowerCase()}`;
+      return userFiles.shareHtmlAsPdf({ html: renderRentStatement(statement), title });
     },
   };
 }

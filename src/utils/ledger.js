@@ -163,6 +163,7 @@ export function buildLedger({ tenancy, charges, payments: unsortedPayments, toda
       balance,
       today,
       clock,
-    }).filter(({ month }) => month >= startDate.slice(0, 7) && month <= endDate.slice(0, 7)),
+      period,
+    }),
   };
 }

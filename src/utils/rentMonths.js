@@ -1,4 +1,5 @@
 import { allocateCents, getCoveredDueDate, sumLines } from '../../functions/domain/balance';
+import { addCalendarDays } from '../../functions/domain/calendarDate';
 import { getAvailableCents, getNetCents, isRentCharge } from '../../functions/domain/charges';
 import { isRecordedPayment } from '../../functions/domain/payments';
 import { getPaymentDate, isPaymentCounted, sumCountedItems } from './chargeHistory';
@@ -8,6 +9,9 @@ import { getPaymentDate, isPaymentCounted, sumCountedItems } from './chargeHisto
  * @property {string} month `YYYY-MM`.
  * @property {'late' | 'pending' | 'unknown' | 'onTime'} status `pending` is not yet due, or processing.
  */
+
+/** A rent charge covers the nearest due day, which is at most this far from its due date. */
+const MAX_COVERED_DISTANCE_DAYS = 16;
 
 /** A month with several rent charges takes the first of these that any of them has. */
 const STATUS_PRECEDENCE = ['late', 'pending', 'unknown', 'onTime'];
@@ -37,8 +41,9 @@ function isPaidByCredit(payment, chargeId) {
 function listCompletingItems(charge, items, clock) {
   const keptItems = [];
   for (const { payment, amountCents } of items.filter((item) => isPaymentCounted(item.payment))) {
-    if (amountCents > 0)
+    if (amountCents > 0) {
       keptItems.push({ payment, amountCents, paidDate: getTenantPaidDate(payment, clock) });
+    }
     if (amountCents < 0 && isRecordedPayment(payment)) {
       const newestItems = keptItems.filter((item) => isRecordedPayment(item.payment)).reverse();
       allocateCents(newestItems, -amountCents).forEach((cents, index) => {
@@ -64,13 +69,19 @@ function getRentStatus(charge, { items, isCoveredByCredit, today, clock }) {
   return mergeStatuses(statuses) ?? 'unknown';
 }
 
-/** @returns {RentMonth[]} One for each month that a rent charge among the valid `charges` covers, oldest first. */
-export function listRentMonths({ tenancy, charges, itemsByChargeId, balance, today, clock }) {
+/** @returns {RentMonth[]} One for each month of `period` that one of the valid `charges` covers, oldest first. */
+export function listRentMonths({ tenancy, charges, itemsByChargeId, balance, today, clock, period }) {
+  const { startDate, endDate } = period ?? { startDate: '', endDate: today };
+  // Date arithmetic dominates the cost of a long history, so earlier charges are dropped before it.
+  const earliestDueDate = startDate && addCalendarDays(startDate, -MAX_COVERED_DISTANCE_DAYS);
+  const rentCharges = charges.filter(
+    (charge) => charge.dueDate >= earliestDueDate && isRentCharge(charge, tenancy),
+  );
   const coveredIds = new Set(
     balance.due.filter(({ uncoveredCents }) => uncoveredCents === 0).map(({ charge }) => charge.id),
   );
   const statusesByMonth = new Map();
-  for (const charge of charges.filter((candidate) => isRentCharge(candidate, tenancy))) {
+  for (const charge of rentCharges) {
     const month = (tenancy.dueDay ? getCoveredDueDate(charge, tenancy.dueDay) : charge.dueDate).slice(0, 7);
     const items = itemsByChargeId.get(charge.id) ?? [];
     const status = getRentStatus(charge, {
@@ -81,7 +92,10 @@ export function listRentMonths({ tenancy, charges, itemsByChargeId, balance, tod
     });
     statusesByMonth.set(month, mergeStatuses([status, statusesByMonth.get(month)]));
   }
-  return [...statusesByMonth.keys()].sort().map((month) => ({ month, status: statusesByMonth.get(month) }));
+  return [...statusesByMonth.keys()]
+    .filter((month) => month >= startDate.slice(0, 7) && month <= endDate.slice(0, 7))
+    .sort()
+    .map((month) => ({ month, status: statusesByMonth.get(month) }));
 }
 
 export function countRentMonths(rentMonths) {

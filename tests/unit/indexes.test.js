@@ -15,7 +15,8 @@ const listQueries = [
 
 /** Firestore serves equality filters alone, or an order alone, from its automatic single-field indexes. */
 const needsCompositeIndex = ({ filters, order }) =>
-  filters.length > 0 && (Boolean(order) || filters.some(([, operator]) => !['==', 'in'].includes(operator)));
+  filters.length > 0 &&
+  (Boolean(order) || filters.some(([, operator]) => !['==', 'in', 'array-contains'].includes(operator)));
 
 const toIndex = ({ collectionName, filters, order }) => ({
   collectionGroup: collectionName,

@@ -6,8 +6,8 @@ import {
   Chips,
   EmptyView,
   GroupedRow,
-  HeaderButton,
   ListRow,
+  RowGroup,
   ScreenFrame,
   ScreenList,
   TextField,
@@ -108,17 +108,7 @@ export default function DocumentsTab({ navigation }) {
   const isOffline = useIsOffline();
 
   return (
-    <ScreenFrame
-      title="Documents"
-      subtitle="Receipts, lease and insurance"
-      action={
-        <HeaderButton
-          icon="download-outline"
-          label="Rent statement"
-          onPress={() => navigation.navigate('RentStatement')}
-        />
-      }
-    >
+    <ScreenFrame title="Documents" subtitle="Receipts, lease and insurance">
       <ScreenList
         data={rows}
         renderItem={renderRow}
@@ -139,6 +129,16 @@ export default function DocumentsTab({ navigation }) {
               clearButtonMode="while-editing"
             />
             <Chips label="Document type" options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
+            {!isSearching && (kind === null || kind === 'receipt') && (
+              <RowGroup>
+                <ListRow
+                  icon="reader-outline"
+                  title="Rent statement"
+                  subtitle="Every charge and payment"
+                  onPress={() => navigation.navigate('RentStatement')}
+                />
+              </RowGroup>
+            )}
             {!isSearching && (kind === null || kind === 'insurance') && <InsuranceRow />}
           </>
         }

@@ -1,88 +1,127 @@
-import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyView, Field, Screen, Text, useInputStyle } from '../../components/ui';
+import { useMemo, useState } from 'react';
+import { formatMoney } from '../../../functions/domain/money';
+import { DetailRow } from '../../components/DetailRow';
+import {
+  Banner,
+  Chips,
+  EmptyView,
+  HeaderButton,
+  RowGroup,
+  ScreenFrame,
+  ScreenList,
+} from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useParties } from '../../hooks/useParties';
+import { useLandlordContact } from '../../hooks/useProperty';
+import { groupRows } from '../../utils/groupedRows';
+import { buildLedger } from '../../utils/ledger';
+import { describeInvalidCharges } from '../../utils/ledgerPresentation';
+import { DEFAULT_PERIOD_VALUE, listPeriodOptions } from '../../utils/statementPeriods';
+import { EntryRow } from '../statement/EntryRow';
+import { StatementPlaceholder } from '../statement/StatementPlaceholder';
+import { StatementSummary } from '../statement/StatementSummary';
+import { useRentHistory } from '../statement/useRentHistory';
 
-const WHOLE_TENANCY = 'whole';
+const renderRow = ({ item }) => <EntryRow {...item} />;
 
-function listYears(startDate, today) {
-  const lastYear = Number(today.slice(0, 4));
-  const firstYear = Math.min(lastYear, Number((startDate ?? today).slice(0, 4)));
-  return Array.from({ length: lastYear - firstYear + 1 }, (value, index) => String(lastYear - index));
+function buildStatement({ history, periodValue, ...context }) {
+  const periodOptions = listPeriodOptions({ ...context, ...history });
+  const periodOption = periodOptions.find(({ value }) => value === periodValue) ?? periodOptions[0];
+  const ledger = buildLedger({ ...context, ...history, period: periodOption.period });
+  const rows = groupRows([...ledger.entries].reverse(), ({ date }) => date.slice(0, 7));
+  return { ...context, periodOptions, periodOption, ledger, rows };
 }
 
-export default function RentStatementScreen() {
-  const colors = useColors();
-  const boxStyle = useInputStyle({});
+function ShareButton({ statement }) {
   const { recordExports } = useTenantStores();
-  const tenancy = useTenancy();
-  const clock = useHomeClock();
   const parties = useParties();
-  const isOffline = useIsOffline();
-  const years = listYears(tenancy.startDate, useToday());
-  const [period, setPeriod] = useState(WHOLE_TENANCY);
-  const shareAction = useAction(() =>
-    recordExports.shareRentStatement({
-      tenancy,
-      parties,
-      clock,
-      year: period === WHOLE_TENANCY ? null : Number(period),
-    }),
+  const contact = useLandlordContact().data;
+  const shareAction = useAction(() => recordExports.shareRentStatement({ ...statement, parties, contact }));
+  return (
+    <HeaderButton
+      icon="share-outline"
+      label="Share as PDF"
+      isBusy={shareAction.isPending}
+      onPress={shareAction.run}
+    />
   );
+}
 
-  const footer = (
+function StaleNotice({ error, onRetry }) {
+  if (useIsOffline())
+    return <Banner icon="cloud-offline-outline" message="Offline · this may be out of date" />;
+  if (!error) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="refresh"
+      message="This may be out of date."
+      actionLabel="Retry"
+      onPress={onRetry}
+    />
+  );
+}
+
+function StatementHeader({ statement: { ledger, periodOptions, periodOption, rows }, onChangePeriod }) {
+  const warning = describeInvalidCharges(ledger.invalidCharges);
+  return (
     <>
-      <Button
-        label="Share as PDF"
-        icon="share-outline"
-        isBusy={shareAction.isPending}
-        isDisabled={isOffline}
-        onPress={shareAction.run}
-      />
-      {isOffline && (
-        <Text variant="secondary" isCentered>
-          You need a connection to gather your full history.
-        </Text>
+      <Chips label="Period" options={periodOptions} value={periodOption.value} onChange={onChangePeriod} />
+      {warning && <Banner tone="warning" icon="alert-circle-outline" message={warning} />}
+      {rows.length > 0 ? (
+        <StatementSummary ledger={ledger} period={periodOption.period} />
+      ) : (
+        <EmptyView
+          icon="reader-outline"
+          title={periodOption.period ? 'Nothing in this period' : 'Nothing here yet'}
+          message="Every charge and payment appears here with a running balance, ready to share."
+        />
       )}
     </>
   );
+}
+
+export default function RentStatementScreen() {
+  const tenancy = useTenancy();
+  const clock = useHomeClock();
+  const today = useToday();
+  const { history, error, reload } = useRentHistory();
+  const [periodValue, setPeriodValue] = useState(DEFAULT_PERIOD_VALUE);
+  const statement = useMemo(
+    () => history && buildStatement({ history, periodValue, tenancy, today, clock }),
+    [history, periodValue, tenancy, today, clock],
+  );
+  const hasFigures = statement && (statement.rows.length > 0 || statement.ledger.openingCents !== 0);
+
   return (
-    <Screen title="Rent statement" footer={footer}>
-      <EmptyView
-        icon="reader-outline"
-        title="Your rent, on the record"
-        message="Every charge, payment, surcharge and return with a running balance. Ready for your next landlord or a dispute."
+    <ScreenFrame title="Rent statement" action={hasFigures && <ShareButton statement={statement} />}>
+      <ScreenList
+        data={statement?.rows}
+        renderItem={renderRow}
+        header={
+          statement ? (
+            <>
+              <StaleNotice error={error} onRetry={reload} />
+              <StatementHeader statement={statement} onChangePeriod={setPeriodValue} />
+            </>
+          ) : (
+            <StatementPlaceholder error={error} onRetry={reload} />
+          )
+        }
+        ListFooterComponent={
+          hasFigures ? (
+            <RowGroup>
+              <DetailRow
+                term="Opening balance"
+                value={formatMoney(statement.ledger.openingCents, tenancy.currency)}
+              />
+            </RowGroup>
+          ) : null
+        }
       />
-      <Field label="Period">
-        <View style={boxStyle}>
-          <Picker
-            accessibilityLabel="Period"
-            selectedValue={period}
-            onValueChange={setPeriod}
-            dropdownIconColor={colors.textSecondary}
-            itemStyle={{ color: colors.text }}
-            style={{
-              flex: 1,
-              minHeight: 48,
-              borderWidth: 0,
-              fontSize: 16,
-              color: colors.text,
-              backgroundColor: colors.card,
-            }}
-          >
-            <Picker.Item label="Whole tenancy" value={WHOLE_TENANCY} />
-            {years.map((year) => (
-              <Picker.Item key={year} label={year} value={year} />
-            ))}
-          </Picker>
-        </View>
-      </Field>
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -18,6 +18,7 @@ const FILTER_OPERATORS = {
   '==': (value, operand) => value === operand,
   in: (value, operand) => operand.includes(value),
   'not-in': (value, operand) => !operand.includes(value),
+  'array-contains': (value, operand) => value.includes(operand),
 };
 
 export const getCollectionPath = (recordPath) => recordPath.slice(0, recordPath.lastIndexOf('/'));

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { formatMonthDay } from '../../../functions/domain/calendarDate';
+import { formatMoney } from '../../../functions/domain/money';
+import { GroupedRow } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
+import { useHomeClock } from '../../hooks/useClock';
+import { describeEntry, isEntryUndated } from '../../utils/ledgerPresentation';
+import { formatMonthYear } from '../../utils/statementPeriods';
+import { LedgerRow } from './LedgerRow';
+
+function getEntryRoute({ payment, charge }) {
+  if (payment) return ['PaymentDetail', { paymentId: payment.id }];
+  return charge.id ? ['ChargeDetail', { chargeId: charge.id }] : null;
+}
+
+/** `groupTitle` is a month as `YYYY-MM`. */
+export const EntryRow = memo(function EntryRow({ record: entry, groupTitle, isLastInGroup }) {
+  const navigation = useNavigation();
+  const tenancy = useTenancy();
+  const { title, detail, icon, tone } = describeEntry(entry, { tenancy, clock: useHomeClock() });
+  const deltaCents = entry.chargedCents - entry.paidCents;
+  const route = getEntryRoute(entry);
+  return (
+    <GroupedRow groupTitle={groupTitle && formatMonthYear(groupTitle)} isLastInGroup={isLastInGroup}>
+      <LedgerRow
+        icon={icon}
+        tone={tone}
+        title={title}
+        subtitle={[isEntryUndated(entry) ? 'Not dated' : formatMonthDay(entry.date), detail]
+          .filter(Boolean)
+          .join(' · ')}
+        amount={entry.kind === 'uncounted' ? null : formatMoney(deltaCents, tenancy.currency)}
+        isReduction={deltaCents < 0}
+        balance={formatMoney(entry.balanceCents, tenancy.currency)}
+        onPress={route && (() => navigation.navigate(...route))}
+      />
+    </GroupedRow>
+  );
+});

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { formatMoney } from '../../../functions/domain/money';
+import { Card, Row, Text } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
+import { describeRentMonths } from '../../utils/ledgerPresentation';
+import { MonthStrip } from './MonthStrip';
+
+function Figure({ value, caption }) {
+  return (
+    <View accessible aria-label={`${caption}: ${value}`}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="secondary">{caption}</Text>
+    </View>
+  );
+}
+
+export function StatementSummary({ ledger, period }) {
+  const { currency } = useTenancy();
+  const { figure, unknownNote } = describeRentMonths(ledger.rentMonths);
+  return (
+    <Card>
+      <Row isSpread isWrapping>
+        <Figure value={figure} caption="Rent on time" />
+        <Figure value={formatMoney(ledger.chargedCents, currency)} caption="Charged" />
+        <Figure value={formatMoney(ledger.paidCents, currency)} caption="Paid" />
+      </Row>
+      {ledger.rentMonths.length > 0 && <MonthStrip period={period} rentMonths={ledger.rentMonths} />}
+      {unknownNote && <Text variant="secondary">{unknownNote}</Text>}
+      <Row
+        accessible
+        aria-label={`Closing balance: ${formatMoney(ledger.closingCents, currency)}`}
+        isSpread
+        isWrapping
+      >
+        <Text variant="strong">Closing balance</Text>
+        <Text variant="heading">{formatMoney(ledger.closingCents, currency)}</Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useMemo, useState } from 'react';
+import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useBalance } from '../../hooks/useBalance';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useQuery } from '../../hooks/useQuery';
+import { getPaymentsQuery } from '../../services/queries';
+
+/**
+ * Reads all of the home's charges and payments, and reads them again when the live balance, a recent payment or
+ * the connection changes. `history` keeps the last result while a later read runs or fails.
+ */
+export function useRentHistory() {
+  const { recordExports, reportError } = useTenantStores();
+  const tenancyId = useTenancy().id;
+  const isOffline = useIsOffline();
+  const charges = useBalance().data?.charges;
+  const payments = useQuery(getPaymentsQuery(tenancyId)).data;
+  const revision = useMemo(
+    () => JSON.stringify([charges, payments, isOffline]),
+    [charges, payments, isOffline],
+  );
+
+  const { value, error, reload } = useAsyncValue(revision, async () => {
+    if (isOffline) return undefined;
+    try {
+      return await recordExports.readRentHistory(tenancyId);
+    } catch (readError) {
+      reportError(readError);
+      throw readError;
+    }
+  });
+  const [history, setHistory] = useState(value);
+  if (value && value !== history) setHistory(value);
+  return { history, error, reload };
+}

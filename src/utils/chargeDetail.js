@@ -1,0 +1,178 @@
+import {
+  getAppliedCents,
+  getAvailableCents,
+  getNetCents,
+  isChargeValid,
+} from '../../functions/domain/charges';
+import { formatMoney } from '../../functions/domain/money';
+import { allocatePayment } from '../../functions/domain/paymentQuote';
+import { formatChargeLabels, formatPaymentMethod, isRecordedPayment } from '../../functions/domain/payments';
+import { getUnexplainedAmounts, groupItemsByCharge, isPaymentCounted, getPaymentDate } from './chargeHistory';
+import { describeDueDate, formatShortDate } from './dates';
+import { describeLandlordAmount } from './ledgerPresentation';
+import { getPaymentState } from './paymentPresentation';
+
+/**
+ * @typedef {object} ChargeRow
+ * @property {string} id
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {?number} deltaCents Its effect on what is left, or null if it is not counted.
+ * @property {string} [paymentId]
+ */
+
+function describeChargedRow(charge, { today, clock }) {
+  const addedDate = charge.createdAt && formatShortDate(clock.getDate(charge.createdAt), today);
+  const dueDate = formatShortDate(charge.dueDate, today);
+  const row = { id: 'charge', deltaCents: charge.amountCents };
+  if (charge.amountCents < 0) return { ...row, title: 'Credit', subtitle: addedDate ?? dueDate };
+  return {
+    ...row,
+    title: 'Charged',
+    subtitle: addedDate ? `${addedDate} · due ${dueDate}` : `Due ${dueDate}`,
+  };
+}
+
+function describeItemRow({ payment, amountCents }, charge, { currency, today, clock }) {
+  const date = formatShortDate(getPaymentDate(payment, clock), today);
+  const row = { id: payment.id, paymentId: payment.id, deltaCents: -amountCents };
+  if (isRecordedPayment(payment)) {
+    const { title } = describeLandlordAmount({
+      amountCents,
+      isCredit: charge.amountCents < 0,
+      method: payment.method.brand,
+    });
+    return {
+      ...row,
+      title,
+      subtitle: `${date}${payment.isPaidDateEstimated ? ' (estimated)' : ''} · recorded by your landlord`,
+    };
+  }
+  const subtitle = `${date} · ${formatPaymentMethod(payment.method)}`;
+  if (!isPaymentCounted(payment)) {
+    const title = `Payment ${getPaymentState(payment).label.toLowerCase()}`;
+    return {
+      ...row,
+      title,
+      subtitle: `${subtitle} · ${formatMoney(Math.abs(amountCents), currency)}, not counted`,
+      deltaCents: null,
+    };
+  }
+  if (amountCents < 0) return { ...row, title: `Used for ${formatChargeLabels(payment.items)}`, subtitle };
+  const hasCredit = payment.items.some((item) => item.amountCents < 0);
+  return { ...row, title: hasCredit ? 'Payment, with your credit' : 'Payment', subtitle };
+}
+
+function listUnexplainedRows(charge, items, isComplete) {
+  const { undatedCents, settledCents } = getUnexplainedAmounts(charge, items);
+  const { title } = describeLandlordAmount({ amountCents: undatedCents, isCredit: charge.amountCents < 0 });
+  const undatedText = isComplete
+    ? { title, subtitle: 'Not dated' }
+    : { title: 'Other payments', subtitle: 'Their details aren’t on this phone yet' };
+  return [
+    { id: 'undated', ...undatedText, deltaCents: -undatedCents },
+    {
+      id: 'settlement',
+      title: 'Marked as settled by your landlord',
+      subtitle: 'Not dated',
+      deltaCents: -settledCents,
+    },
+  ].filter(({ deltaCents }) => deltaCents !== 0);
+}
+
+/**
+ * Lists what was charged and each payment against it, oldest first. The counted rows add up to what is left. An
+ * invalid charge has only its payments. `isComplete` is false if `payments` may be only part of them.
+ *
+ * @returns {ChargeRow[]}
+ */
+export function listChargeRows({ charge, payments, isComplete, ...context }) {
+  const getDate = (payment) => getPaymentDate(payment, context.clock);
+  const sortedPayments = [...payments].sort(
+    (left, right) => getDate(left).localeCompare(getDate(right)) || left.createdAt - right.createdAt,
+  );
+  const items = groupItemsByCharge(sortedPayments).get(charge.id) ?? [];
+  const itemRows = items.map((item) => describeItemRow(item, charge, context));
+  if (!isChargeValid(charge)) return itemRows;
+  return [
+    describeChargedRow(charge, context),
+    ...itemRows,
+    ...listUnexplainedRows(charge, items, isComplete),
+  ];
+}
+
+/**
+ * Returns what Pay on this charge opens, or null if nothing of it is payable. A payment spends credit first, so it
+ * includes the older charges that credit covers in full.
+ */
+export function getChargePayment(charge, balance) {
+  const lines = [...balance.due, ...balance.upcoming];
+  const line = lines.find((candidate) => candidate.charge.id === charge.id);
+  if (!line) return null;
+  const chargeIds = lines
+    .filter((candidate) => candidate === line || candidate.uncoveredCents === 0)
+    .map((candidate) => candidate.charge.id);
+  const { baseCents } = allocatePayment({ balance, chargeIds });
+  return { chargeIds, baseCents, creditCents: line.amountCents - baseCents };
+}
+
+function describeOwedCharge(charge, { payment, currency, today }) {
+  const formatAmount = (cents) => formatMoney(cents, currency);
+  const availableCents = getAvailableCents(charge);
+  const processingCents = getNetCents(charge) - availableCents;
+  if (availableCents === 0) {
+    return {
+      caption: 'On its way',
+      amountCents: processingCents,
+      badge: { label: 'Processing', tone: 'info' },
+      message: 'There’s nothing more to pay. We’ll tell you as soon as your payment clears.',
+    };
+  }
+  const heading = { caption: 'Left to pay', amountCents: availableCents };
+  if (payment?.baseCents === 0) {
+    return {
+      ...heading,
+      badge: { label: 'Covered by credit', tone: 'success' },
+      message: 'Your credit covers this, so there’s nothing to pay. It’s used with your next payment.',
+    };
+  }
+  const { label, isOverdue } = describeDueDate(charge.dueDate, today);
+  const messages = [
+    processingCents > 0 && `Another ${formatAmount(processingCents)} is processing.`,
+    payment?.creditCents > 0 && `${formatAmount(payment.creditCents)} of credit comes off when you pay.`,
+  ];
+  return {
+    ...heading,
+    badge: isOverdue ? { label, tone: 'danger' } : { label: `Due ${formatShortDate(charge.dueDate, today)}` },
+    message: messages.filter(Boolean).join(' '),
+  };
+}
+
+function describeCredit(charge) {
+  const isOverpaid = charge.amountCents >= 0;
+  const availableCents = -getAvailableCents(charge);
+  if (availableCents === 0) {
+    return {
+      caption: 'Credit in use',
+      amountCents: -getNetCents(charge),
+      badge: { label: 'Processing', tone: 'info' },
+      message: 'This credit is part of a payment that hasn’t cleared yet.',
+    };
+  }
+  return {
+    caption: 'Credit left',
+    amountCents: availableCents,
+    badge: { label: isOverpaid ? 'Overpaid' : 'Credit', tone: 'success' },
+    message: `${isOverpaid ? 'More was paid than was charged. The difference' : 'This'} comes off your next payment.`,
+  };
+}
+
+/** Returns the heading of a valid charge: `{ caption, amountCents, badge, message }`. */
+export function describeChargeState(charge, context) {
+  const netCents = getNetCents(charge);
+  if (netCents > 0) return describeOwedCharge(charge, context);
+  if (netCents < 0) return describeCredit(charge);
+  return getAppliedCents(charge) < 0
+    ? { caption: 'Credit left', amountCents: 0, badge: { label: 'Used' } }
+    : { caption: 'Left to pay', amountCents: 0, badge: { label: 'Paid', tone: 'success' } };
+}
