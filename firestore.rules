@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Everything not allowed here is denied. Accounts, secrets, managers, invites and device tokens have no
-// client access at all.
+// Everything not allowed here is denied. Accounts, secrets, managers, invites, device tokens and migrations
+// have no client access at all.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getAccount() {
@@ -155,6 +155,7 @@ service cloud.firestore {
     }
 
     match /charges/{chargeId} {
+      allow get: if isMissingDocument();
       allow read: if ownsTenancy(resource.data.tenancyId);
     }
 

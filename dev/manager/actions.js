@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
+import { getSettledAmounts } from '../../functions/domain/charges.js';
 import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
 import { readDocument } from '../../functions/services/firestore.js';
 import { readHome } from '../../functions/services/homes/homes.js';
@@ -81,6 +82,23 @@ export function createManagerActions(context) {
       };
       return (await firestore.collection('charges').add({ ...charge, ...fields })).id;
     },
+
+    /** Records a payment made elsewhere, of all that is left unless `amountCents` is given. A negative one reverses. */
+    recordPayment(chargeId, { amountCents, paidDate, paidMethod = null } = {}) {
+      const reference = firestore.doc(`charges/${chargeId}`);
+      return firestore.runTransaction(async (transaction) => {
+        const charge = await readDocument(reference, transaction);
+        const settledAmounts = getSettledAmounts(charge);
+        const owedCents = charge.amountCents + settledAmounts.creditUsedCents;
+        const paidCents = amountCents === undefined ? owedCents : settledAmounts.paidCents + amountCents;
+        if (paidCents < 0) throw new Error(`amountCents ${amountCents} would make paidCents negative`);
+        const unpaidStatus = paidCents > 0 ? 'partially_paid' : 'open';
+        const status = paidCents >= owedCents ? 'paid' : unpaidStatus;
+        transaction.update(reference, { paidCents, status, paidMethod, paidDate: paidDate ?? null });
+      });
+    },
+
+    deleteRecord: (path) => firestore.doc(path).delete(),
 
     async shareDocument({ uid, tenancyId }, { bytes, ...fields }) {
       const mimeType = fields.mimeType ?? detectMimeType(bytes) ?? 'application/octet-stream';

@@ -4,8 +4,10 @@ import { addHours } from 'date-fns/addHours';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
+import { calculateBalance } from '../../functions/domain/balance.js';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
-import { calculateQuote } from '../../functions/domain/charges.js';
+import { quotePayment } from '../../functions/domain/paymentQuote.js';
+import { readDocument } from '../../functions/services/firestore.js';
 import { readHome, readPaymentSettings } from '../../functions/services/homes/homes.js';
 import { reservePayment } from '../../functions/services/payments/paymentReservation.js';
 import {
@@ -23,10 +25,11 @@ export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt,
   let now = paidAt;
   const context = { ...manager, getCurrentTime: () => now };
   const home = await readHome(context, tenant.tenancyId);
-  const charges = [await manager.readRecord(`charges/${chargeId}`)];
+  const charges = [await readDocument(manager.firestore.doc(`charges/${chargeId}`))];
   const method = await manager.readRecord(`paymentMethods/${methodId}`);
-  const quote = calculateQuote({
-    charges,
+  const quote = quotePayment({
+    balance: calculateBalance(charges, toCalendarDate(paidAt)),
+    chargeIds: [chargeId],
     paymentMethod: method,
     paymentSettings: await readPaymentSettings(context, home.property.id),
   });

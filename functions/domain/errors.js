@@ -16,6 +16,8 @@ export const ERROR_STATUSES = {
   'invalid-transition': 'failed-precondition',
 
   'online-payments-off': 'failed-precondition',
+  'part-payments-off': 'failed-precondition',
+  'too-many-charges': 'invalid-argument',
   'charge-unavailable': 'failed-precondition',
   'amount-changed': 'failed-precondition',
   'method-unavailable': 'failed-precondition',

@@ -110,6 +110,16 @@ const FALLBACK_ENTRIES = {
     reservations: createListSchema(v.object({ paymentId: v.string(), amountCents: requiredInteger })),
     creditUsedCents: integer,
     serverAppliedCents: integer,
+    deferredChanges: createListSchema(
+      v.object({
+        paymentId: optionalText,
+        reservedCents: integer,
+        paidCents: integer,
+        creditUsedCents: integer,
+      }),
+    ),
+    amountEditIds: createListSchema(text),
+    ledgerVersion: text,
     isUnreconciled: flag,
   },
   payments: {
@@ -122,6 +132,7 @@ const FALLBACK_ENTRIES = {
     ),
     surchargeCents: integer,
     totalCents: integer,
+    remainingCents: integer,
     currency: v.fallback(requiredCurrency, 'USD'),
     timeZone: optionalText,
     methodId: optionalId,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
-import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
+import { createDateSchema, createPolicySchema, fullNameSchema } from '../domain/schemas.js';
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
@@ -44,7 +45,6 @@ const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minV
 const MAX_CENTS = 100_000_000_000;
 const MAX_EPOCH_MILLISECONDS = Date.UTC(9999, 0);
 
-const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.-]{0,199}$/));
 const codeSchema = createStringSchema(200);
 const tokenSchema = createStringSchema(4096);
 const dayOfMonthSchema = v.nullable(createIntegerSchema(1, 28));
@@ -97,7 +97,7 @@ const CALLABLES = {
   updateRequestStatus: {
     authorizeCaller: allowTenantOrManager,
     schema: v.object({
-      requestId: idSchema,
+      requestId: requiredId,
       status: v.picklist(Object.keys(REQUEST_STATUS_LABELS)),
       scheduledFor: v.nullish(createIntegerSchema(0, MAX_EPOCH_MILLISECONDS)),
     }),
@@ -105,34 +105,39 @@ const CALLABLES = {
   },
   markThreadRead: {
     authorizeCaller: allowTenantOrManager,
-    schema: v.object({ requestId: idSchema }),
+    schema: v.object({ requestId: requiredId }),
     runService: markThreadRead,
   },
 
-  addPaymentMethod: defineTenantCallable(addPaymentMethod, { providerRef: idSchema }),
-  setDefaultPaymentMethod: defineTenantCallable(setDefaultPaymentMethod, { methodId: idSchema }),
-  removePaymentMethod: defineTenantCallable(removePaymentMethod, { methodId: idSchema }),
+  addPaymentMethod: defineTenantCallable(addPaymentMethod, { providerRef: requiredId }),
+  setDefaultPaymentMethod: defineTenantCallable(setDefaultPaymentMethod, { methodId: requiredId }),
+  removePaymentMethod: defineTenantCallable(removePaymentMethod, { methodId: requiredId }),
   createPaymentIntent: defineTenantCallable(createPaymentIntent, {
     paymentId: clientIdSchema,
-    tenancyId: idSchema,
+    tenancyId: requiredId,
     chargeIds: v.pipe(
-      v.array(idSchema),
+      v.array(requiredId),
       v.nonEmpty(),
-      v.maxLength(LIMITS.chargeCount),
       v.check((ids) => new Set(ids).size === ids.length),
     ),
-    methodId: idSchema,
+    methodId: requiredId,
     expectedTotalCents: createIntegerSchema(1, MAX_CENTS),
+    part: v.nullish(
+      v.object({
+        amountCents: createIntegerSchema(1, MAX_CENTS),
+        expectedOwedCents: createIntegerSchema(1, MAX_CENTS),
+      }),
+    ),
   }),
   confirmPayment: defineTenantCallable(confirmPayment, { paymentId: clientIdSchema }),
 
   getAutopayRunDate: defineTenantCallable(getAutopayRunDate, {
-    tenancyId: idSchema,
+    tenancyId: requiredId,
     dayOfMonth: dayOfMonthSchema,
   }),
   saveAutopay: defineTenantCallable(saveAutopay, {
-    tenancyId: idSchema,
-    methodId: idSchema,
+    tenancyId: requiredId,
+    methodId: requiredId,
     dayOfMonth: dayOfMonthSchema,
     maxAmountCents: v.nullable(createIntegerSchema(1, MAX_CENTS)),
     consent: v.object({
@@ -141,22 +146,22 @@ const CALLABLES = {
       surchargeCents: createIntegerSchema(0, MAX_CENTS),
     }),
   }),
-  disableAutopay: defineTenantCallable(disableAutopay, { tenancyId: idSchema }),
+  disableAutopay: defineTenantCallable(disableAutopay, { tenancyId: requiredId }),
   setAutopaySkipped: defineTenantCallable(setAutopaySkipped, {
-    tenancyId: idSchema,
+    tenancyId: requiredId,
     runDate: createDateSchema(),
     isSkipped: v.boolean(),
   }),
 
-  markDocumentOpened: defineTenantCallable(markDocumentOpened, { documentId: idSchema }),
+  markDocumentOpened: defineTenantCallable(markDocumentOpened, { documentId: requiredId }),
   saveInsurancePolicy: {
     authorizeCaller: allowTenant,
-    schema: createPolicySchema({ tenancyId: idSchema, uploadId: clientIdSchema }),
+    schema: createPolicySchema({ tenancyId: requiredId, uploadId: clientIdSchema }),
     runService: saveInsurancePolicy,
   },
   removeInsurancePolicy: defineTenantCallable(removeInsurancePolicy, {
-    tenancyId: idSchema,
-    documentId: idSchema,
+    tenancyId: requiredId,
+    documentId: requiredId,
   }),
 };
 

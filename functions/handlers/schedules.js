@@ -2,6 +2,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { finishAccountDeletions } from '../services/accounts/accountDeletion.js';
 import { sendAutopayNotices } from '../services/autopay/autopayNotices.js';
 import { runAutopay } from '../services/autopay/autopayRuns.js';
+import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
 import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
 import { reconcilePayments } from '../services/payments/paymentSettlement.js';
@@ -17,6 +18,7 @@ export const JOBS = {
   sendRentReminders,
   sendInsuranceReminders,
   finishAccountDeletions,
+  migrateCharges,
 };
 
 function createSchedule(context, runJob) {

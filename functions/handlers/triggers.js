@@ -1,11 +1,13 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
 import { handleAutopayChange } from '../services/autopay/autopayNotices.js';
-import { handleChargeChange } from '../services/charges/chargeReminders.js';
+import { handleChargeChange, handleChargeDeletion } from '../services/charges/chargeEvents.js';
 import { handleDocumentChange } from '../services/documents/documents.js';
 import { toRecord } from '../services/firestore.js';
 import { handleContactChange } from '../services/homes/contacts.js';
 import {
+  handlePaymentSettingsChange,
+  handlePaymentSettingsDeletion,
   handlePropertyChange,
   handleTenancyChange,
   handleTenancyDeletion,
@@ -20,9 +22,13 @@ import { TRIGGER_OPTIONS } from './options.js';
 export const TRIGGERS = {
   onRequestWritten: ['maintenanceRequests/{requestId}', handleRequestChange],
   onMessageWritten: ['maintenanceRequests/{requestId}/messages/{messageId}', handleMessageChange],
-  onChargeWritten: ['charges/{chargeId}', handleChargeChange],
+  onChargeWritten: ['charges/{chargeId}', handleChargeChange, handleChargeDeletion],
   onPaymentWritten: ['payments/{paymentId}', handlePaymentChange],
-  onPaymentSettingsWritten: ['paymentSettings/{propertyId}', handlePropertyChange],
+  onPaymentSettingsWritten: [
+    'paymentSettings/{propertyId}',
+    handlePaymentSettingsChange,
+    handlePaymentSettingsDeletion,
+  ],
   onAutopayWritten: ['autopays/{tenancyId}', handleAutopayChange],
   onTenancyWritten: ['tenancies/{tenancyId}', handleTenancyChange, handleTenancyDeletion],
   onUnitWritten: ['units/{unitId}', handleUnitChange],
@@ -31,6 +37,8 @@ export const TRIGGERS = {
   onContactWritten: ['landlordContacts/{propertyId}', handleContactChange],
 };
 
+const getWriteId = (time) => `${time.seconds}-${time.nanoseconds}`;
+
 /**
  * Calls `handleChange(context, change)` for a create or update, then throws if the write made a field invalid.
  * `change.time` and `change.id` derive from the commit time, so every delivery of one write has the same values.
@@ -38,7 +46,7 @@ export const TRIGGERS = {
 async function handleWrite(context, { data, params }, handleChange) {
   const [before, after] = [toRecord(data.before), toRecord(data.after)];
   const time = data.after.updateTime;
-  await handleChange(context, { before, after, params, time, id: `${time.seconds}-${time.nanoseconds}` });
+  await handleChange(context, { before, after, params, time, id: getWriteId(time) });
   const newInvalidFields = (after.invalidFields ?? []).filter(
     (name) => !before?.invalidFields.includes(name),
   );
@@ -51,7 +59,12 @@ function createTrigger(context, [document, handleChange, handleDeletion]) {
     const { before, after } = event.data;
     try {
       if (after.exists) await handleWrite(context, event, handleChange);
-      else await handleDeletion?.(context, toRecord(before));
+      else {
+        await handleDeletion?.(context, {
+          before: toRecord(before),
+          id: `${getWriteId(before.updateTime)}-deleted`,
+        });
+      }
     } catch (error) {
       if (!(error instanceof InvalidRecordError)) throw error;
       logger.error(`Processing ${after.ref.path} failed`, error);

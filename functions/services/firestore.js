@@ -46,7 +46,7 @@ export function updateIfUnchanged(reference, expectedFields, changes) {
 }
 
 /** Yields the query's document snapshots one page at a time. */
-async function* readPages(query) {
+export async function* readPages(query) {
   let page = (await query.limit(PAGE_SIZE).get()).docs;
   while (page.length > 0) {
     yield page;

@@ -25,3 +25,6 @@ export function isKnownTimeZone(timeZone) {
     return false;
   }
 }
+
+/** Money that has moved must be recorded, so a zone that is missing or unknown falls back to UTC. */
+export const getLedgerTimeZone = (timeZone) => (timeZone && isKnownTimeZone(timeZone) ? timeZone : 'UTC');

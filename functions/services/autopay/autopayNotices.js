@@ -1,7 +1,8 @@
 import { addCalendarDays, countDaysBetween, formatWeekdayDate } from '../../domain/calendarDate.js';
 import { formatMoney } from '../../domain/money.js';
 import { formatPaymentMethod } from '../../domain/payments.js';
-import { processDueRecords, readQuery, updateIfUnchanged } from '../firestore.js';
+import { readBalanceCharges } from '../charges/chargeQueries.js';
+import { processDueRecords, updateIfUnchanged } from '../firestore.js';
 import {
   readHome,
   readPaymentSettings,
@@ -12,7 +13,7 @@ import {
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 import { CHANGED_AMOUNT_NOTICE_DAYS, REGULAR_NOTICE_DAYS } from './autopayFields.js';
-import { getUnpaidChargesQuery, quoteNextDebit } from './autopayRuns.js';
+import { quoteNextDebit } from './autopayRuns.js';
 
 const DISABLED_SENTENCES = {
   'method-removed': 'Its payment method was removed. Pay from the Pay tab, or set up autopay again.',
@@ -32,13 +33,11 @@ export async function sendAutopayNotice(context, home, autopay) {
   );
   if (daysAhead < 0 || daysAhead > CHANGED_AMOUNT_NOTICE_DAYS) return;
   const paymentSettings = await readPaymentSettings(context, property.id);
-  const unpaidCharges = await readQuery(
-    getUnpaidChargesQuery(context.firestore).where('tenancyId', '==', tenancy.id),
-  );
+  const balanceCharges = await readBalanceCharges(context, tenancy.id);
   const { quote, method, isOverLimit } = await quoteNextDebit(context, {
     autopay,
     paymentSettings,
-    unpaidCharges,
+    balanceCharges,
   });
   const isRegularNotice = daysAhead <= REGULAR_NOTICE_DAYS;
   const previousCents = autopay.lastDebitCents ?? autopay.consent.baseCents + autopay.consent.surchargeCents;

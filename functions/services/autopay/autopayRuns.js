@@ -1,40 +1,34 @@
-import { addCalendarDays } from '../../domain/calendarDate.js';
-import {
-  calculateQuote,
-  exceedsAutopayLimit,
-  selectChargesDueBy,
-  UNPAID_CHARGE_STATUSES,
-} from '../../domain/charges.js';
+import { calculateBalance } from '../../domain/balance.js';
+import { exceedsAutopayLimit, quotePayment } from '../../domain/paymentQuote.js';
+import { getBalanceQueries, selectTenancyCharges } from '../charges/chargeQueries.js';
 import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
 import { readHome, readPaymentSettings, requireBillableHome } from '../homes/homes.js';
 import { readOwnMethod } from '../payments/paymentMethods.js';
 import { reservePayment } from '../payments/paymentReservation.js';
 import { synchronizePayment } from '../payments/paymentSettlement.js';
-import { getZonedDate } from '../timeZone.js';
 import { createScheduleFields, createSuspensionFields } from './autopayFields.js';
 
-export function getUnpaidChargesQuery(firestore) {
-  return firestore.collection('charges').where('status', 'in', UNPAID_CHARGE_STATUSES).orderBy('dueDate');
-}
-
-/** Maps each tenancy to the ids of its unpaid charges that are due by now in any time zone. */
-async function readDueChargeIds({ firestore, getCurrentTime }) {
-  const latestDate = addCalendarDays(getZonedDate(getCurrentTime(), 'UTC'), 1);
-  const query = getUnpaidChargesQuery(firestore).where('dueDate', '<=', latestDate).select('tenancyId');
+/** Maps each tenancy to the set of ids of the charges in its balance. */
+async function readBalanceChargeIds({ firestore }) {
   const chargeIdsByTenancy = new Map();
-  for await (const snapshot of query.stream()) {
-    const tenancyId = snapshot.get('tenancyId');
-    chargeIdsByTenancy.set(tenancyId, [...(chargeIdsByTenancy.get(tenancyId) ?? []), snapshot.id]);
+  for (const query of getBalanceQueries(firestore.collection('charges'))) {
+    for await (const snapshot of query.select('tenancyId').stream()) {
+      const tenancyId = snapshot.get('tenancyId');
+      chargeIdsByTenancy.set(tenancyId, (chargeIdsByTenancy.get(tenancyId) ?? new Set()).add(snapshot.id));
+    }
   }
   return chargeIdsByTenancy;
 }
 
-/** Prices what the autopay's next run would take from `unpaidCharges`. */
-export async function quoteNextDebit(context, { autopay, paymentSettings, unpaidCharges }, transaction) {
-  const ownCharges = unpaidCharges.filter((charge) => charge?.tenancyId === autopay.id);
-  const charges = selectChargesDueBy(ownCharges, autopay.nextRunDate);
+/** Prices the autopay's next run: the charges among `balanceCharges` that are due by then, less credit. */
+export async function quoteNextDebit(context, { autopay, paymentSettings, balanceCharges }, transaction) {
+  const charges = selectTenancyCharges(balanceCharges, autopay.id);
+  const balance = calculateBalance(charges, autopay.nextRunDate);
+  const chargeIds = balance.due
+    .filter(({ charge }) => charge.dueDate <= autopay.nextRunDate)
+    .map(({ charge }) => charge.id);
   const method = await readOwnMethod(context, autopay.tenantId, autopay.methodId, transaction);
-  const quote = calculateQuote({ charges, paymentMethod: method, paymentSettings });
+  const quote = quotePayment({ balance, chargeIds, paymentMethod: method, paymentSettings });
   return { charges, method, quote, isOverLimit: exceedsAutopayLimit(quote, autopay.maxAmountCents) };
 }
 
@@ -57,10 +51,10 @@ async function reserveAutopayDebit(context, tenancyId, chargeIds) {
       return null;
     }
     requireBillableHome(home);
-    const unpaidCharges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
+    const balanceCharges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
     const { isOverLimit, ...debit } = await quoteNextDebit(
       context,
-      { autopay, paymentSettings, unpaidCharges },
+      { autopay, paymentSettings, balanceCharges },
       transaction,
     );
     const { totalCents } = debit.quote;
@@ -78,14 +72,14 @@ async function reserveAutopayDebit(context, tenancyId, chargeIds) {
 }
 
 export function runAutopay(context) {
-  // One query serves every tenancy, and a run with no due autopay makes none.
-  let dueChargeIds;
+  // One pair of queries serves every tenancy, and a run with no due autopay makes none.
+  let chargeIdsByTenancy;
   return processDueRecords(
     context,
     { collectionName: 'autopays', fieldName: 'nextRunAt' },
     async ({ id }) => {
-      dueChargeIds ??= readDueChargeIds(context);
-      const payment = await reserveAutopayDebit(context, id, (await dueChargeIds).get(id) ?? []);
+      chargeIdsByTenancy ??= readBalanceChargeIds(context);
+      const payment = await reserveAutopayDebit(context, id, [...((await chargeIdsByTenancy).get(id) ?? [])]);
       if (payment) await synchronizePayment(context, payment.id);
     },
   );

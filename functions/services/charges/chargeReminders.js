@@ -1,83 +1,63 @@
+import { calculateBalance } from '../../domain/balance.js';
 import { addCalendarDays, formatWeekdayDate } from '../../domain/calendarDate.js';
-import { getRemainingCents, isChargePayable } from '../../domain/charges.js';
+import { getNetCents, listReservations } from '../../domain/charges.js';
 import { formatMoney } from '../../domain/money.js';
-import { sendAutopayNotice } from '../autopay/autopayNotices.js';
 import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
-import { readHome, readTenancy, requireCurrency, requireTimeZone } from '../homes/homes.js';
+import { readHome, requireCurrency, requireTimeZone } from '../homes/homes.js';
 import { requireValidFields } from '../invalidRecords.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
+import { getChargePath } from './chargeNotices.js';
+import { readBalanceCharges } from './chargeQueries.js';
 
 const REMINDER_LEAD_DAYS = 3;
 
-const getDueSoonAt = (charge, timeZone) =>
-  getReminderInstant(addCalendarDays(charge.dueDate, -REMINDER_LEAD_DAYS), timeZone);
-const getOverdueAt = (charge, timeZone) => getReminderInstant(addCalendarDays(charge.dueDate, 1), timeZone);
-
-/** A charge whose due date has changed since it was read keeps the reminder that its own trigger scheduled. */
-function scheduleReminder({ firestore }, { id, dueDate }, nextReminderAt) {
-  return updateIfUnchanged(firestore.doc(`charges/${id}`), { dueDate }, { nextReminderAt });
+/** A charge that has changed since it was read keeps the reminder that its own trigger scheduled. */
+function scheduleReminder({ firestore }, { id, dueDate, amountCents, paidCents, status }, nextReminderAt) {
+  const expectedFields = { dueDate, amountCents, paidCents, status };
+  return updateIfUnchanged(firestore.doc(`charges/${id}`), expectedFields, { nextReminderAt });
 }
 
-function describeAmountDue(charge, tenancy) {
-  return {
-    amount: formatMoney(getRemainingCents(charge), requireCurrency(tenancy)),
-    date: formatWeekdayDate(charge.dueDate),
-  };
+/** Returns the amount to remind of: 0 while autopay is active, a payment is processing or credit covers the charge. */
+async function readReminderCents(context, charge, today) {
+  const autopay = await readDocument(context.firestore.doc(`autopays/${charge.tenancyId}`));
+  if ((autopay?.enabled && !autopay.isPaused) || listReservations(charge).length > 0) return 0;
+  const { due } = calculateBalance(await readBalanceCharges(context, charge.tenancyId), today);
+  return due.find((line) => line.charge.id === charge.id)?.uncoveredCents ?? 0;
 }
 
-function hasNewTerms(before, after) {
-  if (!before || before.invalidFields.length > 0) return true;
-  return ['tenancyId', 'amountCents', 'dueDate'].some((name) => before[name] !== after[name]);
-}
-
-/** Announces a new, changed or corrected charge, queues it for reminders, and announces its effect on autopay. */
-export async function handleChargeChange(context, { before, after, id, time }) {
-  if (!hasNewTerms(before, after) || !isChargePayable(after)) return;
-  // The job derives the reminder times from the home, so invalid home data delays them and does not lose them.
-  await scheduleReminder(context, after, context.getCurrentTime());
-  const tenancy = await readTenancy(context, after.tenancyId);
-  const { amount, date } = describeAmountDue(after, tenancy);
-  await notifyTenancy(context, tenancy, {
-    id: `charge-${after.id}-${id}`,
-    kind: 'payments',
-    title: `${before?.tenancyId === after.tenancyId ? 'Charge updated' : 'New charge'}: ${after.label}`,
-    body: `${amount} is due ${date}.`,
-    path: 'pay',
-    createdAt: time,
-  });
-  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancy.id}`));
-  if (autopay?.nextRunDate) await sendAutopayNotice(context, await readHome(context, tenancy.id), autopay);
-}
-
+/** Sends the reminder that is due, if any, and resolves to the time of the next check, or null. */
 async function sendRentReminder(context, charge) {
   requireValidFields('charges', charge, charge.invalidFields);
+  if (getNetCents(charge) <= 0) return null;
   const { tenancy, property } = await readHome(context, charge.tenancyId);
   const timeZone = requireTimeZone(property);
   const now = context.getCurrentTime();
-  const dueSoonAt = getDueSoonAt(charge, timeZone);
-  if (now < dueSoonAt) {
-    await scheduleReminder(context, charge, dueSoonAt);
-    return;
-  }
-  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancy.id}`));
-  const isOverdue = charge.dueDate < getZonedDate(now, timeZone);
-  const isAutopayActive = autopay?.enabled && !autopay.isPaused;
-  if (isChargePayable(charge) && !isAutopayActive) {
-    const { amount, date } = describeAmountDue(charge, tenancy);
+  const dueSoonAt = getReminderInstant(addCalendarDays(charge.dueDate, -REMINDER_LEAD_DAYS), timeZone);
+  if (now < dueSoonAt) return dueSoonAt;
+
+  const today = getZonedDate(now, timeZone);
+  const isOverdue = charge.dueDate < today;
+  const reminderCents = await readReminderCents(context, charge, today);
+  if (reminderCents > 0) {
+    const amount = formatMoney(reminderCents, requireCurrency(tenancy));
     await notifyTenancy(context, tenancy, {
       id: `charge-${charge.id}-${charge.dueDate}-${isOverdue ? 'overdue' : 'due-soon'}`,
       kind: 'payments',
       title: `${charge.label} is ${isOverdue ? 'overdue' : 'due soon'}`,
-      body: `${amount} ${isOverdue ? 'was' : 'is'} due ${date}.`,
-      path: 'pay',
+      body: `${amount} ${isOverdue ? 'was' : 'is'} due ${formatWeekdayDate(charge.dueDate)}.`,
+      path: getChargePath(charge),
     });
+    if (isOverdue) return null;
   }
-  await scheduleReminder(context, charge, isOverdue ? null : getOverdueAt(charge, timeZone));
+  // An overdue reminder that was withheld is checked again each day.
+  return getReminderInstant(addCalendarDays(isOverdue ? today : charge.dueDate, 1), timeZone);
 }
 
 export function sendRentReminders(context) {
-  return processDueRecords(context, { collectionName: 'charges', fieldName: 'nextReminderAt' }, (charge) =>
-    sendRentReminder(context, charge),
+  return processDueRecords(
+    context,
+    { collectionName: 'charges', fieldName: 'nextReminderAt' },
+    async (charge) => scheduleReminder(context, charge, await sendRentReminder(context, charge)),
   );
 }

@@ -11,13 +11,13 @@ export async function markDocumentOpened(context, caller, { documentId }) {
   if (!document.openedAt) await reference.update({ openedAt: context.getCurrentTime() });
 }
 
-export async function handleDocumentChange(context, { before, after, time }) {
-  if (before || after.kind !== 'shared') return;
+export async function handleDocumentChange(context, { before, after, id, time }) {
+  if (before?.fileUrl === after.fileUrl || after.kind !== 'shared') return;
   const tenancy = await readTenancy(context, after.tenancyId);
   await notifyTenancy(context, tenancy, {
-    id: `document-${after.id}`,
+    id: before ? `document-${after.id}-${id}` : `document-${after.id}`,
     kind: 'documents',
-    title: 'Your landlord shared a document',
+    title: `Your landlord ${before ? 'updated' : 'shared'} a document`,
     body: after.title,
     path: `documents/${after.id}`,
     createdAt: time,

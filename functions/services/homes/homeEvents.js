@@ -1,6 +1,10 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { parseRecord } from '../../domain/records.js';
 import { updateHomeAccess } from '../accounts/homeAccess.js';
 import { reconcileAutopay } from '../autopay/autopayReconciliation.js';
 import { processQuery } from '../firestore.js';
+import { waitForAll } from '../promises.js';
+import { announceSettingsChange, announceTermsChange } from './homeNotices.js';
 
 const hasChanged = ({ before, after }, fieldNames) =>
   !before || fieldNames.some((name) => before[name] !== after[name]);
@@ -10,14 +14,17 @@ async function reconcileTenancy(context, tenancy) {
   await reconcileAutopay(context, tenancy.id);
 }
 
-export async function handleTenancyChange(context, change) {
+async function reconcileTenancyChange(context, change) {
   const { before, after } = change;
   if (!hasChanged(change, ['tenantId', 'unitId', 'status', 'dueDay'])) return;
   if (before?.tenantId !== after.tenantId) await updateHomeAccess(context, before?.tenantId);
   await reconcileTenancy(context, after);
 }
 
-export const handleTenancyDeletion = (context, tenancy) => updateHomeAccess(context, tenancy.tenantId);
+export const handleTenancyChange = (context, change) =>
+  waitForAll([reconcileTenancyChange(context, change), announceTermsChange(context, change)]);
+
+export const handleTenancyDeletion = (context, { before }) => updateHomeAccess(context, before.tenantId);
 
 export async function handleUnitChange(context, change) {
   if (!hasChanged(change, ['propertyId'])) return;
@@ -32,4 +39,20 @@ export function handlePropertyChange(context, { after }) {
     .where('propertyId', '==', after.id)
     .where('enabled', '==', true);
   return processQuery(query, (autopay) => reconcileAutopay(context, autopay.id));
+}
+
+/** Settings that do not exist read as online payments off. */
+const createMissingSettings = ({ id }) => parseRecord('paymentSettings', { id });
+
+export function handlePaymentSettingsChange(context, change) {
+  const before = change.before ?? createMissingSettings(change.after);
+  return waitForAll([
+    handlePropertyChange(context, change),
+    announceSettingsChange(context, { ...change, before }),
+  ]);
+}
+
+export function handlePaymentSettingsDeletion(context, { before, id }) {
+  const time = Timestamp.fromDate(context.getCurrentTime());
+  return handlePaymentSettingsChange(context, { before, after: createMissingSettings(before), id, time });
 }

@@ -1,6 +1,7 @@
 import { formatMoney } from '../../domain/money.js';
-import { formatChargeLabels, getReversal } from '../../domain/payments.js';
+import { formatChargeLabels, getReversal, isRecordedPayment } from '../../domain/payments.js';
 import { notifyTenant } from '../notifications/notifications.js';
+import { waitForAll } from '../promises.js';
 import { storeReceipt } from './receipts.js';
 
 function describeOutcome(payment) {
@@ -31,10 +32,12 @@ function describeOutcome(payment) {
 }
 
 export async function handlePaymentChange(context, { before, after, time }) {
+  // The charge's trigger announces an entry of the landlord's, and it has no receipt.
+  if (isRecordedPayment(after)) return;
   const outcome = before?.status !== after.status && describeOutcome(after);
   if (!outcome) return;
   // These start together so that an outage of one provider does not hold back the other's result.
-  const results = await Promise.allSettled([
+  await waitForAll([
     after.paidAt && storeReceipt(context, after.id),
     notifyTenant(context, {
       id: `payment-${after.id}-${after.status}`,
@@ -46,6 +49,4 @@ export async function handlePaymentChange(context, { before, after, time }) {
       createdAt: time,
     }),
   ]);
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
 }

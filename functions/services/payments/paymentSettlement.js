@@ -1,9 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { isRecordedPayment } from '../../domain/payments.js';
+import { applyMoneyChange } from '../charges/chargeMoney.js';
 import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
 import { findTenancy } from '../homes/homes.js';
-import { getZonedDate, isKnownTimeZone } from '../timeZone.js';
-import { applyPaidCents, getNextPaymentStatus } from './paymentTransitions.js';
+import { getLedgerTimeZone, getZonedDate } from '../timeZone.js';
+import { getNextPaymentStatus } from './paymentTransitions.js';
 
 const DEFAULT_FAILURE_REASON = 'The payment was not completed.';
 
@@ -17,15 +19,25 @@ function getNextCheckAt(payment, status, now) {
   return isReturnable ? addDays(now, RETURN_CHECK_INTERVAL_DAYS) : null;
 }
 
-/** Returns the fields that a status transition changes on one charge. */
-function getChargeChanges({ payment, nextStatus, charge, amountCents }) {
-  if (payment.status === 'succeeded') return applyPaidCents(charge, -amountCents);
-  return { activePaymentId: null, ...(nextStatus === 'succeeded' && applyPaidCents(charge, amountCents)) };
+/** Returns the amounts that a payment's item adds to its charge: on success itself, and on a reversal its opposite. */
+function getItemAmounts(payment, nextStatus, { amountCents }) {
+  if (![payment.status, nextStatus].includes('succeeded')) return {};
+  const changeCents = nextStatus === 'succeeded' ? Math.abs(amountCents) : -Math.abs(amountCents);
+  return amountCents > 0 ? { paidCents: changeCents } : { creditUsedCents: changeCents };
+}
+
+/** Releases the payment's reservations and applies its items. The item of a deleted charge stays on the payment. */
+async function updateCharges(context, transaction, payment, nextStatus) {
+  const chargeIds = payment.items.map(({ chargeId }) => chargeId);
+  const charges = await readDocuments(context.firestore.collection('charges'), chargeIds, transaction);
+  for (const [index, charge] of charges.entries()) {
+    const amounts = getItemAmounts(payment, nextStatus, payment.items[index]);
+    if (charge) applyMoneyChange(context, transaction, charge, { paymentId: payment.id, ...amounts });
+  }
 }
 
 function getPaymentChanges({ payment, nextStatus, reading, now }) {
-  // The money has moved, so a stored zone that Intl does not know must not block settlement.
-  const today = getZonedDate(now, isKnownTimeZone(payment.timeZone) ? payment.timeZone : 'UTC');
+  const today = getZonedDate(now, getLedgerTimeZone(payment.timeZone));
   return {
     status: nextStatus,
     ...(nextStatus === 'succeeded' && { paidAt: now, paidDate: today }),
@@ -35,7 +47,8 @@ function getPaymentChanges({ payment, nextStatus, reading, now }) {
 }
 
 /** Applies a provider reading to the payment and its charges in one transaction. Returns the payment with its new status. */
-function applyIntentStatus({ firestore, getCurrentTime }, paymentId, reading) {
+function applyIntentStatus(context, paymentId, reading) {
+  const { firestore, getCurrentTime } = context;
   const reference = firestore.doc(`payments/${paymentId}`);
   return firestore.runTransaction(async (transaction) => {
     const now = getCurrentTime();
@@ -43,16 +56,7 @@ function applyIntentStatus({ firestore, getCurrentTime }, paymentId, reading) {
     const nextStatus = getNextPaymentStatus(payment.status, reading.status);
     if (!nextStatus && payment.status === 'pending') return payment;
     if (nextStatus && nextStatus !== 'processing') {
-      const charges = await readDocuments(firestore.collection('charges'), payment.chargeIds, transaction);
-      charges.forEach((charge, index) => {
-        const { amountCents } = payment.items[index];
-        if (charge) {
-          transaction.update(
-            firestore.doc(`charges/${charge.id}`),
-            getChargeChanges({ payment, nextStatus, charge, amountCents }),
-          );
-        }
-      });
+      await updateCharges(context, transaction, payment, nextStatus);
     }
     const changes = {
       ...(nextStatus && getPaymentChanges({ payment, nextStatus, reading, now })),
@@ -102,7 +106,9 @@ async function isAutopayStillAuthorized(context, payment) {
 export async function synchronizePayment(context, paymentId, { isAbandoned = false } = {}) {
   const { firestore, paymentGateway } = context;
   const payment = await readDocument(firestore.doc(`payments/${paymentId}`));
-  if (!payment || payment.status === 'failed' || payment.status === 'refunded') return payment;
+  if (!payment || isRecordedPayment(payment) || ['failed', 'refunded'].includes(payment.status)) {
+    return payment;
+  }
   const intentId = await ensureProviderIntent(context, payment);
   let reading = await paymentGateway.getStatus(intentId);
   if (reading.status === 'requires-confirmation' && (payment.source === 'autopay' || isAbandoned)) {

@@ -1,7 +1,11 @@
-import { calculateQuote, isChargePayable } from '../../domain/charges.js';
+import { calculateBalance } from '../../domain/balance.js';
 import { AppError } from '../../domain/errors.js';
+import { quotePayment } from '../../domain/paymentQuote.js';
+import { LIMITS } from '../../domain/schemas.js';
+import { readBalanceCharges, selectTenancyCharges } from '../charges/chargeQueries.js';
 import { readDocument, readDocuments } from '../firestore.js';
 import { readHome, readOwnTenancy, requireBillableHome, requireOnlinePayments } from '../homes/homes.js';
+import { getZonedDate } from '../timeZone.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
 import { ensureProviderIntent, synchronizePayment } from './paymentSettlement.js';
@@ -14,36 +18,75 @@ async function readOwnPayment({ firestore }, caller, paymentId, transaction) {
   return payment;
 }
 
-async function readPayableCharges({ firestore }, transaction, { tenancyId, chargeIds }) {
-  const charges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
-  const index = charges.findIndex((charge) => charge?.tenancyId !== tenancyId || !isChargePayable(charge));
-  if (index >= 0) throw new AppError('charge-unavailable', `Charge ${chargeIds[index]} is not payable`);
-  return charges;
+function requireExpectedCents(name, actualCents, expectedCents) {
+  if (actualCents !== expectedCents) {
+    throw new AppError('amount-changed', `${name} is ${actualCents}, expected ${expectedCents}`);
+  }
 }
 
-function requireExpectedTotal(totalCents, expectedTotalCents) {
-  if (totalCents !== expectedTotalCents) {
-    throw new AppError('amount-changed', `totalCents is ${totalCents}, expected ${expectedTotalCents}`);
+function requirePayableCharges({ due, upcoming }, chargeIds) {
+  const payableIds = [...due, ...upcoming].map(({ charge }) => charge.id);
+  const unpayableId = chargeIds.find((id) => !payableIds.includes(id));
+  if (unpayableId) throw new AppError('charge-unavailable', `Charge ${unpayableId} is not payable`);
+}
+
+/** A part payment has the same total when it is repeated from another phone, but less is owed by then. */
+function requireValidPart({ amountCents, expectedOwedCents }, { owedCents }, { partPaymentsEnabled }) {
+  if (!partPaymentsEnabled) throw new AppError('part-payments-off', 'partPaymentsEnabled is false');
+  requireExpectedCents('owedCents', owedCents, expectedOwedCents);
+  if (amountCents > owedCents) {
+    throw new AppError(
+      'invalid-input',
+      `Argument part.amountCents ${amountCents} exceeds owedCents ${owedCents}`,
+    );
   }
+}
+
+/** Prices the payment again, and throws unless the result is what the tenant reviewed. */
+function requireQuote({ chargeIds, part, expectedTotalCents }, { balance, paymentMethod, paymentSettings }) {
+  requirePayableCharges(balance, chargeIds);
+  const quote = quotePayment({
+    balance,
+    chargeIds,
+    partCents: part?.amountCents,
+    paymentMethod,
+    paymentSettings,
+  });
+  if (quote.owedCents === 0) {
+    throw new AppError('charge-unavailable', 'Credit covers every charge in chargeIds');
+  }
+  if (part) requireValidPart(part, quote, paymentSettings);
+  requireExpectedCents('totalCents', quote.totalCents, expectedTotalCents);
+  return quote;
 }
 
 /** Reserves the charges and returns the intent for the app to confirm. Idempotent per `paymentId`; moves no money. */
 export async function createPaymentIntent(context, caller, input) {
-  const { paymentId, tenancyId, methodId, expectedTotalCents } = input;
+  const { paymentId, tenancyId, chargeIds, methodId, expectedTotalCents } = input;
   await readOwnTenancy(context, caller, tenancyId);
+  if (chargeIds.length > LIMITS.chargeCount) {
+    throw new AppError(
+      'too-many-charges',
+      `chargeIds has ${chargeIds.length} ids, and the limit is ${LIMITS.chargeCount}`,
+    );
+  }
+  const balanceChargeIds = (await readBalanceCharges(context, tenancyId)).map(({ id }) => id);
   const payment = await context.firestore.runTransaction(async (transaction) => {
     const existingPayment = await readOwnPayment(context, caller, paymentId, transaction);
     if (existingPayment) {
-      requireExpectedTotal(existingPayment.totalCents, expectedTotalCents);
+      requireExpectedCents('totalCents', existingPayment.totalCents, expectedTotalCents);
       return existingPayment;
     }
     const home = await readHome(context, tenancyId, transaction);
     requireBillableHome(home);
     const paymentSettings = await requireOnlinePayments(context, home.property.id, transaction);
     const method = await readOwnMethod(context, caller.uid, methodId, transaction);
-    const charges = await readPayableCharges(context, transaction, input);
-    const quote = calculateQuote({ charges, paymentMethod: method, paymentSettings });
-    requireExpectedTotal(quote.totalCents, expectedTotalCents);
+    const charges = selectTenancyCharges(
+      await readDocuments(context.firestore.collection('charges'), balanceChargeIds, transaction),
+      tenancyId,
+    );
+    const balance = calculateBalance(charges, getZonedDate(context.getCurrentTime(), home.property.timeZone));
+    const quote = requireQuote(input, { balance, paymentMethod: method, paymentSettings });
     return reservePayment(context, transaction, {
       paymentId,
       source: 'manual',

@@ -27,7 +27,8 @@ export function renderReceipt({ payment, parties }) {
     content: renderMarkup`<table><thead><tr><th>Item</th><th class="amount">Amount</th></tr></thead><tbody>
 ${payment.items.map((item) => renderRow(item.label, item.amountCents))}
 ${payment.surchargeCents > 0 && renderRow('Card surcharge', payment.surchargeCents)}
-${renderRow('Total', payment.totalCents, 'total')}</tbody></table>`,
+${renderRow('Total', payment.totalCents, 'total')}
+${payment.remainingCents > 0 && renderRow('Left to pay after this payment', payment.remainingCents, 'secondary')}</tbody></table>`,
     note: `Issued by Porchlight. Amounts are in ${payment.currency}. Payment reference: ${payment.providerIntentId}`,
   });
 }

@@ -1,0 +1,50 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import { isChargeUnreconciled, isChargeValid } from '../../domain/charges.js';
+import { readDocument, readPages, toRecord } from '../firestore.js';
+import { findHome } from '../homes/homes.js';
+import {
+  createRecordedPayment,
+  getRecordedPaymentReference,
+  getWriteVersion,
+  readUnexplainedCents,
+} from '../payments/recordedPayments.js';
+
+/** Sets `isUnreconciled`, and records what no payment explains as an entry of the landlord's. Idempotent. */
+export function migrateCharge(context, chargeId) {
+  const { firestore } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(firestore.doc(`charges/${chargeId}`));
+    const charge = toRecord(snapshot);
+    if (!charge) return;
+    const isUnreconciled = isChargeUnreconciled(charge);
+    const amountCents = isChargeValid(charge) ? await readUnexplainedCents(context, charge, transaction) : 0;
+    if (amountCents === 0) {
+      if (isUnreconciled !== charge.isUnreconciled) transaction.update(snapshot.ref, { isUnreconciled });
+      return;
+    }
+    const ledgerVersion = getWriteVersion(snapshot.updateTime);
+    const entry = createRecordedPayment(context, {
+      home: await findHome(context, charge.tenancyId),
+      charge,
+      amountCents,
+      paidDate: charge.paidDate,
+      estimatedDate: charge.dueDate,
+    });
+    transaction.create(getRecordedPaymentReference(firestore, chargeId, ledgerVersion), entry);
+    transaction.update(snapshot.ref, { isUnreconciled, ledgerVersion });
+  });
+}
+
+/** Upgrades the charges of format version 1, and sends nothing. It resumes after the last page that it finished. */
+export async function migrateCharges(context) {
+  const { firestore } = context;
+  const reference = firestore.doc('migrations/chargeLedger');
+  const progress = await readDocument(reference);
+  if (progress?.isFinished) return;
+  const query = firestore.collection('charges').orderBy(FieldPath.documentId()).select();
+  for await (const page of readPages(progress ? query.startAfter(progress.lastChargeId) : query)) {
+    await Promise.all(page.map(({ id }) => migrateCharge(context, id)));
+    await reference.set({ isFinished: false, lastChargeId: page.at(-1).id });
+  }
+  await reference.set({ isFinished: true });
+}

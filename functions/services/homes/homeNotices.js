@@ -1,0 +1,83 @@
+import { formatMoney } from '../../domain/money.js';
+import { processQuery, readDocument } from '../firestore.js';
+import { notifyTenancy } from '../notifications/notifications.js';
+
+const TERM_FIELDS = ['rentAmountCents', 'currency', 'dueDay'];
+
+/**
+ * Calls `processTenancy` for each active tenancy of the property. A trigger can run late, so it leaves out a tenant
+ * who joined after the change at `time` and never saw the old values.
+ */
+export function processPropertyTenancies({ firestore }, { propertyId, time }, processTenancy) {
+  const processUnit = (unit) =>
+    processQuery(
+      firestore.collection('tenancies').where('unitId', '==', unit.id).where('status', '==', 'active'),
+      (tenancy) => (tenancy.joinedAt > time.toMillis() ? null : processTenancy(tenancy)),
+    );
+  return processQuery(firestore.collection('units').where('propertyId', '==', propertyId), processUnit);
+}
+
+function describeTerms(before, after) {
+  if (after.invalidFields.length > 0) {
+    return {
+      title: 'Your landlord needs to fix your rent details',
+      body: 'They are incomplete. Ask your landlord to correct them.',
+    };
+  }
+  const isSameRent = before.rentAmountCents === after.rentAmountCents && before.currency === after.currency;
+  return {
+    title: isSameRent ? 'Your rent’s due day changed' : 'Your rent changed',
+    body: `Rent is now ${formatMoney(after.rentAmountCents, after.currency)}, due on day ${after.dueDay} of each month.`,
+  };
+}
+
+export async function announceTermsChange(context, { before, after, id, time }) {
+  const isSameActiveTenancy = before?.status === 'active' && after.status === 'active';
+  if (!isSameActiveTenancy || TERM_FIELDS.every((name) => before[name] === after[name])) return;
+  await notifyTenancy(context, after, {
+    id: `terms-${after.id}-${id}`,
+    kind: 'payments',
+    ...describeTerms(before, after),
+    path: 'home',
+    createdAt: time,
+  });
+}
+
+function describeSurcharge({ cardSurchargePercent, cardSurchargeFixedCents }, currency) {
+  const parts = [
+    cardSurchargePercent > 0 && `${cardSurchargePercent}%`,
+    cardSurchargeFixedCents > 0 && formatMoney(cardSurchargeFixedCents, currency),
+  ].filter(Boolean);
+  return parts.length > 0
+    ? `Paying by credit card costs ${parts.join(' + ')}.`
+    : 'Paying by card costs nothing extra.';
+}
+
+function describeSettings(before, after, currency) {
+  if (!after.onlineEnabled) {
+    return { title: 'Online payments are off', body: 'Ask your landlord how to pay.' };
+  }
+  return {
+    title: before.onlineEnabled ? 'The card surcharge changed' : 'You can now pay online',
+    body: describeSurcharge(after, currency),
+  };
+}
+
+export async function announceSettingsChange(context, { before, after, id, time }) {
+  const isToggled = before.onlineEnabled !== after.onlineEnabled;
+  const hasNewSurcharge = ['cardSurchargePercent', 'cardSurchargeFixedCents'].some(
+    (name) => before[name] !== after[name],
+  );
+  if (!isToggled && !(after.onlineEnabled && hasNewSurcharge)) return;
+  await processPropertyTenancies(context, { propertyId: after.id, time }, async (tenancy) => {
+    // An autopay announces its own pause or resumption.
+    if (isToggled && (await readDocument(context.firestore.doc(`autopays/${tenancy.id}`)))?.enabled) return;
+    await notifyTenancy(context, tenancy, {
+      id: `settings-${tenancy.id}-${id}`,
+      kind: 'payments',
+      ...describeSettings(before, after, tenancy.currency),
+      path: 'pay',
+      createdAt: time,
+    });
+  });
+}
