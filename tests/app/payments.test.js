@@ -13,21 +13,14 @@ import {
   pressControl,
   queryControl,
 } from '../support/app/controls';
-import { openHome } from '../support/app/flows';
+import { openHome, openHomeWithCharges, PAY_TAB } from '../support/app/flows';
 import { restartApp } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
 
-const PAY_TAB = /^Pay(,|$)/;
-
 /** Signs in as a tenant who owes $1,200.00 today. The first of `methods` is the default. */
-async function openHomeAsPayer(methods, property) {
-  const tenant = await manager.createTenant({ property });
-  const chargeId = await manager.addCharge(tenant, { label: 'March rent' });
-  const methodIds = [];
-  for (const method of methods) methodIds.push(await manager.addPaymentMethod(tenant, method));
-  return { ...(await openHome(tenant)), chargeId, methodIds };
-}
+const openHomeAsPayer = (methods, property) =>
+  openHomeWithCharges([{ label: 'March rent' }], { methods, ...property });
 
 test('check 7: with online payments off the Pay tab shows the notice and no Pay button', async () => {
   await openHomeAsPayer([], { paymentSettings: { onlineEnabled: false } });

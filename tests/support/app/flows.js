@@ -3,6 +3,8 @@ import { launchApp, waitForSync } from './lifecycle';
 import { manager } from './manager';
 import { createPickerResult, phone } from './phone';
 
+export const PAY_TAB = /^Pay(,|$)/;
+
 export async function submitSignIn({ email, password }) {
   await pressControl('Sign in');
   await fillFields({ Email: email, Password: password });
@@ -21,6 +23,15 @@ export async function openHome(tenant) {
   await submitSignIn(signedInTenant);
   await waitForHome();
   return signedInTenant;
+}
+
+/** Signs in as a new tenant who has `charges`. The first of `methods` is the default. */
+export async function openHomeWithCharges(charges, { methods = [], ...property } = {}) {
+  const tenant = await manager.createTenant({ property });
+  const chargeIds = await Promise.all(charges.map((charge) => manager.addCharge(tenant, charge)));
+  const methodIds = [];
+  for (const method of methods) methodIds.push(await manager.addPaymentMethod(tenant, method));
+  return { ...(await openHome(tenant)), chargeIds, methodIds };
 }
 
 export async function fillRequest({ title = 'Kitchen sink is leaking', photoCount = 0 } = {}) {
