@@ -17,6 +17,7 @@ import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
 import * as paymentScenes from './scenes/payments.js';
 import * as repairScenes from './scenes/repairs.js';
+import * as statementScenes from './scenes/statement.js';
 import * as stateScenes from './scenes/states.js';
 
 // Usage: npm run screenshots [-- <pattern>], where the pattern selects scenes by name.
@@ -25,6 +26,7 @@ const SCENES = {
   ...joiningScenes,
   ...stateScenes,
   ...documentScenes,
+  ...statementScenes,
   ...repairScenes,
   ...paymentScenes,
   ...accountScenes,

@@ -6,11 +6,11 @@ import {
 } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { allocatePayment } from '../../functions/domain/paymentQuote';
-import { formatChargeLabels, formatPaymentMethod, isRecordedPayment } from '../../functions/domain/payments';
+import { formatChargeLabels, isRecordedPayment } from '../../functions/domain/payments';
 import { getUnexplainedAmounts, groupItemsByCharge, isPaymentCounted, getPaymentDate } from './chargeHistory';
 import { describeDueDate, formatShortDate } from './dates';
 import { describeLandlordAmount } from './ledgerPresentation';
-import { getPaymentState } from './paymentPresentation';
+import { formatMethodName, getPaymentState } from './paymentPresentation';
 
 /**
  * @typedef {object} ChargeRow
@@ -48,7 +48,7 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
       subtitle: `${date}${payment.isPaidDateEstimated ? ' (estimated)' : ''} · recorded by your landlord`,
     };
   }
-  const subtitle = `${date} · ${formatPaymentMethod(payment.method)}`;
+  const subtitle = `${date} · ${formatMethodName(payment.method)}`;
   if (!isPaymentCounted(payment)) {
     const title = `Payment ${getPaymentState(payment).label.toLowerCase()}`;
     return {

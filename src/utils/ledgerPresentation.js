@@ -1,14 +1,9 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { isRentCharge } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
-import {
-  formatChargeLabels,
-  formatPaymentMethod,
-  getReversal,
-  isRecordedPayment,
-} from '../../functions/domain/payments';
+import { formatChargeLabels, getReversal, isRecordedPayment } from '../../functions/domain/payments';
 import { formatCount } from '../../functions/domain/text';
-import { getPaymentState } from './paymentPresentation';
+import { formatMethodName, getPaymentState } from './paymentPresentation';
 import { countRentMonths } from './rentMonths';
 
 /**
@@ -65,7 +60,7 @@ function describePaymentEntry({ payment, date, paidCents }, { clock }) {
   }
   const startDate = clock.getDate(payment.createdAt);
   const startText = startDate < date ? ` · started ${formatMonthDay(startDate)}` : '';
-  return { title: 'Payment', detail: `${formatPaymentMethod(payment.method)}${startText}`, ...PAID_STYLE };
+  return { title: 'Payment', detail: `${formatMethodName(payment.method)}${startText}`, ...PAID_STYLE };
 }
 
 function describeUncountedEntry({ payment }, { tenancy }) {
@@ -77,7 +72,7 @@ function describeUncountedEntry({ payment }, { tenancy }) {
 function describeReversalEntry({ payment }) {
   const { icon, tone } = getPaymentState(payment);
   const title = getReversal(payment) === 'refunded' ? 'Payment refunded' : 'Payment returned by the bank';
-  return { title, detail: formatPaymentMethod(payment.method), icon, tone };
+  return { title, detail: formatMethodName(payment.method), icon, tone };
 }
 
 const ENTRY_DESCRIBERS = {

@@ -22,10 +22,10 @@ const mergeStatuses = (statuses) => STATUS_PRECEDENCE.find((status) => statuses.
 const getTenantPaidDate = (payment, clock) =>
   isRecordedPayment(payment) ? getPaymentDate(payment, clock) : clock.getDate(payment.createdAt);
 
-function getPaymentStatus({ payment, paidDate }, dueDate, clock) {
+function getPaymentStatus({ payment, paidDate }, dueDate) {
   if (!payment.isPaidDateEstimated) return paidDate <= dueDate ? 'onTime' : 'late';
-  // An estimate proves only that the money had arrived when the entry was written. Imported history has its due date.
-  return clock.getDate(payment.createdAt) <= dueDate ? 'onTime' : 'unknown';
+  // An estimate is the day of recording or, for imported history, the due date itself, which proves nothing.
+  return paidDate < dueDate ? 'onTime' : 'unknown';
 }
 
 /** A payment spends its credit on its oldest charges first. */
@@ -65,7 +65,7 @@ function getRentStatus(charge, { items, isCoveredByCredit, today, clock }) {
   if (sumCountedItems(items) + charge.creditUsedCents < charge.amountCents) return 'unknown';
   const statuses = listCompletingItems(charge, items, clock)
     .filter(({ payment }) => !isPaidByCredit(payment, charge.id))
-    .map((item) => getPaymentStatus(item, charge.dueDate, clock));
+    .map((item) => getPaymentStatus(item, charge.dueDate));
   return mergeStatuses(statuses) ?? 'unknown';
 }
 

@@ -1,15 +1,6 @@
-import { join } from 'node:path';
 import { createPolicyPdf } from '../../seed/pdfs.js';
 import { drawPhoto } from '../../seed/photos.js';
-
-/** Prints the page that a Share button produces, as the phone does with expo-print. */
-async function printSharedRecord({ app, outputDirectory }, controlName, name) {
-  const { bytes } = await app.readSharedFile(controlName);
-  const page = await app.page.context().newPage();
-  await page.setContent(bytes.toString());
-  await page.pdf({ path: join(outputDirectory, `${name}.pdf`), format: 'Letter' });
-  await page.close();
-}
+import { printSharedRecord } from '../printing.js';
 
 export async function captureDocuments(scene) {
   const { app, captureState, maya } = scene;
@@ -18,10 +9,6 @@ export async function captureDocuments(scene) {
   await printSharedRecord(scene, 'Share repair record', 'repair-record');
   await app.pressControl('Back');
   await app.openTab('Documents');
-  await app.pressControl('Rent statement');
-  await captureState('rent-statement');
-  await printSharedRecord(scene, 'Share as PDF', 'rent-statement');
-  await app.pressControl('Back');
   for (const [name, controlName] of [
     ['receipt', /Receipt · .*\$1,235\.10/],
     ['receipt-returned', /Returned$/],

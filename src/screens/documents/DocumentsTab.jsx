@@ -132,7 +132,7 @@ export default function DocumentsTab({ navigation }) {
             {!isSearching && (kind === null || kind === 'receipt') && (
               <RowGroup>
                 <ListRow
-                  icon="reader-outline"
+                  icon="document-text-outline"
                   title="Rent statement"
                   subtitle="Every charge and payment"
                   onPress={() => navigation.navigate('RentStatement')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isChargeValid } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
-import { LandlordDataBanner } from '../../components/LandlordDataBanner';
+import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Badge, Banner, Button, RowGroup, Screen, Text } from '../../components/ui';
@@ -9,6 +9,7 @@ import { useTenancy } from '../../context/AppContext';
 import { useBalance } from '../../hooks/useBalance';
 import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
+import { useInvalidData } from '../../hooks/useInvalidData';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useQuery } from '../../hooks/useQuery';
 import { useStartPayment } from '../../hooks/useStartPayment';
@@ -101,10 +102,10 @@ export default function ChargeDetailScreen({ route }) {
   const { chargeId } = route.params;
   const result = useHomeRecord('charges', chargeId);
   const balance = useBalance().data;
-  const hasValidTerms = useTenancy().invalidFields.length === 0;
+  const invalidData = useInvalidData();
   useMarkRead(({ path }) => path === `charges/${encodeURIComponent(chargeId)}`);
 
-  // The rules refuse a charge that was deleted or moved, while the cache may still hold it.
+  // The rules refuse a charge that was moved to another tenancy, while the cache may still hold it.
   const charge = isRefusal(result.error) ? null : result.data;
   if (!charge) {
     return (
@@ -121,10 +122,10 @@ export default function ChargeDetailScreen({ route }) {
   return (
     <Screen
       title={charge.label}
-      footer={hasValidTerms && payment?.baseCents > 0 && <PayFooter payment={payment} />}
+      footer={!invalidData.isPaymentBlocked && payment?.baseCents > 0 && <PayFooter payment={payment} />}
     >
       <StaleBanner result={result} />
-      {!hasValidTerms && <LandlordDataBanner />}
+      {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
       <ChargeHeading charge={charge} payment={payment} />
       <ChargeRows charge={charge} />
     </Screen>
