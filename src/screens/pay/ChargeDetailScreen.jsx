@@ -11,11 +11,13 @@ import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePaymentSettings } from '../../hooks/useProperty';
 import { useQuery } from '../../hooks/useQuery';
 import { useStartPayment } from '../../hooks/useStartPayment';
 import { useMarkRead } from '../../hooks/useUnread';
 import { getChargePaymentsQuery } from '../../services/queries';
 import { describeChargeState, getChargePayment, listChargeRows } from '../../utils/chargeDetail';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { isRefusal } from '../../utils/errors';
 import { LedgerRow } from '../statement/LedgerRow';
 import { AmountHeading } from './PaymentBreakdown';
@@ -81,12 +83,16 @@ function PayFooter({ payment }) {
   const { currency } = useTenancy();
   const isOffline = useIsOffline();
   const startPayment = useStartPayment();
+  const paymentSettings = usePaymentSettings().data;
+  if (paymentSettings !== undefined && !paymentSettings?.onlineEnabled) {
+    return <Banner tone="info" message={ERROR_MESSAGES['online-payments-off']} />;
+  }
   return (
     <>
       <Button
         label={`Pay ${formatMoney(payment.baseCents, currency)}`}
         variant="accent"
-        isDisabled={isOffline}
+        isDisabled={isOffline || !paymentSettings}
         onPress={() => startPayment(payment.chargeIds)}
       />
       {isOffline && (

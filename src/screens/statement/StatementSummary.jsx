@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../functions/domain/money';
 import { Card, Row, Text } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
@@ -7,8 +7,10 @@ import { MonthStrip } from './MonthStrip';
 
 function Figure({ value, caption }) {
   return (
-    <View accessible aria-label={`${caption}: ${value}`}>
-      <Text variant="heading">{value}</Text>
+    <View accessible aria-label={`${caption}: ${value}`} style={styles.figure}>
+      <Text variant="amount" isBold>
+        {value}
+      </Text>
       <Text variant="secondary">{caption}</Text>
     </View>
   );
@@ -19,10 +21,13 @@ export function StatementSummary({ ledger, period }) {
   const { figure, unknownNote } = describeRentMonths(ledger.rentMonths);
   return (
     <Card>
-      <Row isSpread isWrapping>
+      <Row isWrapping>
         <Figure value={figure} caption="Rent on time" />
-        <Figure value={formatMoney(ledger.chargedCents, currency)} caption="Charged" />
-        <Figure value={formatMoney(ledger.paidCents, currency)} caption="Paid" />
+        <Row isWrapping style={styles.totals}>
+          {' '}
+          <Figure value={formatMoney(ledger.chargedCents, currency)} caption="Charged" />
+          <Figure value={formatMoney(ledger.paidCents, currency)} caption="Paid" />
+        </Row>
       </Row>
       {ledger.rentMonths.length > 0 && <MonthStrip period={period} rentMonths={ledger.rentMonths} />}
       {unknownNote && <Text variant="secondary">{unknownNote}</Text>}
@@ -38,3 +43,6 @@ export function StatementSummary({ ledger, period }) {
     </Card>
   );
 }
+
+// The two totals wrap as a pair, so that they stay side by side on a narrow screen.
+const styles = StyleSheet.create({ figure: { flexGrow: 1 }, totals: { flexGrow: 2, maxWidth: '100%' } });
