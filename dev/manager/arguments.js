@@ -16,6 +16,9 @@ export function parseAmount(text) {
   return requireValid(cents, cents !== null, 'an amount such as 1200 or 48.50');
 }
 
+export const parseSignedAmount = (text) =>
+  text.startsWith('-') ? -parseAmount(text.slice(1)) : parseAmount(text);
+
 export const parseDate = (text) => requireValid(text, isCalendarDate(text), 'a date such as 2027-03-01');
 
 export const parseTime = (text) =>
@@ -31,3 +34,7 @@ export function parsePercent(text) {
   const percent = Number(text.replace(/%$/, ''));
   return requireValid(percent, percent >= 0 && percent <= 5, 'a percentage from 0 to 5');
 }
+
+/** Drops the fields of options that were not given. */
+export const omitUndefined = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { LOOPBACK_HOST, PROFILES } from '../profiles.js';
+import { addChargeCommands } from './commands/charges.js';
 import { addJobCommands } from './commands/jobs.js';
 import { addPaymentCommands } from './commands/payments.js';
 import { addRequestCommands } from './commands/requests.js';
@@ -24,6 +25,7 @@ const context = {
 };
 addTenancyCommands(context);
 addRequestCommands(context);
+addChargeCommands(context);
 addPaymentCommands(context);
 addJobCommands(context);
 

@@ -43,7 +43,10 @@ async function seedTenantWithTwoHomes(manager) {
 }
 
 export async function seedBuilding(manager) {
-  const propertyId = await manager.createProperty({ propertyId: MAIN_PROPERTY_ID });
+  const propertyId = await manager.createProperty({
+    propertyId: MAIN_PROPERTY_ID,
+    paymentSettings: { partPaymentsEnabled: true },
+  });
   const freshInvite = await manager.createInvite({
     propertyId,
     code: TEST_INVITES.fresh,

@@ -15,6 +15,22 @@ import { seedPolicy } from './policy.js';
 import { formatRentLabel, seedPayment, seedRentHistory } from './rentHistory.js';
 import { CLOSED_REPAIRS, OPEN_REPAIRS, seedRepair } from './repairHistory.js';
 
+async function seedPartPaymentAndCredit(manager, tenant, cardId) {
+  const now = manager.getCurrentTime();
+  const addCharge = (label, amountCents, createdAt) =>
+    manager.addCharge(tenant, {
+      kind: 'other',
+      label,
+      amountCents,
+      dueDate: toCalendarDate(createdAt),
+      createdAt,
+    });
+  const paidAt = addDays(now, -12);
+  const chargeId = await addCharge('Lock replacement', 18_000, paidAt);
+  await seedPayment(manager, tenant, { chargeId, methodId: cardId, paidAt, partCents: 6000 });
+  await addCharge('Repair credit', -10_000, addDays(now, -4));
+}
+
 async function seedCharges(manager, tenant, { monthCount, nextDueDate }) {
   const now = manager.getCurrentTime();
   const today = toCalendarDate(now);
@@ -39,6 +55,7 @@ async function seedCharges(manager, tenant, { monthCount, nextDueDate }) {
     dueDate: addCalendarDays(today, -1),
   });
   await seedPayment(manager, tenant, { chargeId, methodId: bankId, paidAt: addDays(now, -1) });
+  await seedPartPaymentAndCredit(manager, tenant, cardId);
   return { cardId, bankId };
 }
 

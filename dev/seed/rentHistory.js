@@ -7,6 +7,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { calculateBalance } from '../../functions/domain/balance.js';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { quotePayment } from '../../functions/domain/paymentQuote.js';
+import { migrateCharge } from '../../functions/services/charges/chargeMigration.js';
 import { readDocument } from '../../functions/services/firestore.js';
 import { readHome, readPaymentSettings } from '../../functions/services/homes/homes.js';
 import { reservePayment } from '../../functions/services/payments/paymentReservation.js';
@@ -17,11 +18,12 @@ import {
 import { storeReceipt } from '../../functions/services/payments/receipts.js';
 
 const BANK_CLEARING_DAYS = 3;
+const BILLING_LEAD_DAYS = 10;
 
 export const formatRentLabel = (dueDate) => `${format(parseISO(dueDate), 'MMMM')} rent`;
 
 /** Pays a charge through the real payment code at the time `paidAt`. `outcomes` are what the provider does next. */
-export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt, outcomes = [] }) {
+export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt, partCents, outcomes = [] }) {
   let now = paidAt;
   const context = { ...manager, getCurrentTime: () => now };
   const home = await readHome(context, tenant.tenancyId);
@@ -30,6 +32,7 @@ export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt,
   const quote = quotePayment({
     balance: calculateBalance(charges, toCalendarDate(paidAt)),
     chargeIds: [chargeId],
+    partCents,
     paymentMethod: method,
     paymentSettings: await readPaymentSettings(context, home.property.id),
   });
@@ -54,7 +57,16 @@ export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt,
   return payment.id;
 }
 
-/** Bills and pays the `monthCount` rents before `nextDueDate`: by bank, with one card payment and one return a year. */
+/** Triggers are off while seeding, so the migration creates the ledger entry. */
+async function seedCheck(manager, chargeId, paidDate) {
+  await manager.recordPayment(chargeId, { paidDate, paidMethod: 'Check' });
+  await migrateCharge(manager, chargeId);
+}
+
+/**
+ * Bills and pays the `monthCount` rents before `nextDueDate`, by bank. Each year has one month paid by check, and one
+ * paid late by card after a return.
+ */
 export async function seedRentHistory(
   manager,
   tenant,
@@ -66,7 +78,9 @@ export async function seedRentHistory(
       label: formatRentLabel(dueDate),
       dueDate,
       amountCents,
+      createdAt: addDays(parseISO(dueDate), -BILLING_LEAD_DAYS),
     });
+    if (monthsAgo % 12 === 2) return seedCheck(manager, chargeId, dueDate);
     const paidAt = addHours(parseISO(dueDate), 9);
     const bankPayment = { chargeId, methodId: bankId, paidAt, outcomes: ['settle'] };
     if (monthsAgo % 12 !== 3) return seedPayment(manager, tenant, bankPayment);

@@ -21,7 +21,6 @@ async function deliverSetupTriggers() {
 
 const updateTenancy = (fields) => backend.updateRecord(`tenancies/${payer.tenancyId}`, fields);
 const setTimeZone = (timeZone) => backend.updateRecord(`properties/${payer.propertyId}`, { timeZone });
-const deleteRecord = (path) => backend.firestore.doc(path).delete();
 const enableAutopay = () => backend.enableAutopay(payer, { methodId: payer.methodId });
 const readAutopay = () => backend.readRecord(`autopays/${payer.tenancyId}`);
 
@@ -29,6 +28,7 @@ const readAutopay = () => backend.readRecord(`autopays/${payer.tenancyId}`);
 const INVALID_HOMES = [
   ['an invalid currency', () => [`tenancies/${payer.tenancyId}`, { currency: 'US$' }]],
   ['an unknown time zone', () => [`properties/${payer.propertyId}`, { timeZone: 'America/Gotham' }]],
+  ['a misspelled time zone', () => [`properties/${payer.propertyId}`, { timeZone: 'America/New York' }]],
   ['a missing unit', () => [`tenancies/${payer.tenancyId}`, { unitId: 'missing' }]],
   ['a missing property', () => [`units/${payer.unitId}`, { propertyId: 'missing' }]],
 ];
@@ -147,7 +147,7 @@ describe('a trigger logs once and succeeds for', () => {
     await deliverSetupTriggers();
     await backend.advanceRequest(requestId, 'resolved');
     const events = await backend.collectEvents();
-    await deleteRecord(`maintenanceRequests/${requestId}`);
+    await backend.deleteRecord(`maintenanceRequests/${requestId}`);
     await backend.deliverEvents(events);
     expect(await countLoggedErrors()).toBe(1);
   });
@@ -159,7 +159,7 @@ describe('a trigger logs once and succeeds for', () => {
 
   test('payment settings that apply to a deleted tenancy’s autopay', async () => {
     await enableAutopay();
-    await deleteRecord(`tenancies/${payer.tenancyId}`);
+    await backend.deleteRecord(`tenancies/${payer.tenancyId}`);
     await deliverSetupTriggers();
     await backend.updateRecord(`paymentSettings/${payer.propertyId}`, { onlineEnabled: false });
     expect(await countLoggedErrors()).toBe(1);
@@ -182,13 +182,27 @@ describe('a charge whose paidCents is a string', () => {
     expect(backend.listDebits()).toEqual([4850]);
   });
 
-  test('is paid when a payment that had reserved it settles', async () => {
-    const paymentId = await backend.payCharge(payer);
-    await corruptCharge();
-    await backend.applyPaymentOutcome(paymentId, 'settle');
-    expect(await backend.readRecord(`charges/${payer.chargeId}`)).toMatchObject({
-      status: 'paid',
-      paidCents: 120_000,
+  describe('when a payment that had reserved it settles', () => {
+    const readCharge = () => backend.readRecord(`charges/${payer.chargeId}`);
+
+    beforeEach(async () => {
+      const paymentId = await backend.payCharge(payer);
+      await corruptCharge();
+      await backend.applyPaymentOutcome(paymentId, 'settle');
+      await backend.deliverTriggers();
+    });
+
+    test('keeps the landlord’s value', async () => {
+      expect(await readCharge()).toMatchObject({ paidCents: '500' });
+    });
+
+    test('gets the payment on top of the corrected value', async () => {
+      await backend.updateRecord(`charges/${payer.chargeId}`, { paidCents: 500 });
+      await backend.deliverTriggers();
+      expect(await readCharge()).toMatchObject({ status: 'paid', paidCents: 120_500, activePaymentId: null });
+      expect(await backend.listRecords('payments', { source: 'landlord' })).toMatchObject([
+        { totalCents: 500 },
+      ]);
     });
   });
 });
@@ -224,7 +238,7 @@ test('a mistyped tenancy status delays autopay and does not turn it off', async 
 });
 
 test('another tenant is not told that a home’s data is invalid', async () => {
-  await deleteRecord(`units/${payer.unitId}`);
+  await backend.deleteRecord(`units/${payer.unitId}`);
   const otherTenant = await backend.createTenant();
   expect(await getRefusalCode(backend.startPayment({ ...payer, uid: otherTenant.uid }))).toBe('forbidden');
 });

@@ -53,6 +53,47 @@ describe('payments', () => {
   });
 });
 
+describe('the migration', () => {
+  async function runMigration() {
+    await backend.runJob('migrateCharges');
+    await backend.deliverTriggers();
+    const entries = await backend.listRecords('payments', { source: 'landlord' });
+    return entries.toSorted((left, right) => left.totalCents - right.totalCents);
+  }
+
+  test('adds an estimated entry for each amount that no payment explains', async () => {
+    expect(await runMigration()).toMatchObject([
+      { totalCents: 4000, paidDate: '2027-01-08', isPaidDateEstimated: true },
+      { totalCents: 95_000, paidDate: '2026-10-01', isPaidDateEstimated: true },
+      { totalCents: 120_000, paidDate: '2026-11-01', isPaidDateEstimated: true },
+    ]);
+  });
+
+  test('sends no notification', async () => {
+    const storedRows = await backend.readInbox(tenant);
+    await runMigration();
+    expect(await backend.readInbox(tenant)).toEqual(storedRows);
+  });
+
+  test('adds nothing when it repeats a page', async () => {
+    const entries = await runMigration();
+    await backend.deleteRecord('migrations/chargeLedger');
+    expect(await runMigration()).toEqual(entries);
+  });
+
+  test('resumes after its cursor', async () => {
+    await backend.updateRecord('migrations/chargeLedger', { lastChargeId: tenant.chargeIds.partlyPaid });
+    expect(await runMigration()).toMatchObject([{ totalCents: 95_000 }]);
+  });
+
+  test('flags an overpaid charge', async () => {
+    await backend.updateRecord(`charges/${tenant.chargeIds.markedPaid}`, { paidCents: 130_000 });
+    await backend.collectEvents();
+    await backend.runJob('migrateCharges');
+    expect(await readCharge('markedPaid')).toMatchObject({ isUnreconciled: true });
+  });
+});
+
 describe('autopay', () => {
   test('the skipped run takes nothing', async () => {
     expect(await collectAutopayDebits([SKIPPED_RUN])).toEqual([]);

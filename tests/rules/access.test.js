@@ -18,6 +18,9 @@ import {
 
 const getFirestore = setUpRulesEnvironment();
 
+const queryTenancy = (database, name, filter) =>
+  getDocs(query(collection(database, name), where('tenancyId', '==', 'owner-tenancy'), filter));
+
 const READERS = [
   { name: 'its owner', owner: 'owner', uid: 'owner', expected: 'allowed' },
   { name: 'its owner after the tenancy ended', owner: 'former', uid: 'former', expected: 'allowed' },
@@ -99,4 +102,43 @@ describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {
       'denied',
     );
   });
+});
+
+describe.each([
+  ['a deleted charge', (database) => getDoc(doc(database, 'charges/deleted')), null],
+  [
+    'unreconciled charges',
+    (database) => queryTenancy(database, 'charges', where('isUnreconciled', '==', true)),
+    'other',
+  ],
+  [
+    'a charge’s payments',
+    (database) => queryTenancy(database, 'payments', where('chargeIds', 'array-contains', 'owner')),
+    'other',
+  ],
+])('reading %s', (description, readData, deniedUid) => {
+  test.each([
+    ['owner', 'allowed'],
+    [deniedUid, 'denied'],
+  ])('as %s is %s', async (uid, expected) => {
+    expect(await getAccessResult(readData(getFirestore(uid)))).toBe(expected);
+  });
+});
+
+test.each([
+  [
+    'charges/credit',
+    { tenancyId: 'owner-tenancy', amountCents: -10_000, dueDate: '2027-03-01', status: 'open' },
+  ],
+  ['charges/owner', { paidCents: 120_000, paidDate: '2027-03-01' }],
+  ['charges/owner', { creditUsedCents: 0, reservations: [] }],
+  [
+    'payments/recorded',
+    { tenancyId: 'owner-tenancy', tenantId: 'owner', source: 'landlord', status: 'succeeded' },
+  ],
+  ['paymentSettings/owner-property', { partPaymentsEnabled: true }],
+])('a tenant cannot write %s with %j', async (path, fields) => {
+  expect(await getAccessResult(setDoc(doc(getFirestore('owner'), path), fields, { merge: true }))).toBe(
+    'denied',
+  );
 });

@@ -39,6 +39,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'invites',
   'inviteLookups',
   'deviceTokens',
+  'migrations',
 ];
 
 const ACCOUNTS = {

@@ -4,7 +4,7 @@ import { TOTP } from 'otpauth';
 import QRCode from 'qrcode';
 import { formatInviteLink } from '../../../functions/domain/inviteCode.js';
 import { MAIN_PROPERTY_ID } from '../../seed/logins.js';
-import { parseAmount } from '../arguments.js';
+import { omitUndefined, parseAmount, parseCount } from '../arguments.js';
 import { findTenant } from '../lookups.js';
 
 export function addTenancyCommands({ manager, addCommand }) {
@@ -24,6 +24,14 @@ export function addTenancyCommands({ manager, addCommand }) {
       });
       console.log(await QRCode.toString(formatInviteLink(code), { type: 'terminal', small: true }));
       console.log(`Invite code: ${code}`);
+    });
+
+  addCommand('terms <tenant>', 'edit the rent of the tenant’s active tenancy')
+    .option('--rent <amount>', 'monthly rent', parseAmount)
+    .option('--due-day <day>', 'due day, from 1 to 28', parseCount)
+    .action(async (tenantName, { rent, dueDay }) => {
+      const { tenancyId } = await findTenant(manager, tenantName);
+      await manager.updateRecord(`tenancies/${tenancyId}`, omitUndefined({ rentAmountCents: rent, dueDay }));
     });
 
   addCommand('end-tenancy <tenant>', 'end the tenant’s active tenancy').action(async (tenantName) => {
