@@ -10,9 +10,9 @@ import {
 } from '../utils/ledgerPresentation';
 import { formatMonthYear } from '../utils/statementPeriods';
 
-function renderEntry(entry, context, formatAmount) {
-  const { title, subject, detail } = describeEntry(entry, context);
-  const details = [subject, detail].filter(Boolean).join(' · ');
+function renderEntry(entry, tenancy, formatAmount) {
+  const { title, subject, detail, dueNote, clearedNote } = describeEntry(entry, tenancy);
+  const details = [subject, detail, dueNote, clearedNote].filter(Boolean).join(' · ');
   return renderMarkup`<tr><td class="nowrap">${isEntryUndated(entry) ? 'Not dated' : formatFullDate(entry.date)}</td>
 <td><bdi>${title}</bdi>${details && renderMarkup`<div class="secondary"><bdi>${details}</bdi></div>`}</td>
 <td class="amount">${entry.chargedCents !== 0 && formatAmount(entry.chargedCents)}</td>
@@ -26,12 +26,12 @@ function formatPeriod(period, today) {
 }
 
 /** Prints the `ledger` that the statement screen shows. `contact` is the landlord's, and may be missing. */
-export function renderRentStatement({ ledger, periodOption, tenancy, parties, contact, today, clock }) {
+export function renderRentStatement({ ledger, periodOption, tenancy, parties, contact, today }) {
   const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
   const { figure, unknownNote } = describeRentMonths(ledger.rentMonths);
   const lateMonths = ledger.rentMonths.filter(({ status }) => status === 'late');
   const notes = [
-    `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. A charge appears once it is due within 7 days or has a payment, and a payment on the day it cleared. A negative balance is credit. Rent is on time if the tenant paid it by its due date, however long the payment took to clear.`,
+    `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. A charge appears once it is due within 7 days or has a payment, and a payment on the day the tenant paid. A negative balance is credit. Rent is on time if the tenant paid it by its due date, however long the payment took to clear.`,
     unknownNote,
   ];
 
@@ -52,7 +52,7 @@ export function renderRentStatement({ ledger, periodOption, tenancy, parties, co
     ],
     content: renderMarkup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
 <tr><td colspan="4">Opening balance</td><td class="amount">${formatAmount(ledger.openingCents)}</td></tr>
-${ledger.entries.map((entry) => renderEntry(entry, { tenancy, clock }, formatAmount))}
+${ledger.entries.map((entry) => renderEntry(entry, tenancy, formatAmount))}
 <tr class="total"><td colspan="2">Totals and closing balance</td>${[ledger.chargedCents, ledger.paidCents, ledger.closingCents].map((cents) => renderMarkup`<td class="amount">${formatAmount(cents)}</td>`)}</tr></tbody></table>`,
     note: notes.filter(Boolean).join(' '),
   });

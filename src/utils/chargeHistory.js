@@ -1,5 +1,6 @@
 import { getAppliedCents } from '../../functions/domain/charges';
 import { sumCents } from '../../functions/domain/money';
+import { isRecordedPayment } from '../../functions/domain/payments';
 
 /**
  * @typedef {object} ChargeItem One payment's share of one charge.
@@ -10,8 +11,9 @@ import { sumCents } from '../../functions/domain/money';
 
 export const isPaymentCounted = (payment) => payment.status === 'succeeded';
 
-/** Returns the day on which the payment cleared, or else the day on which it was started. */
-export const getPaymentDate = (payment, clock) => payment.paidDate ?? clock.getDate(payment.createdAt);
+/** Returns the day on which the tenant paid. For an online payment that is its start, however long it took to clear. */
+export const getPaymentDate = (payment, clock) =>
+  (isRecordedPayment(payment) && payment.paidDate) || clock.getDate(payment.createdAt);
 
 /** @returns {Map<string, ChargeItem[]>} By charge id, in the order of `payments`. */
 export function groupItemsByCharge(payments) {

@@ -3,6 +3,7 @@ import { isRentCharge } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels, getReversal, isRecordedPayment } from '../../functions/domain/payments';
 import { formatCount } from '../../functions/domain/text';
+import { preventLineBreaks } from './lineBreaks';
 import { formatMethodName, getPaymentState } from './paymentPresentation';
 import { countRentMonths } from './rentMonths';
 
@@ -10,10 +11,14 @@ import { countRentMonths } from './rentMonths';
  * @typedef {object} EntryDescription
  * @property {string} title
  * @property {string} [detail]
+ * @property {string} [dueNote] For a charge that is listed before its due date.
+ * @property {string} [clearedNote] For a payment that cleared on a later day.
  * @property {string} [subject] The charges that a payment was for.
  * @property {string} icon
  * @property {string} tone
  */
+
+const formatUnbrokenDate = (date) => preventLineBreaks(formatMonthDay(date));
 
 const PAID_STYLE = { icon: 'checkmark', tone: 'success' };
 const CREDIT_STYLE = { icon: 'pricetag-outline', tone: 'success' };
@@ -41,29 +46,28 @@ export function describeLandlordAmount({ amountCents, isCredit, method }) {
   return { title: methodText ? `Paid by ${methodText}` : 'Paid to your landlord', ...PAID_STYLE };
 }
 
-function describeChargeEntry({ charge, date }, { tenancy }) {
+function describeChargeEntry({ charge, date }, tenancy) {
   if (charge.amountCents < 0) return { title: charge.label, detail: 'Credit', ...CREDIT_STYLE };
   return {
     title: charge.label,
-    detail: charge.dueDate > date ? `Due ${formatMonthDay(charge.dueDate)}` : undefined,
+    dueNote: charge.dueDate > date ? `Due ${formatUnbrokenDate(charge.dueDate)}` : undefined,
     icon: isRentCharge(charge, tenancy) ? 'home-outline' : 'receipt-outline',
     tone: 'neutral',
   };
 }
 
-function describePaymentEntry({ payment, date, paidCents }, { clock }) {
+function describePaymentEntry({ payment, date, paidCents }) {
   if (isRecordedPayment(payment)) {
     return {
       ...describeLandlordAmount({ amountCents: paidCents, method: payment.method.brand }),
       detail: payment.isPaidDateEstimated ? 'Recorded by landlord, date estimated' : 'Recorded by landlord',
     };
   }
-  const startDate = clock.getDate(payment.createdAt);
-  const startText = startDate < date ? ` · started ${formatMonthDay(startDate)}` : '';
-  return { title: 'Payment', detail: `${formatMethodName(payment.method)}${startText}`, ...PAID_STYLE };
+  const clearedNote = payment.paidDate > date ? `cleared ${formatUnbrokenDate(payment.paidDate)}` : undefined;
+  return { title: 'Payment', detail: formatMethodName(payment.method), clearedNote, ...PAID_STYLE };
 }
 
-function describeUncountedEntry({ payment }, { tenancy }) {
+function describeUncountedEntry({ payment }, tenancy) {
   const { label, icon, tone } = getPaymentState(payment);
   const detail = `${formatMoney(payment.totalCents, tenancy.currency)}, not counted`;
   return { title: `Payment ${label.toLowerCase()}`, detail, icon, tone };
@@ -108,11 +112,11 @@ export const isEntryUndated = ({ kind }) => kind === 'undated' || kind === 'sett
 
 /**
  * @param {import('./ledger').LedgerEntry} entry
- * @param {{tenancy: object, clock: object}} context
+ * @param {object} tenancy
  * @returns {EntryDescription}
  */
-export const describeEntry = (entry, context) => ({
-  ...ENTRY_DESCRIBERS[entry.kind](entry, context),
+export const describeEntry = (entry, tenancy) => ({
+  ...ENTRY_DESCRIBERS[entry.kind](entry, tenancy),
   subject: entry.payment && formatChargeLabels(entry.payment.items),
 });
 

@@ -18,10 +18,6 @@ const STATUS_PRECEDENCE = ['late', 'pending', 'unknown', 'onTime'];
 
 const mergeStatuses = (statuses) => STATUS_PRECEDENCE.find((status) => statuses.includes(status));
 
-/** An online payment counts from the day it was started, however long it took to clear. */
-const getTenantPaidDate = (payment, clock) =>
-  isRecordedPayment(payment) ? getPaymentDate(payment, clock) : clock.getDate(payment.createdAt);
-
 function getPaymentStatus({ payment, paidDate }, dueDate) {
   if (!payment.isPaidDateEstimated) return paidDate <= dueDate ? 'onTime' : 'late';
   // An estimate is the day of recording or, for imported history, the due date itself, which proves nothing.
@@ -42,7 +38,7 @@ function listCompletingItems(charge, items, clock) {
   const keptItems = [];
   for (const { payment, amountCents } of items.filter((item) => isPaymentCounted(item.payment))) {
     if (amountCents > 0) {
-      keptItems.push({ payment, amountCents, paidDate: getTenantPaidDate(payment, clock) });
+      keptItems.push({ payment, amountCents, paidDate: getPaymentDate(payment, clock) });
     }
     if (amountCents < 0 && isRecordedPayment(payment)) {
       const newestItems = keptItems.filter((item) => isRecordedPayment(item.payment)).reverse();

@@ -219,7 +219,6 @@ test('the printed statement keeps markup in a label as text', () => {
     tenancy,
     parties: {},
     today,
-    clock,
   });
   expect(html).toContain('&lt;b&gt;Rent&lt;/b&gt;');
 });

@@ -4,7 +4,6 @@ import { formatMonthDay } from '../../../functions/domain/calendarDate';
 import { formatMoney } from '../../../functions/domain/money';
 import { GroupedRow } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
-import { useHomeClock } from '../../hooks/useClock';
 import { describeEntry, isEntryUndated } from '../../utils/ledgerPresentation';
 import { formatMonthYear } from '../../utils/statementPeriods';
 import { LedgerRow } from './LedgerRow';
@@ -18,8 +17,9 @@ function getEntryRoute({ payment, charge }) {
 export const EntryRow = memo(function EntryRow({ record: entry, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const tenancy = useTenancy();
-  const { title, detail, icon, tone } = describeEntry(entry, { tenancy, clock: useHomeClock() });
+  const { title, detail, dueNote, icon, tone } = describeEntry(entry, tenancy);
   const deltaCents = entry.chargedCents - entry.paidCents;
+  const dateText = isEntryUndated(entry) ? 'Not dated' : formatMonthDay(entry.date);
   const route = getEntryRoute(entry);
   return (
     <GroupedRow groupTitle={groupTitle && formatMonthYear(groupTitle)} isLastInGroup={isLastInGroup}>
@@ -27,9 +27,7 @@ export const EntryRow = memo(function EntryRow({ record: entry, groupTitle, isLa
         icon={icon}
         tone={tone}
         title={title}
-        subtitle={[isEntryUndated(entry) ? 'Not dated' : formatMonthDay(entry.date), detail]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={[dueNote ?? dateText, detail].filter(Boolean).join(' · ')}
         amount={entry.kind === 'uncounted' ? null : formatMoney(deltaCents, tenancy.currency)}
         isReduction={deltaCents < 0}
         balance={formatMoney(entry.balanceCents, tenancy.currency)}
