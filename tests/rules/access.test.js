@@ -105,7 +105,7 @@ describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {
 });
 
 describe.each([
-  ['a deleted charge', (database) => getDoc(doc(database, 'charges/deleted')), null],
+  ['a missing charge', (database) => getDoc(doc(database, 'charges/missing')), null],
   [
     'unreconciled charges',
     (database) => queryTenancy(database, 'charges', where('isUnreconciled', '==', true)),
