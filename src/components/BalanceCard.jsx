@@ -7,7 +7,7 @@ function AmountLine({ label, amount }) {
   const styles = useStyles(buildStyles);
   return (
     <Row accessible isWrapping style={styles.line}>
-      <Text variant="secondary" color="onBrandSecondary" style={styles.lineLabel}>
+      <Text variant="secondary" color="onBrandSecondary">
         {label}
       </Text>
       <Text variant="secondary" color="onBrand" style={styles.lineAmount}>
@@ -59,8 +59,7 @@ export function BalanceCard({ caption, amount, badge, parts = [], notes = [], fo
 
 const buildStyles = (colors) => ({
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.large, backgroundColor: colors.brand },
-  line: { alignItems: 'flex-start', rowGap: 0 },
-  lineLabel: { flexGrow: 1, flexBasis: '60%' },
+  line: { rowGap: 0 },
   lineAmount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   footnote: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.brandControl },
 });

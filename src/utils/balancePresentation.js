@@ -27,8 +27,7 @@ function listNotes(balance, currency) {
   return [
     processingCents > 0 && `${formatMoney(processingCents, currency)} is processing`,
     spareCreditCents > 0 && `${formatMoney(spareCreditCents, currency)} of credit goes to your next charges`,
-    invalidCharges.length > 0 &&
-      `Not counting ${formatCount(invalidCharges.length, 'charge')} that your landlord must fix`,
+    invalidCharges.length > 0 && `Not counting ${formatCount(invalidCharges.length, 'charge')} with an error`,
     due.length > LIMITS.chargeCount && CHARGE_LIMIT_MESSAGE,
   ].filter(Boolean);
 }
@@ -93,7 +92,7 @@ function describeNextRentHeadline(balance, currency, today) {
     caption: formatRentLabel('Next rent', dueDate),
     amount: formatMoney(amountCents, currency),
     badge: { label: charge ? billedLabel : 'Estimate' },
-    notes: [...(isNothingDue(balance) ? ['Nothing to pay right now'] : []), ...listNotes(balance, currency)],
+    notes: [...(isNothingDue(balance) ? ['Nothing is due yet'] : []), ...listNotes(balance, currency)],
   };
 }
 

@@ -61,6 +61,13 @@ describe('credit', () => {
     await expectText('Pay $48.50');
   });
 
+  test('is subtracted in the warning on Delete account', async () => {
+    await openHomeWithCharges([RENT, CREDIT]);
+    await pressControl('Account');
+    await pressControl('Delete account');
+    await expectText(/^You have \$900\.00 unpaid/);
+  });
+
   test('keeps a charge that it covers from being overdue', async () => {
     await openHomeWithCharges([{ ...WATER, dueDate: getDateIn(-5) }, CREDIT]);
     await pressControl(PAY_TAB);
@@ -89,7 +96,7 @@ test('checks that the landlord records are in history while online payments are 
 describe('the next rent', () => {
   test('can be paid early once it is billed', async () => {
     await openHomeWithCharges([{ ...RENT, dueDate: getDateIn(20) }], { methods: [TEST_BANK_ACCOUNT] });
-    await expectText('Nothing to pay right now');
+    await expectText('Nothing is due yet');
     await pressControl('Pay $1,200.00');
     await expectText('March rent', 'Confirm $1,200.00');
   });
@@ -121,7 +128,7 @@ describe('invalid money data', () => {
     await expectText(/^March rent .* Ask your landlord for the remainder\.$/);
     await pressControl(PAY_TAB);
     await expectText('Rent statement', /^March rent .* Ask your landlord for the remainder\.$/);
-    await expectNoText(/^Nothing (due|to pay)/);
+    await expectNoText(/^Nothing (is )?due/);
     expect(queryControl(/^Pay \$/)).toBeNull();
   });
 
@@ -153,6 +160,7 @@ describe('invalid money data', () => {
       { timeZone: 'America/New York' },
       /time zone isn’t valid/,
     ],
+    ['unit', ({ tenancyId }) => `tenancies/${tenancyId}`, { unitId: 'deleted' }, /isn’t linked to a home/],
     ['property', ({ unitId }) => `units/${unitId}`, { propertyId: null }, /isn’t linked to a property/],
   ])('an invalid %s is named and removes the Pay button', async (name, getPath, fields, expected) => {
     const tenant = await openHomeWithCharges([RENT]);

@@ -68,7 +68,7 @@ export async function captureBalanceStates({ app, captureState, manager }) {
   const tenant = await manager.createTenant();
   const rentId = await manager.addCharge(tenant, { dueDate: getDateIn(21) });
   await app.signIn(tenant);
-  await app.waitForText('Nothing to pay right now');
+  await app.waitForText('Nothing is due yet');
   await captureState('home-rent-upcoming');
   for (const label of ['Water', 'Gas', 'Parking', 'Storage', 'Key replacement']) {
     await manager.addCharge(tenant, { kind: 'other', label, amountCents: 2500, dueDate: getDateIn(-3) });
