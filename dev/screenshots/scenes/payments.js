@@ -14,7 +14,7 @@ export async function capturePaying({ app, captureState, maya }) {
   await app.pressControl('Back');
   await captureState('pay-history', { scrollToText: 'History' });
   await app.pressControl('Water');
-  await app.pressControl('Pay $1,100.00');
+  await app.pressControl('Pay $1,220.00');
   await captureState('payment-methods');
   await app.pressControl('Options for Checking ••6789');
   await captureState('payment-method-options');
@@ -23,7 +23,7 @@ export async function capturePaying({ app, captureState, maya }) {
   await app.pressControl('Keep it');
   await app.pressControl('Visa ••4242');
   await captureState('review-card');
-  await app.pressControl('Confirm $1,132.20');
+  await app.pressControl('Confirm $1,255.68');
   await app.waitForText('Payment received');
   await captureState('result-paid');
   await app.pressControl('Done');
