@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   wrapper: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', minWidth: 120, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 100, gap: 1 },
   figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
 });
