@@ -72,6 +72,7 @@ export async function seedRentHistory(
   tenant,
   { monthCount, nextDueDate, bankId, cardId, amountCents = 120_000 },
 ) {
+  const checks = [];
   async function seedMonth(monthsAgo) {
     const dueDate = toCalendarDate(subMonths(parseISO(nextDueDate), monthsAgo));
     const chargeId = await manager.addCharge(tenant, {
@@ -80,7 +81,7 @@ export async function seedRentHistory(
       amountCents,
       createdAt: addDays(parseISO(dueDate), -BILLING_LEAD_DAYS),
     });
-    if (monthsAgo % 12 === 2) return seedCheck(manager, chargeId, dueDate);
+    if (monthsAgo % 12 === 2) return checks.push({ chargeId, dueDate });
     const paidAt = addHours(parseISO(dueDate), 9);
     const bankPayment = { chargeId, methodId: bankId, paidAt, outcomes: ['settle'] };
     if (monthsAgo % 12 !== 3) return seedPayment(manager, tenant, bankPayment);
@@ -88,4 +89,6 @@ export async function seedRentHistory(
     return seedPayment(manager, tenant, { chargeId, methodId: cardId, paidAt: addDays(paidAt, 7) });
   }
   await Promise.all(Array.from({ length: monthCount }, (value, index) => seedMonth(index + 1)));
+  // The migration queries payments in a transaction, which times out on its lock while others are being written.
+  for (const { chargeId, dueDate } of checks) await seedCheck(manager, chargeId, dueDate);
 }
