@@ -144,6 +144,7 @@ const FALLBACK_ENTRIES = {
     paidAt: optionalInstant,
     paidDate: optionalDate,
     isPaidDateEstimated: flag,
+    recordedDate: optionalDate,
     reversedAt: optionalInstant,
     reversedDate: optionalDate,
   },

@@ -20,8 +20,8 @@ const mergeStatuses = (statuses) => STATUS_PRECEDENCE.find((status) => statuses.
 
 function getPaymentStatus({ payment, paidDate }, dueDate) {
   if (!payment.isPaidDateEstimated) return paidDate <= dueDate ? 'onTime' : 'late';
-  // An estimate is the day of recording or, for imported history, the due date itself, which proves nothing.
-  return paidDate < dueDate ? 'onTime' : 'unknown';
+  // The tenant paid no later than the day on which the landlord recorded it.
+  return payment.recordedDate <= dueDate ? 'onTime' : 'unknown';
 }
 
 /** A payment spends its credit on its oldest charges first. */

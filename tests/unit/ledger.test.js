@@ -19,6 +19,7 @@ function createPayment(date, centsByChargeId = { rent: 120_000 }, fields = {}) {
   const instant = Date.parse(`${date}T18:00:00Z`);
   return parseRecord('payments', {
     id: date,
+    recordedDate: date,
     items: Object.entries(centsByChargeId).map(([chargeId, amountCents]) => ({
       chargeId,
       label: chargeId,
@@ -186,9 +187,13 @@ describe('on-time months', () => {
       'late',
       [payRent('2026-12-30', RECORDED), payPart('2027-01-02', -120_000, RECORDED), payRent('2027-01-04')],
     ],
-    ['recorded without a date before the due date', 'onTime', [payRent('2026-12-30', ESTIMATED)]],
+    ['recorded without a date on the due date', 'onTime', [payRent('2027-01-01', ESTIMATED)]],
     ['recorded without a date after the due date', 'unknown', [payRent('2027-01-04', ESTIMATED)]],
-    ['imported with its due date', 'unknown', [payRent('2027-01-01', ESTIMATED)]],
+    [
+      'imported with its due date',
+      'unknown',
+      [payRent('2027-01-01', { ...ESTIMATED, recordedDate: '2027-01-10' })],
+    ],
     ['paid with no payment to explain it', 'unknown', []],
     [
       'settled by credit alone',

@@ -36,6 +36,7 @@ export function createRecordedPayment(context, { home, charge, amountCents, paid
     method: { kind: 'landlord', brand: amountCents > 0 ? charge.paidMethod : null, last4: '' },
     paidDate: date,
     isPaidDateEstimated: date !== paidDate,
+    recordedDate: today,
     paidAt,
     createdAt: paidAt,
     reversedAt: null,
