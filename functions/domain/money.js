@@ -32,13 +32,17 @@ export function formatMoney(cents, currency) {
 }
 
 // A separator before exactly three digits groups thousands; before one or two final digits it is the decimal mark.
-const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+(?=,))(?:[.,](\d{0,2}))?$/;
+const AMOUNT_PATTERN =
+  /^(\d+|(?=[.,]\d)|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+(?=,))(?:[.,](\d{0,2}))?$/;
 
 /** Parses a typed amount such as `1,400` or `$1400.00` to minor units. Returns null if it is ambiguous. */
 export function parseMoney(input, currency) {
-  const match = AMOUNT_PATTERN.exec(input.replace(/\s/g, '').replace(/^[A-Z]{0,3}[$€£¥₱₹]?|[$€£]$/gi, ''));
+  const currencyMark = `(?:${currency}\\$?|[A-Z]{0,2}[$€£¥₱₹])`;
+  const match = AMOUNT_PATTERN.exec(
+    input.replace(/\s/g, '').replace(new RegExp(`^${currencyMark}|${currencyMark}$`, 'gi'), ''),
+  );
   if (!match) return null;
-  const amount = new BigNumber(`${match[1].replace(/[.,]/g, '')}.${match[2] || '0'}`);
+  const amount = new BigNumber(`${match[1].replace(/[.,]/g, '') || '0'}.${match[2] || '0'}`);
   const cents = amount.shiftedBy(getCurrencyFormatter(currency).fractionDigits).toNumber();
   return Number.isSafeInteger(cents) ? cents : null;
 }

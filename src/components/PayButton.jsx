@@ -4,13 +4,17 @@ import { useIsOffline } from '../hooks/useIsOffline';
 import { Button, Column, Text } from './ui';
 
 /** The balance card's button. It is disabled while `owedCents` is 0. */
-export function PayButton({ owedCents, onPress }) {
+export function PayButton({ owedCents, isEarly, onPress }) {
   const { currency } = useTenancy();
   const isOffline = useIsOffline();
   return (
     <Column gap="sm">
       <Button
-        label={owedCents > 0 ? `Pay ${formatMoney(owedCents, currency)}` : 'Select a charge to pay'}
+        label={
+          owedCents > 0
+            ? `Pay ${formatMoney(owedCents, currency)}${isEarly ? ' early' : ''}`
+            : 'Select a charge to pay'
+        }
         variant="accent"
         isDisabled={isOffline || owedCents === 0}
         onPress={onPress}

@@ -5,6 +5,7 @@ import {
   getDocumentQuery,
   getDocumentsQuery,
   getNotificationsQuery,
+  getPaymentMethodsQuery,
   getPaymentsQuery,
   getUnreadNotificationsQuery,
 } from '../services/queries';
@@ -18,6 +19,7 @@ export function useBackgroundQueries(tenancyId) {
       getUnreadNotificationsQuery(uid),
       getNotificationsQuery(uid),
       getClosedRequestsQuery(tenancyId),
+      getPaymentMethodsQuery(uid),
       getPaymentsQuery(tenancyId),
       getDocumentsQuery(tenancyId),
       // The current policy may be older than that page, and its file must leave the phone when it is removed.

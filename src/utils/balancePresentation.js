@@ -10,13 +10,12 @@ const MAX_PART_COUNT = 4;
 
 export const CHARGE_LIMIT_MESSAGE = `One payment covers up to ${LIMITS.chargeCount} charges, so the oldest ${LIMITS.chargeCount} are selected.`;
 
-/** Returns the charges that Home and Pay preselect: the oldest due ones that fit in one payment. */
-export const listDueChargeIds = (balance) =>
-  balance.due.slice(0, LIMITS.chargeCount).map(({ charge }) => charge.id);
-
-/** With nothing due, Home pays the billed next rent. Due charges stay selected, so that they keep their credit. */
-export function listHomeChargeIds(balance) {
-  const dueIds = listDueChargeIds(balance);
+/**
+ * Returns the charges that Home and Pay preselect: the oldest due ones that fit in one payment and, with nothing
+ * due, the billed next rent. Due charges that credit covers stay selected, so that they keep their credit.
+ */
+export function listPreselectedChargeIds(balance) {
+  const dueIds = balance.due.slice(0, LIMITS.chargeCount).map(({ charge }) => charge.id);
   const rentId = balance.balanceDueCents === 0 && balance.nextRent?.charge?.id;
   return rentId ? [...new Set([...dueIds, rentId])].slice(0, LIMITS.chargeCount) : dueIds;
 }

@@ -49,8 +49,10 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
     };
   }
   const subtitle = `${date} · ${formatMethodName(payment.method)}`;
+  const creditSuffix =
+    amountCents > 0 && payment.items.some((item) => item.amountCents < 0) ? ', with your credit' : '';
   if (!isPaymentCounted(payment)) {
-    const title = `Payment ${getPaymentState(payment).label.toLowerCase()}`;
+    const title = `Payment ${getPaymentState(payment).label.toLowerCase()}${creditSuffix}`;
     return {
       ...row,
       title,
@@ -59,8 +61,7 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
     };
   }
   if (amountCents < 0) return { ...row, title: `Used for ${formatChargeLabels(payment.items)}`, subtitle };
-  const hasCredit = payment.items.some((item) => item.amountCents < 0);
-  return { ...row, title: hasCredit ? 'Payment, with your credit' : 'Payment', subtitle };
+  return { ...row, title: `Payment${creditSuffix}`, subtitle };
 }
 
 function listUnexplainedRows(charge, items, isComplete) {

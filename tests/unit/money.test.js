@@ -48,15 +48,22 @@ describe('surcharge', () => {
 });
 
 describe('typed amounts', () => {
-  test.each(['1,400', '$1400.00', ' 1400 ', '1 400', '1400,00', '1.400,00', 'USD 1,400.'])(
+  test.each(['1,400', '$1400.00', ' 1400 ', '1 400', '1400,00', '1.400,00', 'USD 1,400.', '1400 usd'])(
     '%j is 140000 cents',
     (input) => {
       expect(parseMoney(input, 'USD')).toBe(140_000);
     },
   );
 
-  test.each(['', 'abc', '-5', '1.400', '1,40,0', '14k', '1e3', '9'.repeat(30)])('%j is refused', (input) => {
-    expect(parseMoney(input, 'USD')).toBeNull();
+  test.each(['', 'abc', '-5', '1.400', '1,40,0', '14k', 'abc5', '.', '1e3', '9'.repeat(30)])(
+    '%j is refused',
+    (input) => {
+      expect(parseMoney(input, 'USD')).toBeNull();
+    },
+  );
+
+  test('an amount can start with its decimal mark', () => {
+    expect(parseMoney('.50', 'USD')).toBe(50);
   });
 
   test('a formatted amount parses to itself in each currency', () => {

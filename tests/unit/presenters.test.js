@@ -3,7 +3,7 @@ import { toCalendarDate } from '../../functions/domain/calendarDate';
 import { ERROR_STATUSES } from '../../functions/domain/errors';
 import { parseRecord } from '../../functions/domain/records';
 import { describeLateness, estimateDebit } from '../../src/utils/autopayPresentation';
-import { describeHomeBalance, listHomeChargeIds } from '../../src/utils/balancePresentation';
+import { describeHomeBalance, listPreselectedChargeIds } from '../../src/utils/balancePresentation';
 import { ERROR_MESSAGES } from '../../src/utils/errorMessages';
 import { PHONE_CLOCK } from '../../src/utils/homeClock';
 import { getInsuranceStatus } from '../../src/utils/insuranceStatus';
@@ -71,11 +71,14 @@ describe('Home’s card', () => {
   test('a processing charge is stated and left out of the payment', () => {
     const charges = [{ ...rent, activePaymentId: 'payment' }];
     expect(describeCard(charges).notes).toContain('$1,200.00 is processing');
-    expect(listHomeChargeIds(createBalance(charges))).toEqual([]);
+    expect(listPreselectedChargeIds(createBalance(charges))).toEqual([]);
   });
 
   test('paying rent early leaves a due charge its credit', () => {
-    expect(listHomeChargeIds(createBalance([water, rent, credit], '2027-02-12'))).toEqual(['water', 'rent']);
+    expect(listPreselectedChargeIds(createBalance([water, rent, credit], '2027-02-12'))).toEqual([
+      'water',
+      'rent',
+    ]);
   });
 });
 

@@ -7,21 +7,25 @@ import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { useStartPayment } from '../../hooks/useStartPayment';
-import { describeHomeBalance, listHomeChargeIds } from '../../utils/balancePresentation';
+import { describeHomeBalance, listPreselectedChargeIds } from '../../utils/balancePresentation';
 
 export const RentCard = memo(function RentCard({ balance, isOnlineEnabled }) {
   const { currency } = useTenancy();
   const startPayment = useStartPayment();
   const invalidData = useInvalidData(balance);
   const { notes, ...card } = describeHomeBalance(balance, currency, useToday());
-  const chargeIds = listHomeChargeIds(balance);
+  const chargeIds = listPreselectedChargeIds(balance);
   const { owedCents } = allocatePayment({ balance, chargeIds });
   const isPaidDirectly = !isOnlineEnabled && !invalidData.isPaymentBlocked;
   return (
     <>
       <BalanceCard {...card} notes={isPaidDirectly ? [...notes, 'Pay your landlord directly'] : notes}>
         {isOnlineEnabled && !invalidData.isPaymentBlocked && owedCents > 0 && (
-          <PayButton owedCents={owedCents} onPress={() => startPayment(chargeIds)} />
+          <PayButton
+            owedCents={owedCents}
+            isEarly={balance.balanceDueCents === 0}
+            onPress={() => startPayment(chargeIds)}
+          />
         )}
       </BalanceCard>
       <InvalidDataBanner {...invalidData} />

@@ -10,7 +10,7 @@ import { Banner, RowGroup, SectionHeading } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
 import { useInvalidData } from '../../hooks/useInvalidData';
-import { describeBalance, listDueChargeIds } from '../../utils/balancePresentation';
+import { describeBalance, listPreselectedChargeIds } from '../../utils/balancePresentation';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { ChargeRow, CreditRow, ProcessingRow } from './ChargeRows';
 
@@ -24,7 +24,7 @@ function LineGroup({ title, children }) {
   );
 }
 
-/** The balance card and the lines behind it. Due charges start selected. */
+/** The balance card and the lines behind it. */
 export function BalanceSection({ balance, isOnlineEnabled }) {
   const navigation = useNavigation();
   const tenancy = useTenancy();
@@ -34,10 +34,10 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
 
   const canPay = isOnlineEnabled && !invalidData.isPaymentBlocked;
   const lines = [...balance.due, ...balance.upcoming];
-  const dueIds = listDueChargeIds(balance);
+  const preselectedIds = listPreselectedChargeIds(balance);
   const chargeIds = lines
     .map(({ charge }) => charge.id)
-    .filter((id) => choicesById.get(id) ?? dueIds.includes(id))
+    .filter((id) => choicesById.get(id) ?? preselectedIds.includes(id))
     .slice(0, LIMITS.chargeCount);
   const { owedCents } = allocatePayment({ balance, chargeIds });
   const isPaying = canPay && owedCents > 0;
@@ -65,6 +65,7 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
         {canPay && lines.some(({ uncoveredCents }) => uncoveredCents > 0) && (
           <PayButton
             owedCents={owedCents}
+            isEarly={balance.balanceDueCents === 0}
             onPress={() => navigation.navigate('PaymentMethods', { chargeIds })}
           />
         )}

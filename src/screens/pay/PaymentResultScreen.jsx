@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatMoney } from '../../../functions/domain/money';
 import { Button, Column, FadeIn, Icon, Screen, Text } from '../../components/ui';
 import { useServices, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
@@ -66,7 +67,7 @@ function ResultMark({ icon, tone }) {
 }
 
 export default function PaymentResultScreen({ navigation, route }) {
-  const { paymentId, partText } = route.params;
+  const { paymentId, chargeIds, partText } = route.params;
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
   const payment = useHomeRecord('payments', paymentId).data;
@@ -86,7 +87,9 @@ export default function PaymentResultScreen({ navigation, route }) {
       {status === 'failed' && payment && (
         <Button
           label="Try another method"
-          onPress={() => navigation.replace('PaymentMethods', { chargeIds: payment.chargeIds, partText })}
+          onPress={() =>
+            navigation.replace('PaymentMethods', { chargeIds: chargeIds ?? payment.chargeIds, partText })
+          }
         />
       )}
       {status === 'unknown' && (
@@ -109,6 +112,14 @@ export default function PaymentResultScreen({ navigation, route }) {
       {payment && (
         <>
           <PaymentBreakdown {...payment} />
+          {payment.remainingCents > 0 && ['succeeded', 'processing'].includes(status) && (
+            <RowGroup>
+              <DetailRow
+                term="Left after this payment"
+                value={formatMoney(payment.remainingCents, payment.currency)}
+              />
+            </RowGroup>
+          )}
           <PaymentFacts payment={payment} />
         </>
       )}

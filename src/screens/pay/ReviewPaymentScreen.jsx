@@ -55,9 +55,9 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     const [tabsRoute] = navigation.getState().routes;
     navigation.reset({
       index: 1,
-      routes: [tabsRoute, { name: 'PaymentResult', params: { paymentId, partText } }],
+      routes: [tabsRoute, { name: 'PaymentResult', params: { paymentId, chargeIds, partText } }],
     });
-  }, [navigation, paymentId, partText]);
+  }, [navigation, paymentId, chargeIds, partText]);
 
   if (!isLoaded(balance, methods, settings)) {
     return (

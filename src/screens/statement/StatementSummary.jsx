@@ -24,7 +24,6 @@ export function StatementSummary({ ledger, period }) {
       <Row isWrapping>
         <Figure value={figure} caption="Rent on time" />
         <Row isWrapping style={styles.totals}>
-          {' '}
           <Figure value={formatMoney(ledger.chargedCents, currency)} caption="Charged" />
           <Figure value={formatMoney(ledger.paidCents, currency)} caption="Paid" />
         </Row>
