@@ -5,7 +5,7 @@ import { INVALID_DATA_TITLE } from './invalidDataMessages';
 import { describeSurchargeRate } from './paymentPresentation';
 
 // Digits and separators, with an optional currency mark.
-const NUMERIC_PATTERN = /^\D{0,4}\d[\d\s.,]*\D?$/;
+const NUMERIC_PATTERN = /^(?:[a-z]{0,2}[^\w\s]\s?)?\d[\d\s.,]*\W?$/i;
 
 /** Parses a typed part payment. `partCents` is null if `text` is empty or has an `error`. */
 export function parsePartAmount(text, { owedCents, currency }) {
