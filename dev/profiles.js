@@ -28,7 +28,7 @@ export const PROFILES = {
 };
 
 /**
- * Each Jest worker has its own emulators, which it empties between tests: the Firestore emulator runs every
+ * Each Jest worker has its own emulators, which it empties between test files: the Firestore emulator runs every
  * listener's query again on each write, so a shared one slows down with each test. `workerId` starts at 1.
  */
 export function getWorkerProfile(workerId) {

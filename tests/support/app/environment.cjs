@@ -14,6 +14,7 @@ module.exports = class AppEnvironment extends TestEnvironment {
     const { createManagerConsole } = require('../../../dev/manager/console.js');
     const { getWorkerProfile } = require('../../../dev/profiles.js');
     const profile = getWorkerProfile(process.env.JEST_WORKER_ID);
+    await require('../../../dev/runner/emulators.js').clearFirestore(profile);
     this.global.managerConsole = { ...createManagerConsole(profile), profile };
   }
 

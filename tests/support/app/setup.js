@@ -4,7 +4,6 @@ import { setLogLevel } from 'firebase/firestore';
 import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { quitApp } from './lifecycle';
-import { clearFirestore } from './manager';
 import { resetPhone, subscribeToPhone } from './phone';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -18,7 +17,7 @@ beforeEach(async () => {
   // State changes arrive from a real network, outside any act() scope.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetPhone();
-  await Promise.all([AsyncStorage.clear(), clearFirestore()]);
+  await AsyncStorage.clear();
 });
 
 afterEach(quitApp);
