@@ -8,10 +8,12 @@ export const CHARGE_STATUSES = [...UNPAID_CHARGE_STATUSES, 'paid'];
 
 export const isChargeValid = (charge) => charge.invalidFields.length === 0;
 
-/** A charge without a `kind` is rent if it has the rent's amount. */
+/** A charge without a `kind` is rent if it has the rent's amount, or had it when the rent changed. */
 export const isRentCharge = (charge, tenancy) =>
   charge.amountCents > 0 &&
-  (charge.kind ? charge.kind === 'rent' : charge.amountCents === tenancy.rentAmountCents);
+  (charge.kind
+    ? charge.kind === 'rent'
+    : charge.isFormerRent || charge.amountCents === tenancy.rentAmountCents);
 
 /** The status `paid` settles a charge, or uses up a credit, even if the console left the amounts unchanged. */
 export function getSettledAmounts({ amountCents, paidCents, creditUsedCents, status }) {

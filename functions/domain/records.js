@@ -121,6 +121,13 @@ const FALLBACK_ENTRIES = {
     amountEditIds: createListSchema(text),
     ledgerVersion: text,
     isUnreconciled: flag,
+    isFormerRent: flag,
+    amountWhenDue: createOptionalSchema({
+      amountCents: requiredInteger,
+      dueDate: requiredDate,
+      writeVersion: text,
+    }),
+    overpaidChargeId: optionalId,
   },
   payments: {
     tenancyId: id,
@@ -145,6 +152,8 @@ const FALLBACK_ENTRIES = {
     paidDate: optionalDate,
     isPaidDateEstimated: flag,
     recordedDate: optionalDate,
+    writeVersion: text,
+    dateVersion: text,
     reversedAt: optionalInstant,
     reversedDate: optionalDate,
   },

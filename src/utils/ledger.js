@@ -49,12 +49,22 @@ function selectListedCharges(validCharges, itemsByChargeId, upcomingLines) {
   );
 }
 
-/** A charge that is paid early goes just before its first payment, so that the balance does not turn negative. */
-function listChargeEntries(charge, items, clock) {
+const getFirstPaymentDate = (items, clock) =>
+  items.map(({ payment }) => getPaymentDate(payment, clock)).reduce(getEarlierDate);
+
+/**
+ * A charge that is paid early goes just before its first payment, so that the balance does not turn negative. The
+ * credit for a deleted charge's overpayment has the date of that charge's entry, so that no period counts it as billed.
+ */
+function listChargeEntries(charge, itemsByChargeId, clock) {
+  const items = itemsByChargeId.get(charge.id) ?? [];
+  const overpaidItems = itemsByChargeId.get(charge.overpaidChargeId);
   const paymentDates = items
-    .filter(({ payment }) => hasCleared(payment))
+    .filter(({ payment }) => hasCleared(payment) || payment.status === 'processing')
     .map(({ payment }) => getPaymentDate(payment, clock));
-  const date = paymentDates.reduce(getEarlierDate, charge.dueDate);
+  const date = overpaidItems
+    ? getFirstPaymentDate(overpaidItems, clock)
+    : paymentDates.reduce(getEarlierDate, charge.dueDate);
   const lastFields = { charge, date: paymentDates.reduce(getLaterDate, date) };
   const { undatedCents, settledCents } = getUnexplainedAmounts(charge, items);
   return {
@@ -73,7 +83,7 @@ function listChargeEntries(charge, items, clock) {
 function createSubstituteEntry(chargeId, items, invalidCharge, clock) {
   return createEntry(invalidCharge ? 'invalidCharge' : 'removedCharge', chargeId, {
     charge: invalidCharge ?? { label: items[0].label },
-    date: items.map(({ payment }) => getPaymentDate(payment, clock)).reduce(getEarlierDate),
+    date: getFirstPaymentDate(items, clock),
     chargedCents: sumCountedItems(items),
   });
 }
@@ -104,15 +114,13 @@ function listPaymentEntries(payment, chargesById, clock) {
 function listEntries({ charges, listedCharges, payments, itemsByChargeId, today, clock }) {
   const chargesById = new Map(charges.map((charge) => [charge.id, charge]));
   const listedIds = new Set(listedCharges.map(({ id }) => id));
-  const groups = listedCharges.map((charge) =>
-    listChargeEntries(charge, itemsByChargeId.get(charge.id) ?? [], clock),
-  );
+  const groups = listedCharges.map((charge) => listChargeEntries(charge, itemsByChargeId, clock));
   return [
-    ...groups.map(({ chargeEntry }) => chargeEntry),
     ...[...itemsByChargeId]
       .filter(([chargeId]) => !listedIds.has(chargeId))
       .map(([chargeId, items]) => createSubstituteEntry(chargeId, items, chargesById.get(chargeId), clock))
       .filter(hasAmount),
+    ...groups.map(({ chargeEntry }) => chargeEntry),
     ...payments.flatMap((payment) => listPaymentEntries(payment, chargesById, clock)),
     ...groups.flatMap(({ landlordEntries }) => landlordEntries),
   ]

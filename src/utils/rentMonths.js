@@ -52,6 +52,13 @@ function listCompletingItems(charge, items, clock) {
   return keptItems.filter((item, index) => shares[index] > 0);
 }
 
+/** Returns the charge without any raise after its due date, which the tenant could not have paid on time. */
+function excludeLateRaise(charge) {
+  const { amountCents, amountWhenDue, dueDate } = charge;
+  if (amountWhenDue?.dueDate !== dueDate) return charge;
+  return { ...charge, amountCents: Math.min(amountCents, amountWhenDue.amountCents) };
+}
+
 function getRentStatus(charge, { items, isCoveredByCredit, today, clock }) {
   if (charge.dueDate > today) return 'pending';
   if (getNetCents(charge) > 0) {
@@ -80,7 +87,7 @@ export function listRentMonths({ tenancy, charges, itemsByChargeId, balance, tod
   for (const charge of rentCharges) {
     const month = (tenancy.dueDay ? getCoveredDueDate(charge, tenancy.dueDay) : charge.dueDate).slice(0, 7);
     const items = itemsByChargeId.get(charge.id) ?? [];
-    const status = getRentStatus(charge, {
+    const status = getRentStatus(excludeLateRaise(charge), {
       items,
       isCoveredByCredit: coveredIds.has(charge.id),
       today,

@@ -1,3 +1,4 @@
+import { isRentCharge } from '../../functions/domain/charges';
 import { createBackend } from '../support/backend';
 import { PDF_BYTES } from '../support/files';
 
@@ -85,6 +86,26 @@ describe('a recorded payment', () => {
     expect((await listEntries())[1]).toMatchObject({ paidDate: '2027-02-20', isPaidDateEstimated: true });
   });
 
+  test('keeps a date that an earlier one also has', async () => {
+    await applyChargeUpdates(
+      ...THREE_CHECKS.slice(0, 2).map((fields) => ({ ...fields, paidDate: '2027-02-10' })),
+    );
+    expect(await listEntries()).toMatchObject(
+      Array(2).fill({ paidDate: '2027-02-10', isPaidDateEstimated: false }),
+    );
+  });
+
+  test('is re-dated by a write of paidDate alone, with one notification', async () => {
+    await applyChargeUpdates(THREE_CHECKS[0], THREE_CHECKS[1]);
+    const events = await collectChargeEvents({ paidDate: '2027-02-10' });
+    const rows = await collectNotifications(() => backend.deliverEvents([...events, ...events]));
+    expect(rows).toMatchObject([{ title: 'Payment date updated: March rent' }]);
+    expect(await listEntries()).toMatchObject([
+      { paidDate: '2027-02-20' },
+      { paidDate: '2027-02-10', isPaidDateEstimated: false },
+    ]);
+  });
+
   test('that is taken back has a negative entry', async () => {
     await applyChargeUpdates({ status: 'paid' }, { status: 'open' });
     expect(await listEntryCents()).toEqual([-120_000, 120_000]);
@@ -128,6 +149,33 @@ test('a new charge is stamped with its creation time', async () => {
   expect((await readCharge()).createdAt.toDate()).toEqual(backend.getCurrentTime());
 });
 
+test('deleting an overpaid charge leaves one credit and one notification', async () => {
+  await applyChargeUpdates({ paidCents: 130_000, status: 'paid' });
+  const rows = await collectNotifications(async () => {
+    await backend.deleteRecord(`charges/${payer.chargeId}`);
+    const events = await backend.collectEvents();
+    await backend.deliverEvents([...events, ...events]);
+  });
+  expect(rows).toMatchObject([{ body: expect.stringContaining('$100.00 you overpaid stays as credit') }]);
+  expect(await backend.listRecords('charges')).toMatchObject([
+    { label: 'Overpayment of March rent', amountCents: -10_000, status: 'open' },
+  ]);
+});
+
+test('a charge keeps the amount of its due date, whatever the order of later edits’ events', async () => {
+  await applyChargeUpdates({ dueDate: '2027-02-01' });
+  const events = await collectChargeEvents({ amountCents: 125_000 }, { amountCents: 130_000 });
+  await backend.deliverEvents([...events.toReversed(), ...events]);
+  expect((await readCharge()).amountWhenDue).toMatchObject({ amountCents: 120_000, dueDate: '2027-02-01' });
+});
+
+test('rent without a kind stays rent when the rent changes', async () => {
+  await applyChargeUpdates({ kind: null });
+  const rows = await collectNotifications(() => updateTenancy({ rentAmountCents: 125_000 }));
+  expect(rows).toMatchObject([{ title: 'Your rent changed' }]);
+  expect(isRentCharge(await readCharge(), { rentAmountCents: 125_000 })).toBe(true);
+});
+
 describe('editing the amount of a paid charge', () => {
   beforeEach(() => applyChargeUpdates({ status: 'paid' }));
 
@@ -166,9 +214,17 @@ describe('one notification is sent for', () => {
     ['Your rent changed', () => updateTenancy({ rentAmountCents: 125_000 })],
     ['Your rent’s due day changed', () => updateTenancy({ dueDay: 5 })],
     ['The card surcharge changed', () => updateSettings({ cardSurchargePercent: 3 })],
+    ['Part payments are on', () => updateSettings({ partPaymentsEnabled: true })],
     ['Online payments are off', () => updateSettings({ onlineEnabled: false })],
   ])('%j', async (title, applyChange) => {
     expect(await collectNotifications(applyChange)).toMatchObject([{ title }]);
+  });
+
+  test('an invalid credit, which is not deducted', async () => {
+    const addCredit = () => backend.addCharge(payer, { amountCents: -5000, dueDate: 'soon' });
+    expect(await collectNotifications(addCredit)).toMatchObject([
+      { body: expect.stringContaining('isn’t being deducted') },
+    ]);
   });
 
   test('a deleted charge, with what had been paid toward it', async () => {

@@ -135,6 +135,26 @@ describe('entries', () => {
     ]);
   });
 
+  test('the overpayment of a removed charge is not billed in any period', () => {
+    const credit = createCredit(10_000, { dueDate: '2027-01-01', overpaidChargeId: 'rent' });
+    const period = { startDate: '2026-01-01', endDate: '2026-12-31' };
+    expect(createLedger([credit], [createPayment('2026-12-28', { rent: 130_000 })], period)).toMatchObject({
+      chargedCents: 120_000,
+      closingCents: -10_000,
+    });
+  });
+
+  test('rent that is not due yet is listed before its processing payment', () => {
+    const ledger = createLedger(
+      [createRent({ dueDate: '2027-02-01' })],
+      [createPayment('2027-01-05', undefined, PROCESSING)],
+    );
+    expect(listBalances(ledger)).toEqual([
+      ['charge', 120_000],
+      ['uncounted', 120_000],
+    ]);
+  });
+
   test('an invalid charge is named and adds nothing to the balance', () => {
     const ledger = createLedger(
       [createRent({ amountCents: '120000' })],
@@ -162,6 +182,18 @@ describe('entries', () => {
 describe('on-time months', () => {
   const payRent = (date, fields) => createPayment(date, undefined, fields);
   const payPart = (date, cents, fields) => createPayment(date, { rent: cents }, fields);
+
+  test('rent that is raised after it was paid on time stays on time', () => {
+    const amountWhenDue = { amountCents: 120_000, dueDate: '2027-01-01' };
+    const rent = createRent({
+      ...PAID,
+      status: 'partially_paid',
+      kind: 'rent',
+      amountCents: 125_000,
+      amountWhenDue,
+    });
+    expect(createLedger([rent], [payRent('2027-01-01')]).rentMonths).toMatchObject([{ status: 'onTime' }]);
+  });
 
   test.each([
     [

@@ -3,8 +3,11 @@ import { sendAutopayNotice } from '../autopay/autopayNotices.js';
 import { readDocument } from '../firestore.js';
 import { findTenancy, readHome, readTenancy, requireCurrency } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
+import { storeAmountWhenDue } from './amountWhenDue.js';
 import { updateChargeLedger } from './chargeLedger.js';
 import { describeRemoval, hasNewTerms, selectChargeNotice } from './chargeNotices.js';
+import { createOverpaymentCredit, getUnusedOverpaymentCents } from './overpayments.js';
+import { clearPaidDate, redateLatestEntry } from './paidDates.js';
 
 /** The job derives the reminder times from the home, so invalid home data delays them and does not lose them. */
 function getTimestampFields({ before, after }, now) {
@@ -26,13 +29,20 @@ async function announceChange(context, tenancy, notification) {
   if (autopay?.nextRunDate) await sendAutopayNotice(context, await readHome(context, tenancy.id), autopay);
 }
 
-export async function handleChargeDeletion(context, { before, id }) {
+async function announceRemoval(context, { before, id }, overpaymentCents = 0) {
   const tenancy = await findTenancy(context, before.tenancyId);
   if (!tenancy) return;
   await announceChange(context, tenancy, {
     id: `charge-${before.id}-${id}-removed`,
-    ...describeRemoval(before, tenancy.currency),
+    ...describeRemoval(before, overpaymentCents, tenancy.currency),
   });
+}
+
+export async function handleChargeDeletion(context, change) {
+  const { before: charge, id: writeId } = change;
+  const overpaymentCents = getUnusedOverpaymentCents(charge);
+  if (overpaymentCents > 0) await createOverpaymentCredit(context, { charge, writeId, overpaymentCents });
+  await announceRemoval(context, change, overpaymentCents);
 }
 
 export async function handleChargeChange(context, change) {
@@ -42,8 +52,11 @@ export async function handleChargeChange(context, change) {
     change,
     getTimestampFields(change, context.getCurrentTime()),
   );
-  if (before && before.tenancyId !== after.tenancyId) await handleChargeDeletion(context, change);
-  const describeNotice = selectChargeNotice(change, entry);
+  const redatedEntry = entry ? null : await redateLatestEntry(context, change);
+  await clearPaidDate(context, change);
+  await storeAmountWhenDue(context, change);
+  if (before && before.tenancyId !== after.tenancyId) await announceRemoval(context, change);
+  const describeNotice = selectChargeNotice(change, entry, redatedEntry);
   if (!describeNotice) return;
   const tenancy = await readTenancy(context, after.tenancyId);
   await announceChange(context, tenancy, {

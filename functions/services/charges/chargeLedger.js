@@ -61,11 +61,6 @@ function getChargeFields(charge, writeId, { editChange, ledgerVersion }) {
   };
 }
 
-function getEntryDates({ before, after }) {
-  if (!before) return { paidDate: after.paidDate, estimatedDate: after.dueDate };
-  return { paidDate: after.paidDate === before.paidDate ? null : after.paidDate };
-}
-
 /**
  * Brings the ledger and the server's fields on the charge in line with one write, and stores `extraFields` with them.
  * Idempotent. Resolves to the write's ledger entry, or null.
@@ -93,7 +88,9 @@ export async function updateChargeLedger(context, change, extraFields) {
       home,
       charge: after,
       amountCents: effect.recordedCents,
-      ...getEntryDates(change),
+      paidDate: after.paidDate,
+      estimatedDate: change.before ? null : after.dueDate,
+      writeVersion: getWriteVersion(change.time),
     });
     transaction.create(entryReference, entry);
     return { ...entry, id: entryReference.id };

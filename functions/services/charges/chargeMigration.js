@@ -29,6 +29,7 @@ export function migrateCharge(context, chargeId) {
       amountCents,
       paidDate: charge.paidDate,
       estimatedDate: charge.dueDate,
+      writeVersion: ledgerVersion,
     });
     transaction.create(getRecordedPaymentReference(firestore, chargeId, ledgerVersion), entry);
     transaction.update(snapshot.ref, { isUnreconciled, ledgerVersion });

@@ -52,33 +52,45 @@ function describeTerms(change, currency) {
   };
 }
 
+const describeRedatedEntry = (charge, entry, currency) => ({
+  title: `Payment date updated: ${charge.label}`,
+  body: `Your landlord recorded that you paid ${formatMoney(entry.totalCents, currency)} on ${formatWeekdayDate(entry.paidDate)}.`,
+  path: `payments/${entry.id}`,
+});
+
 const describeInvalidCharge = (charge) => ({
   title: `Your landlord needs to fix ${charge.label}`,
-  body: 'Its details are incomplete, so it can’t be paid and autopay won’t take it. Ask your landlord to correct it.',
+  body:
+    charge.amountCents < 0
+      ? 'Its details are incomplete, so it isn’t being deducted from what you owe. Ask your landlord to correct it.'
+      : 'Its details are incomplete, so it can’t be paid and autopay won’t take it. Ask your landlord to correct it.',
   path: getChargePath(charge),
 });
 
 /**
  * Returns a function of the currency that gives the one notification for a write to a charge, or null if the tenant
- * is not told. `entry` is the write's ledger entry, or null.
+ * is not told. `entry` is the write's ledger entry and `redatedEntry` the entry whose date it changed, or null.
  */
-export function selectChargeNotice(change, entry) {
+export function selectChargeNotice(change, entry, redatedEntry) {
   const { before, after } = change;
   if (!isChargeValid(after)) {
     const isKnown = before?.tenancyId === after.tenancyId && !isChargeValid(before);
     return isKnown || !after.tenancyId ? null : () => describeInvalidCharge(after);
   }
   if (!before) {
+    // The notification of the deleted charge announces its overpayment credit.
+    if (after.overpaidChargeId) return null;
     const isHistory = after.status === 'paid' || getNetCents(after) === 0;
     return isHistory ? null : (currency) => describeTerms(change, currency);
   }
   // A return of a payment that the landlord had already taken back adds an entry and pays nothing.
   const isOffsetOnly = entry?.totalCents > 0 && after.amountCents > 0 && getAppliedCents(after) <= 0;
   if (entry && !isOffsetOnly) return (currency) => describeEntry(change, entry, currency);
-  return hasNewTerms(before, after) ? (currency) => describeTerms(change, currency) : null;
+  if (hasNewTerms(before, after)) return (currency) => describeTerms(change, currency);
+  return redatedEntry ? (currency) => describeRedatedEntry(after, redatedEntry, currency) : null;
 }
 
-export function describeRemoval(charge, currency) {
+export function describeRemoval(charge, overpaymentCents, currency) {
   const title = `${charge.amountCents < 0 ? 'Credit' : 'Charge'} removed: ${charge.label}`;
   if (!isChargeValid(charge)) return { title, body: 'Your landlord removed it.', path: 'pay' };
   const formatAmount = (cents) => formatMoney(Math.abs(cents), currency);
@@ -87,6 +99,7 @@ export function describeRemoval(charge, currency) {
     `Your landlord removed this ${formatAmount(charge.amountCents)} ${charge.amountCents < 0 ? 'credit' : 'charge'}.`,
     appliedCents > 0 && `You had paid ${formatAmount(appliedCents)} toward it.`,
     appliedCents < 0 && `You had used ${formatAmount(appliedCents)} of it.`,
+    overpaymentCents > 0 && `The ${formatAmount(overpaymentCents)} you overpaid stays as credit.`,
     charge.activePaymentId && 'A payment that includes it is still processing.',
   ];
   return { title, body: sentences.filter(Boolean).join(' '), path: 'pay' };

@@ -21,8 +21,24 @@ async function reconcileTenancyChange(context, change) {
   await reconcileTenancy(context, after);
 }
 
+/** A charge without `kind` is rent by its amount, so it needs a mark to stay rent once `rentAmountCents` changes. */
+async function markFormerRentCharges({ firestore }, { before, after }) {
+  if (!before?.rentAmountCents || before.rentAmountCents === after.rentAmountCents) return;
+  const query = firestore
+    .collection('charges')
+    .where('tenancyId', '==', after.id)
+    .where('amountCents', '==', before.rentAmountCents);
+  await processQuery(query, async (charge, snapshot) => {
+    if (!charge.kind) await snapshot.ref.update({ isFormerRent: true });
+  });
+}
+
 export const handleTenancyChange = (context, change) =>
-  waitForAll([reconcileTenancyChange(context, change), announceTermsChange(context, change)]);
+  waitForAll([
+    reconcileTenancyChange(context, change),
+    markFormerRentCharges(context, change),
+    announceTermsChange(context, change),
+  ]);
 
 export const handleTenancyDeletion = (context, { before }) => updateHomeAccess(context, before.tenantId);
 

@@ -53,22 +53,34 @@ function describeSurcharge({ cardSurchargePercent, cardSurchargeFixedCents }, cu
     : 'Paying by card costs nothing extra.';
 }
 
+const hasNewSurcharge = (before, after) =>
+  ['cardSurchargePercent', 'cardSurchargeFixedCents'].some((name) => before[name] !== after[name]);
+
+const describePartPayments = ({ partPaymentsEnabled }) =>
+  partPaymentsEnabled
+    ? { title: 'Part payments are on', body: 'You can now pay part of what you owe.' }
+    : { title: 'Part payments are off', body: 'Each charge now has to be paid in full.' };
+
 function describeSettings(before, after, currency) {
   if (!after.onlineEnabled) {
     return { title: 'Online payments are off', body: 'Ask your landlord how to pay.' };
   }
+  const surchargeText = describeSurcharge(after, currency);
+  if (!before.onlineEnabled) return { title: 'You can now pay online', body: surchargeText };
+  if (!hasNewSurcharge(before, after)) return describePartPayments(after);
+  const partPaymentsText =
+    before.partPaymentsEnabled !== after.partPaymentsEnabled && describePartPayments(after).body;
   return {
-    title: before.onlineEnabled ? 'The card surcharge changed' : 'You can now pay online',
-    body: describeSurcharge(after, currency),
+    title: 'The card surcharge changed',
+    body: [surchargeText, partPaymentsText].filter(Boolean).join(' '),
   };
 }
 
 export async function announceSettingsChange(context, { before, after, id, time }) {
   const isToggled = before.onlineEnabled !== after.onlineEnabled;
-  const hasNewSurcharge = ['cardSurchargePercent', 'cardSurchargeFixedCents'].some(
-    (name) => before[name] !== after[name],
-  );
-  if (!isToggled && !(after.onlineEnabled && hasNewSurcharge)) return;
+  const hasNewOptions =
+    hasNewSurcharge(before, after) || before.partPaymentsEnabled !== after.partPaymentsEnabled;
+  if (!isToggled && !(after.onlineEnabled && hasNewOptions)) return;
   await processPropertyTenancies(context, { propertyId: after.id, time }, async (tenancy) => {
     // An autopay announces its own pause or resumption.
     if (isToggled && (await readDocument(context.firestore.doc(`autopays/${tenancy.id}`)))?.enabled) return;

@@ -11,16 +11,21 @@ const NOON_HOUR = 12;
 export const getRecordedPaymentReference = (firestore, chargeId, writeId) =>
   firestore.doc(`payments/recorded-${hashValue(`${chargeId}/${writeId}`).slice(0, 32)}`);
 
-/**
- * Builds the ledger entry for `amountCents` that the landlord recorded on `charge`. Without `paidDate` it is dated
- * `estimatedDate`, or else today, and never later than today. Invalid home data does not block it.
- */
-export function createRecordedPayment(context, { home, charge, amountCents, paidDate, estimatedDate }) {
+/** Dates an entry `paidDate`, or else `estimatedDate`, or else today, and never later than today. */
+export function createDateFields(context, { timeZone, paidDate, estimatedDate }) {
   const now = context.getCurrentTime();
-  const timeZone = getLedgerTimeZone(home.property?.timeZone);
   const today = getZonedDate(now, timeZone);
   const [date] = [paidDate ?? estimatedDate ?? today, today].sort();
   const paidAt = date === today ? now : getZonedInstant(date, NOON_HOUR, timeZone);
+  return { paidDate: date, isPaidDateEstimated: date !== paidDate, paidAt, createdAt: paidAt };
+}
+
+/** Builds the ledger entry for `amountCents` that the landlord recorded on `charge`. Invalid home data does not block it. */
+export function createRecordedPayment(
+  context,
+  { home, charge, amountCents, paidDate, estimatedDate, writeVersion },
+) {
+  const timeZone = getLedgerTimeZone(home.property?.timeZone);
   return {
     tenantId: home.tenancy?.tenantId ?? null,
     tenancyId: charge.tenancyId,
@@ -34,11 +39,9 @@ export function createRecordedPayment(context, { home, charge, amountCents, paid
     currency: home.tenancy?.currency ?? null,
     timeZone,
     method: { kind: 'landlord', brand: amountCents > 0 ? charge.paidMethod : null, last4: '' },
-    paidDate: date,
-    isPaidDateEstimated: date !== paidDate,
-    recordedDate: today,
-    paidAt,
-    createdAt: paidAt,
+    ...createDateFields(context, { timeZone, paidDate, estimatedDate }),
+    recordedDate: getZonedDate(context.getCurrentTime(), timeZone),
+    writeVersion,
     reversedAt: null,
   };
 }
