@@ -86,10 +86,3 @@ export async function runWithoutTriggers({ ports }, writeRecords) {
     await callHub('enableBackgroundTriggers');
   }
 }
-
-/** Deletes every document. Triggers are off meanwhile, or each deletion would run one. */
-export function clearFirestore(profile) {
-  const { projectId, ports } = profile;
-  const url = `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  return runWithoutTriggers(profile, () => fetch(url, { method: 'DELETE' }));
-}

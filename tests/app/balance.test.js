@@ -97,7 +97,7 @@ describe('the next rent', () => {
   test('can be paid early once it is billed', async () => {
     await openHomeWithCharges([{ ...RENT, dueDate: getDateIn(20) }], { methods: [TEST_BANK_ACCOUNT] });
     await expectText('Nothing is due yet');
-    await pressControl('Pay $1,200.00');
+    await pressControl('Pay $1,200.00 early');
     await expectText('March rent', 'Confirm $1,200.00');
   });
 

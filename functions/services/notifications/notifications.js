@@ -25,7 +25,7 @@ async function formatPushBody(context, { tenantId, tenancyId, body }) {
 async function sendPush(context, account, id, row) {
   const { firestore, pushService } = context;
   const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
-  if (!isPushEnabled(tenant.notificationPreferences, row.kind)) return;
+  if (!isPushEnabled(tenant?.notificationPreferences, row.kind)) return;
   const enrollmentId = account.twoFactorEnrollmentId;
   const devices = (await readQuery(getDeviceTokensQuery(firestore, row.tenantId)))
     .filter((device) => !enrollmentId || device.twoFactorEnrollmentId === enrollmentId)

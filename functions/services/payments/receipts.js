@@ -2,6 +2,7 @@ import { getMediaPrefix } from '../../domain/media.js';
 import { formatChargeLabels, getReceiptId, getReversal } from '../../domain/payments.js';
 import { readDocument, readDocumentById } from '../firestore.js';
 import { findHome } from '../homes/homes.js';
+import { requireRecord } from '../invalidRecords.js';
 import { renderReceipt } from './receiptPage.js';
 
 /** A receipt proves a payment, so it is issued without the names of records that no longer exist. */
@@ -22,7 +23,7 @@ async function readParties(context, payment) {
 export async function storeReceipt(context, paymentId) {
   const { firestore, mediaStore } = context;
   const paymentReference = firestore.doc(`payments/${paymentId}`);
-  const payment = await readDocument(paymentReference);
+  const payment = requireRecord(await readDocument(paymentReference), paymentReference.path);
   const html = renderReceipt({ payment, parties: await readParties(context, payment) });
   // Each state has its own path, so a phone that cached the paid receipt downloads the reversed one.
   const path = `${getMediaPrefix(payment.tenantId, 'receipts')}${paymentId}-${payment.status}.html`;

@@ -1,4 +1,16 @@
+const { setTimeout } = require('node:timers/promises');
 const { TestEnvironment } = require('jest-environment-node');
+
+const POLL_INTERVAL_MS = 50;
+
+/** Resolves once the triggers of the deletions, and of any earlier test, have been dispatched. */
+async function clearFirestore({ firestore, profile: { projectId, ports } }) {
+  const url = `http://127.0.0.1:${ports.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  await fetch(url, { method: 'DELETE' });
+  // Triggers are dispatched in order, and the one for a new charge writes to it.
+  const marker = await firestore.collection('charges').add({});
+  while (!(await marker.get()).get('isUnreconciled')) await setTimeout(POLL_INTERVAL_MS);
+}
 
 /** Gives the React Native sandbox Node's fetch, and a manager console that runs outside it. */
 module.exports = class AppEnvironment extends TestEnvironment {
@@ -14,8 +26,8 @@ module.exports = class AppEnvironment extends TestEnvironment {
     const { createManagerConsole } = require('../../../dev/manager/console.js');
     const { getWorkerProfile } = require('../../../dev/profiles.js');
     const profile = getWorkerProfile(process.env.JEST_WORKER_ID);
-    await require('../../../dev/runner/emulators.js').clearFirestore(profile);
     this.global.managerConsole = { ...createManagerConsole(profile), profile };
+    await clearFirestore(this.global.managerConsole);
   }
 
   async teardown() {
