@@ -17,8 +17,9 @@ await runCommand(async (addCleanup) => {
   const includesBrowser = jestArguments.length === 0;
   if (includesBrowser) findChromium();
   const profiles = Array.from({ length: workerCount }, (value, index) => getWorkerProfile(index + 1));
-  // In turn, because the Firebase CLI downloads its Firestore emulator on first use.
-  for (const profile of profiles) await startEmulators(profile, addCleanup);
+  // The first starts alone, because the Firebase CLI downloads its Firestore emulator on first use.
+  await startEmulators(profiles[0], addCleanup);
+  await Promise.all(profiles.slice(1).map((profile) => startEmulators(profile, addCleanup)));
 
   // A zone west of UTC exposes code that confuses an instant with a calendar date.
   const jestExitCode = await runProcess('npx', ['jest', `--maxWorkers=${workerCount}`, ...jestArguments], {
