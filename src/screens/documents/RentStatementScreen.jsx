@@ -51,8 +51,9 @@ function ShareButton({ statement }) {
 }
 
 function StaleNotice({ error, onRetry }) {
-  if (useIsOffline())
+  if (useIsOffline()) {
     return <Banner icon="cloud-offline-outline" message="Offline · this may be out of date" />;
+  }
   if (!error) return null;
   return (
     <Banner
