@@ -13,6 +13,7 @@ import { seedBuilding } from '../seed/building.js';
 import { TEST_INVITES } from '../seed/logins.js';
 import { createCapture } from './capture.js';
 import * as accountScenes from './scenes/account.js';
+import * as autopayScenes from './scenes/autopay.js';
 import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
 import * as paymentScenes from './scenes/payments.js';
@@ -29,6 +30,7 @@ const SCENES = {
   ...statementScenes,
   ...repairScenes,
   ...paymentScenes,
+  ...autopayScenes,
   ...accountScenes,
 };
 
