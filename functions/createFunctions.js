@@ -4,6 +4,7 @@ import { createCallables } from './handlers/callables.js';
 import { createPaymentWebhook } from './handlers/paymentWebhook.js';
 import { createSchedules } from './handlers/schedules.js';
 import { createTriggers } from './handlers/triggers.js';
+import { applyProviderTimeouts } from './providers.js';
 
 /**
  * Builds every Cloud Function. An entry exports the result as the group `tenant`.
@@ -14,9 +15,15 @@ import { createTriggers } from './handlers/triggers.js';
  * @param {import('./providers.js').ServerPaymentGateway} dependencies.paymentGateway
  * @param {import('./providers.js').ServerMediaStore} dependencies.mediaStore
  * @param {import('./providers.js').ServerPushService} dependencies.pushService
+ * @param {number} [dependencies.providerTimeoutMs]
  */
-export function createFunctions({ app, ...dependencies }) {
-  const context = { firestore: getFirestore(app), auth: getAuth(app), ...dependencies };
+export function createFunctions({ app, getCurrentTime, providerTimeoutMs, ...providers }) {
+  const context = {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    getCurrentTime,
+    ...applyProviderTimeouts(providers, providerTimeoutMs),
+  };
   return {
     ...createCallables(context),
     ...createTriggers(context),

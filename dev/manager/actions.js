@@ -5,7 +5,7 @@ import { getSettledAmounts } from '../../functions/domain/charges.js';
 import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
 import { readDocument } from '../../functions/services/firestore.js';
 import { readHome } from '../../functions/services/homes/homes.js';
-import { FAKE_WEBHOOK_SIGNATURE } from '../fakes/server/paymentGateway.js';
+import { FAKE_WEBHOOK_SIGNATURE, getFakeIntentId } from '../fakes/server/paymentGateway.js';
 import { getManagerId } from './recordBuilders.js';
 
 const toRawRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
@@ -20,14 +20,18 @@ export function createManagerActions(context) {
   }
 
   /** Resolves to the webhook's HTTP status. */
-  async function sendPaymentEvent(paymentId, signature = FAKE_WEBHOOK_SIGNATURE) {
+  async function sendProviderEvent(body, signature = FAKE_WEBHOOK_SIGNATURE) {
     let status;
-    const request = { headers: { 'x-signature': signature }, body: { idempotencyKey: paymentId } };
+    const request = { headers: { 'x-signature': signature }, body };
     await functions.receivePaymentEvent(request, { sendStatus: (code) => (status = code) });
     return status;
   }
 
+  const sendPaymentEvent = (paymentId, signature) =>
+    sendProviderEvent({ idempotencyKey: paymentId }, signature);
+
   return {
+    sendProviderEvent,
     sendPaymentEvent,
 
     /** Returns the document as stored, unparsed, or null. */
@@ -117,12 +121,13 @@ export function createManagerActions(context) {
       return (await firestore.collection('documents').add({ ...document, ...fields })).id;
     },
 
-    /** Applies `settle`, `fail`, `return` or `refund` at the provider, and delivers its event. */
+    /** Applies one of `PROVIDER_OUTCOMES` at the provider, and delivers its event. A dispute's names only the intent. */
     async applyPaymentOutcome(paymentId, outcomeName, failureReason) {
       if (!(await paymentGateway.applyOutcome(paymentId, outcomeName, failureReason))) {
         throw new Error(`Payment ${paymentId} is not in a status that allows ${outcomeName}`);
       }
-      await sendPaymentEvent(paymentId);
+      if (outcomeName === 'dispute') await sendProviderEvent({ intentId: getFakeIntentId(paymentId) });
+      else await sendPaymentEvent(paymentId);
     },
 
     runJob: (jobName, time = getCurrentTime()) =>

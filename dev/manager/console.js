@@ -16,7 +16,12 @@ import { createTenantActions } from './tenantActions.js';
  */
 export function createManagerConsole(
   { projectId, ports },
-  { recordStore, wrapProviders = (providers) => providers, getCurrentTime = () => new Date() } = {},
+  {
+    recordStore,
+    providerTimeoutMs,
+    wrapProviders = (providers) => providers,
+    getCurrentTime = () => new Date(),
+  } = {},
 ) {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
@@ -25,7 +30,7 @@ export function createManagerConsole(
   const firestore = getFirestore(app);
   const store = recordStore ?? createFirestoreRecordStore(firestore);
   const providers = createFakeProviders(store, projectId);
-  const functions = createFunctions({ app, getCurrentTime, ...wrapProviders(providers) });
+  const functions = createFunctions({ app, getCurrentTime, providerTimeoutMs, ...wrapProviders(providers) });
 
   /** Runs a callable as `caller`, which is `{ uid, token, address }` or null. */
   function callFunction(caller, name, data) {

@@ -21,6 +21,7 @@ export const ERROR_STATUSES = {
   'charge-unavailable': 'failed-precondition',
   'amount-changed': 'failed-precondition',
   'method-unavailable': 'failed-precondition',
+  'payment-abandoned': 'failed-precondition',
   'too-many-methods': 'resource-exhausted',
   'schedule-changed': 'failed-precondition',
 

@@ -147,6 +147,7 @@ const FALLBACK_ENTRIES = {
     providerIntentId: optionalText,
     status: text,
     failureReason: optionalText,
+    cancellationReason: optionalText,
     createdAt: instant,
     paidAt: optionalInstant,
     paidDate: optionalDate,

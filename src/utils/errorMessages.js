@@ -43,6 +43,7 @@ export const ERROR_MESSAGES = {
   'part-payments-off': 'Your landlord doesn’t accept part payments. Pay the full amount instead.',
   'too-many-charges': `One payment covers up to ${LIMITS.chargeCount} charges. Select fewer. Nothing was charged.`,
   'method-unavailable': 'That payment method can’t be used. Choose another one.',
+  'payment-abandoned': 'That payment took too long to start. Nothing was charged.',
   'too-many-methods': `You can save up to ${LIMITS.paymentMethodCount} payment methods. Remove one first.`,
   'schedule-changed': 'The date of your next payment has changed. Check it and try again.',
 

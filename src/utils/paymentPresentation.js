@@ -1,3 +1,4 @@
+import { addCalendarDays } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { formatPaymentMethod, getReversal, isRecordedPayment } from '../../functions/domain/payments';
 import { describeDueDate, formatShortDate } from './dates';
@@ -15,6 +16,8 @@ const PAYMENT_STATES = {
 };
 
 const ADJUSTMENT = { label: 'Adjusted', icon: 'swap-vertical', tone: 'neutral' };
+
+const EXPIRY_WARNING_DAYS = 30;
 
 const FUNDING_LABELS = { credit: 'Credit card', debit: 'Debit card', prepaid: 'Prepaid card' };
 
@@ -45,6 +48,20 @@ export const getMethodIcon = (method) => (method.kind === 'bank' ? 'business-out
 
 export const getMethodTypeLabel = (method) =>
   method.kind === 'bank' ? 'Bank account' : (FUNDING_LABELS[method.funding] ?? 'Card');
+
+/**
+ * Returns `{ label, tone }`, or null if the method has no known expiry. A card works through the last day of its
+ * `expiryMonth`, and the tone is `neutral` until the last 30 days.
+ */
+export function describeCardExpiry({ expiryMonth }, today) {
+  if (!expiryMonth) return null;
+  const monthText = `${expiryMonth.slice(5)}/${expiryMonth.slice(2, 4)}`;
+  const isExpiredOn = (date) => date.slice(0, 7) > expiryMonth;
+  if (isExpiredOn(today)) return { label: `Expired ${monthText}`, tone: 'danger' };
+  return isExpiredOn(addCalendarDays(today, EXPIRY_WARNING_DAYS))
+    ? { label: `Expires soon, ${monthText}`, tone: 'warning' }
+    : { label: `Expires ${monthText}`, tone: 'neutral' };
+}
 
 export function describeSurcharge(surchargeCents, currency) {
   return surchargeCents > 0 ? `${formatMoney(surchargeCents, currency)} surcharge` : 'no surcharge';

@@ -19,7 +19,7 @@ afterEach(async () => {
  * Runs the real functions in this process, in an emulator project of their own. The test sets the clock and
  * delivers triggers, so it never waits for either.
  */
-export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = {}) {
+export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders, providerTimeoutMs } = {}) {
   let currentTime = new Date(now);
   const profile = {
     ...(PROFILES[process.env.PORCHLIGHT_PROFILE] ?? getWorkerProfile(process.env.JEST_WORKER_ID)),
@@ -28,6 +28,7 @@ export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = 
   const manager = createManagerConsole(profile, {
     recordStore: createMemoryRecordStore(),
     wrapProviders,
+    providerTimeoutMs,
     getCurrentTime: () => currentTime,
   });
   const triggers = createTriggerQueue(manager);
@@ -77,7 +78,7 @@ export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders } = 
 
     async payCharge(payer, overrides) {
       const { paymentId, intentId } = await startPayment(payer, overrides);
-      await manager.paymentGateway.confirm(intentId);
+      if (intentId) await manager.paymentGateway.confirm(intentId);
       await manager.callFunction(payer, 'confirmPayment', { paymentId });
       return paymentId;
     },

@@ -1,6 +1,8 @@
-import { Option } from 'commander';
+import { Argument, Option } from 'commander';
 import { formatMoney } from '../../../functions/domain/money.js';
 import { formatChargeLabels } from '../../../functions/domain/payments.js';
+import { unconfiguredProviders } from '../../../functions/providers.js';
+import { GATEWAY_FAULTS } from '../../fakes/server/gatewayFaults.js';
 import { PROVIDER_OUTCOMES } from '../../fakes/server/paymentGateway.js';
 import { omitUndefined, parseAmount, parsePercent } from '../arguments.js';
 import { findId, findTenant, listTenancyRecords } from '../lookups.js';
@@ -34,6 +36,11 @@ export function addPaymentCommands({ manager, addCommand }) {
       })),
     );
   });
+
+  addCommand('gateway-fault', 'make the server’s next call to the payment provider go wrong')
+    .addArgument(new Argument('<method>').choices(Object.keys(unconfiguredProviders.paymentGateway)))
+    .addArgument(new Argument('<fault>').choices(Object.keys(GATEWAY_FAULTS)))
+    .action((methodName, faultName) => manager.paymentGateway.setFault(methodName, faultName));
 
   for (const [outcomeName, { fromStatus, failureReason }] of Object.entries(PROVIDER_OUTCOMES)) {
     const command = addCommand(

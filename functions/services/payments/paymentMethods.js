@@ -31,6 +31,7 @@ export async function addPaymentMethod(
     if (methods.length >= LIMITS.paymentMethodCount) return false;
     transaction.create(firestore.doc(`paymentMethods/${methodId}`), {
       ...details,
+      expiryMonth: details.expiryMonth ?? null,
       tenantId: caller.uid,
       providerRef,
       isDefault: methods.length === 0,

@@ -1,5 +1,6 @@
 const PAYMENT_STATUSES_BY_INTENT_STATUS = {
   'requires-confirmation': 'pending',
+  'requires-verification': 'pending',
   processing: 'processing',
   succeeded: 'succeeded',
   failed: 'failed',

@@ -1,14 +1,22 @@
+import { addDays } from 'date-fns/addDays';
 import { calculateBalance } from '../../domain/balance.js';
 import { AppError } from '../../domain/errors.js';
 import { quotePayment } from '../../domain/paymentQuote.js';
 import { LIMITS } from '../../domain/schemas.js';
 import { readBalanceCharges, selectTenancyCharges } from '../charges/chargeQueries.js';
 import { readDocument, readDocuments } from '../firestore.js';
+import { hashValue } from '../hashing.js';
 import { readHome, readOwnTenancy, requireBillableHome, requireOnlinePayments } from '../homes/homes.js';
 import { getZonedDate } from '../timeZone.js';
 import { readOwnMethod } from './paymentMethods.js';
 import { reservePayment } from './paymentReservation.js';
-import { ensureProviderIntent, synchronizePayment } from './paymentSettlement.js';
+import { createProviderIntent, synchronizePayment } from './paymentSettlement.js';
+
+// No request stays in transit this long. A TTL policy then deletes the record.
+const ABANDONED_ID_RETENTION_DAYS = 30;
+
+const getAbandonedIdReference = ({ firestore }, caller, paymentId) =>
+  firestore.doc(`abandonedPaymentIds/${hashValue(`${caller.uid}/${paymentId}`)}`);
 
 async function readOwnPayment({ firestore }, caller, paymentId, transaction) {
   const payment = await readDocument(firestore.doc(`payments/${paymentId}`), transaction);
@@ -60,7 +68,10 @@ function requireQuote({ chargeIds, part, expectedTotalCents }, { balance, paymen
   return quote;
 }
 
-/** Reserves the charges and returns the intent for the app to confirm. Idempotent per `paymentId`; moves no money. */
+/**
+ * Reserves the charges and returns the intent for the app to confirm. `intentId` is null if the provider refused,
+ * which fails the payment. Idempotent per `paymentId`; moves no money.
+ */
 export async function createPaymentIntent(context, caller, input) {
   const { paymentId, tenancyId, chargeIds, methodId, expectedTotalCents } = input;
   await readOwnTenancy(context, caller, tenancyId);
@@ -76,6 +87,9 @@ export async function createPaymentIntent(context, caller, input) {
     if (existingPayment) {
       requireExpectedCents('totalCents', existingPayment.totalCents, expectedTotalCents);
       return existingPayment;
+    }
+    if (await readDocument(getAbandonedIdReference(context, caller, paymentId), transaction)) {
+      throw new AppError('payment-abandoned', `Payment ${paymentId} was already reported as not-started`);
     }
     const home = await readHome(context, tenancyId, transaction);
     requireBillableHome(home);
@@ -96,7 +110,19 @@ export async function createPaymentIntent(context, caller, input) {
       quote,
     });
   });
-  return { intentId: await ensureProviderIntent(context, payment) };
+  if (payment.status !== 'pending') return { intentId: payment.providerIntentId };
+  return createProviderIntent(context, payment);
+}
+
+/** Returns true if no payment has `paymentId`, and then makes sure that a late request cannot create one. */
+function abandonUnusedId(context, caller, paymentId) {
+  return context.firestore.runTransaction(async (transaction) => {
+    if (await readOwnPayment(context, caller, paymentId, transaction)) return false;
+    transaction.set(getAbandonedIdReference(context, caller, paymentId), {
+      expiresAt: addDays(context.getCurrentTime(), ABANDONED_ID_RETENTION_DAYS),
+    });
+    return true;
+  });
 }
 
 /**
@@ -104,7 +130,7 @@ export async function createPaymentIntent(context, caller, input) {
  * unconfirmed is cancelled, so this never moves money and is safe to repeat.
  */
 export async function confirmPayment(context, caller, { paymentId }) {
-  if (!(await readOwnPayment(context, caller, paymentId))) return { status: 'not-started' };
+  if (await abandonUnusedId(context, caller, paymentId)) return { status: 'not-started' };
   const { status, failureReason } = await synchronizePayment(context, paymentId, { isAbandoned: true });
   return { status, failureReason };
 }
