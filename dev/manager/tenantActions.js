@@ -1,5 +1,24 @@
 import { TOTP } from 'otpauth';
+import { planAutopay } from '../../functions/domain/autopayPlan.js';
+import { parseRecord } from '../../functions/domain/records.js';
+import { readBalanceCharges } from '../../functions/services/charges/chargeQueries.js';
+import { readDocument } from '../../functions/services/firestore.js';
+import { readHome, readPaymentSettings } from '../../functions/services/homes/homes.js';
 import { TEST_TOTP_SECRET } from '../seed/logins.js';
+
+/** Resolves to the plan that the consent screen shows for `settings`. */
+async function readConsentPlan(context, settings, nextRunDate) {
+  const { firestore } = context;
+  const { tenancyId, methodId } = settings;
+  const autopay = await readDocument(firestore.doc(`autopays/${tenancyId}`));
+  const { property } = await readHome(context, tenancyId);
+  return planAutopay({
+    autopay: parseRecord('autopays', { ...autopay, ...settings, id: tenancyId, nextRunDate }),
+    charges: await readBalanceCharges(context, tenancyId),
+    paymentMethod: await readDocument(firestore.doc(`paymentMethods/${methodId}`)),
+    paymentSettings: await readPaymentSettings(context, property.id),
+  });
+}
 
 /** What a tenant sets up in the app, done through the real callables. */
 export function createTenantActions({ firestore, paymentGateway, getCurrentTime, callFunction }) {
@@ -16,7 +35,13 @@ export function createTenantActions({ firestore, paymentGateway, getCurrentTime,
     async enableAutopay(tenant, settings) {
       const fields = { tenancyId: tenant.tenancyId, dayOfMonth: null, maxAmountCents: null, ...settings };
       const { runDate } = await callFunction(tenant, 'getAutopayRunDate', fields);
-      const consent = { runDate, baseCents: 120_000, surchargeCents: 0 };
+      const { quote, debitCents } = await readConsentPlan({ firestore }, fields, runDate);
+      const consent = {
+        runDate,
+        baseCents: quote.baseCents,
+        surchargeCents: quote.surchargeCents,
+        debitCents,
+      };
       await callFunction(tenant, 'saveAutopay', { ...fields, consent });
     },
 

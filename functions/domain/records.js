@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { upgradeAutopay } from './autopayFormat.js';
 import { CHARGE_STATUSES } from './charges.js';
 import { parsePaymentSettings } from './paymentSettings.js';
 import {
@@ -178,7 +179,6 @@ const FALLBACK_ENTRIES = {
     maxAmountCents: optionalInteger,
     nextRunDate: optionalDate,
     nextRunAt: optionalInstant,
-    skippedRunDate: optionalDate,
     skippedMonth: optionalText,
     excludedChargeIds: createListSchema(id),
     consent: createOptionalSchema({ baseCents: integer, surchargeCents: integer }),
@@ -188,9 +188,22 @@ const FALLBACK_ENTRIES = {
       totalCents: integer,
       chargeIds: createListSchema(id),
       paymentId: optionalText,
-      isOverLimit: flag,
     }),
-    lastDebitCents: optionalInteger,
+    lastNotice: createOptionalSchema({
+      notificationId: optionalText,
+      runDate: requiredDate,
+      debitCents: requiredInteger,
+      isOverLimit: flag,
+      createdAt: instant,
+    }),
+    plan: createOptionalSchema({
+      debitCents: requiredInteger,
+      isOverLimit: flag,
+      chargeIds: v.array(requiredId),
+      onTimeChargeIds: createListSchema(id),
+      version: text,
+    }),
+    expiringCard: createOptionalSchema({ methodId: requiredId, name: text, expiryMonth: text }),
   },
   documents: {
     tenancyId: id,
@@ -259,6 +272,7 @@ export const hasRecordSchema = (collectionName) =>
 export function parseRecord(collectionName, data) {
   if (collectionName === 'paymentSettings') return { id: data.id, ...parsePaymentSettings(data) };
   const record = v.parse(RECORD_SCHEMAS[collectionName], data);
+  if (collectionName === 'autopays') return upgradeAutopay(record, data);
   const strictEntries = STRICT_ENTRIES[collectionName];
   return strictEntries ? { ...record, ...parseStrictFields(strictEntries, data) } : record;
 }

@@ -16,6 +16,7 @@ import {
   getAutopayRunDate,
   saveAutopay,
   setAutopaySkipped,
+  setChargeExcluded,
 } from '../services/autopay/autopaySettings.js';
 import { markDocumentOpened } from '../services/documents/documents.js';
 import { removeInsurancePolicy, saveInsurancePolicy } from '../services/documents/insurance.js';
@@ -144,6 +145,7 @@ const CALLABLES = {
       runDate: createDateSchema(),
       baseCents: createIntegerSchema(0, MAX_CENTS),
       surchargeCents: createIntegerSchema(0, MAX_CENTS),
+      debitCents: v.nullish(createIntegerSchema(0, MAX_CENTS), null),
     }),
   }),
   disableAutopay: defineTenantCallable(disableAutopay, { tenancyId: requiredId }),
@@ -151,6 +153,11 @@ const CALLABLES = {
     tenancyId: requiredId,
     runDate: createDateSchema(),
     isSkipped: v.boolean(),
+  }),
+  setChargeExcluded: defineTenantCallable(setChargeExcluded, {
+    tenancyId: requiredId,
+    chargeId: requiredId,
+    isExcluded: v.boolean(),
   }),
 
   markDocumentOpened: defineTenantCallable(markDocumentOpened, { documentId: requiredId }),

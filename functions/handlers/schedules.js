@@ -1,6 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { finishAccountDeletions } from '../services/accounts/accountDeletion.js';
-import { sendAutopayNotices } from '../services/autopay/autopayNotices.js';
+import { migrateAutopays, sendAutopayNotices } from '../services/autopay/autopayReconciliation.js';
 import { runAutopay } from '../services/autopay/autopayRuns.js';
 import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
@@ -19,6 +19,7 @@ export const JOBS = {
   sendInsuranceReminders,
   finishAccountDeletions,
   migrateCharges,
+  migrateAutopays,
 };
 
 function createSchedule(context, runJob) {

@@ -1,6 +1,11 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
-import { handleAutopayChange } from '../services/autopay/autopayNotices.js';
+import {
+  handleAutopayChange,
+  reconcileChargeAutopays,
+  reconcileMethodAutopays,
+  reconcilePaymentAutopay,
+} from '../services/autopay/autopayEvents.js';
 import { handleChargeChange, handleChargeDeletion } from '../services/charges/chargeEvents.js';
 import { handleDocumentChange } from '../services/documents/documents.js';
 import { toRecord } from '../services/firestore.js';
@@ -15,15 +20,26 @@ import {
 } from '../services/homes/homeEvents.js';
 import { InvalidRecordError, requireValidFields } from '../services/invalidRecords.js';
 import { handlePaymentChange } from '../services/payments/paymentOutcomes.js';
+import { waitForAll } from '../services/promises.js';
 import { handleMessageChange, handleRequestChange } from '../services/requests/requestEvents.js';
 import { TRIGGER_OPTIONS } from './options.js';
+
+const combineHandlers =
+  (...handlers) =>
+  (context, change) =>
+    waitForAll(handlers.map((handleChange) => handleChange(context, change)));
 
 /** Each entry is `[documentPattern, handleChange, handleDeletion]`. Most triggers ignore deletions. */
 export const TRIGGERS = {
   onRequestWritten: ['maintenanceRequests/{requestId}', handleRequestChange],
   onMessageWritten: ['maintenanceRequests/{requestId}/messages/{messageId}', handleMessageChange],
-  onChargeWritten: ['charges/{chargeId}', handleChargeChange, handleChargeDeletion],
-  onPaymentWritten: ['payments/{paymentId}', handlePaymentChange],
+  onChargeWritten: [
+    'charges/{chargeId}',
+    combineHandlers(handleChargeChange, reconcileChargeAutopays),
+    combineHandlers(handleChargeDeletion, reconcileChargeAutopays),
+  ],
+  onPaymentWritten: ['payments/{paymentId}', combineHandlers(handlePaymentChange, reconcilePaymentAutopay)],
+  onPaymentMethodWritten: ['paymentMethods/{methodId}', reconcileMethodAutopays, reconcileMethodAutopays],
   onPaymentSettingsWritten: [
     'paymentSettings/{propertyId}',
     handlePaymentSettingsChange,

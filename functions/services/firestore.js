@@ -2,10 +2,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { hasRecordSchema, parseRecord } from '../domain/records.js';
 import { InvalidRecordError } from './invalidRecords.js';
+import { waitForAll } from './promises.js';
 import { isKnownTimeZone } from './timeZone.js';
 
-// A page's records are processed concurrently, or written as one batch.
+// A page's records are read together, or written as one batch.
 const PAGE_SIZE = 200;
+const WORKER_COUNT = 200;
 
 /** Returns the parsed record, or null. A private collection has no schema, and keeps its Firestore types. */
 export function toRecord(snapshot) {
@@ -33,7 +35,9 @@ export async function readQuery(query, transaction) {
 /** Resolves to one record, or null, for each of `ids`. */
 export async function readDocuments(collection, ids, transaction) {
   if (ids.length === 0) return [];
-  return (await transaction.getAll(...ids.map((id) => collection.doc(id)))).map(toRecord);
+  return (await (transaction ?? collection.firestore).getAll(...ids.map((id) => collection.doc(id)))).map(
+    toRecord,
+  );
 }
 
 /** Applies `changes` only if each of `expectedFields` still has its value, so that a newer write is not overwritten. */
@@ -52,6 +56,10 @@ export async function* readPages(query) {
     yield page;
     page = (await query.startAfter(page.at(-1)).limit(PAGE_SIZE).get()).docs;
   }
+}
+
+async function* readSnapshots(query) {
+  for await (const page of readPages(query)) yield* page;
 }
 
 async function writeInBatches(query, addWrite) {
@@ -80,7 +88,12 @@ export async function processQuery(query, processRecord) {
       if (!(error instanceof InvalidRecordError)) errors.push(error);
     }
   };
-  for await (const page of readPages(query)) await Promise.all(page.map(processSnapshot));
+  // The workers share one iterator, so a slow record occupies only its own worker.
+  const snapshots = readSnapshots(query);
+  const runWorker = async () => {
+    for await (const snapshot of snapshots) await processSnapshot(snapshot);
+  };
+  await waitForAll(Array.from({ length: WORKER_COUNT }, runWorker));
   if (errors.length > 0) throw new AggregateError(errors, `Processing failed for ${errors.length} documents`);
 }
 

@@ -49,6 +49,7 @@ beforeEach(async () => {
     },
     disableAutopay: { tenancyId },
     setAutopaySkipped: { tenancyId, runDate, isSkipped: true },
+    setChargeExcluded: { tenancyId, chargeId: 'rent', isExcluded: false },
     markDocumentOpened: { documentId },
     saveInsurancePolicy: policy,
     removeInsurancePolicy: { tenancyId, documentId },

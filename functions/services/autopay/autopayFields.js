@@ -1,49 +1,15 @@
-import { addCalendarDays, getNextMonthlyDate } from '../../domain/calendarDate.js';
-import { requireTimeZone } from '../homes/homes.js';
-import { InvalidRecordError, requireValidFields } from '../invalidRecords.js';
-import { getReminderInstant, getZonedDate } from '../timeZone.js';
-import { getAutopayRunAt, getNextAutopayRunAt } from './autopaySchedule.js';
+import { FieldValue } from 'firebase-admin/firestore';
+import { getAutopayRunAt } from './autopaySchedule.js';
 
-export const CHANGED_AMOUNT_NOTICE_DAYS = 10;
-export const REGULAR_NOTICE_DAYS = 3;
+// `upgradeAutopay` derives the schedule from `skippedRunDate`, so the write of a schedule removes that field.
+const createSkipFields = (skippedMonth) => ({ skippedMonth, skippedRunDate: FieldValue.delete() });
 
-const UNSCHEDULED_FIELDS = { nextRunAt: null, nextRunDate: null, nextNoticeAt: null };
-
-/** A null `dayOfMonth` means the tenancy's due day. */
-function getRunDay(tenancy, dayOfMonth) {
-  if (dayOfMonth === null) requireValidFields('tenancies', tenancy, ['dueDay']);
-  return dayOfMonth ?? tenancy.dueDay;
-}
-
-function createRunFields(nextRunDate, timeZone) {
-  const noticeDate = addCalendarDays(nextRunDate, -CHANGED_AMOUNT_NOTICE_DAYS);
+export function createScheduleFields({ nextRunDate, skippedMonth }, timeZone) {
   return {
-    nextRunAt: getAutopayRunAt(nextRunDate, timeZone),
     nextRunDate,
-    nextNoticeAt: getReminderInstant(noticeDate, timeZone),
+    nextRunAt: getAutopayRunAt(nextRunDate, timeZone),
+    ...createSkipFields(skippedMonth),
   };
-}
-
-/** Returns the schedule fields for the first run after `after` that the tenant has not skipped. */
-export function createScheduleFields(home, { dayOfMonth, skippedRunDate }, after) {
-  const timeZone = requireTimeZone(home.property);
-  const nextRunAt = getNextAutopayRunAt({ after, dayOfMonth: getRunDay(home.tenancy, dayOfMonth), timeZone });
-  const nextRunDate = getZonedDate(nextRunAt, timeZone);
-  return nextRunDate === skippedRunDate
-    ? createScheduleFields(home, { dayOfMonth }, nextRunAt)
-    : createRunFields(nextRunDate, timeZone);
-}
-
-/**
- * Returns the schedule fields that `dayOfMonth` and the home give now. A scheduled run that falls on that day
- * keeps its date, so that an unrelated change cannot drop a run that is due.
- */
-export function resolveScheduleFields(home, { dayOfMonth, nextRunDate, skippedRunDate }, now) {
-  const runDay = getRunDay(home.tenancy, dayOfMonth);
-  const isScheduledOnRunDay = nextRunDate && getNextMonthlyDate(nextRunDate, runDay) === nextRunDate;
-  return isScheduledOnRunDay
-    ? createRunFields(nextRunDate, requireTimeZone(home.property))
-    : createScheduleFields(home, { dayOfMonth, skippedRunDate }, now);
 }
 
 /** `reason` is `tenant`, `method-removed`, `tenancy-ended` or `account-deleted`. */
@@ -53,18 +19,10 @@ export function createDisabledFields(reason) {
     disabledReason: reason,
     isPaused: false,
     methodId: null,
-    skippedRunDate: null,
-    ...UNSCHEDULED_FIELDS,
+    nextRunDate: null,
+    nextRunAt: null,
+    nextNoticeAt: null,
+    plan: null,
+    ...createSkipFields(null),
   };
-}
-
-/** Returns the fields that stop an autopay whose tenancy ended or whose landlord turned payments off, or null. */
-export function createSuspensionFields({ tenancy }, paymentSettings) {
-  if (tenancy.status === 'ended') return createDisabledFields('tenancy-ended');
-  if (tenancy.status !== 'active') {
-    throw new InvalidRecordError(
-      `Document tenancies/${tenancy.id} has status "${tenancy.status}", expected active or ended`,
-    );
-  }
-  return paymentSettings.onlineEnabled ? null : { isPaused: true, ...UNSCHEDULED_FIELDS };
 }

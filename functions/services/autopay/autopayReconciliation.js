@@ -1,35 +1,98 @@
-import { findTenancy, findUnit, readHome, readPaymentSettings } from '../homes/homes.js';
-import { createDisabledFields, createSuspensionFields, resolveScheduleFields } from './autopayFields.js';
-import { updateAutopay } from './autopaySettings.js';
+import { planAutopay } from '../../domain/autopayPlan.js';
+import { parseRecord } from '../../domain/records.js';
+import { readBalanceCharges } from '../charges/chargeQueries.js';
+import { processDueRecords, processQuery, readDocument, toRecord } from '../firestore.js';
+import { findTenancy, findUnit } from '../homes/homes.js';
+import { getWriteVersion } from '../payments/recordedPayments.js';
+import { createDisabledFields, createScheduleFields } from './autopayFields.js';
+import { getAutopayReference, readAutopayInputs } from './autopayInputs.js';
+import { announcePlan, getPlanTerms, listNoticeTimes, selectNoticeTitle } from './autopayNotices.js';
+import { resolveRunDate } from './autopaySchedule.js';
+import { getExpiringCard, getExpiryNoticeAt } from './cardExpiry.js';
 
-/** Returns the changes that follow from the tenancy's status and unit, which need no other valid data. */
-async function getTenancyChanges(context, autopay, transaction) {
-  const tenancy = await findTenancy(context, autopay.id, transaction);
-  if (tenancy?.status === 'ended') return createDisabledFields('tenancy-ended');
-  const unit = await findUnit(context, tenancy, transaction);
-  return unit && unit.propertyId !== autopay.propertyId ? { propertyId: unit.propertyId } : null;
+function getNextNoticeAt({ runDate, paymentMethod, timeZone, now }) {
+  const times = [...listNoticeTimes(runDate, timeZone), getExpiryNoticeAt(paymentMethod, timeZone)];
+  return times.filter((time) => time > now).sort((left, right) => left - right)[0] ?? null;
 }
 
-async function getScheduleChanges(context, autopay, transaction) {
-  const home = await readHome(context, autopay.id, transaction);
-  const paymentSettings = await readPaymentSettings(context, home.property.id, transaction);
-  const suspension = createSuspensionFields(home, paymentSettings);
-  if (suspension) return suspension;
-  const schedule = resolveScheduleFields(home, autopay, context.getCurrentTime());
-  return schedule.nextRunAt.getTime() === autopay.nextRunAt ? null : { isPaused: false, ...schedule };
+/** Plans the next run from current data, announces it if necessary, and resolves to the fields to store. */
+async function replanAutopay(context, transaction, autopay, readTime) {
+  const { disabledReason, ...inputs } = await readAutopayInputs(context, autopay, transaction);
+  if (disabledReason) return createDisabledFields(disabledReason);
+  const { home, paymentMethod } = inputs;
+  const { timeZone } = home.property;
+  const now = context.getCurrentTime();
+  const scheduledAutopay = { ...autopay, nextRunDate: resolveRunDate(home, autopay, now) };
+  // This read follows `readTime`, and the trigger of any later write to a charge plans again.
+  const charges = await readBalanceCharges(context, autopay.id);
+  const plan = planAutopay({ ...inputs, autopay: scheduledAutopay, charges });
+  const title = selectNoticeTitle({ autopay, plan, timeZone, now });
+  return {
+    ...createScheduleFields(scheduledAutopay, timeZone),
+    ...(title && {
+      lastNotice: announcePlan(context, transaction, { ...inputs, plan, title }),
+      isPaused: plan.blocker === 'paused',
+    }),
+    nextNoticeAt: getNextNoticeAt({ runDate: plan.runDate, paymentMethod, timeZone, now }),
+    expiringCard: getExpiringCard(paymentMethod, timeZone, now),
+    plan: {
+      ...getPlanTerms(plan),
+      chargeIds: charges.map(({ id }) => id),
+      onTimeChargeIds: plan.onTimeLines.map(({ charge }) => charge.id),
+      version: getWriteVersion(readTime),
+    },
+  };
 }
 
 /**
- * Disables, moves, pauses, resumes or reschedules an autopay from current data, so the order of events does
- * not matter. `propertyId` is committed first: if the new property is invalid, its correction finds the
- * autopay by that field.
+ * Recomputes an autopay's schedule, plan and notice in one transaction, so the order of events does not matter.
+ *
+ * @param {object} [options]
+ * @param {Function} [options.getChanges] Takes the autopay and the transaction, and returns fields to apply first.
+ * @param {Timestamp} [options.writeTime] The write to account for. A plan that was computed after it is kept.
  */
-export async function reconcileAutopay(context, tenancyId) {
-  for (const getChanges of [getTenancyChanges, getScheduleChanges]) {
-    await updateAutopay(
-      context,
-      tenancyId,
-      (autopay, transaction) => autopay?.enabled && getChanges(context, autopay, transaction),
-    );
-  }
+export function reconcileAutopay(context, tenancyId, { getChanges, writeTime } = {}) {
+  const reference = getAutopayReference(context, tenancyId);
+  return context.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    const storedAutopay = toRecord(snapshot) ?? parseRecord('autopays', { id: tenancyId });
+    if (writeTime && storedAutopay.plan?.version > getWriteVersion(writeTime)) return;
+    const changes = await getChanges?.(storedAutopay, transaction);
+    const autopay = { ...storedAutopay, ...changes };
+    const fields = {
+      ...changes,
+      ...(autopay.enabled && (await replanAutopay(context, transaction, autopay, snapshot.readTime))),
+    };
+    const mergeFields = Object.keys(fields);
+    if (mergeFields.length > 0) transaction.set(reference, fields, { mergeFields });
+  });
+}
+
+export const reconcileAutopays = (context, query) =>
+  processQuery(query, ({ id }) => reconcileAutopay(context, id));
+
+/** Commits `propertyId` on its own: if the new property is invalid, its correction finds the autopay by that field. */
+export function updateAutopayProperty(context, tenancyId) {
+  const reference = getAutopayReference(context, tenancyId);
+  return context.firestore.runTransaction(async (transaction) => {
+    const autopay = await readDocument(reference, transaction);
+    if (!autopay?.enabled) return;
+    const unit = await findUnit(context, await findTenancy(context, tenancyId, transaction), transaction);
+    if (unit && unit.propertyId !== autopay.propertyId) {
+      transaction.update(reference, { propertyId: unit.propertyId });
+    }
+  });
+}
+
+export function sendAutopayNotices(context) {
+  return processDueRecords(context, { collectionName: 'autopays', fieldName: 'nextNoticeAt' }, ({ id }) =>
+    reconcileAutopay(context, id),
+  );
+}
+
+/** Schedules the skipped and paused autopays of format version 1, which no timestamp brings to a job in time. */
+export async function migrateAutopays(context) {
+  const autopays = context.firestore.collection('autopays');
+  await reconcileAutopays(context, autopays.where('skippedRunDate', '>', ''));
+  await reconcileAutopays(context, autopays.where('enabled', '==', true).where('nextRunDate', '==', null));
 }

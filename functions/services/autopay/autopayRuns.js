@@ -1,86 +1,99 @@
-import { calculateBalance } from '../../domain/balance.js';
-import { exceedsAutopayLimit, quotePayment } from '../../domain/paymentQuote.js';
-import { getBalanceQueries, selectTenancyCharges } from '../charges/chargeQueries.js';
-import { processDueRecords, readDocument, readDocuments } from '../firestore.js';
-import { readHome, readPaymentSettings, requireBillableHome } from '../homes/homes.js';
-import { readOwnMethod } from '../payments/paymentMethods.js';
+import { getAutopayPaymentId } from '../../domain/autopayFormat.js';
+import { planAutopay } from '../../domain/autopayPlan.js';
+import { readBalanceCharges, readTenancyCharges } from '../charges/chargeQueries.js';
+import { processDueRecords, readDocument } from '../firestore.js';
 import { reservePayment } from '../payments/paymentReservation.js';
 import { synchronizePayment } from '../payments/paymentSettlement.js';
-import { createScheduleFields, createSuspensionFields } from './autopayFields.js';
+import { getZonedDate } from '../timeZone.js';
+import { createScheduleFields } from './autopayFields.js';
+import { getAutopayReference, readAutopayInputs } from './autopayInputs.js';
+import { announcePlan, NOTICE_TITLES } from './autopayNotices.js';
+import { reconcileAutopay } from './autopayReconciliation.js';
+import { findDueRunDate, getFollowingRunDate, isRunMissed, resolveRunDate } from './autopaySchedule.js';
 
-/** Maps each tenancy to the set of ids of the charges in its balance. */
-async function readBalanceChargeIds({ firestore }) {
-  const chargeIdsByTenancy = new Map();
-  for (const query of getBalanceQueries(firestore.collection('charges'))) {
-    for await (const snapshot of query.select('tenancyId').stream()) {
-      const tenancyId = snapshot.get('tenancyId');
-      chargeIdsByTenancy.set(tenancyId, (chargeIdsByTenancy.get(tenancyId) ?? new Set()).add(snapshot.id));
-    }
-  }
-  return chargeIdsByTenancy;
+/** Reads the stored plan's charges by id. An autopay without a stored plan needs a query. */
+async function readRunCharges(context, autopay, transaction) {
+  const chargeIds =
+    autopay.plan?.chargeIds ?? (await readBalanceCharges(context, autopay.id)).map(({ id }) => id);
+  return readTenancyCharges(context, autopay.id, chargeIds, transaction);
 }
 
-/** Prices the autopay's next run: the charges among `balanceCharges` that are due by then, less credit. */
-export async function quoteNextDebit(context, { autopay, paymentSettings, balanceCharges }, transaction) {
-  const charges = selectTenancyCharges(balanceCharges, autopay.id);
-  const balance = calculateBalance(charges, autopay.nextRunDate);
-  const chargeIds = balance.due
-    .filter(({ charge }) => charge.dueDate <= autopay.nextRunDate)
-    .map(({ charge }) => charge.id);
-  const method = await readOwnMethod(context, autopay.tenantId, autopay.methodId, transaction);
-  const quote = quotePayment({ balance, chargeIds, paymentMethod: method, paymentSettings });
-  return { charges, method, quote, isOverLimit: exceedsAutopayLimit(quote, autopay.maxAmountCents) };
+function getOutcome({ runDate, quote, blocker }, today) {
+  if (blocker === 'paused' || blocker === 'skipped') return blocker;
+  if (quote.totalCents === 0) return 'nothing-due';
+  return isRunMissed(runDate, today) ? 'missed' : (blocker ?? 'debited');
+}
+
+function createLastRun(tenancyId, plan, today) {
+  const { runDate, quote } = plan;
+  const outcome = getOutcome(plan, today);
+  return {
+    runDate,
+    outcome,
+    totalCents: quote.totalCents,
+    chargeIds: quote.items.filter(({ amountCents }) => amountCents > 0).map(({ chargeId }) => chargeId),
+    paymentId: outcome === 'debited' ? getAutopayPaymentId(tenancyId, runDate) : null,
+  };
+}
+
+/** Every other outcome has a notification of its own. */
+function needsNotice({ runDate, outcome, totalCents }, lastNotice) {
+  const announcedCents = lastNotice?.runDate === runDate ? lastNotice.debitCents : 0;
+  return ['debited', 'nothing-due'].includes(outcome) && totalCents !== announcedCents;
 }
 
 /**
- * Reserves the debit and advances the schedule in one transaction, so overlapping runs debit once per date.
- * It reads `chargeIds` again by id, because a query inside it can lock a range that holds other tenancies' charges.
+ * Announces, reserves and records the run and advances the schedule in one transaction, so overlapping jobs debit once
+ * per date. Resolves to the new `lastRun`, or to null if current data gives no run that is due.
  */
-async function reserveAutopayDebit(context, tenancyId, chargeIds) {
-  const { firestore } = context;
-  const home = await readHome(context, tenancyId);
-  const reference = firestore.doc(`autopays/${tenancyId}`);
-  return firestore.runTransaction(async (transaction) => {
-    const autopay = await readDocument(reference, transaction);
-    const runAt = autopay.nextRunAt;
-    if (!runAt || runAt > context.getCurrentTime().getTime()) return null;
-    const paymentSettings = await readPaymentSettings(context, home.property.id, transaction);
-    const suspension = createSuspensionFields(home, paymentSettings);
-    if (suspension) {
-      transaction.update(reference, suspension);
-      return null;
-    }
-    requireBillableHome(home);
-    const balanceCharges = await readDocuments(firestore.collection('charges'), chargeIds, transaction);
-    const { isOverLimit, ...debit } = await quoteNextDebit(
-      context,
-      { autopay, paymentSettings, balanceCharges },
-      transaction,
-    );
-    const { totalCents } = debit.quote;
-    const isDebited = totalCents > 0 && !isOverLimit;
-    transaction.update(reference, {
-      ...createScheduleFields(home, autopay, runAt),
-      lastRun: { runDate: autopay.nextRunDate, totalCents, isOverLimit },
-      ...(isDebited && { lastDebitCents: totalCents }),
-    });
-    const paymentId = `autopay-${tenancyId}-${autopay.nextRunDate}`;
-    return isDebited
-      ? reservePayment(context, transaction, { paymentId, source: 'autopay', home, ...debit })
-      : null;
+async function recordDueRun(context, transaction, tenancyId) {
+  const reference = getAutopayReference(context, tenancyId);
+  const autopay = await readDocument(reference, transaction);
+  if (!autopay?.enabled) return null;
+  const { disabledReason, ...inputs } = await readAutopayInputs(context, autopay, transaction);
+  if (disabledReason) return null;
+  const { home, paymentMethod } = inputs;
+  const { timeZone } = home.property;
+  const now = context.getCurrentTime();
+  const runDate = findDueRunDate(resolveRunDate(home, autopay, now), timeZone, now);
+  if (!runDate) return null;
+
+  const charges = await readRunCharges(context, autopay, transaction);
+  const plan = planAutopay({ ...inputs, autopay: { ...autopay, nextRunDate: runDate }, charges });
+  const lastRun = createLastRun(tenancyId, plan, getZonedDate(now, timeZone));
+  transaction.update(reference, {
+    ...createScheduleFields({ ...autopay, nextRunDate: getFollowingRunDate(runDate) }, timeZone),
+    ...(needsNotice(lastRun, autopay.lastNotice) && {
+      lastNotice: announcePlan(context, transaction, { ...inputs, plan, title: NOTICE_TITLES.regular }),
+    }),
+    lastRun,
+    // The notice job plans the following run.
+    plan: null,
+    nextNoticeAt: now,
   });
+  if (lastRun.paymentId) {
+    reservePayment(context, transaction, {
+      paymentId: lastRun.paymentId,
+      source: 'autopay',
+      home,
+      charges,
+      method: paymentMethod,
+      quote: plan.quote,
+    });
+  }
+  return lastRun;
+}
+
+async function runDueAutopay(context, tenancyId) {
+  const run = await context.firestore.runTransaction((transaction) =>
+    recordDueRun(context, transaction, tenancyId),
+  );
+  if (!run) await reconcileAutopay(context, tenancyId);
+  else if (run.paymentId) await synchronizePayment(context, run.paymentId);
 }
 
 export function runAutopay(context) {
-  // One pair of queries serves every tenancy, and a run with no due autopay makes none.
-  let chargeIdsByTenancy;
-  return processDueRecords(
-    context,
-    { collectionName: 'autopays', fieldName: 'nextRunAt' },
-    async ({ id }) => {
-      chargeIdsByTenancy ??= readBalanceChargeIds(context);
-      const payment = await reserveAutopayDebit(context, id, [...((await chargeIdsByTenancy).get(id) ?? [])]);
-      if (payment) await synchronizePayment(context, payment.id);
-    },
+  return processDueRecords(context, { collectionName: 'autopays', fieldName: 'nextRunAt' }, ({ id }) =>
+    runDueAutopay(context, id),
   );
 }

@@ -1,78 +1,109 @@
+import { getMonth } from '../../domain/autopayPlan.js';
 import { AppError } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/schemas.js';
+import { readBalanceCharges, readTenancyCharges } from '../charges/chargeQueries.js';
 import { readDocument } from '../firestore.js';
 import {
   readOwnActiveHome,
   readOwnTenancy,
   requireBillableHome,
   requireOnlinePayments,
+  requireTimeZone,
 } from '../homes/homes.js';
 import { readOwnMethod } from '../payments/paymentMethods.js';
-import { createDisabledFields, createScheduleFields, resolveScheduleFields } from './autopayFields.js';
-
-/** Passes the stored autopay, or null, to `getChanges` in a transaction and merges the fields it returns. */
-export function updateAutopay({ firestore }, tenancyId, getChanges) {
-  const reference = firestore.doc(`autopays/${tenancyId}`);
-  return firestore.runTransaction(async (transaction) => {
-    const changes = await getChanges(await readDocument(reference, transaction), transaction);
-    if (changes) transaction.set(reference, changes, { merge: true });
-  });
-}
-
-function getScheduleForDay(context, home, autopay, dayOfMonth) {
-  return resolveScheduleFields(home, { ...autopay, dayOfMonth }, context.getCurrentTime());
-}
+import { createDisabledFields } from './autopayFields.js';
+import { getAutopayReference } from './autopayInputs.js';
+import { reconcileAutopay } from './autopayReconciliation.js';
+import { getAutopayRunAt, resolveRunDate } from './autopaySchedule.js';
 
 export async function getAutopayRunDate(context, caller, { tenancyId, dayOfMonth }) {
   const home = await readOwnActiveHome(context, caller, tenancyId);
-  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancyId}`));
-  return { runDate: getScheduleForDay(context, home, autopay, dayOfMonth).nextRunDate };
+  const autopay = await readDocument(getAutopayReference(context, tenancyId));
+  return { runDate: resolveRunDate(home, { ...autopay, dayOfMonth }, context.getCurrentTime()) };
 }
+
+/** Without `debitCents`, the amount that the tenant saw is the consent's total. */
+const createConsentNotice = ({ runDate, debitCents, baseCents, surchargeCents }, now) => ({
+  notificationId: null,
+  runDate,
+  debitCents: debitCents ?? baseCents + surchargeCents,
+  isOverLimit: false,
+  createdAt: now,
+});
 
 /** Enables or changes autopay. `consent` is what the tenant was shown; a different run date is refused. */
 export async function saveAutopay(context, caller, { consent, ...settings }) {
   const { tenancyId, methodId, dayOfMonth } = settings;
   const home = await readOwnActiveHome(context, caller, tenancyId);
   requireBillableHome(home);
-  await updateAutopay(context, tenancyId, async (autopay, transaction) => {
-    await requireOnlinePayments(context, home.property.id, transaction);
+  async function getChanges(autopay, transaction) {
+    if (!autopay.enabled) await requireOnlinePayments(context, home.property.id, transaction);
     await readOwnMethod(context, caller.uid, methodId, transaction);
-    const schedule = getScheduleForDay(context, home, autopay, dayOfMonth);
-    if (schedule.nextRunDate !== consent.runDate) {
-      throw new AppError(
-        'schedule-changed',
-        `nextRunDate is ${schedule.nextRunDate}, expected ${consent.runDate}`,
-      );
+    const now = context.getCurrentTime();
+    const nextRunDate = resolveRunDate(home, { ...autopay, dayOfMonth }, now);
+    if (nextRunDate !== consent.runDate) {
+      throw new AppError('schedule-changed', `nextRunDate is ${nextRunDate}, expected ${consent.runDate}`);
     }
     return {
       ...settings,
-      ...schedule,
+      nextRunDate,
       tenantId: caller.uid,
       propertyId: home.property.id,
       enabled: true,
-      isPaused: false,
+      isPaused: autopay.isPaused,
       disabledReason: null,
-      consent: { ...consent, ...settings, acceptedAt: context.getCurrentTime() },
+      consent: { ...consent, ...settings, acceptedAt: now },
+      lastNotice: createConsentNotice(consent, now),
     };
-  });
+  }
+  await reconcileAutopay(context, tenancyId, { getChanges });
 }
 
 export async function disableAutopay(context, caller, { tenancyId }) {
   await readOwnTenancy(context, caller, tenancyId);
-  await updateAutopay(context, tenancyId, (autopay) => autopay && createDisabledFields('tenant'));
+  await reconcileAutopay(context, tenancyId, {
+    getChanges: ({ enabled }) => (enabled ? createDisabledFields('tenant') : null),
+  });
 }
 
-/** Skips the run on `runDate`, or restores it. Naming the date makes a repeated call harmless. */
+/** Skips the month of the run on `runDate`, or restores it until that month's run time. Idempotent. */
 export async function setAutopaySkipped(context, caller, { tenancyId, runDate, isSkipped }) {
   const home = await readOwnActiveHome(context, caller, tenancyId);
-  await updateAutopay(context, tenancyId, (autopay) => {
-    if (isSkipped && autopay?.skippedRunDate === runDate) return null;
-    const skippedRunDate = isSkipped ? runDate : null;
-    if (autopay?.nextRunAt) {
-      const after = isSkipped ? autopay.nextRunAt : context.getCurrentTime();
-      const schedule = createScheduleFields(home, { dayOfMonth: autopay.dayOfMonth }, after);
-      const affectedRunDate = isSkipped ? autopay.nextRunDate : schedule.nextRunDate;
-      if (affectedRunDate === runDate) return { ...schedule, skippedRunDate };
+  const month = getMonth(runDate);
+  const canUndo = (nextRunDate) =>
+    getMonth(nextRunDate) === month &&
+    context.getCurrentTime() < getAutopayRunAt(nextRunDate, requireTimeZone(home.property));
+  function getChanges({ nextRunDate, skippedMonth }) {
+    if (isSkipped && (skippedMonth === month || nextRunDate === runDate)) return { skippedMonth: month };
+    if (!isSkipped && nextRunDate && canUndo(nextRunDate)) {
+      return skippedMonth === month ? { skippedMonth: null } : null;
     }
     throw new AppError('schedule-changed', `No run is scheduled for runDate ${runDate}`);
-  });
+  }
+  await reconcileAutopay(context, tenancyId, { getChanges });
+}
+
+/** A full list drops its settled and deleted charges. Until then they stay, because a return can reopen one. */
+async function addExclusion(context, transaction, { id, excludedChargeIds }, chargeId) {
+  const [charge] = await readTenancyCharges(context, id, [chargeId], transaction);
+  if (!charge)
+    throw new AppError('charge-unavailable', `Charge ${chargeId} does not belong to tenancy ${id}`);
+  if (excludedChargeIds.length < LIMITS.chargeCount) return [...excludedChargeIds, chargeId];
+  const balanceChargeIds = (await readBalanceCharges(context, id)).map((balanceCharge) => balanceCharge.id);
+  const unsettledIds = excludedChargeIds.filter((excludedId) => balanceChargeIds.includes(excludedId));
+  if (unsettledIds.length < LIMITS.chargeCount) return [...unsettledIds, chargeId];
+  throw new AppError('too-many-charges', `excludedChargeIds is at its limit of ${LIMITS.chargeCount}`);
+}
+
+/** Leaves a charge out of autopay, or includes it again, whether or not autopay is on. Idempotent. */
+export async function setChargeExcluded(context, caller, { tenancyId, chargeId, isExcluded }) {
+  await readOwnTenancy(context, caller, tenancyId);
+  async function getChanges(autopay, transaction) {
+    if (autopay.excludedChargeIds.includes(chargeId) === isExcluded) return null;
+    const excludedChargeIds = isExcluded
+      ? await addExclusion(context, transaction, autopay, chargeId)
+      : autopay.excludedChargeIds.filter((id) => id !== chargeId);
+    return { tenancyId, tenantId: caller.uid, excludedChargeIds };
+  }
+  await reconcileAutopay(context, tenancyId, { getChanges });
 }

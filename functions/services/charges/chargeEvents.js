@@ -1,7 +1,5 @@
 import { getNetCents, isChargeValid } from '../../domain/charges.js';
-import { sendAutopayNotice } from '../autopay/autopayNotices.js';
-import { readDocument } from '../firestore.js';
-import { findTenancy, readHome, readTenancy, requireCurrency } from '../homes/homes.js';
+import { findTenancy, readTenancy, requireCurrency } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { storeAmountWhenDue } from './amountWhenDue.js';
 import { updateChargeLedger } from './chargeLedger.js';
@@ -22,17 +20,11 @@ function getTimestampFields({ before, after }, now) {
   };
 }
 
-/** Sends the notification, and then autopay's own notice if the change alters its next debit. */
-async function announceChange(context, tenancy, notification) {
-  await notifyTenancy(context, tenancy, { kind: 'payments', ...notification });
-  const autopay = await readDocument(context.firestore.doc(`autopays/${tenancy.id}`));
-  if (autopay?.nextRunDate) await sendAutopayNotice(context, await readHome(context, tenancy.id), autopay);
-}
-
 async function announceRemoval(context, { before, id }, overpaymentCents = 0) {
   const tenancy = await findTenancy(context, before.tenancyId);
   if (!tenancy) return;
-  await announceChange(context, tenancy, {
+  await notifyTenancy(context, tenancy, {
+    kind: 'payments',
     id: `charge-${before.id}-${id}-removed`,
     ...describeRemoval(before, overpaymentCents, tenancy.currency),
   });
@@ -59,7 +51,8 @@ export async function handleChargeChange(context, change) {
   const describeNotice = selectChargeNotice(change, entry, redatedEntry);
   if (!describeNotice) return;
   const tenancy = await readTenancy(context, after.tenancyId);
-  await announceChange(context, tenancy, {
+  await notifyTenancy(context, tenancy, {
+    kind: 'payments',
     id: `charge-${after.id}-${id}`,
     ...describeNotice(requireCurrency(tenancy)),
     createdAt: time,

@@ -1,8 +1,8 @@
 import { mergeCharges, UNPAID_CHARGE_STATUSES } from '../../domain/charges.js';
-import { readQuery } from '../firestore.js';
+import { readDocuments, readQuery } from '../firestore.js';
 
 /** Narrows `query` to the two queries that together return every charge of a balance. Their results can overlap. */
-export const getBalanceQueries = (query) => [
+const getBalanceQueries = (query) => [
   query.where('status', 'in', UNPAID_CHARGE_STATUSES).orderBy('dueDate'),
   query.where('isUnreconciled', '==', true),
 ];
@@ -16,3 +16,10 @@ export async function readBalanceCharges({ firestore }, tenancyId) {
 /** Drops the charges that were deleted or moved between a query and a later read by id. */
 export const selectTenancyCharges = (charges, tenancyId) =>
   charges.filter((charge) => charge?.tenancyId === tenancyId);
+
+export async function readTenancyCharges({ firestore }, tenancyId, chargeIds, transaction) {
+  return selectTenancyCharges(
+    await readDocuments(firestore.collection('charges'), chargeIds, transaction),
+    tenancyId,
+  );
+}

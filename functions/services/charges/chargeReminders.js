@@ -1,10 +1,13 @@
+import { planAutopay } from '../../domain/autopayPlan.js';
 import { calculateBalance } from '../../domain/balance.js';
 import { addCalendarDays, formatWeekdayDate } from '../../domain/calendarDate.js';
-import { getNetCents, listReservations } from '../../domain/charges.js';
+import { getNetCents } from '../../domain/charges.js';
 import { formatMoney } from '../../domain/money.js';
+import { getAutopayReference, readAutopayInputs } from '../autopay/autopayInputs.js';
+import { resolveRunDate } from '../autopay/autopaySchedule.js';
 import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
 import { readHome, requireCurrency, requireTimeZone } from '../homes/homes.js';
-import { requireValidFields } from '../invalidRecords.js';
+import { InvalidRecordError, requireValidFields } from '../invalidRecords.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 import { getChargePath } from './chargeNotices.js';
@@ -18,16 +21,53 @@ function scheduleReminder({ firestore }, { id, dueDate, amountCents, paidCents, 
   return updateIfUnchanged(firestore.doc(`charges/${id}`), expectedFields, { nextReminderAt });
 }
 
-/** Returns the amount to remind of: 0 while autopay is active, a payment is processing or credit covers the charge. */
-async function readReminderCents(context, charge, today) {
-  const autopay = await readDocument(context.firestore.doc(`autopays/${charge.tenancyId}`));
-  if ((autopay?.enabled && !autopay.isPaused) || listReservations(charge).length > 0) return 0;
-  const { due } = calculateBalance(await readBalanceCharges(context, charge.tenancyId), today);
-  return due.find((line) => line.charge.id === charge.id)?.uncoveredCents ?? 0;
+/** Resolves to the plan of the tenancy's next autopay run, or to null if none will happen. */
+async function readAutopayPlan(context, tenancyId, charges) {
+  const autopay = await readDocument(getAutopayReference(context, tenancyId));
+  if (!autopay?.enabled) return null;
+  try {
+    const { disabledReason, ...inputs } = await readAutopayInputs(context, autopay);
+    if (disabledReason) return null;
+    const nextRunDate = resolveRunDate(inputs.home, autopay, context.getCurrentTime());
+    return planAutopay({ ...inputs, autopay: { ...autopay, nextRunDate }, charges });
+  } catch (error) {
+    // An autopay that waits for a correction pays nothing, so it must not hold back a reminder.
+    if (error instanceof InvalidRecordError) return null;
+    throw error;
+  }
+}
+
+const includesCharge = (lines, { id }) => lines.some(({ charge }) => charge.id === id);
+
+function describeAutopay(plan, charge, today) {
+  if (!plan) return '';
+  if (includesCharge(plan.unpaidLines, charge)) return ' Autopay won’t pay this.';
+  return includesCharge(plan.lateLines, charge) && plan.runDate >= today
+    ? ` Autopay won’t pay this until ${formatWeekdayDate(plan.runDate)}.`
+    : ' Autopay won’t pay this on time.';
+}
+
+/**
+ * Maps the id of each charge that needs reminders to their amount and their sentence about autopay. A charge needs
+ * none while a payment has reserved it, credit covers it, or autopay is going to pay it by its due date.
+ */
+async function readReminderDetails(context, tenancyId, today) {
+  const charges = await readBalanceCharges(context, tenancyId);
+  const plan = await readAutopayPlan(context, tenancyId, charges);
+  const onTimeLines = plan?.runDate >= today ? plan.onTimeLines : [];
+  const lines = calculateBalance(charges, today).due.filter(
+    ({ charge, uncoveredCents }) => uncoveredCents > 0 && !includesCharge(onTimeLines, charge),
+  );
+  return new Map(
+    lines.map(({ charge, uncoveredCents }) => [
+      charge.id,
+      { amountCents: uncoveredCents, autopayText: describeAutopay(plan, charge, today) },
+    ]),
+  );
 }
 
 /** Sends the reminder that is due, if any, and resolves to the time of the next check, or null. */
-async function sendRentReminder(context, charge) {
+async function sendRentReminder(context, charge, detailsByTenancy) {
   requireValidFields('charges', charge, charge.invalidFields);
   if (getNetCents(charge) <= 0) return null;
   const { tenancy, property } = await readHome(context, charge.tenancyId);
@@ -38,26 +78,33 @@ async function sendRentReminder(context, charge) {
 
   const today = getZonedDate(now, timeZone);
   const isOverdue = charge.dueDate < today;
-  const reminderCents = await readReminderCents(context, charge, today);
-  if (reminderCents > 0) {
-    const amount = formatMoney(reminderCents, requireCurrency(tenancy));
+  if (!detailsByTenancy.has(tenancy.id)) {
+    detailsByTenancy.set(tenancy.id, readReminderDetails(context, tenancy.id, today));
+  }
+  const details = (await detailsByTenancy.get(tenancy.id)).get(charge.id);
+  if (details) {
+    const amount = formatMoney(details.amountCents, requireCurrency(tenancy));
     await notifyTenancy(context, tenancy, {
       id: `charge-${charge.id}-${charge.dueDate}-${isOverdue ? 'overdue' : 'due-soon'}`,
       kind: 'payments',
       title: `${charge.label} is ${isOverdue ? 'overdue' : 'due soon'}`,
-      body: `${amount} ${isOverdue ? 'was' : 'is'} due ${formatWeekdayDate(charge.dueDate)}.`,
+      body: `${amount} ${isOverdue ? 'was' : 'is'} due ${formatWeekdayDate(charge.dueDate)}.${details.autopayText}`,
       path: getChargePath(charge),
     });
-    if (isOverdue) return null;
+    return isOverdue ? null : getReminderInstant(addCalendarDays(charge.dueDate, 1), timeZone);
   }
-  // An overdue reminder that was withheld is checked again each day.
-  return getReminderInstant(addCalendarDays(isOverdue ? today : charge.dueDate, 1), timeZone);
+  // A reminder that was withheld is checked again each day.
+  const todayAt = getReminderInstant(today, timeZone);
+  return now < todayAt ? todayAt : getReminderInstant(addCalendarDays(today, 1), timeZone);
 }
 
 export function sendRentReminders(context) {
+  // One read of a tenancy's balance serves all its charges.
+  const detailsByTenancy = new Map();
   return processDueRecords(
     context,
     { collectionName: 'charges', fieldName: 'nextReminderAt' },
-    async (charge) => scheduleReminder(context, charge, await sendRentReminder(context, charge)),
+    async (charge) =>
+      scheduleReminder(context, charge, await sendRentReminder(context, charge, detailsByTenancy)),
   );
 }

@@ -1,7 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { parseRecord } from '../../domain/records.js';
 import { updateHomeAccess } from '../accounts/homeAccess.js';
-import { reconcileAutopay } from '../autopay/autopayReconciliation.js';
+import {
+  reconcileAutopay,
+  reconcileAutopays,
+  updateAutopayProperty,
+} from '../autopay/autopayReconciliation.js';
 import { processQuery } from '../firestore.js';
 import { waitForAll } from '../promises.js';
 import { announceSettingsChange, announceTermsChange } from './homeNotices.js';
@@ -11,12 +15,13 @@ const hasChanged = ({ before, after }, fieldNames) =>
 
 async function reconcileTenancy(context, tenancy) {
   await updateHomeAccess(context, tenancy.tenantId);
+  await updateAutopayProperty(context, tenancy.id);
   await reconcileAutopay(context, tenancy.id);
 }
 
 async function reconcileTenancyChange(context, change) {
   const { before, after } = change;
-  if (!hasChanged(change, ['tenantId', 'unitId', 'status', 'dueDay'])) return;
+  if (!hasChanged(change, ['tenantId', 'unitId', 'status', 'dueDay', 'currency'])) return;
   if (before?.tenantId !== after.tenantId) await updateHomeAccess(context, before?.tenantId);
   await reconcileTenancy(context, after);
 }
@@ -40,7 +45,7 @@ export const handleTenancyChange = (context, change) =>
     announceTermsChange(context, change),
   ]);
 
-export const handleTenancyDeletion = (context, { before }) => updateHomeAccess(context, before.tenantId);
+export const handleTenancyDeletion = (context, { before }) => reconcileTenancy(context, before);
 
 export async function handleUnitChange(context, change) {
   if (!hasChanged(change, ['propertyId'])) return;
@@ -54,7 +59,7 @@ export function handlePropertyChange(context, { after }) {
     .collection('autopays')
     .where('propertyId', '==', after.id)
     .where('enabled', '==', true);
-  return processQuery(query, (autopay) => reconcileAutopay(context, autopay.id));
+  return reconcileAutopays(context, query);
 }
 
 /** Settings that do not exist read as online payments off. */

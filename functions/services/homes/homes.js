@@ -28,13 +28,16 @@ export async function findHome(context, tenancyId, transaction) {
   return { tenancy, unit, property };
 }
 
-/** Reads a tenancy with its unit and property. Throws an InvalidRecordError if one does not exist. */
-export async function readHome(context, tenancyId, transaction) {
-  const home = await findHome(context, tenancyId, transaction);
+/** Returns the result of `findHome`, or throws an InvalidRecordError if one of its records does not exist. */
+export function requireHome(home, tenancyId) {
   const { unitId } = requireRecord(home.tenancy, `tenancies/${tenancyId}`);
   const { propertyId } = requireRecord(home.unit, `units/${unitId}`);
   requireRecord(home.property, `properties/${propertyId}`);
   return home;
+}
+
+export async function readHome(context, tenancyId, transaction) {
+  return requireHome(await findHome(context, tenancyId, transaction), tenancyId);
 }
 
 export function requireCurrency(tenancy) {
