@@ -50,6 +50,7 @@ describe('runs', () => {
     const payer = await createAutopayTenant({ method: TEST_CREDIT_CARD });
     await backend.addCharge(payer, { dueDate: '2027-02-15', amountCents: 10_000 });
     await backend.addCharge(payer, { dueDate: '2027-03-02', amountCents: 555 });
+    await backend.deliverTriggers();
     await runAutopay(MARCH_RUN);
     expect(backend.listDebits()).toEqual([133_800]);
   });
@@ -134,7 +135,10 @@ describe('settings', () => {
     const payer = await createAutopayTenant();
     await setSkipped(payer, true);
     await setSkipped(payer, true);
-    expect((await readAutopay(payer)).nextRunDate).toBe('2027-04-01');
+    await runAutopay(MARCH_RUN);
+    expect(backend.listDebits()).toEqual([]);
+    await runAutopay(APRIL_RUN);
+    expect(backend.listDebits()).toEqual([120_000]);
   });
 
   test('a skip survives a change of limit', async () => {
@@ -157,7 +161,8 @@ describe('settings', () => {
     const payer = await createAutopayTenant();
     await setSkipped(payer, true);
     await setSkipped(payer, false);
-    expect((await readAutopay(payer)).nextRunDate).toBe('2027-03-01');
+    await runAutopay(MARCH_RUN);
+    expect(backend.listDebits()).toEqual([120_000]);
   });
 
   test('nothing is taken once online payments are off, even before the trigger runs', async () => {
@@ -177,8 +182,11 @@ describe('settings', () => {
   test('it resumes at the next regular date, not with a catch-up debit', async () => {
     const payer = await createAutopayTenant();
     await setOnlineEnabled(payer, false);
-    backend.setTime('2027-03-10T15:00Z');
+    await runAutopay(MARCH_RUN);
+    backend.setTime('2027-03-02T15:00Z');
     await setOnlineEnabled(payer, true);
+    await runAutopay('2027-03-02T15:15Z');
+    expect(backend.listDebits()).toEqual([]);
     expect((await readAutopay(payer)).nextRunDate).toBe('2027-04-01');
   });
 

@@ -157,9 +157,9 @@ describe('a trigger logs once and succeeds for', () => {
     expect(await countLoggedErrors()).toBe(1);
   });
 
-  test('payment settings that apply to a deleted tenancy’s autopay', async () => {
+  test('payment settings that apply to a deleted unit’s autopay', async () => {
     await enableAutopay();
-    await backend.deleteRecord(`tenancies/${payer.tenancyId}`);
+    await backend.deleteRecord(`units/${payer.unitId}`);
     await deliverSetupTriggers();
     await backend.updateRecord(`paymentSettings/${payer.propertyId}`, { onlineEnabled: false });
     expect(await countLoggedErrors()).toBe(1);

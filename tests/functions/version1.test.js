@@ -114,6 +114,8 @@ describe('autopay', () => {
 
 describe('reminders', () => {
   test('the next autopay run is announced with its amount', async () => {
+    await backend.runJob('migrateAutopays');
+    await backend.runJobAt('runAutopay', SKIPPED_RUN);
     await backend.runJobAt('sendAutopayNotices', '2027-02-26T15:00Z');
     expect(await backend.readInbox(tenant, /^Autopay is coming up/)).toMatchObject([
       { body: expect.stringContaining('$1,335.00') },

@@ -5,6 +5,7 @@ import { readDocument, updateIfUnchanged } from '../firestore.js';
 import { findTenancy, requireCurrency } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { sendQueuedPush } from '../notifications/queuedNotifications.js';
+import { FAILURE_REASONS } from '../payments/paymentSettlement.js';
 import { waitForAll } from '../promises.js';
 import { getAutopayReference } from './autopayInputs.js';
 import { reconcileAutopay, reconcileAutopays } from './autopayReconciliation.js';
@@ -103,7 +104,9 @@ export async function reconcileChargeAutopays(context, { before, after, time }) 
 
 function storeRunOutcome(context, payment) {
   const reference = getAutopayReference(context, payment.tenancyId);
-  const outcome = payment.status === 'refunded' || payment.isCancelled ? 'cancelled' : 'failed';
+  const isCancelled =
+    payment.status === 'refunded' || payment.cancellationReason === FAILURE_REASONS.notPlanned;
+  const outcome = isCancelled ? 'cancelled' : 'failed';
   return context.firestore.runTransaction(async (transaction) => {
     const lastRun = (await readDocument(reference, transaction))?.lastRun;
     if (lastRun?.paymentId !== payment.id) return;
@@ -123,8 +126,12 @@ export async function reconcilePaymentAutopay(context, { before, after, time }) 
 
 /** Handles a write to a payment method, or its deletion, which has no `after`. */
 export async function reconcileMethodAutopays(context, { before, after }) {
-  if (!before || (after && ['kind', 'funding', 'expiryMonth'].every((name) => before[name] === after[name])))
+  if (
+    !before ||
+    (after && ['kind', 'funding', 'expiryMonth'].every((name) => before[name] === after[name]))
+  ) {
     return;
+  }
   await reconcileAutopays(
     context,
     context.firestore.collection('autopays').where('methodId', '==', before.id),

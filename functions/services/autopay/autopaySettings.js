@@ -86,8 +86,9 @@ export async function setAutopaySkipped(context, caller, { tenancyId, runDate, i
 /** A full list drops its settled and deleted charges. Until then they stay, because a return can reopen one. */
 async function addExclusion(context, transaction, { id, excludedChargeIds }, chargeId) {
   const [charge] = await readTenancyCharges(context, id, [chargeId], transaction);
-  if (!charge)
+  if (!charge) {
     throw new AppError('charge-unavailable', `Charge ${chargeId} does not belong to tenancy ${id}`);
+  }
   if (excludedChargeIds.length < LIMITS.chargeCount) return [...excludedChargeIds, chargeId];
   const balanceChargeIds = (await readBalanceCharges(context, id)).map((balanceCharge) => balanceCharge.id);
   const unsettledIds = excludedChargeIds.filter((excludedId) => balanceChargeIds.includes(excludedId));

@@ -26,8 +26,9 @@ async function matchesCurrentPlan(context, autopay, payment) {
   const { disabledReason, ...inputs } = await readAutopayInputs(context, autopay);
   if (disabledReason || inputs.home.tenancy.currency !== payment.currency) return false;
   const { runDate } = autopay.lastRun;
-  if (isRunMissed(runDate, getZonedDate(context.getCurrentTime(), inputs.home.property.timeZone)))
+  if (isRunMissed(runDate, getZonedDate(context.getCurrentTime(), inputs.home.property.timeZone))) {
     return false;
+  }
   const { debitCents, quote } = planAutopay({
     ...inputs,
     autopay: { ...autopay, nextRunDate: runDate },

@@ -3,7 +3,7 @@ import { isDebitStillPlanned } from '../autopay/debitAuthorization.js';
 import { processDueRecords, readDocument } from '../firestore.js';
 import { applyIntentStatus } from './paymentStatusChanges.js';
 
-const FAILURE_REASONS = {
+export const FAILURE_REASONS = {
   notConfigured: 'Payments are not available yet.',
   notPlanned: 'Autopay cancelled this payment because your charges or settings changed.',
   notVerified: 'The check that your bank asked for wasn’t completed.',
