@@ -79,6 +79,8 @@ export function createApi({ callFunction, database }, onError) {
     disableAutopay: (tenancyId) => callServer('disableAutopay', { tenancyId }),
     setAutopaySkipped: ({ tenancyId, runDate, isSkipped }) =>
       callServer('setAutopaySkipped', { tenancyId, runDate, isSkipped }),
+    setChargeExcluded: ({ tenancyId, chargeId, isExcluded }) =>
+      callServer('setChargeExcluded', { tenancyId, chargeId, isExcluded }),
 
     // Documents and insurance
 

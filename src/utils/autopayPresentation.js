@@ -1,71 +1,111 @@
-import { getNextUnbilledDueDate } from '../../functions/domain/balance';
-import {
-  addCalendarDays,
-  countDaysBetween,
-  formatDayCount,
-  formatMonthDay,
-  formatWeekdayDate,
-  getNextMonthlyDate,
-} from '../../functions/domain/calendarDate';
-import { exceedsAutopayLimit, quotePayment } from '../../functions/domain/paymentQuote';
+import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../functions/domain/calendarDate';
+import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels } from '../../functions/domain/payments';
+import { preventLineBreaks } from './lineBreaks';
+import { describeSurcharge } from './paymentPresentation';
+
+const BLOCKERS = {
+  paused: { badge: { label: 'Paused', tone: 'warning' }, reason: 'online payments are off' },
+  skipped: { badge: { label: 'Skipped', tone: 'info' }, reason: 'you skipped it' },
+  'over-limit': { badge: { label: 'Over limit', tone: 'warning' }, reason: 'the total is above your limit' },
+};
+
+export const formatRunDate = (date) => preventLineBreaks(formatWeekdayDate(date));
+
+export const formatLineLabels = (lines) =>
+  formatChargeLabels(lines.map(({ charge, amountCents }) => ({ label: charge.label, amountCents })));
+
+export const formatDaysLate = (dueDate, payDate) =>
+  preventLineBreaks(`${formatDayCount(countDaysBetween(dueDate, payDate))} late`);
 
 export const describeAutopayDay = (dayOfMonth) =>
   dayOfMonth === null ? 'On the due date' : `Day ${dayOfMonth} of each month`;
 
-/** Returns a balance line, at the tenancy's rate, for each rent that is due by `runDate` and not billed yet. */
-function listExpectedRentLines({ tenancy, charges, runDate, today }) {
-  const lines = [];
-  let dueDate = getNextUnbilledDueDate({ tenancy, charges, today });
-  while (dueDate && dueDate <= runDate) {
-    const charge = { id: `expected/${dueDate}`, label: `${formatMonthDay(dueDate)} rent`, dueDate };
-    lines.push({ charge, amountCents: tenancy.rentAmountCents });
-    dueDate = getNextMonthlyDate(addCalendarDays(dueDate, 1), tenancy.dueDay);
+function describeNextDebit({ runDate, debitCents, estimate }, currency) {
+  const date = formatRunDate(runDate);
+  if (estimate?.debitCents > 0) {
+    return `About ${formatMoney(estimate.debitCents, currency)} on ${date}, once rent is billed`;
   }
-  return lines;
+  return debitCents > 0 ? `${formatMoney(debitCents, currency)} on ${date}` : `Next on ${date}`;
 }
 
-function summarizeDebit(items, chargeCount) {
-  if (chargeCount === 0) return 'Nothing is due by then';
-  if (items.length === 0) return 'Your credit covers it';
-  const hasCredit = items.some(({ amountCents }) => amountCents < 0);
-  return `${formatChargeLabels(items)}${hasCredit ? ', less credit' : ''}`;
-}
-
-/** Estimates the debit on `runDate`, with credit and with rent that is not billed yet. */
-export function estimateDebit({
-  tenancy,
-  balance,
-  runDate,
-  today,
-  paymentMethod,
-  paymentSettings,
-  maxAmountCents,
-}) {
-  const expectedLines = listExpectedRentLines({ tenancy, charges: balance.charges, runDate, today });
-  const upcoming = [...balance.upcoming, ...expectedLines];
-  const chargeIds = [...balance.due, ...upcoming]
-    .filter(({ charge }) => charge.dueDate <= runDate)
-    .map(({ charge }) => charge.id);
-  const quote = quotePayment({
-    balance: { ...balance, upcoming },
-    chargeIds,
-    paymentMethod,
-    paymentSettings,
-  });
+/** Returns the subtitle and badge of the Autopay row. @param {import('../hooks/useAutopayState').AutopayState} state */
+export function describeAutopayRow({ autopay, forecast, isPaused, currency }) {
+  if (!autopay?.enabled) {
+    return { subtitle: 'Never miss a due date', badge: { label: 'Off', tone: 'neutral' } };
+  }
+  if (isPaused) return { subtitle: 'Online payments are off', badge: BLOCKERS.paused.badge };
+  if (forecast?.blocker) {
+    return {
+      subtitle: `Nothing on ${formatRunDate(forecast.runDate)}`,
+      badge: BLOCKERS[forecast.blocker].badge,
+    };
+  }
   return {
-    ...quote,
-    summary: summarizeDebit(quote.items, chargeIds.length),
-    isEstimate: expectedLines.length > 0,
-    isOverLimit: exceedsAutopayLimit(quote, maxAmountCents),
+    subtitle: forecast ? describeNextDebit(forecast, currency) : describeAutopayDay(autopay.dayOfMonth),
+    badge: { label: 'On', tone: 'success' },
   };
 }
 
-/** Autopay takes only charges that are already due, so any day other than the due day pays rent late. */
-export function describeLateness({ dayOfMonth, dueDay, today }) {
-  if (dayOfMonth === null || dayOfMonth === dueDay) return null;
-  const dueDate = getNextMonthlyDate(today, dueDay);
-  const payDate = getNextMonthlyDate(dueDate, dayOfMonth);
-  const lateness = formatDayCount(countDaysBetween(dueDate, payDate));
-  return `Rent due ${formatWeekdayDate(dueDate)} would be paid ${formatWeekdayDate(payDate)}, ${lateness} late.`;
+function listDebitParts({ runDate, quote, lateLines }, currency) {
+  const parts = quote.items.map(({ chargeId, label, amountCents }) => {
+    const lateLine = lateLines.find(({ charge }) => charge.id === chargeId);
+    return {
+      label: lateLine ? `${label} · ${formatDaysLate(lateLine.charge.dueDate, runDate)}` : label,
+      amount: formatMoney(amountCents, currency),
+    };
+  });
+  return [...parts, { label: 'Surcharge', amount: formatMoney(quote.surchargeCents, currency) }];
+}
+
+function describeEstimate({ quote, rentLabel }, currency) {
+  return {
+    label: `Estimate with ${rentLabel}`,
+    amount: formatMoney(quote.totalCents, currency),
+    detail: `Includes ${describeSurcharge(quote.surchargeCents, currency)}`,
+  };
+}
+
+/** Returns the BalanceCard props, except `caption`, for a forecast. Only its footnote is an estimate. */
+export function describeDebitCard(forecast, currency) {
+  const { blocker, debitCents, quote, unpaidLines, estimate } = forecast;
+  const amount = formatMoney(debitCents, currency);
+  if (blocker) {
+    const note =
+      quote.totalCents > 0
+        ? `Not taken: ${formatChargeLabels(quote.items)}, ${formatMoney(quote.totalCents, currency)}`
+        : 'Nothing will be taken';
+    return { amount, badge: { label: BLOCKERS[blocker].badge.label }, notes: [note] };
+  }
+  const notes = [
+    debitCents === 0 && !estimate && 'Nothing to take by then',
+    unpaidLines.length > 0 && `Left out: ${formatLineLabels(unpaidLines)}`,
+  ];
+  const unbilledHeading =
+    debitCents > 0 ? { amount, badge: { label: 'Billed so far' } } : { amount: 'Not billed yet' };
+  return {
+    ...(estimate ? unbilledHeading : { amount }),
+    parts: debitCents > 0 ? listDebitParts(forecast, currency) : [],
+    notes: notes.filter(Boolean),
+    footnote: estimate && describeEstimate(estimate, currency),
+  };
+}
+
+/** Says what the next run takes, and whether that includes the charge `chargeId`. */
+export function describeDebitForCharge(
+  { runDate, blocker, debitCents, quote, estimate },
+  chargeId,
+  currency,
+) {
+  const date = formatRunDate(runDate);
+  if (blocker) return `Autopay will take nothing on ${date}, because ${BLOCKERS[blocker].reason}.`;
+  const relation = quote.items.some((item) => item.chargeId === chargeId) ? 'including' : 'without';
+  const sentences = [
+    debitCents > 0
+      ? `Autopay will take ${formatMoney(debitCents, currency)} on ${date}, ${relation} this charge.`
+      : `Autopay has nothing to take on ${date} so far.`,
+    estimate?.debitCents > 0 &&
+      `Once rent is billed, expect about ${formatMoney(estimate.debitCents, currency)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

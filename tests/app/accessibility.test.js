@@ -83,7 +83,7 @@ test('every control is accessible in Pay', async () => {
     'Autopay',
     'Day of the month',
     '5',
-    'Review and turn on',
+    'Autopay is off',
     'Agree and turn on',
     'Skip the next payment',
   );

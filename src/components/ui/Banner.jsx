@@ -1,10 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Looks like a button. The banner around it takes the press. */
+function BannerAction({ label, tone, isBusy }) {
+  const { card, tones } = useColors();
+  return (
+    <View style={[styles.action, { backgroundColor: card, borderColor: tones[tone].text }]}>
+      {isBusy && <ActivityIndicator color={tones[tone].text} />}
+      <Text tone={tone} variant="strong" isCentered>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 /** With `onPress` the whole banner is a button, and `actionLabel` names what it does. */
 export function Banner({
@@ -16,7 +29,11 @@ export function Banner({
   onPress,
   isBusy,
 }) {
-  const style = [styles.banner, { backgroundColor: useColors().tones[tone].fill }];
+  const style = [
+    styles.banner,
+    (title || actionLabel) && styles.multiline,
+    { backgroundColor: useColors().tones[tone].fill },
+  ];
   const content = (
     <>
       <Icon name={icon} tone={tone} />
@@ -27,11 +44,7 @@ export function Banner({
           </Text>
         ) : null}
         {message ? <Text tone={tone}>{message}</Text> : null}
-        {actionLabel ? (
-          <Text tone={tone} variant="strong" style={styles.action}>
-            {actionLabel}
-          </Text>
-        ) : null}
+        {actionLabel ? <BannerAction label={actionLabel} tone={tone} isBusy={isBusy} /> : null}
       </View>
     </>
   );
@@ -65,5 +78,17 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   text: { flex: 1, gap: 1 },
-  action: { textDecorationLine: 'underline' },
+  multiline: { alignItems: 'flex-start' },
+  action: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderRadius: RADII.tile,
+  },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatCount } from '../../../functions/domain/text';
-import { AutopayRow } from '../../components/AutopayRow';
+import { AutopaySummary } from '../../components/AutopaySummary';
 import { EmergencyBanner } from '../../components/EmergencyBanner';
 import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
@@ -19,7 +19,6 @@ import {
 } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useAutopay } from '../../hooks/useAutopay';
 import { useBalance } from '../../hooks/useBalance';
 import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
@@ -91,7 +90,6 @@ export default function HomeTab({ navigation }) {
   const paymentSettings = usePaymentSettings();
   const requests = useOpenRequests();
   const contact = useLandlordContact();
-  const autopay = useAutopay().data;
   const hasOtherHomes = useTenancies().data.length > 1;
   const homeName = useHomeName(tenancy.id);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
@@ -123,7 +121,7 @@ export default function HomeTab({ navigation }) {
           )}
           <UnknownPaymentBanner />
           <RentCard balance={balance.data} isOnlineEnabled={paymentSettings.data?.onlineEnabled} />
-          {autopay?.enabled && <AutopayRow autopay={autopay} />}
+          <AutopaySummary />
           <OpenRequests requests={requests.data} navigation={navigation} />
           <InsuranceRow />
           <SectionHeading title="Your landlord" />

@@ -2,6 +2,7 @@ import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useAutopay } from '../../hooks/useAutopay';
+import { useBalance } from '../../hooks/useBalance';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
@@ -16,21 +17,20 @@ function findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings }) {
   return paymentSettings?.onlineEnabled ? null : ERROR_MESSAGES['online-payments-off'];
 }
 
-export default function AutopayScreen({ navigation }) {
+export default function AutopayScreen({ navigation, route }) {
   const tenancy = useTenancy();
   const autopay = useAutopay();
   const methods = usePaymentMethods();
   const paymentSettings = usePaymentSettings();
+  const balance = useBalance();
+  const results = [autopay, methods, paymentSettings, balance];
   const { isPaymentBlocked } = useInvalidData();
   useMarkRead(({ path }) => path === 'autopay');
 
-  if (!isLoaded(autopay, methods, paymentSettings)) {
+  if (!isLoaded(...results)) {
     return (
       <Screen title="Autopay">
-        <QueryPlaceholder
-          results={[autopay, methods, paymentSettings]}
-          shapes={['balance', 'row', 'heading', 'row']}
-        />
+        <QueryPlaceholder results={results} shapes={['row', 'balance', 'heading', 'row']} />
       </Screen>
     );
   }
@@ -62,5 +62,5 @@ export default function AutopayScreen({ navigation }) {
       </Screen>
     );
   }
-  return <AutopayForm result={autopay} methods={methods.data} />;
+  return <AutopayForm result={autopay} methods={methods.data} initialSetting={route.params?.setting} />;
 }

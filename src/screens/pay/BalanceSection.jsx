@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Children, useState } from 'react';
 import { allocatePayment } from '../../../functions/domain/paymentQuote';
 import { LIMITS } from '../../../functions/domain/schemas';
-import { AutopayRow } from '../../components/AutopayRow';
+import { AutopaySummary } from '../../components/AutopaySummary';
 import { BalanceCard } from '../../components/BalanceCard';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { PayButton } from '../../components/PayButton';
 import { Banner, RowGroup, SectionHeading } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
-import { useAutopay } from '../../hooks/useAutopay';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { describeBalance, listPreselectedChargeIds } from '../../utils/balancePresentation';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
@@ -28,7 +27,6 @@ function LineGroup({ title, children }) {
 export function BalanceSection({ balance, isOnlineEnabled }) {
   const navigation = useNavigation();
   const tenancy = useTenancy();
-  const autopay = useAutopay().data;
   const invalidData = useInvalidData(balance);
   const [choicesById, setChoicesById] = useState(new Map());
 
@@ -78,7 +76,7 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
           message="Ask them how they’d like to be paid."
         />
       )}
-      {tenancy.status === 'active' && (canPay || autopay?.enabled) && <AutopayRow autopay={autopay} />}
+      <AutopaySummary isOffered={canPay} />
       <LineGroup title={balance.due.length > 0 ? 'Due' : 'Credit'}>
         {balance.due.map(renderCharge)}
         {balance.credits.map((line) => (

@@ -20,6 +20,7 @@ import { describeChargeState, getChargePayment, listChargeRows } from '../../uti
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { isRefusal } from '../../utils/errors';
 import { LedgerRow } from '../statement/LedgerRow';
+import { ChargeExclusion } from './autopay/ChargeExclusion';
 import { AmountHeading } from './PaymentBreakdown';
 
 function ChargeRows({ charge }) {
@@ -134,6 +135,7 @@ export default function ChargeDetailScreen({ route }) {
       {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
       <ChargeHeading charge={charge} payment={payment} />
       <ChargeRows charge={charge} />
+      {payment && <ChargeExclusion chargeId={chargeId} />}
     </Screen>
   );
 }

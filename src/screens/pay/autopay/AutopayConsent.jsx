@@ -1,75 +1,76 @@
-import { formatWeekdayDate } from '../../../../functions/domain/calendarDate';
-import { formatMoney } from '../../../../functions/domain/money';
-import { formatPaymentMethod } from '../../../../functions/domain/payments';
 import { DetailRow } from '../../../components/DetailRow';
 import { Banner, Button, ErrorBanner, RowGroup, Skeleton, Text } from '../../../components/ui';
 import { useApi, useScreenHomeName, useTenancy } from '../../../context/AppContext';
-import { useAction } from '../../../hooks/useAction';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
-import { useNextDebit } from '../../../hooks/useNextDebit';
+import { useAutopayChange } from '../../../hooks/useAutopayChange';
+import { useAutopayState } from '../../../hooks/useAutopayState';
+import { listConsentNotices } from '../../../utils/autopayNotices';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { formatMethodName } from '../../../utils/paymentPresentation';
+import { NextDebitCard } from './NextDebitCard';
 
-/** Shows the first debit under `settings`, and saves them together with what the tenant was shown. */
-export function AutopayConsent({ settings, isEnabled, warning, onSaved }) {
+const SAVE_ERROR_MESSAGES = {
+  'method-unavailable': 'That payment method can’t be used, so this wasn’t saved. Choose another one.',
+  'online-payments-off': 'Your landlord has turned off online payments, so autopay can’t be turned on.',
+  'landlord-data-invalid': 'Your landlord needs to correct some details first, so this wasn’t saved.',
+};
+
+function createConsent({ runDate, debitCents, quote }) {
+  const { baseCents, surchargeCents } = quote;
+  return { runDate, debitCents, baseCents, surchargeCents };
+}
+
+/** Shows the plan under `settings`, and saves them together with what the tenant was shown. */
+export function AutopayConsent({ settings, isEnabled, onSaved }) {
   const api = useApi();
-  const { id: tenancyId, currency } = useTenancy();
+  const { id: tenancyId, dueDay } = useTenancy();
   const homeName = useScreenHomeName();
   const { dayOfMonth } = settings;
   const schedule = useAsyncValue(dayOfMonth, () => api.getAutopayRunDate({ tenancyId, dayOfMonth }));
-  const runDate = schedule.value?.runDate;
-  const debit = useNextDebit({ ...settings, runDate });
+  const state = useAutopayState({ ...settings, nextRunDate: schedule.value?.runDate });
+  const { forecast, paymentMethod } = state;
 
-  const saveAction = useAction(
-    async () => {
-      const consent = { runDate, baseCents: debit.baseCents, surchargeCents: debit.surchargeCents };
+  const saveAction = useAutopayChange({
+    async sendChange(change) {
       try {
-        await api.saveAutopay({ tenancyId, ...settings, consent });
+        await api.saveAutopay({ tenancyId, ...change, consent: createConsent(forecast) });
       } catch (error) {
         if (error.code === 'schedule-changed') schedule.reload();
         throw error;
       }
-      onSaved();
     },
-    { isErrorInline: true },
-  );
+    isApplied: (autopay, change) =>
+      autopay.enabled && Object.entries(change).every(([field, value]) => autopay[field] === value),
+    onApplied: onSaved,
+    messages: SAVE_ERROR_MESSAGES,
+  });
 
   if (schedule.error) {
-    return (
-      <ErrorBanner message={getErrorMessage(schedule.error)} actionLabel="Retry" onPress={schedule.reload} />
-    );
+    const message = getErrorMessage(schedule.error, SAVE_ERROR_MESSAGES);
+    return <ErrorBanner message={message} actionLabel="Retry" onPress={schedule.reload} />;
   }
-  if (!debit) return <Skeleton shapes={['balance', 'row']} />;
+  if (!forecast) return <Skeleton shapes={['balance', 'row']} />;
   return (
     <>
-      <ErrorBanner message={saveAction.errorMessage} />
-      <RowGroup>
-        {homeName && <DetailRow term="Home" value={homeName} />}
-        <DetailRow term={isEnabled ? 'Next payment' : 'First payment'} value={formatWeekdayDate(runDate)} />
-        <DetailRow term={debit.summary} value={formatMoney(debit.baseCents, currency)} />
-        <DetailRow term="Surcharge" value={formatMoney(debit.surchargeCents, currency)} />
-        <DetailRow
-          term={debit.isEstimate ? 'Expected total' : 'Total'}
-          value={formatMoney(debit.totalCents, currency)}
-          isTotal
-        />
-      </RowGroup>
-      {warning && <Banner tone="warning" icon="warning-outline" message={warning} />}
-      {debit.isOverLimit && (
-        <Banner
-          tone="warning"
-          icon="hand-left-outline"
-          message="This is above your limit, so nothing would be taken."
-        />
+      {homeName && (
+        <RowGroup>
+          <DetailRow term="Home" value={homeName} />
+        </RowGroup>
       )}
+      <NextDebitCard title={isEnabled ? 'Next payment' : 'First payment'} forecast={forecast} />
+      {listConsentNotices(state, dueDay).map(({ tone, icon, title, message }) => (
+        <Banner key={title} tone={tone} icon={icon} title={title} message={message} />
+      ))}
       <Text variant="secondary">
-        You allow Porchlight to take every charge that’s due from {formatPaymentMethod(debit.paymentMethod)}{' '}
-        each month, until you turn autopay off. You can skip or stop at any time.
+        You allow Porchlight to take every charge that’s due from {formatMethodName(paymentMethod)} each
+        month, until you turn autopay off. You can skip or stop at any time.
       </Text>
+      <ErrorBanner message={saveAction.errorMessage} />
       <Button
         label={isEnabled ? 'Agree and save' : 'Agree and turn on'}
         variant="accent"
         isBusy={saveAction.isPending}
-        onPress={saveAction.run}
+        onPress={() => saveAction.run(settings)}
       />
     </>
   );

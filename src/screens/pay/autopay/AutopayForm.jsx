@@ -1,44 +1,33 @@
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
+import { getMonth } from '../../../../functions/domain/autopayPlan';
+import { AutopayNotices } from '../../../components/AutopayNotices';
+import { InvalidDataBanner } from '../../../components/InvalidDataBanner';
 import { StaleBanner } from '../../../components/QueryStates';
-import {
-  Banner,
-  Button,
-  RowGroup,
-  Screen,
-  SectionHeading,
-  Sheet,
-  SwitchRow,
-  Text,
-} from '../../../components/ui';
-import { useApi, useServices, useTenancy } from '../../../context/AppContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToday } from '../../../hooks/useClock';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { Banner, Button, Screen, SectionHeading, Sheet, Text } from '../../../components/ui';
+import { useServices, useTenancy } from '../../../context/AppContext';
+import { useAutopayState } from '../../../hooks/useAutopayState';
+import { useInvalidData } from '../../../hooks/useInvalidData';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { showToast } from '../../../services/toasts';
-import { describeLateness } from '../../../utils/autopayPresentation';
+import { describeLateDay } from '../../../utils/autopayNotices';
 import { AutopayConsent } from './AutopayConsent';
 import { AutopaySettings } from './AutopaySettings';
+import { AutopayToggle } from './AutopayToggle';
 import { NextDebitCard } from './NextDebitCard';
 import { SkipControl } from './SkipControl';
 
-const TURN_OFF_PROMPT = {
-  title: 'Turn off autopay?',
-  message: 'You’ll pay each month yourself. We’ll remind you 3 days before rent is due.',
-  confirmLabel: 'Turn off',
-  cancelLabel: 'Keep it on',
-};
-
-export function AutopayForm({ result, methods }) {
-  const autopay = result.data;
+/** `initialSetting` names the setting whose sheet starts open. */
+export function AutopayForm({ result, methods, initialSetting = null }) {
+  const state = useAutopayState();
+  const { autopay, forecast, today } = state;
   const { haptics } = useServices();
-  const api = useApi();
-  const { id: tenancyId, dueDay } = useTenancy();
-  const askConfirmation = useConfirm();
+  const { dueDay } = useTenancy();
+  const invalidData = useInvalidData();
   const isOffline = useIsOffline();
   const [edits, setEdits] = useState({});
+  const [openSetting, setOpenSetting] = useState(initialSetting);
   const [isConsentOpen, setIsConsentOpen] = useState(false);
 
   const isEnabled = Boolean(autopay?.enabled);
@@ -55,14 +44,9 @@ export function AutopayForm({ result, methods }) {
     methodId: findMethodId(edits.methodId) ?? savedSettings.methodId,
   };
   const hasChanges = !dequal(settings, savedSettings);
-  const latenessWarning = describeLateness({ dayOfMonth: settings.dayOfMonth, dueDay, today: useToday() });
+  const lateDayNotice = describeLateDay({ dayOfMonth: settings.dayOfMonth, dueDay, today });
+  const canSkip = forecast && !hasChanges && autopay.skippedMonth !== getMonth(forecast.runDate);
   useLeaveGuard(hasChanges);
-
-  const turnOffAction = useAction(async () => {
-    if (!(await askConfirmation(TURN_OFF_PROMPT))) return;
-    await api.disableAutopay(tenancyId);
-    setEdits({});
-  });
 
   function handleSaved() {
     setIsConsentOpen(false);
@@ -71,52 +55,39 @@ export function AutopayForm({ result, methods }) {
     showToast('Autopay saved');
   }
 
-  const reviewButton = (!isEnabled || hasChanges) && (
+  const reviewButton = isEnabled && hasChanges && (
     <Button
-      label={isEnabled ? 'Review changes' : 'Review and turn on'}
-      isDisabled={isOffline}
+      label="Review changes"
+      isDisabled={isOffline || invalidData.isPaymentBlocked}
       onPress={() => setIsConsentOpen(true)}
     />
   );
   return (
     <Screen title="Autopay" footer={reviewButton}>
       <StaleBanner result={result} />
-      {isEnabled && <NextDebitCard autopay={autopay} />}
-      <RowGroup>
-        <SwitchRow
-          title={isEnabled ? 'Autopay is on' : 'Autopay is off'}
-          subtitle={!isEnabled && 'You’ll see the first payment before you agree.'}
-          value={isEnabled}
-          isDisabled={isOffline}
-          isBusy={turnOffAction.isPending}
-          onChange={(isOn) => (isOn ? setIsConsentOpen(true) : turnOffAction.run())}
-        />
-      </RowGroup>
+      {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
+      <AutopayToggle
+        isEnabled={isEnabled}
+        onRequestTurnOn={() => setIsConsentOpen(true)}
+        onTurnedOff={() => setEdits({})}
+      />
+      {forecast && <NextDebitCard title="Next payment" forecast={forecast} />}
+      <AutopayNotices state={state} onEditSetting={setOpenSetting} />
+      {canSkip && <SkipControl runDate={forecast.runDate} />}
       <SectionHeading title="Settings" />
       <AutopaySettings
         settings={settings}
         methods={methods}
+        openSetting={openSetting}
+        onOpenSetting={setOpenSetting}
         onChange={(changes) => setEdits({ ...edits, ...changes })}
       />
-      {latenessWarning && (
-        <Banner
-          tone="warning"
-          icon="warning-outline"
-          title="This day pays rent late"
-          message={latenessWarning}
-        />
-      )}
-      {autopay?.nextRunDate && !hasChanges && <SkipControl autopay={autopay} />}
+      {lateDayNotice && <Banner {...lateDayNotice} />}
       <Text variant="secondary" isCentered>
         We’ll tell you the amount 3 days ahead, and sooner if it changes.
       </Text>
       <Sheet isOpen={isConsentOpen} title="Review autopay" onClose={() => setIsConsentOpen(false)}>
-        <AutopayConsent
-          settings={settings}
-          isEnabled={isEnabled}
-          warning={latenessWarning}
-          onSaved={handleSaved}
-        />
+        <AutopayConsent settings={settings} isEnabled={isEnabled} onSaved={handleSaved} />
       </Sheet>
     </Screen>
   );

@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatMoney, parseMoney } from '../../../../functions/domain/money';
-import { formatPaymentMethod } from '../../../../functions/domain/payments';
 import { Button, Chips, ListRow, RadioRow, RowGroup, Sheet, Text, TextField } from '../../../components/ui';
 import { useTenancy } from '../../../context/AppContext';
+import { useToday } from '../../../hooks/useClock';
 import { describeAutopayDay } from '../../../utils/autopayPresentation';
-import { getMethodIcon, getMethodTypeLabel } from '../../../utils/paymentPresentation';
+import {
+  describeCardExpiry,
+  formatMethodName,
+  getMethodIcon,
+  getMethodTypeLabel,
+} from '../../../utils/paymentPresentation';
+
+// The largest `maxAmountCents` that `saveAutopay` accepts.
+const MAX_LIMIT_CENTS = 100_000_000_000;
 
 const DAY_OPTIONS = Array.from({ length: 28 }, (value, index) => ({
   value: index + 1,
@@ -20,7 +28,11 @@ function LimitForm({ maxAmountCents, onSave }) {
   function saveLimit() {
     const cents = parseMoney(text, currency);
     if (text.trim() && !cents) setError('Enter an amount above zero, like 1,400 or 1400.50.');
-    else onSave(cents);
+    else if (cents > MAX_LIMIT_CENTS) {
+      setError(
+        `That’s above the highest limit, ${formatMoney(MAX_LIMIT_CENTS, currency)}. Leave it empty for no limit.`,
+      );
+    } else onSave(cents);
   }
 
   return (
@@ -40,22 +52,22 @@ function LimitForm({ maxAmountCents, onSave }) {
   );
 }
 
-/** The three settings and their sheets. `onChange` receives the changed fields. */
-export function AutopaySettings({ settings, methods, onChange }) {
+/** The three settings and their sheets. `openSetting` names the open sheet, and `onChange` receives the changed fields. */
+export function AutopaySettings({ settings, methods, openSetting, onOpenSetting, onChange }) {
   const navigation = useNavigation();
   const { currency, dueDay } = useTenancy();
-  const [openSheet, setOpenSheet] = useState(null);
+  const today = useToday();
   const { methodId, dayOfMonth, maxAmountCents } = settings;
   const selectedMethod = methods.find(({ id }) => id === methodId);
-  const getSheetProps = (name) => ({ isOpen: openSheet === name, onClose: () => setOpenSheet(null) });
+  const getSheetProps = (name) => ({ isOpen: openSetting === name, onClose: () => onOpenSetting(null) });
 
   function applyChange(changes) {
-    setOpenSheet(null);
+    onOpenSetting(null);
     onChange(changes);
   }
 
   function openPaymentMethods() {
-    setOpenSheet(null);
+    onOpenSetting(null);
     navigation.navigate('PaymentMethods');
   }
 
@@ -65,20 +77,20 @@ export function AutopaySettings({ settings, methods, onChange }) {
         <ListRow
           icon={getMethodIcon(selectedMethod)}
           title="Method"
-          subtitle={formatPaymentMethod(selectedMethod)}
-          onPress={() => setOpenSheet('method')}
+          subtitle={formatMethodName(selectedMethod)}
+          onPress={() => onOpenSetting('method')}
         />
         <ListRow
           icon="calendar-outline"
           title="Day of the month"
           subtitle={describeAutopayDay(dayOfMonth)}
-          onPress={() => setOpenSheet('day')}
+          onPress={() => onOpenSetting('day')}
         />
         <ListRow
           icon="hand-left-outline"
           title="Never take more than"
           subtitle={maxAmountCents === null ? 'No limit' : formatMoney(maxAmountCents, currency)}
-          onPress={() => setOpenSheet('limit')}
+          onPress={() => onOpenSetting('limit')}
         />
       </RowGroup>
       <Sheet title="Method" {...getSheetProps('method')}>
@@ -87,8 +99,10 @@ export function AutopaySettings({ settings, methods, onChange }) {
             <RadioRow
               key={method.id}
               icon={getMethodIcon(method)}
-              title={formatPaymentMethod(method)}
-              subtitle={getMethodTypeLabel(method)}
+              title={formatMethodName(method)}
+              subtitle={[getMethodTypeLabel(method), describeCardExpiry(method, today)?.label]
+                .filter(Boolean)
+                .join(' · ')}
               isSelected={method.id === methodId}
               onPress={() => applyChange({ methodId: method.id })}
             />

@@ -1,0 +1,46 @@
+import { ErrorBanner, RowGroup, SwitchRow } from '../../../components/ui';
+import { useApi, useTenancy } from '../../../context/AppContext';
+import { useAutopayChange } from '../../../hooks/useAutopayChange';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+
+const TURN_OFF_PROMPT = {
+  title: 'Turn off autopay?',
+  message: 'You’ll pay each month yourself. We’ll remind you 3 days before rent is due.',
+  confirmLabel: 'Turn off',
+  cancelLabel: 'Keep it on',
+};
+
+/** The one on/off control. Turning on needs consent, which `onRequestTurnOn` opens. */
+export function AutopayToggle({ isEnabled, onRequestTurnOn, onTurnedOff }) {
+  const api = useApi();
+  const tenancyId = useTenancy().id;
+  const askConfirmation = useConfirm();
+  const isOffline = useIsOffline();
+  const turnOffAction = useAutopayChange({
+    sendChange: () => api.disableAutopay(tenancyId),
+    isApplied: ({ enabled }) => !enabled,
+    onApplied: onTurnedOff,
+  });
+
+  async function turnOff() {
+    if (await askConfirmation(TURN_OFF_PROMPT)) turnOffAction.run();
+  }
+
+  const hint = !isEnabled && 'You’ll see the first payment before you agree.';
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title={isEnabled ? 'Autopay is on' : 'Autopay is off'}
+          subtitle={isOffline ? 'You need a connection to change autopay.' : hint}
+          value={isEnabled}
+          isDisabled={isOffline}
+          isBusy={turnOffAction.isPending}
+          onChange={isEnabled ? turnOff : onRequestTurnOn}
+        />
+      </RowGroup>
+      <ErrorBanner message={turnOffAction.errorMessage} />
+    </>
+  );
+}

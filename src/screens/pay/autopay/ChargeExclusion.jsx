@@ -1,0 +1,45 @@
+import { LIMITS } from '../../../../functions/domain/schemas';
+import { Banner, ErrorBanner, RowGroup, SectionHeading, SwitchRow } from '../../../components/ui';
+import { useApi, useTenancy } from '../../../context/AppContext';
+import { useAutopayChange } from '../../../hooks/useAutopayChange';
+import { useAutopayState } from '../../../hooks/useAutopayState';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { describeDebitForCharge } from '../../../utils/autopayPresentation';
+
+const EXCLUSION_ERROR_MESSAGES = {
+  'charge-unavailable': 'Your landlord has just removed this charge.',
+  'too-many-charges': `You can leave out up to ${LIMITS.chargeCount} charges. Pay or include one first.`,
+};
+
+/** The switch that leaves a payable charge out of autopay. It renders nothing while autopay is off. */
+export function ChargeExclusion({ chargeId }) {
+  const api = useApi();
+  const tenancyId = useTenancy().id;
+  const isOffline = useIsOffline();
+  const { autopay, forecast, currency } = useAutopayState();
+  const excludeAction = useAutopayChange({
+    sendChange: (isExcluded) => api.setChargeExcluded({ tenancyId, chargeId, isExcluded }),
+    isApplied: ({ excludedChargeIds }, isExcluded) => excludedChargeIds.includes(chargeId) === isExcluded,
+    messages: EXCLUSION_ERROR_MESSAGES,
+  });
+
+  if (!autopay?.enabled) return null;
+  return (
+    <>
+      <SectionHeading title="Something wrong?" />
+      <RowGroup>
+        <SwitchRow
+          icon="repeat"
+          title="Leave out of autopay"
+          subtitle={isOffline ? 'You need a connection to change this' : 'It stays due until you pay it'}
+          value={autopay.excludedChargeIds.includes(chargeId)}
+          isDisabled={isOffline}
+          isBusy={excludeAction.isPending}
+          onChange={excludeAction.run}
+        />
+      </RowGroup>
+      <ErrorBanner message={excludeAction.errorMessage} />
+      {forecast && <Banner message={describeDebitForCharge(forecast, chargeId, currency)} />}
+    </>
+  );
+}
