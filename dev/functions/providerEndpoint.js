@@ -6,7 +6,8 @@ import { FUNCTIONS_REGION } from '../../functions/domain/region.js';
 export function createProviderEndpoint({ paymentGateway, mediaStore, pushService }) {
   const actions = {
     createMethod: (details) => paymentGateway.createMethod(details),
-    confirmIntent: ({ intentId }) => paymentGateway.confirm(intentId),
+    confirmIntent: ({ intentId, clientToken }) => paymentGateway.confirmWithToken(intentId, clientToken),
+    completeVerification: ({ intentId }) => paymentGateway.completeVerification(intentId),
     getIntentStatus: ({ intentId }) => paymentGateway.getStatus(intentId),
     uploadMedia: ({ path, base64 }) => mediaStore.upload({ bytes: Buffer.from(base64, 'base64') }, path),
     removeMedia: ({ url }) => mediaStore.remove(url),

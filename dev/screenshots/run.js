@@ -14,6 +14,7 @@ import { TEST_INVITES } from '../seed/logins.js';
 import { createCapture } from './capture.js';
 import * as accountScenes from './scenes/account.js';
 import * as autopayScenes from './scenes/autopay.js';
+import * as checkoutScenes from './scenes/checkout.js';
 import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
 import * as paymentScenes from './scenes/payments.js';
@@ -30,6 +31,7 @@ const SCENES = {
   ...statementScenes,
   ...repairScenes,
   ...paymentScenes,
+  ...checkoutScenes,
   ...autopayScenes,
   ...accountScenes,
 };

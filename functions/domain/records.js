@@ -149,6 +149,7 @@ const FALLBACK_ENTRIES = {
     status: text,
     failureReason: optionalText,
     cancellationReason: optionalText,
+    isDeclined: flag,
     createdAt: instant,
     paidAt: optionalInstant,
     paidDate: optionalDate,

@@ -1,24 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useTenancy, useTenantStores } from '../context/AppContext';
-import { selectUnknownPaymentIds } from '../stores/checkoutStore';
+import { useRecentPayments } from '../hooks/useRecentPayments';
+import { isUnresolved, selectUnseenPaymentIds } from '../stores/checkoutStore';
+import { describeCheckoutResult } from '../utils/checkoutPresentation';
 import { Banner } from './ui';
 
-export function UnknownPaymentBanner() {
+const UNRESOLVED_CONTENT = {
+  tone: 'warning',
+  icon: 'time-outline',
+  title: 'We’re checking your last payment',
+  message: 'Please don’t pay again yet.',
+  actionLabel: 'See its status',
+};
+
+function CheckoutBanner({ paymentId }) {
   const navigation = useNavigation();
+  const payment = useRecentPayments().find(({ id }) => id === paymentId);
+  const checkout = useStore(useTenantStores().checkout, ({ checkouts }) => checkouts[paymentId]);
+  const { status, ...result } = describeCheckoutResult(payment, checkout);
+  const content = isUnresolved(status) ? UNRESOLVED_CONTENT : { ...result, actionLabel: 'See the result' };
+  return <Banner {...content} onPress={() => navigation.navigate('PaymentResult', { paymentId })} />;
+}
+
+/** Shows each of the home's checkouts whose result is unknown, or known and not yet seen. */
+export function UnknownPaymentBanner() {
   const tenancyId = useTenancy().id;
-  const paymentId = useStore(useTenantStores().checkout, (state) =>
-    selectUnknownPaymentIds(state).find((id) => (state.checkouts[id].tenancyId ?? tenancyId) === tenancyId),
+  const paymentIds = useStore(
+    useTenantStores().checkout,
+    useShallow((state) => selectUnseenPaymentIds(state, tenancyId)),
   );
-  if (!paymentId) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="time-outline"
-      title="We’re checking your last payment"
-      message="Please don’t pay again yet."
-      actionLabel="See its status"
-      onPress={() => navigation.navigate('PaymentResult', { paymentId })}
-    />
-  );
+  return paymentIds.map((paymentId) => <CheckoutBanner key={paymentId} paymentId={paymentId} />);
 }

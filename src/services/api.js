@@ -63,7 +63,7 @@ export function createApi({ callFunction, database }, onError) {
     removePaymentMethod: (methodId) => callServer('removePaymentMethod', { methodId }),
     /**
      * @param {{paymentId: string, tenancyId: string, chargeIds: string[], methodId: string, expectedTotalCents: number, part?: {amountCents: number, expectedOwedCents: number}}} input
-     * @returns {Promise<{intentId: string}>}
+     * @returns {Promise<{intentId: ?string, clientToken?: string}>} `intentId` is null if the provider refused.
      */
     createPaymentIntent: (input) => callServer('createPaymentIntent', input),
     /** Moves no money, so it is safe to repeat. @returns {Promise<{status: string}>} */

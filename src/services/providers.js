@@ -19,7 +19,9 @@ import { createUnconfiguredProvider } from '../../functions/domain/errors';
  * @typedef {object} PaymentGateway
  * @property {() => Promise<?{providerRef: string}>} linkBank Shows the provider's sheet. Resolves to null if it is dismissed.
  * @property {() => Promise<?{providerRef: string}>} addCard Shows the provider's sheet. Resolves to null if it is dismissed.
- * @property {(intentId: string) => Promise<void>} confirm Debits at most once per intent.
+ * @property {(intentId: string, clientToken?: string) => Promise<void>} confirm Debits at most once per intent, and
+ *   shows the bank's verification step if there is one. `clientToken` comes from the server's `createIntent`, and must
+ *   not be stored, logged or put in an error.
  * @property {(intentId: string) => Promise<{status: string}>} getStatus
  */
 

@@ -92,7 +92,7 @@ export function createTenantStores({
       isStarted = true;
       queries.start();
       outbox.start();
-      checkout.checkUnknownPayments();
+      checkout.start();
       push.start();
       timeZones.start();
     },
@@ -102,6 +102,7 @@ export function createTenantStores({
       queries.stop();
       downloads.stop();
       outbox.stop();
+      checkout.stop();
       timeZones.stop();
     },
   };

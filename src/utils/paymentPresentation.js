@@ -63,6 +63,13 @@ export function describeCardExpiry({ expiryMonth }, today) {
     : { label: `Expires ${monthText}`, tone: 'neutral' };
 }
 
+/** Returns `{ label, tone }` if the method's last payment among `payments`, which are newest first, was declined. */
+export function describeLastDecline(method, payments) {
+  const payment = payments.find(({ methodId }) => methodId === method.id);
+  const isDeclined = payment?.status === 'failed' && payment.isDeclined && !payment.paidAt;
+  return isDeclined ? { label: `Last time: ${payment.failureReason}`, tone: 'danger' } : null;
+}
+
 export function describeSurcharge(surchargeCents, currency) {
   return surchargeCents > 0 ? `${formatMoney(surchargeCents, currency)} surcharge` : 'no surcharge';
 }

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { TEST_CREDIT_CARD } from '../../dev/fakes/testCards';
+import { TEST_CREDIT_CARD, TEST_VERIFICATION_CARD } from '../../dev/fakes/testCards';
 import { createTestServices } from '../support/app/lifecycle';
 import { manager } from '../support/app/manager';
 import { addCacheFile } from '../support/app/phone';
@@ -40,17 +40,33 @@ describe('PaymentGateway', () => {
     expect(await result).toBeNull();
   });
 
-  test('the app can confirm an intent that the server created for its card', async () => {
+  async function createIntent(cardDetails) {
     const card = services.paymentGateway.addCard();
-    finishSheet(TEST_CREDIT_CARD);
-    const { intentId } = await manager.paymentGateway.createIntent({
+    finishSheet(cardDetails);
+    return manager.paymentGateway.createIntent({
       ...(await card),
       idempotencyKey: services.createId(),
       amountCents: 100,
       currency: 'USD',
     });
-    await services.paymentGateway.confirm(intentId);
+  }
+
+  test('the app can confirm an intent that the server created for its card', async () => {
+    const { intentId, clientToken } = await createIntent(TEST_CREDIT_CARD);
+    await services.paymentGateway.confirm(intentId, clientToken);
     expect(await services.paymentGateway.getStatus(intentId)).toMatchObject({ status: 'succeeded' });
+  });
+
+  test.each([
+    ['completed', true, 'succeeded'],
+    ['dismissed', null, 'requires-verification'],
+  ])('confirm resolves after a verification step that is %s', async (_, sheetResult, status) => {
+    const { intentId, clientToken } = await createIntent(TEST_VERIFICATION_CARD);
+    const confirmation = services.paymentGateway.confirm(intentId, clientToken);
+    await waitFor(() => expect(services.paymentGateway.sheetStore.getState().isOpen).toBe(true));
+    finishSheet(sheetResult);
+    await confirmation;
+    expect(await services.paymentGateway.getStatus(intentId)).toMatchObject({ status });
   });
 });
 

@@ -19,7 +19,7 @@ async function launchCheckout(backend, payer, asyncStorage) {
   const checkout = createCheckoutStore({
     services: {
       createId: () => crypto.randomUUID(),
-      paymentGateway: backend.faults.wrapObject(backend.paymentGateway),
+      paymentGateway: backend.faults.wrapObject({ confirm: backend.paymentGateway.confirmWithToken }),
     },
     storage: createUserStorage(localStore, payer.uid, 'payments'),
     api: createApi({ callFunction }, () => {}),

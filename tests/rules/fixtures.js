@@ -38,6 +38,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'managers',
   'invites',
   'inviteLookups',
+  'abandonedPaymentIds',
   'deviceTokens',
   'migrations',
 ];

@@ -16,9 +16,16 @@ function createDigitsSchema(pattern, message) {
   );
 }
 
+const EXPIRY_PATTERN = /^(0?[1-9]|1[0-2])(?:20)?(\d\d)$/;
+
+function toExpiryMonth(digits) {
+  const [, month, year] = digits.match(EXPIRY_PATTERN);
+  return `20${year}-${month.padStart(2, '0')}`;
+}
+
 const cardSchema = v.object({
   number: createDigitsSchema(/^\d{15,16}$/, 'Enter the 15 or 16 digits on your card.'),
-  expiry: createDigitsSchema(/^(0?[1-9]|1[0-2])(20)?\d\d$/, 'Enter the month and year, like 08/29.'),
+  expiry: createDigitsSchema(EXPIRY_PATTERN, 'Enter the month and year, like 08/29.'),
   securityCode: createDigitsSchema(/^\d{3,4}$/, 'Enter the 3 or 4 digit code.'),
 });
 
@@ -38,7 +45,9 @@ function CardForm({ onSubmit }) {
       <FormField form={form} name="securityCode" label="Security code" inputMode="numeric" />
       <Button
         label="Save card"
-        onPress={form.handleSubmit(({ number }) => onSubmit(describeTestCard(number)))}
+        onPress={form.handleSubmit(({ number, expiry }) =>
+          onSubmit(describeTestCard(number, toExpiryMonth(expiry))),
+        )}
       />
     </>
   );
@@ -59,15 +68,28 @@ function BankForm({ onSubmit }) {
   );
 }
 
+function VerificationForm({ onSubmit }) {
+  return (
+    <>
+      <Text>Your bank asks you to approve this payment.</Text>
+      <Button label="Approve payment" onPress={() => onSubmit(true)} />
+      <Button label="Don’t approve" variant="outline" onPress={() => onSubmit(null)} />
+    </>
+  );
+}
+
+const SHEETS = {
+  card: { title: 'Card details', Form: CardForm },
+  bank: { title: 'Bank details', Form: BankForm },
+  verification: { title: 'Verify with your bank', Form: VerificationForm },
+};
+
 export function GatewaySheets() {
   const { kind, isOpen, resolve } = useStore(useServices().paymentGateway.sheetStore);
+  const { title, Form } = SHEETS[kind];
   return (
-    <Sheet
-      isOpen={isOpen}
-      title={kind === 'card' ? 'Card details' : 'Bank details'}
-      onClose={() => resolve(null)}
-    >
-      {kind === 'card' ? <CardForm onSubmit={resolve} /> : <BankForm onSubmit={resolve} />}
+    <Sheet isOpen={isOpen} title={title} onClose={() => resolve(null)}>
+      <Form onSubmit={resolve} />
       <Text variant="secondary" isCentered>
         Porchlight never sees or stores the full number.
       </Text>

@@ -118,7 +118,6 @@ export async function capturePaymentProblems({ app, captureState, manager }) {
   await app.waitForText('Checking your payment');
   await captureState('result-unknown');
   await app.page.unrouteAll();
-  await app.pressControl('Check again');
   await app.waitForText('Nothing was charged');
   await captureState('result-not-started');
 }

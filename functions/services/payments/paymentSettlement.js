@@ -52,11 +52,13 @@ async function readIntent({ paymentGateway }, { providerIntentId }) {
 }
 
 /**
- * Cancels the intent and reads it again, because it may have succeeded meanwhile. `reason` is stored first, so it
+ * Cancels the intent and reads it again, because it may have succeeded meanwhile. The reason is stored first, so it
  * survives an interruption, and the webhook that reports the cancellation finds it.
  */
-async function cancelIntent(context, payment, reason) {
-  if (reason) await getPaymentReference(context, payment.id).update({ cancellationReason: reason });
+async function cancelIntent(context, payment, cancellationReason, { isDeclined = false } = {}) {
+  if (cancellationReason) {
+    await getPaymentReference(context, payment.id).update({ cancellationReason, isDeclined });
+  }
   await context.paymentGateway.cancel(payment.providerIntentId);
   return readIntent(context, payment);
 }
@@ -80,7 +82,9 @@ async function advanceIntent(context, payment, { isAbandoned }) {
     reading = await confirmAutopayIntent(context, payment);
   }
   // A declined intent can still succeed until it is cancelled.
-  if (reading.status === 'failed') return cancelIntent(context, payment, reading.failureReason);
+  if (reading.status === 'failed') {
+    return cancelIntent(context, payment, reading.failureReason, { isDeclined: true });
+  }
   if (reading.status === 'requires-verification' && isAutopay) {
     return cancelIntent(context, payment, FAILURE_REASONS.autopayCannotVerify);
   }

@@ -3,12 +3,40 @@ import { formatPaymentMethod } from '../../../functions/domain/payments';
 import { Banner, Button, ErrorBanner, Sheet } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useAutopay } from '../../hooks/useAutopay';
+import { useAutopayTenancyIds } from '../../hooks/useAutopayTenancyIds';
+import { useHomeName } from '../../hooks/useHomes';
 import { showToast } from '../../services/toasts';
+
+function AutopayWarning({ tenancyId }) {
+  const homeName = useHomeName(tenancyId);
+  const subject = homeName ? `Autopay for ${homeName}` : 'Autopay';
+  return (
+    <Banner
+      tone="warning"
+      icon="warning-outline"
+      message={`${subject} uses this method. Removing it turns autopay off.`}
+    />
+  );
+}
+
+function RemovalWarnings({ autopayTenancyIds }) {
+  if (!autopayTenancyIds)
+    return <Banner icon="time-outline" message="Checking whether autopay uses this method…" />;
+  if (autopayTenancyIds.length === 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="warning-outline"
+        message="You can add it again later. Your receipts stay."
+      />
+    );
+  }
+  return autopayTenancyIds.map((tenancyId) => <AutopayWarning key={tenancyId} tenancyId={tenancyId} />);
+}
 
 function MethodOptions({ method, onClose }) {
   const api = useApi();
-  const isUsedByAutopay = useAutopay().data?.methodId === method.id;
+  const autopayTenancyIds = useAutopayTenancyIds(method.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const updateAction = useAction(
     async (updateMethod, message) => {
@@ -24,18 +52,11 @@ function MethodOptions({ method, onClose }) {
       <ErrorBanner message={updateAction.errorMessage} />
       {isConfirming ? (
         <>
-          <Banner
-            tone="warning"
-            icon="warning-outline"
-            message={
-              isUsedByAutopay
-                ? 'Autopay uses this method. Removing it turns autopay off.'
-                : 'You can add it again later. Your receipts stay.'
-            }
-          />
+          <RemovalWarnings autopayTenancyIds={autopayTenancyIds} />
           <Button
             label="Yes, remove it"
             variant="danger"
+            isDisabled={!autopayTenancyIds}
             isBusy={updateAction.isPending}
             onPress={() => updateAction.run(api.removePaymentMethod, 'Payment method removed')}
           />

@@ -4,7 +4,9 @@ import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Badge, Banner, Screen } from '../../components/ui';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
+import { useMarkResultSeen } from '../../hooks/useMarkResultSeen';
 import { useMarkRead } from '../../hooks/useUnread';
+import { describeClearingTime } from '../../utils/checkoutPresentation';
 import { getPaymentState, isAdjustment } from '../../utils/paymentPresentation';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 import { PaymentFacts } from './PaymentFacts';
@@ -20,11 +22,12 @@ function describeRecordedPayment(payment) {
   return `Your landlord recorded this payment.${dateNote}`;
 }
 
-function describeStatus({ status, failureReason }) {
+function describeStatus(payment) {
+  const { status, failureReason } = payment;
   if (status === 'succeeded') return null;
   if (status === 'failed') return `${failureReason} The charges went back to your balance.`;
   if (status === 'refunded') return 'This payment was refunded, and its charges went back to your balance.';
-  return 'We’ll tell you as soon as this clears. Bank payments take a few days.';
+  return ['We’ll tell you as soon as this clears.', describeClearingTime(payment)].filter(Boolean).join(' ');
 }
 
 export default function PaymentDetailScreen({ route }) {
@@ -32,6 +35,7 @@ export default function PaymentDetailScreen({ route }) {
   const result = useHomeRecord('payments', paymentId);
   const payment = result.data;
   useMarkRead(({ path }) => path === `payments/${paymentId}`);
+  useMarkResultSeen(paymentId, Boolean(payment) && payment.status !== 'pending');
 
   if (!payment) {
     return (

@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
 import { formatMoney, parseMoney } from '../../../functions/domain/money';
 import { quotePayment } from '../../../functions/domain/paymentQuote';
+import { LIMITS } from '../../../functions/domain/schemas';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import {
+  Banner,
   EmptyView,
   ErrorBanner,
   IconButton,
@@ -22,6 +25,7 @@ import { usePaymentSettings } from '../../hooks/useProperty';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 import { SPACING } from '../../theme/tokens';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import {
   describeSurcharge,
   describeSurchargeRate,
@@ -29,6 +33,7 @@ import {
   getMethodIcon,
   getMethodTypeLabel,
 } from '../../utils/paymentPresentation';
+import { MethodNotes } from './MethodNotes';
 import { MethodOptionsSheet } from './MethodOptionsSheet';
 
 const ADD_MESSAGES = {
@@ -48,16 +53,24 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
     ? `${formatMoney(quote.totalCents, currency)} · ${describeSurcharge(quote.surchargeCents, currency)}`
     : getMethodTypeLabel(method);
   return (
-    <Row gap="xs" style={{ paddingRight: SPACING.xs }}>
-      <ListRow
-        {...content}
-        role="button"
-        subtitle={subtitle}
-        onPress={quote ? onChoose : onOpenOptions}
-        style={{ flex: 1, paddingRight: 0 }}
-      />
-      <IconButton icon="ellipsis-vertical" size={20} label={`Options for ${title}`} onPress={onOpenOptions} />
-    </Row>
+    <View>
+      <Row gap="xs" style={{ paddingRight: SPACING.xs }}>
+        <ListRow
+          {...content}
+          role="button"
+          subtitle={subtitle}
+          onPress={quote ? onChoose : onOpenOptions}
+          style={{ flex: 1, paddingRight: 0 }}
+        />
+        <IconButton
+          icon="ellipsis-vertical"
+          size={20}
+          label={`Options for ${title}`}
+          onPress={onOpenOptions}
+        />
+      </Row>
+      <MethodNotes method={method} />
+    </View>
   );
 }
 
@@ -78,14 +91,15 @@ export default function PaymentMethodsScreen({ route }) {
 
   // Review reads the method from its listener, which can deliver it after the callable has answered.
   const [addedMethodId, setAddedMethodId] = useState(null);
-  const isAddedMethodListed = methods.data?.some(({ id }) => id === addedMethodId);
-  const reviewAddedMethod = useEffectEvent(() => openReview(addedMethodId));
+  const listedMethodId = methods.data?.find(({ id }) => id === addedMethodId)?.id;
+  const reviewAddedMethod = useEffectEvent(openReview);
   useEffect(() => {
-    if (isAddedMethodListed) reviewAddedMethod();
-  }, [isAddedMethodListed]);
+    if (listedMethodId) reviewAddedMethod(listedMethodId);
+  }, [listedMethodId]);
 
   const addAction = useAction(
     async (openProviderSheet) => {
+      setAddedMethodId(null);
       const result = await openProviderSheet();
       if (!result) return;
       const { methodId } = await api.addPaymentMethod(result.providerRef);
@@ -111,11 +125,11 @@ export default function PaymentMethodsScreen({ route }) {
     quotePayment({ balance: balance.data, chargeIds, partCents, paymentMethod, paymentSettings });
   const surchargeRate = paymentSettings && describeSurchargeRate(paymentSettings, currency);
   const sortedMethods = [...methods.data].sort((left, right) => left.createdAt - right.createdAt);
+  const isAtLimit = sortedMethods.length >= LIMITS.paymentMethodCount;
 
   return (
     <Screen title="Payment method">
       <StaleBanner result={methods} />
-      <ErrorBanner message={addAction.errorMessage} />
       {sortedMethods.length === 0 ? (
         <EmptyView
           icon="wallet-outline"
@@ -139,6 +153,11 @@ export default function PaymentMethodsScreen({ route }) {
         </>
       )}
       <SectionHeading title={isOffline ? 'Connect to add a method' : 'Add a method'} />
+      {isAtLimit ? (
+        <Banner message={ERROR_MESSAGES['too-many-methods']} />
+      ) : (
+        <ErrorBanner message={addAction.errorMessage} />
+      )}
       {addAction.isPending ? (
         <Skeleton shapes={['row', 'row']} />
       ) : (
@@ -148,7 +167,7 @@ export default function PaymentMethodsScreen({ route }) {
             tone="success"
             title="Add a bank account"
             subtitle="No surcharge. Clears in a few days."
-            isDisabled={isOffline}
+            isDisabled={isOffline || isAtLimit}
             onPress={() => addAction.run(paymentGateway.linkBank)}
           />
           <ListRow
@@ -160,7 +179,7 @@ export default function PaymentMethodsScreen({ route }) {
                 ? `Credit cards cost ${surchargeRate} extra. Debit cards are free.`
                 : 'No surcharge. Clears at once.'
             }
-            isDisabled={isOffline}
+            isDisabled={isOffline || isAtLimit}
             onPress={() => addAction.run(paymentGateway.addCard)}
           />
         </RowGroup>

@@ -9,52 +9,14 @@ import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
+import { useMarkResultSeen } from '../../hooks/useMarkResultSeen';
 import { useMarkRead } from '../../hooks/useUnread';
+import { isUnresolved } from '../../stores/checkoutStore';
 import { RADII, SPACING } from '../../theme/tokens';
+import { describeCheckoutResult } from '../../utils/checkoutPresentation';
 import { PaymentBreakdown } from './PaymentBreakdown';
 import { PaymentFacts } from './PaymentFacts';
 import { ReceiptButton } from './ReceiptButton';
-
-const RESULTS = {
-  succeeded: {
-    icon: 'checkmark',
-    tone: 'success',
-    title: 'Payment received',
-    message: 'Thank you. Your receipt is saved in Documents.',
-  },
-  processing: {
-    icon: 'time-outline',
-    tone: 'info',
-    title: 'Payment on its way',
-    message:
-      'Bank payments take a few days to clear. We’ll tell you when it does, and this amount can’t be paid twice in the meantime.',
-  },
-  failed: {
-    icon: 'close',
-    tone: 'danger',
-    title: 'Payment didn’t go through',
-    message: 'Your charges are still open.',
-  },
-  refunded: {
-    icon: 'arrow-undo-outline',
-    tone: 'warning',
-    title: 'Payment refunded',
-    message: 'Your charges are open again.',
-  },
-  'not-started': {
-    icon: 'close',
-    tone: 'neutral',
-    title: 'Nothing was charged',
-    message: 'The connection dropped before your payment started. It’s safe to pay again.',
-  },
-  unknown: {
-    icon: 'hourglass-outline',
-    tone: 'warning',
-    title: 'Checking your payment',
-    message:
-      'We lost the connection before we heard back. Please don’t pay again: we’ll check as soon as we can, and you’ll never be charged twice.',
-  },
-};
 
 function ResultMark({ icon, tone }) {
   const { fill, text } = useColors().tones[tone];
@@ -72,11 +34,11 @@ export default function PaymentResultScreen({ navigation, route }) {
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
   const payment = useHomeRecord('payments', paymentId).data;
-  const outcome = useStore(checkout, ({ checkouts }) => checkouts[paymentId]?.outcome);
-  const status = [payment?.status, outcome].find((candidate) => candidate in RESULTS) ?? 'unknown';
-  const { icon, tone, title, message } = RESULTS[status];
+  const trackedCheckout = useStore(checkout, ({ checkouts }) => checkouts[paymentId]);
+  const { status, icon, tone, title, message } = describeCheckoutResult(payment, trackedCheckout);
   const checkAction = useAction(() => checkout.checkPayment(paymentId));
   useAnnouncement(title);
+  useMarkResultSeen(paymentId, !isUnresolved(status));
   useMarkRead(({ path }) => path === `payments/${paymentId}`);
   useEffect(() => {
     if (status === 'succeeded') haptics.playSuccess();
@@ -107,7 +69,7 @@ export default function PaymentResultScreen({ navigation, route }) {
           {title}
         </Text>
         <Text color="textSecondary" isCentered>
-          {[payment?.failureReason, message].filter(Boolean).join(' ')}
+          {message}
         </Text>
       </Column>
       {payment && (

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { sumLines } from '../../../functions/domain/balance';
 import { formatMoney } from '../../../functions/domain/money';
 import { DetailRow } from '../../components/DetailRow';
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeading } from '../../components/ui';
 import { useParties } from '../../hooks/useParties';
 import { formatMethodName, getMethodIcon, getMethodTypeLabel } from '../../utils/paymentPresentation';
+import { MethodNotes } from './MethodNotes';
 import { PartAmountField } from './PartAmountField';
 import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 
@@ -56,19 +58,22 @@ export function ReviewDetails({ review, errorMessage, onChangePartText, onChange
       <Remainders remainders={review.remainders} currency={currency} />
       <SectionHeading title="Paying with" />
       <RowGroup>
-        <ListRow
-          icon={getMethodIcon(paymentMethod)}
-          title={formatMethodName(paymentMethod)}
-          subtitle={getMethodTypeLabel(paymentMethod)}
-          trailing={
-            <Button
-              label="Change"
-              aria-label="Change payment method"
-              variant="plain"
-              onPress={onChangeMethod}
-            />
-          }
-        />
+        <View>
+          <ListRow
+            icon={getMethodIcon(paymentMethod)}
+            title={formatMethodName(paymentMethod)}
+            subtitle={getMethodTypeLabel(paymentMethod)}
+            trailing={
+              <Button
+                label="Change"
+                aria-label="Change payment method"
+                variant="plain"
+                onPress={onChangeMethod}
+              />
+            }
+          />
+          <MethodNotes method={paymentMethod} />
+        </View>
       </RowGroup>
       {quote?.surchargeCents > 0 && (
         <Banner

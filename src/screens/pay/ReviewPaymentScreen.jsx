@@ -1,13 +1,15 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBalance } from '../../hooks/useBalance';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMountedRef } from '../../hooks/useMountedRef';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
 import { buildReview, toPaymentInput } from '../../utils/paymentReview';
@@ -19,12 +21,34 @@ const CONFIRM_MESSAGES = {
   'provider-not-configured': 'Paying in the app isn’t available yet. Nothing was charged.',
 };
 
+const LEAVE_DELAY_MS = 15_000;
+const SLOW_PAYMENT_NOTE =
+  'This is taking longer than usual. You can leave: the result will be on Home and Pay.';
+
+/** Keeps the tenant on the screen for the first `LEAVE_DELAY_MS` of a submission. Returns true after that. */
+function useSubmissionGuard(isSubmitting) {
+  const [isSlow, setIsSlow] = useState(false);
+  usePreventRemove(isSubmitting && !isSlow, () => {});
+  useAnnouncement(isSlow ? SLOW_PAYMENT_NOTE : null);
+  useEffect(() => {
+    if (!isSubmitting) return undefined;
+    const timer = setTimeout(() => setIsSlow(true), LEAVE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isSubmitting]);
+  return isSlow;
+}
+
 export default function ReviewPaymentScreen({ navigation, route }) {
   const { chargeIds, methodId } = route.params;
   const { haptics } = useServices();
   const { checkout } = useTenantStores();
   const { id: tenancyId, currency } = useTenancy();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  const isMounted = useMountedRef();
   const balance = useBalance();
   const { isPaymentBlocked } = useInvalidData();
   const methods = usePaymentMethods();
@@ -34,12 +58,23 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   const [confirmedReview, setConfirmedReview] = useState(null);
   const [paymentId, setPaymentId] = useState(null);
 
+  async function submitReview(review) {
+    const result = await checkout.submitPayment({ tenancyId, ...toPaymentInput(review) });
+    // Once the tenant has left, UnknownPaymentBanner shows the result.
+    if (!isMounted.current) return;
+    if (result.refusal) {
+      checkout.markResultSeen(result.paymentId);
+      throw result.refusal;
+    }
+    setPaymentId(result.paymentId);
+  }
+
   const payAction = useAction(
     async (review) => {
       setConfirmedReview(review);
       haptics.playTap();
       try {
-        setPaymentId(await checkout.submitPayment({ tenancyId, ...toPaymentInput(review) }));
+        await submitReview(review);
       } catch (error) {
         setConfirmedReview(null);
         throw error;
@@ -48,16 +83,15 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     { isErrorInline: true, messages: CONFIRM_MESSAGES },
   );
 
-  const isSubmitting = confirmedReview !== null && paymentId === null;
-  usePreventRemove(isSubmitting, () => {});
+  const isSlow = useSubmissionGuard(confirmedReview !== null && paymentId === null);
   useEffect(() => {
-    if (!paymentId) return;
+    if (!paymentId || !isFocused) return;
     const [tabsRoute] = navigation.getState().routes;
     navigation.reset({
       index: 1,
       routes: [tabsRoute, { name: 'PaymentResult', params: { paymentId, chargeIds, partText } }],
     });
-  }, [navigation, paymentId, chargeIds, partText]);
+  }, [navigation, isFocused, paymentId, chargeIds, partText]);
 
   if (!isLoaded(balance, methods, settings)) {
     return (
@@ -96,6 +130,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     review.paymentMethod.kind === 'bank'
       ? 'Bank payments take a few days to clear.'
       : 'Your receipt will be in Documents.';
+  const readinessNote = isOffline ? 'You need a connection to pay.' : settlementNote;
   const footer = (
     <>
       <Button
@@ -107,8 +142,9 @@ export default function ReviewPaymentScreen({ navigation, route }) {
         onPress={() => payAction.run(review)}
       />
       <Text variant="secondary" isCentered>
-        {isOffline ? 'You need a connection to pay.' : settlementNote}
+        {isSlow ? SLOW_PAYMENT_NOTE : readinessNote}
       </Text>
+      {isSlow && <Button label="Leave this screen" variant="outline" onPress={() => navigation.popToTop()} />}
     </>
   );
   return (
