@@ -20,8 +20,9 @@ function AutopayWarning({ tenancyId }) {
 }
 
 function RemovalWarnings({ autopayTenancyIds }) {
-  if (!autopayTenancyIds)
+  if (!autopayTenancyIds) {
     return <Banner icon="time-outline" message="Checking whether autopay uses this method…" />;
+  }
   if (autopayTenancyIds.length === 0) {
     return (
       <Banner
