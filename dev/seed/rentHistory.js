@@ -12,7 +12,7 @@ import { readDocument } from '../../functions/services/firestore.js';
 import { readHome, readPaymentSettings } from '../../functions/services/homes/homes.js';
 import { reservePayment } from '../../functions/services/payments/paymentReservation.js';
 import {
-  ensureProviderIntent,
+  createProviderIntent,
   synchronizePayment,
 } from '../../functions/services/payments/paymentSettlement.js';
 import { storeReceipt } from '../../functions/services/payments/receipts.js';
@@ -46,7 +46,8 @@ export async function seedPayment(manager, tenant, { chargeId, methodId, paidAt,
     quote,
   });
   await batch.commit();
-  await manager.paymentGateway.confirm(await ensureProviderIntent(context, payment));
+  const { intentId } = await createProviderIntent(context, payment);
+  await manager.paymentGateway.confirm(intentId);
   let settledPayment = await synchronizePayment(context, payment.id);
   for (const outcome of outcomes) {
     now = addDays(now, BANK_CLEARING_DAYS);
