@@ -24,10 +24,14 @@ import { waitForAll } from '../services/promises.js';
 import { handleMessageChange, handleRequestChange } from '../services/requests/requestEvents.js';
 import { TRIGGER_OPTIONS } from './options.js';
 
-const combineHandlers =
-  (...handlers) =>
-  (context, change) =>
-    waitForAll(handlers.map((handleChange) => handleChange(context, change)));
+/** Runs `handleSecond` after `handleFirst`, so that it sees the first one's writes, and also if that one fails. */
+const combineHandlers = (handleFirst, handleSecond) => (context, change) => {
+  const firstResult = handleFirst(context, change);
+  return waitForAll([
+    firstResult,
+    Promise.allSettled([firstResult]).then(() => handleSecond(context, change)),
+  ]);
+};
 
 /** Each entry is `[documentPattern, handleChange, handleDeletion]`. Most triggers ignore deletions. */
 export const TRIGGERS = {

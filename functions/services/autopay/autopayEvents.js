@@ -89,10 +89,10 @@ export function handleAutopayChange(context, change) {
   ]);
 }
 
-/** Returns what a plan reads from `charge`, or null if the charge is absent, invalid or settled. */
+/** Returns what puts `charge` in a plan and prices it, or null if the charge is absent, invalid or settled. */
 function serializePlanInput(charge) {
   if (!charge || getNetCents(charge) === 0) return null;
-  return JSON.stringify([charge.tenancyId, charge.dueDate, getAvailableCents(charge)]);
+  return JSON.stringify([charge.tenancyId, charge.dueDate, charge.isUnreconciled, getAvailableCents(charge)]);
 }
 
 /** Handles a write to a charge, or its deletion, which has no `after` and no `time`. */
