@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { createBackend } from '../support/backend';
 import { loadServerData, VERSION_1_FIXTURE } from '../support/version1Fixture';
 
@@ -104,6 +105,39 @@ describe('autopay', () => {
     expect(await collectAutopayDebits([SKIPPED_RUN, NEXT_RUN, '2027-03-01T11:15Z'])).toEqual([
       120_000 + 7500 + 6000,
     ]);
+  });
+
+  test('the skip can be undone', async () => {
+    const input = { tenancyId: tenant.tenancyId, runDate: '2027-02-01', isSkipped: false };
+    await backend.callFunction(tenant, 'setAutopaySkipped', input);
+    expect(await collectAutopayDebits([SKIPPED_RUN])).toEqual([133_500]);
+  });
+
+  test('the skipped run takes nothing after the migration', async () => {
+    await backend.runJob('migrateAutopays');
+    expect(await collectAutopayDebits([SKIPPED_RUN])).toEqual([]);
+  });
+
+  test('a run that has had no notice is announced', async () => {
+    await collectAutopayDebits([NEXT_RUN]);
+    expect(await backend.readInbox(tenant, /^Autopay is coming up/)).toMatchObject([
+      { body: expect.stringContaining('$1,335.00') },
+    ]);
+  });
+
+  test('the migration schedules a paused autopay', async () => {
+    const path = `autopays/${tenant.tenancyId}`;
+    const { propertyId } = await backend.readRecord(path);
+    await backend.updateRecord(`paymentSettings/${propertyId}`, { onlineEnabled: false });
+    await backend.updateRecord(path, {
+      isPaused: true,
+      nextRunDate: null,
+      nextRunAt: null,
+      nextNoticeAt: null,
+      skippedRunDate: FieldValue.delete(),
+    });
+    await backend.runJob('migrateAutopays');
+    expect(await backend.readRecord(path)).toMatchObject({ isPaused: true, nextRunDate: '2027-02-01' });
   });
 
   test('the stored limit stops a larger debit', async () => {
