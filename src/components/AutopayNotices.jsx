@@ -1,11 +1,10 @@
 import { useAutopaySkip } from '../hooks/useAutopaySkip';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useStartPayment } from '../hooks/useStartPayment';
-import { listAutopayNotices } from '../utils/autopayNotices';
 import { Banner, ErrorBanner } from './ui';
 
-/** Shows the `maxCount` most urgent notices of `state`, each with its action if that is possible now. */
-export function AutopayNotices({ state, maxCount, onEditSetting }) {
+/** Shows `notices` of the autopay `state`, each with its action if that is possible now. */
+export function AutopayNotices({ notices, state, onEditSetting }) {
   const isOffline = useIsOffline();
   const startPayment = useStartPayment();
   const skipAction = useAutopaySkip();
@@ -25,11 +24,9 @@ export function AutopayNotices({ state, maxCount, onEditSetting }) {
 
   return (
     <>
-      {listAutopayNotices(state)
-        .slice(0, maxCount)
-        .map(({ action, ...notice }) => (
-          <Banner key={notice.title} {...notice} {...getActionProps(action)} />
-        ))}
+      {notices.map(({ action, ...notice }) => (
+        <Banner key={notice.title} {...notice} {...getActionProps(action)} />
+      ))}
       <ErrorBanner message={skipAction.errorMessage} />
     </>
   );

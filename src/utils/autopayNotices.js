@@ -1,3 +1,4 @@
+import { getMonth } from '../../functions/domain/autopayPlan';
 import { getNextMonthlyDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { formatDaysLate, formatLineLabels, formatRunDate } from './autopayPresentation';
@@ -28,7 +29,7 @@ const UNPAID_OUTCOMES = {
   skipped: { tone: 'warning', title: 'Autopay took nothing', event: 'was skipped' },
 };
 
-const PAUSED_NOTICE = {
+export const PAUSED_NOTICE = {
   tone: 'warning',
   icon: 'pause-circle-outline',
   title: 'Autopay is paused',
@@ -100,8 +101,8 @@ function describeLimit({ runDate, blocker, quote, estimate }, currency) {
   };
 }
 
-function describeSkip({ runDate, blocker, unpaidLines }) {
-  if (blocker !== 'skipped') return null;
+function describeSkip({ runDate, unpaidLines }, skippedMonth) {
+  if (skippedMonth !== getMonth(runDate)) return null;
   return {
     tone: 'info',
     icon: 'play-skip-forward-outline',
@@ -147,15 +148,16 @@ function describeExcludedLines(lines) {
  * Lists what the tenant should know about the next run, most urgent first. The charges in `reportedChargeIds`
  * already have a notice. @returns {AutopayNotice[]}
  */
-function listForecastNotices({ forecast, paymentMethod, today, currency }, reportedChargeIds = []) {
+function listForecastNotices({ autopay, forecast, paymentMethod, today, currency }, reportedChargeIds = []) {
   const { runDate, blocker, lateLines, unpaidLines } = forecast;
-  if (blocker === 'paused') return [PAUSED_NOTICE];
+  const skipNotice = describeSkip(forecast, autopay.skippedMonth);
+  if (blocker === 'paused') return [PAUSED_NOTICE, skipNotice].filter(Boolean);
   const omitReported = (lines) => lines.filter(({ charge }) => !reportedChargeIds.includes(charge.id));
   const expiredCardNotice = describeExpiredCard(paymentMethod, runDate, today);
   return [
     expiredCardNotice,
     describeLimit(forecast, currency),
-    describeSkip(forecast),
+    skipNotice,
     describeLateLines(omitReported(lateLines), runDate, today),
     !blocker && describeExcludedLines(omitReported(unpaidLines)),
     !expiredCardNotice && describeExpiringCard(paymentMethod, today),
@@ -173,8 +175,8 @@ export function listAutopayNotices(state) {
   if (!autopay) return [];
   const lines = listLastRunLines(state);
   const notices = lines.length > 0 ? [describeLastRun(autopay.lastRun, lines)] : [];
-  if (isPaused) return [...notices, PAUSED_NOTICE];
-  return forecast ? [...notices, ...listForecastNotices(state, listChargeIds(lines))] : notices;
+  if (forecast) return [...notices, ...listForecastNotices(state, listChargeIds(lines))];
+  return isPaused ? [...notices, PAUSED_NOTICE] : notices;
 }
 
 /** Autopay takes only charges that are already due, so any day other than the due day pays rent late. */

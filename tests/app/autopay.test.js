@@ -97,6 +97,23 @@ describe('settings and consent', () => {
     await expectText(/^Autopay won’t pay this until/, 'Late fee is overdue.');
   });
 
+  test('a skipped month stays skipped on another day, and the skip can be undone', async () => {
+    const tenant = await openAutopay();
+    const dayOfMonth = DUE_DAY === 28 ? 27 : DUE_DAY + 1;
+    await pressControl('Skip the next payment');
+    await pressControl('Skip this payment');
+    await findControl(/Undo skip$/);
+    await pressControl('Day of the month');
+    await pressControl(String(dayOfMonth));
+    await pressControl('Review changes');
+    await pressControl('Agree and save');
+    await pressControl(new RegExp(`^Autopay skips .*\\s${dayOfMonth} .* Undo skip$`));
+    await expectStoredAutopay(tenant, {
+      skippedMonth: null,
+      nextRunDate: getNextMonthlyDate(getDateIn(0), dayOfMonth),
+    });
+  });
+
   test('a paused autopay can be edited', async () => {
     const tenant = await openAutopay();
     await manager.updateRecord(`paymentSettings/${tenant.propertyId}`, { onlineEnabled: false });

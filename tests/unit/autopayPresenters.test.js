@@ -17,7 +17,10 @@ const CARD = { kind: 'card', brand: 'Visa', last4: '4242', funding: 'credit' };
 
 const normalizeSpaces = (value) => JSON.parse(JSON.stringify(value).replaceAll('\u00A0', ' '));
 
-function createState(charges, { today = '2027-02-20', paymentMethod = BANK, ...fields } = {}) {
+function createState(
+  charges,
+  { today = '2027-02-20', paymentMethod = BANK, onlineEnabled = true, ...fields } = {},
+) {
   const autopay = {
     enabled: true,
     nextRunDate: '2027-03-01',
@@ -27,7 +30,7 @@ function createState(charges, { today = '2027-02-20', paymentMethod = BANK, ...f
     excludedChargeIds: [],
     ...fields,
   };
-  const paymentSettings = { onlineEnabled: true, cardSurchargePercent: 2.9, cardSurchargeFixedCents: 30 };
+  const paymentSettings = { onlineEnabled, cardSurchargePercent: 2.9, cardSurchargeFixedCents: 30 };
   const input = { tenancy: createTenancy(), today, autopay, charges, paymentMethod, paymentSettings };
   const balance = calculateBalance(charges, today);
   return { autopay, forecast: forecastAutopay(input), balance, paymentMethod, today, currency: 'USD' };
@@ -129,6 +132,13 @@ describe('notices', () => {
   test('a failed run comes before a skip, and only it is red', () => {
     const notices = listNotices([water, rent], { lastRun: createLastRun('failed'), skippedMonth: '2027-03' });
     expect(notices.map(({ tone }) => tone)).toEqual(['danger', 'info']);
+  });
+
+  test('a skip can be undone while autopay is paused', () => {
+    expect(listNotices([rent], { onlineEnabled: false, skippedMonth: '2027-03' })).toMatchObject([
+      { title: 'Autopay is paused' },
+      { action: { label: 'Undo skip' } },
+    ]);
   });
 
   test('an autopay without a run date is on, with no notice', () => {

@@ -76,7 +76,7 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
           message="Ask them how they’d like to be paid."
         />
       )}
-      <AutopaySummary isOffered={canPay} />
+      <AutopaySummary isOffered={canPay} isPauseExplained />
       <LineGroup title={balance.due.length > 0 ? 'Due' : 'Credit'}>
         {balance.due.map(renderCharge)}
         {balance.credits.map((line) => (

@@ -11,7 +11,7 @@ import { useInvalidData } from '../../../hooks/useInvalidData';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { showToast } from '../../../services/toasts';
-import { describeLateDay } from '../../../utils/autopayNotices';
+import { describeLateDay, listAutopayNotices } from '../../../utils/autopayNotices';
 import { AutopayConsent } from './AutopayConsent';
 import { AutopaySettings } from './AutopaySettings';
 import { AutopayToggle } from './AutopayToggle';
@@ -72,7 +72,7 @@ export function AutopayForm({ result, methods, initialSetting = null }) {
         onTurnedOff={() => setEdits({})}
       />
       {forecast && <NextDebitCard title="Next payment" forecast={forecast} />}
-      <AutopayNotices state={state} onEditSetting={setOpenSetting} />
+      <AutopayNotices notices={listAutopayNotices(state)} state={state} onEditSetting={setOpenSetting} />
       {canSkip && <SkipControl runDate={forecast.runDate} />}
       <SectionHeading title="Settings" />
       <AutopaySettings
