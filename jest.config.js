@@ -31,7 +31,7 @@ const createNodeProject = (testMatch) => ({
 
 export default {
   projects: [
-    createNodeProject('<rootDir>/tests/{unit,rules,functions,faults}/**/*.test.js'),
+    createNodeProject('<rootDir>/tests/{unit,rules,functions,faults,simulation}/**/*.test.js'),
     ...['ios', 'android'].map((platform) => createAppProject(platform, '<rootDir>/tests/app/**/*.test.js')),
   ],
   testTimeout: 180_000,

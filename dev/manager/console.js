@@ -12,11 +12,13 @@ import { createTenantActions } from './tenantActions.js';
 
 /**
  * Stands in for the manager console, the payment provider and the scheduler. It has server credentials for
- * the profile's emulators, and runs the real functions in this process.
+ * the profile's emulators, and runs the real functions in this process. `customFirestore` replaces the emulator's
+ * database.
  */
 export function createManagerConsole(
   { projectId, ports },
   {
+    customFirestore,
     recordStore,
     providerTimeoutMs,
     wrapProviders = (providers) => providers,
@@ -27,6 +29,8 @@ export function createManagerConsole(
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
   const app = initializeApp({ projectId }, randomUUID());
+  // The functions call getFirestore(app), which returns the database of the service that is registered first.
+  if (customFirestore) app.getOrInitService('firestore', () => ({ getDatabase: () => customFirestore }));
   const firestore = getFirestore(app);
   const store = recordStore ?? createFirestoreRecordStore(firestore);
   const providers = createFakeProviders(store, projectId);

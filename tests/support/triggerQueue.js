@@ -1,8 +1,8 @@
-import { TRIGGERS } from '../../functions/handlers/triggers';
+import { TRIGGERS } from '../../functions/handlers/triggers.js';
 
 const MISSING_SNAPSHOT = { exists: false };
 
-function getParams(pattern, path) {
+export function getParams(pattern, path) {
   const segments = path.split('/');
   return Object.fromEntries(
     pattern.split('/').map((name, index) => [name.replace(/[{}]/g, ''), segments[index]]),
