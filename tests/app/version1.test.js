@@ -122,9 +122,9 @@ describe('records', () => {
     await findControl(/^February rent.*\$1,200\.00/);
   });
 
-  test('autopay is on', async () => {
+  test('autopay keeps its skipped run', async () => {
     await pressControl(PAY_TAB);
-    expect(await findControl(/^Autopay, .*, On$/)).toBeOnTheScreen();
+    expect(await findControl(/^Autopay, Nothing on Mon,\sFeb\s1, Skipped$/)).toBeOnTheScreen();
   });
 
   test('the receipt opens with its total', async () => {
