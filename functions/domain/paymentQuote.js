@@ -60,7 +60,3 @@ export function quotePayment({ paymentMethod, paymentSettings, ...selection }) {
     baseCents > 0 ? calculateSurchargeCents({ baseCents, paymentMethod, paymentSettings }) : 0;
   return { ...allocation, surchargeCents, totalCents: baseCents + surchargeCents };
 }
-
-/** Autopay's limit includes the surcharge. A null `maxAmountCents` is no limit. */
-export const exceedsAutopayLimit = (quote, maxAmountCents) =>
-  maxAmountCents !== null && quote.totalCents > maxAmountCents;

@@ -12,6 +12,7 @@ export const LIMITS = {
   photoCount: 6,
   chargeCount: 100,
   paymentMethodCount: 10,
+  amountCents: 100_000_000_000,
 };
 
 export function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
-import { createDateSchema, createPolicySchema, fullNameSchema } from '../domain/schemas.js';
+import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
@@ -43,7 +43,6 @@ import {
 const createStringSchema = (maxLength) => v.pipe(v.string(), v.nonEmpty(), v.maxLength(maxLength));
 const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const MAX_CENTS = 100_000_000_000;
 const MAX_EPOCH_MILLISECONDS = Date.UTC(9999, 0);
 
 const codeSchema = createStringSchema(200);
@@ -122,11 +121,11 @@ const CALLABLES = {
       v.check((ids) => new Set(ids).size === ids.length),
     ),
     methodId: requiredId,
-    expectedTotalCents: createIntegerSchema(1, MAX_CENTS),
+    expectedTotalCents: createIntegerSchema(1, LIMITS.amountCents),
     part: v.nullish(
       v.object({
-        amountCents: createIntegerSchema(1, MAX_CENTS),
-        expectedOwedCents: createIntegerSchema(1, MAX_CENTS),
+        amountCents: createIntegerSchema(1, LIMITS.amountCents),
+        expectedOwedCents: createIntegerSchema(1, LIMITS.amountCents),
       }),
     ),
   }),
@@ -140,12 +139,12 @@ const CALLABLES = {
     tenancyId: requiredId,
     methodId: requiredId,
     dayOfMonth: dayOfMonthSchema,
-    maxAmountCents: v.nullable(createIntegerSchema(1, MAX_CENTS)),
+    maxAmountCents: v.nullable(createIntegerSchema(1, LIMITS.amountCents)),
     consent: v.object({
       runDate: createDateSchema(),
-      baseCents: createIntegerSchema(0, MAX_CENTS),
-      surchargeCents: createIntegerSchema(0, MAX_CENTS),
-      debitCents: v.nullish(createIntegerSchema(0, MAX_CENTS), null),
+      baseCents: createIntegerSchema(0, LIMITS.amountCents),
+      surchargeCents: createIntegerSchema(0, LIMITS.amountCents),
+      debitCents: v.nullish(createIntegerSchema(0, LIMITS.amountCents), null),
     }),
   }),
   disableAutopay: defineTenantCallable(disableAutopay, { tenancyId: requiredId }),

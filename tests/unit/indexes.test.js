@@ -2,7 +2,7 @@ import { indexes } from '../../firestore.indexes.json';
 import * as queries from '../../src/services/queries';
 
 // The emulator runs any query without an index, so this compares each of the app's queries with the file.
-// The server's composite queries read unpaid charges by due date: one tenancy's, as the app does, and all.
+// The server's composite query reads a tenancy's unpaid charges by due date, as the app does.
 
 const DIRECTIONS = { asc: 'ASCENDING', desc: 'DESCENDING' };
 
@@ -10,7 +10,6 @@ const { getDocumentQuery, ...listQueryBuilders } = queries;
 const listQueries = [
   ...Object.values(listQueryBuilders).map((getQuery) => getQuery('id')),
   queries.getDocumentsQuery('id', 'receipt'),
-  { collectionName: 'charges', filters: [['status', 'in']], order: ['dueDate', 'asc'] },
 ];
 
 /** Firestore serves equality filters alone, or an order alone, from its automatic single-field indexes. */

@@ -5,7 +5,7 @@ import { applyIntentStatus } from './paymentStatusChanges.js';
 
 export const FAILURE_REASONS = {
   notConfigured: 'Payments are not available yet.',
-  notPlanned: 'Autopay cancelled this payment because your charges or settings changed.',
+  notPlanned: 'Autopay cancelled this payment because it was delayed, or your charges or settings changed.',
   notVerified: 'The check that your bank asked for wasn’t completed.',
   autopayCannotVerify:
     'Your bank asked you to approve this payment, and autopay can’t do that for you. Pay it from the Pay tab.',

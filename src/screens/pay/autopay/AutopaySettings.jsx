@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatMoney, parseMoney } from '../../../../functions/domain/money';
+import { LIMITS } from '../../../../functions/domain/schemas';
 import { Button, Chips, ListRow, RadioRow, RowGroup, Sheet, Text, TextField } from '../../../components/ui';
 import { useTenancy } from '../../../context/AppContext';
 import { useToday } from '../../../hooks/useClock';
@@ -11,9 +12,6 @@ import {
   getMethodIcon,
   getMethodTypeLabel,
 } from '../../../utils/paymentPresentation';
-
-// The largest `maxAmountCents` that `saveAutopay` accepts.
-const MAX_LIMIT_CENTS = 100_000_000_000;
 
 const DAY_OPTIONS = Array.from({ length: 28 }, (value, index) => ({
   value: index + 1,
@@ -28,9 +26,9 @@ function LimitForm({ maxAmountCents, onSave }) {
   function saveLimit() {
     const cents = parseMoney(text, currency);
     if (text.trim() && !cents) setError('Enter an amount above zero, like 1,400 or 1400.50.');
-    else if (cents > MAX_LIMIT_CENTS) {
+    else if (cents > LIMITS.amountCents) {
       setError(
-        `That’s above the highest limit, ${formatMoney(MAX_LIMIT_CENTS, currency)}. Leave it empty for no limit.`,
+        `That’s above the highest limit, ${formatMoney(LIMITS.amountCents, currency)}. Leave it empty for no limit.`,
       );
     } else onSave(cents);
   }
