@@ -35,12 +35,13 @@ export function createTenantActions({ firestore, paymentGateway, getCurrentTime,
     async enableAutopay(tenant, settings) {
       const fields = { tenancyId: tenant.tenancyId, dayOfMonth: null, maxAmountCents: null, ...settings };
       const { runDate } = await callFunction(tenant, 'getAutopayRunDate', fields);
-      const { quote, debitCents } = await readConsentPlan({ firestore }, fields, runDate);
+      const { quote, debitCents, blocker } = await readConsentPlan({ firestore }, fields, runDate);
       const consent = {
         runDate,
         baseCents: quote.baseCents,
         surchargeCents: quote.surchargeCents,
         debitCents,
+        isOverLimit: blocker === 'over-limit',
       };
       await callFunction(tenant, 'saveAutopay', { ...fields, consent });
     },

@@ -11,7 +11,8 @@ export const REGULAR_NOTICE_DAYS = 3;
  * @property {ReturnType<typeof quotePayment>} quote The charges due by `runDate` and not excluded, less credit.
  * @property {?('paused' | 'skipped' | 'over-limit')} blocker Why the run takes nothing, whatever the quote.
  * @property {number} debitCents What the run takes.
- * @property {BalanceLine[]} onTimeLines Paid by the run on their due date. Only these get no reminders.
+ * @property {boolean} isCardExpired The run still tries a card that has expired by `runDate`, and it will probably fail.
+ * @property {BalanceLine[]} onTimeLines Paid by the run on their due date.
  * @property {BalanceLine[]} lateLines Paid by the run after their due date.
  * @property {BalanceLine[]} unpaidLines Due by `runDate`, and excluded or blocked.
  * @property {BalanceLine[]} laterLines Due after `runDate`.
@@ -20,6 +21,9 @@ export const REGULAR_NOTICE_DAYS = 3;
  */
 
 export const getMonth = (date) => date.slice(0, 7);
+
+/** A card works through the last day of its `expiryMonth`. */
+export const isExpiredOn = ({ expiryMonth }, date) => Boolean(expiryMonth) && getMonth(date) > expiryMonth;
 
 function getBlocker({ nextRunDate, skippedMonth, maxAmountCents }, quote, paymentSettings) {
   if (!paymentSettings.onlineEnabled) return 'paused';
@@ -57,6 +61,7 @@ export function planAutopay({ autopay, charges, paymentMethod, paymentSettings }
     quote,
     blocker,
     debitCents,
+    isCardExpired: isExpiredOn(paymentMethod, runDate),
     onTimeLines: selectLines((line, dueDate) => isPaid(line) && dueDate === runDate),
     lateLines: selectLines((line, dueDate) => isPaid(line) && dueDate < runDate),
     unpaidLines: selectLines((line, dueDate) => !isPaid(line) && dueDate <= runDate),

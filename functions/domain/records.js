@@ -186,6 +186,7 @@ const FALLBACK_ENTRIES = {
     lastRun: createOptionalSchema({
       runDate: optionalDate,
       outcome: text,
+      baseCents: integer,
       totalCents: integer,
       chargeIds: createListSchema(id),
       paymentId: optionalText,
@@ -194,11 +195,13 @@ const FALLBACK_ENTRIES = {
       notificationId: optionalText,
       runDate: requiredDate,
       debitCents: requiredInteger,
+      currency: text,
       isOverLimit: flag,
       createdAt: instant,
     }),
     plan: createOptionalSchema({
       debitCents: requiredInteger,
+      currency: text,
       isOverLimit: flag,
       chargeIds: v.array(requiredId),
       onTimeChargeIds: createListSchema(id),

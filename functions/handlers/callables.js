@@ -144,6 +144,7 @@ const CALLABLES = {
       runDate: createDateSchema(),
       baseCents: createIntegerSchema(0, LIMITS.amountCents),
       surchargeCents: createIntegerSchema(0, LIMITS.amountCents),
+      isOverLimit: v.nullish(v.boolean(), false),
       debitCents: v.nullish(createIntegerSchema(0, LIMITS.amountCents), null),
     }),
   }),

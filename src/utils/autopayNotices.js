@@ -25,6 +25,7 @@ const UNPAID_OUTCOMES = {
   missed: { tone: 'danger', title: 'Autopay didn’t run', event: 'was missed, so nothing was taken' },
   'over-limit': { tone: 'danger', title: 'Autopay took nothing', event: 'was above your limit' },
   cancelled: { tone: 'warning', title: 'Autopay took nothing', event: 'was cancelled before it was taken' },
+  refunded: { tone: 'warning', title: 'Autopay was refunded', event: 'was refunded' },
   paused: { tone: 'warning', title: 'Autopay took nothing', event: 'fell while online payments were off' },
   skipped: { tone: 'warning', title: 'Autopay took nothing', event: 'was skipped' },
 };
@@ -133,13 +134,15 @@ function describeLateLines(lines, runDate, today) {
   };
 }
 
-function describeExcludedLines(lines) {
+/** Credit goes to the oldest charge, so an exclusion can leave another charge unpaid in its place. */
+function describeUnpaidLines(lines, excludedChargeIds) {
   if (lines.length === 0) return null;
+  const isExcluded = lines.every(({ charge }) => excludedChargeIds.includes(charge.id));
   return {
     tone: 'info',
     icon: 'remove-circle-outline',
     title: `Autopay won’t pay ${formatPronoun(lines)}`,
-    message: `${formatSubject(lines)} left out, and still yours to pay.`,
+    message: `${formatSubject(lines)} ${isExcluded ? 'left out, and ' : ''}still yours to pay.`,
     action: createPayAction(lines),
   };
 }
@@ -159,7 +162,7 @@ function listForecastNotices({ autopay, forecast, paymentMethod, today, currency
     describeLimit(forecast, currency),
     skipNotice,
     describeLateLines(omitReported(lateLines), runDate, today),
-    !blocker && describeExcludedLines(omitReported(unpaidLines)),
+    !blocker && describeUnpaidLines(omitReported(unpaidLines), autopay.excludedChargeIds),
     !expiredCardNotice && describeExpiringCard(paymentMethod, today),
   ].filter(Boolean);
 }

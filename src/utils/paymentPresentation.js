@@ -1,3 +1,4 @@
+import { isExpiredOn } from '../../functions/domain/autopayPlan';
 import { addCalendarDays } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { formatPaymentMethod, getReversal, isRecordedPayment } from '../../functions/domain/payments';
@@ -50,15 +51,14 @@ export const getMethodTypeLabel = (method) =>
   method.kind === 'bank' ? 'Bank account' : (FUNDING_LABELS[method.funding] ?? 'Card');
 
 /**
- * Returns `{ label, tone }`, or null if the method has no known expiry. A card works through the last day of its
- * `expiryMonth`, and the tone is `neutral` until the last 30 days.
+ * Returns `{ label, tone }`, or null if the method has no known expiry. The tone is
+ * `neutral` until the last 30 days.
  */
 export function describeCardExpiry({ expiryMonth }, today) {
   if (!expiryMonth) return null;
   const monthText = `${expiryMonth.slice(5)}/${expiryMonth.slice(2, 4)}`;
-  const isExpiredOn = (date) => date.slice(0, 7) > expiryMonth;
-  if (isExpiredOn(today)) return { label: `Expired ${monthText}`, tone: 'danger' };
-  return isExpiredOn(addCalendarDays(today, EXPIRY_WARNING_DAYS))
+  if (isExpiredOn({ expiryMonth }, today)) return { label: `Expired ${monthText}`, tone: 'danger' };
+  return isExpiredOn({ expiryMonth }, addCalendarDays(today, EXPIRY_WARNING_DAYS))
     ? { label: `Expires soon, ${monthText}`, tone: 'warning' }
     : { label: `Expires ${monthText}`, tone: 'neutral' };
 }

@@ -83,7 +83,7 @@ describe('the migration', () => {
   });
 
   test('resumes after its cursor', async () => {
-    await backend.updateRecord('migrations/chargeLedger', { lastChargeId: tenant.chargeIds.partlyPaid });
+    await backend.updateRecord('migrations/chargeLedger', { lastId: tenant.chargeIds.partlyPaid });
     expect(await runMigration()).toMatchObject([{ totalCents: 95_000 }]);
   });
 

@@ -16,11 +16,12 @@ const DISABLED_SENTENCES = {
   'tenancy-ended': 'Your tenancy has ended, so no more payments will be taken.',
 };
 
-// The payment's own notification announces `failed` and `cancelled`.
+// The payment's own notification announces `failed`, `cancelled` and `refunded`.
 const UNPAID_RUN_SENTENCES = {
   skipped: (amount) => `You skipped this payment, so ${amount} is still due. Pay it from the Pay tab.`,
   paused: (amount) => `Online payments are off, so ${amount} is still due. Ask your landlord how to pay.`,
-  'over-limit': (amount) => `${amount} was above your limit. Pay it from the Pay tab.`,
+  'over-limit': (amount) =>
+    `The total was above your limit, so ${amount} is still due. Pay it from the Pay tab.`,
   missed: (amount, date) =>
     `We couldn’t run it on ${date}, so ${amount} is still due. Pay it from the Pay tab.`,
 };
@@ -30,6 +31,7 @@ async function notifyAutopayTenant(context, { after, time }, id, describeEvent) 
   if (!tenancy) return;
   await notifyTenancy(context, tenancy, {
     id: `autopay-${after.id}-${id}`,
+    tenantId: after.tenantId,
     kind: 'payments',
     ...describeEvent(tenancy),
     path: 'autopay',
@@ -51,7 +53,7 @@ async function announceUnpaidRun(context, change) {
   await notifyAutopayTenant(context, change, `${lastRun.runDate}-unpaid`, (tenancy) => ({
     title: 'Autopay took nothing this time',
     body: describeRun(
-      formatMoney(lastRun.totalCents, requireCurrency(tenancy)),
+      formatMoney(lastRun.baseCents, requireCurrency(tenancy)),
       formatWeekdayDate(lastRun.runDate),
     ),
   }));
@@ -105,8 +107,8 @@ export async function reconcileChargeAutopays(context, { before, after, time }) 
 function storeRunOutcome(context, payment) {
   const reference = getAutopayReference(context, payment.tenancyId);
   const isCancelled =
-    payment.status === 'refunded' || payment.cancellationReason === FAILURE_REASONS.notPlanned;
-  const outcome = isCancelled ? 'cancelled' : 'failed';
+    payment.status === 'failed' && payment.cancellationReason === FAILURE_REASONS.notPlanned;
+  const outcome = isCancelled ? 'cancelled' : payment.status;
   return context.firestore.runTransaction(async (transaction) => {
     const lastRun = (await readDocument(reference, transaction))?.lastRun;
     if (lastRun?.paymentId !== payment.id) return;

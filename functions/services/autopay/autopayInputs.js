@@ -16,6 +16,7 @@ export async function readAutopayInputs(context, autopay, transaction) {
       `Document tenancies/${autopay.id} has status "${home.tenancy.status}", expected active or ended`,
     );
   }
+  if (home.tenancy.tenantId !== autopay.tenantId) return { disabledReason: 'tenancy-ended' };
   requireBillableHome(requireHome(home, autopay.id));
   const [paymentMethod, paymentSettings] = await Promise.all([
     readDocumentById(context.firestore.collection('paymentMethods'), autopay.methodId, transaction),

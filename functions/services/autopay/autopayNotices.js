@@ -5,6 +5,7 @@ import { formatMoney } from '../../domain/money.js';
 import { formatPaymentMethod } from '../../domain/payments.js';
 import { queueNotification } from '../notifications/queuedNotifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
+import { isRunMissed } from './autopaySchedule.js';
 
 export const NOTICE_TITLES = {
   regular: 'Autopay is coming up',
@@ -15,13 +16,16 @@ export const NOTICE_TITLES = {
 };
 
 /** Returns the part of `plan` whose change needs a new notice. */
-export const getPlanTerms = ({ debitCents, blocker }) => ({
+export const getPlanTerms = ({ debitCents, blocker }, { currency }) => ({
   debitCents,
+  currency,
   isOverLimit: blocker === 'over-limit',
 });
 
 const hasSameTerms = (left, right) =>
-  left.debitCents === right?.debitCents && left.isOverLimit === right.isOverLimit;
+  left.debitCents === right?.debitCents &&
+  left.currency === right.currency &&
+  left.isOverLimit === right.isOverLimit;
 
 const getNoticeAt = (runDate, dayCount, timeZone) =>
   getReminderInstant(addCalendarDays(runDate, -dayCount), timeZone);
@@ -30,17 +34,18 @@ export const listNoticeTimes = (runDate, timeZone) =>
   [CHANGE_NOTICE_DAYS, REGULAR_NOTICE_DAYS].map((dayCount) => getNoticeAt(runDate, dayCount, timeZone));
 
 /** Returns the title of the notice that the new `plan` of the stored `autopay` needs at `now`, or null. */
-export function selectNoticeTitle({ autopay, plan, timeZone, now }) {
-  const daysAhead = countDaysBetween(getZonedDate(now, timeZone), plan.runDate);
-  if (daysAhead < 0) return null;
+export function selectNoticeTitle({ autopay, plan, home, now }) {
+  const { timeZone } = home.property;
+  const today = getZonedDate(now, timeZone);
+  if (isRunMissed(plan.runDate, today)) return null;
   const isPaused = plan.blocker === 'paused';
   if (isPaused !== autopay.isPaused) return isPaused ? NOTICE_TITLES.paused : NOTICE_TITLES.resumed;
   if (isPaused) return null;
   if (plan.runDate !== autopay.nextRunDate) return NOTICE_TITLES.date;
-  if (daysAhead > CHANGE_NOTICE_DAYS) return null;
+  if (countDaysBetween(today, plan.runDate) > CHANGE_NOTICE_DAYS) return null;
 
   const { lastNotice } = autopay;
-  const terms = getPlanTerms(plan);
+  const terms = getPlanTerms(plan, home.tenancy);
   const isAnnounced = lastNotice?.runDate === plan.runDate;
   if (isAnnounced && !hasSameTerms(terms, lastNotice)) return NOTICE_TITLES.amount;
 
@@ -53,12 +58,13 @@ export function selectNoticeTitle({ autopay, plan, timeZone, now }) {
   const isUsualAmount = hasSameTerms(terms, lastNotice);
   const hasChanged = autopay.plan && !hasSameTerms(terms, autopay.plan);
   if (hasChanged) return isUsualAmount ? NOTICE_TITLES.regular : NOTICE_TITLES.amount;
-  return hasAmount && !isUsualAmount ? NOTICE_TITLES.amount : null;
+  return hasAmount && lastNotice && !isUsualAmount ? NOTICE_TITLES.amount : null;
 }
 
 function describePlan({ plan, home, paymentMethod }, debitDate) {
   const amount = formatMoney(plan.quote.totalCents, home.tenancy.currency);
   const date = formatWeekdayDate(debitDate);
+  const expiryText = plan.isCardExpired ? ' That card won’t be valid by then, so choose another method.' : '';
   switch (plan.blocker) {
     case 'paused':
       return 'Your landlord turned off online payments. Nothing will be taken, so ask them how to pay.';
@@ -68,7 +74,7 @@ function describePlan({ plan, home, paymentMethod }, debitDate) {
       return `${amount} is above your limit, so nothing will be taken on ${date}. Raise the limit or pay it yourself.`;
     default:
       return plan.debitCents > 0
-        ? `We’ll take ${amount} from ${formatPaymentMethod(paymentMethod)} on ${date}.`
+        ? `We’ll take ${amount} from ${formatPaymentMethod(paymentMethod)} on ${date}.${expiryText}`
         : `As things stand, nothing will be taken on ${date}.`;
   }
 }
@@ -89,5 +95,5 @@ export function announcePlan(context, transaction, { title, ...inputs }) {
     body: describePlan(inputs, debitDate),
     path: 'autopay',
   });
-  return { notificationId, runDate: plan.runDate, ...getPlanTerms(plan), createdAt: now };
+  return { notificationId, runDate: plan.runDate, ...getPlanTerms(plan, home.tenancy), createdAt: now };
 }

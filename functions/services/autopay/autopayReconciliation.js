@@ -3,6 +3,8 @@ import { parseRecord } from '../../domain/records.js';
 import { readBalanceCharges } from '../charges/chargeQueries.js';
 import { processDueRecords, processQuery, readDocument, toRecord } from '../firestore.js';
 import { findTenancy, findUnit } from '../homes/homes.js';
+import { InvalidRecordError } from '../invalidRecords.js';
+import { runMigration } from '../migrations.js';
 import { getWriteVersion } from '../payments/recordedPayments.js';
 import { createDisabledFields, createScheduleFields } from './autopayFields.js';
 import { getAutopayReference, readAutopayInputs } from './autopayInputs.js';
@@ -26,7 +28,7 @@ async function replanAutopay(context, transaction, autopay, readTime) {
   // This read follows `readTime`, and the trigger of any later write to a charge plans again.
   const charges = await readBalanceCharges(context, autopay.id);
   const plan = planAutopay({ ...inputs, autopay: scheduledAutopay, charges });
-  const title = selectNoticeTitle({ autopay, plan, timeZone, now });
+  const title = selectNoticeTitle({ autopay, plan, home, now });
   return {
     ...createScheduleFields(scheduledAutopay, timeZone),
     ...(title && {
@@ -36,7 +38,7 @@ async function replanAutopay(context, transaction, autopay, readTime) {
     nextNoticeAt: getNextNoticeAt({ runDate: plan.runDate, paymentMethod, timeZone, now }),
     expiringCard: getExpiringCard(paymentMethod, timeZone, now),
     plan: {
-      ...getPlanTerms(plan),
+      ...getPlanTerms(plan, home.tenancy),
       chargeIds: charges.map(({ id }) => id),
       onTimeChargeIds: plan.onTimeLines.map(({ charge }) => charge.id),
       version: getWriteVersion(readTime),
@@ -90,9 +92,12 @@ export function sendAutopayNotices(context) {
   );
 }
 
-/** Schedules the skipped and paused autopays of format version 1, which no timestamp brings to a job in time. */
-export async function migrateAutopays(context) {
-  const autopays = context.firestore.collection('autopays');
-  await reconcileAutopays(context, autopays.where('skippedRunDate', '>', ''));
-  await reconcileAutopays(context, autopays.where('enabled', '==', true).where('nextRunDate', '==', null));
+/** Gives each autopay of format version 1 its schedule, plan and next notice. */
+export function migrateAutopays(context) {
+  return runMigration(context, { name: 'autopayPlan', collectionName: 'autopays' }, (tenancyId) =>
+    reconcileAutopay(context, tenancyId).catch((error) => {
+      // The trigger of the correction plans this autopay.
+      if (!(error instanceof InvalidRecordError)) throw error;
+    }),
+  );
 }

@@ -18,18 +18,21 @@ async function readRunCharges(context, autopay, transaction) {
   return readTenancyCharges(context, autopay.id, chargeIds, transaction);
 }
 
-function getOutcome({ runDate, quote, blocker }, today) {
+/** A run that is a day late or more has missed its notices too, so it takes no more than the last one named. */
+function getOutcome({ runDate, quote, blocker, debitCents }, lastNotice, today) {
   if (blocker === 'paused' || blocker === 'skipped') return blocker;
   if (quote.totalCents === 0) return 'nothing-due';
-  return isRunMissed(runDate, today) ? 'missed' : (blocker ?? 'debited');
+  const isUnannounced = today > runDate && debitCents > lastNotice?.debitCents;
+  return isRunMissed(runDate, today) || isUnannounced ? 'missed' : (blocker ?? 'debited');
 }
 
-function createLastRun(tenancyId, plan, today) {
+function createLastRun({ id: tenancyId, lastNotice }, plan, today) {
   const { runDate, quote } = plan;
-  const outcome = getOutcome(plan, today);
+  const outcome = getOutcome(plan, lastNotice, today);
   return {
     runDate,
     outcome,
+    baseCents: quote.baseCents,
     totalCents: quote.totalCents,
     chargeIds: quote.items.filter(({ amountCents }) => amountCents > 0).map(({ chargeId }) => chargeId),
     paymentId: outcome === 'debited' ? getAutopayPaymentId(tenancyId, runDate) : null,
@@ -37,8 +40,9 @@ function createLastRun(tenancyId, plan, today) {
 }
 
 /** Every other outcome has a notification of its own. */
-function needsNotice({ runDate, outcome, totalCents }, lastNotice) {
-  const announcedCents = lastNotice?.runDate === runDate ? lastNotice.debitCents : 0;
+function needsNotice({ runDate, outcome, totalCents }, lastNotice, { currency }) {
+  const isAnnounced = lastNotice?.runDate === runDate && lastNotice.currency === currency;
+  const announcedCents = isAnnounced ? lastNotice.debitCents : 0;
   return ['debited', 'nothing-due'].includes(outcome) && totalCents !== announcedCents;
 }
 
@@ -60,10 +64,10 @@ async function recordDueRun(context, transaction, tenancyId) {
 
   const charges = await readRunCharges(context, autopay, transaction);
   const plan = planAutopay({ ...inputs, autopay: { ...autopay, nextRunDate: runDate }, charges });
-  const lastRun = createLastRun(tenancyId, plan, getZonedDate(now, timeZone));
+  const lastRun = createLastRun(autopay, plan, getZonedDate(now, timeZone));
   transaction.update(reference, {
     ...createScheduleFields({ ...autopay, nextRunDate: getFollowingRunDate(runDate) }, timeZone),
-    ...(needsNotice(lastRun, autopay.lastNotice) && {
+    ...(needsNotice(lastRun, autopay.lastNotice, home.tenancy) && {
       lastNotice: announcePlan(context, transaction, { ...inputs, plan, title: NOTICE_TITLES.regular }),
     }),
     lastRun,

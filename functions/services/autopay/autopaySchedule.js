@@ -24,7 +24,8 @@ function getRunDay(tenancy, dayOfMonth) {
 
 /**
  * Returns the date of the next run. A scheduled date on the run day is kept, so that an unrelated change cannot drop
- * a run that is due. A new date follows the last run, and does not precede a skipped month.
+ * a run that is due. A new date follows the last run, or its month if it was skipped, and does not precede a
+ * skipped month.
  */
 export function resolveRunDate(home, { dayOfMonth, nextRunDate, skippedMonth, lastRun }, now) {
   const runDay = getRunDay(home.tenancy, dayOfMonth);
@@ -33,6 +34,7 @@ export function resolveRunDate(home, { dayOfMonth, nextRunDate, skippedMonth, la
   const earliestDates = [
     getZonedDate(getNextAutopayRunAt({ after: now, dayOfMonth: runDay, timeZone }), timeZone),
     lastRun?.runDate && addCalendarDays(lastRun.runDate, 1),
+    lastRun?.outcome === 'skipped' && getNextMonthlyDate(addCalendarDays(lastRun.runDate, 1), 1),
     skippedMonth && `${skippedMonth}-01`,
   ];
   return getNextMonthlyDate(earliestDates.filter(Boolean).sort().at(-1), runDay);

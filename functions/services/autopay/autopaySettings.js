@@ -23,11 +23,16 @@ export async function getAutopayRunDate(context, caller, { tenancyId, dayOfMonth
 }
 
 /** Without `debitCents`, the amount that the tenant saw is the consent's total. */
-const createConsentNotice = ({ runDate, debitCents, baseCents, surchargeCents }, now) => ({
+const createConsentNotice = (
+  { runDate, debitCents, baseCents, surchargeCents, isOverLimit },
+  { currency },
+  now,
+) => ({
   notificationId: null,
   runDate,
   debitCents: debitCents ?? baseCents + surchargeCents,
-  isOverLimit: false,
+  currency,
+  isOverLimit,
   createdAt: now,
 });
 
@@ -53,7 +58,7 @@ export async function saveAutopay(context, caller, { consent, ...settings }) {
       isPaused: autopay.isPaused,
       disabledReason: null,
       consent: { ...consent, ...settings, acceptedAt: now },
-      lastNotice: createConsentNotice(consent, now),
+      lastNotice: createConsentNotice(consent, home.tenancy, now),
     };
   }
   await reconcileAutopay(context, tenancyId, { getChanges });

@@ -1,7 +1,7 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { isChargeUnreconciled, isChargeValid } from '../../domain/charges.js';
-import { readDocument, readPages, toRecord } from '../firestore.js';
+import { toRecord } from '../firestore.js';
 import { findHome } from '../homes/homes.js';
+import { runMigration } from '../migrations.js';
 import {
   createRecordedPayment,
   getRecordedPaymentReference,
@@ -36,16 +36,9 @@ export function migrateCharge(context, chargeId) {
   });
 }
 
-/** Upgrades the charges of format version 1, and sends nothing. It resumes after the last page that it finished. */
-export async function migrateCharges(context) {
-  const { firestore } = context;
-  const reference = firestore.doc('migrations/chargeLedger');
-  const progress = await readDocument(reference);
-  if (progress?.isFinished) return;
-  const query = firestore.collection('charges').orderBy(FieldPath.documentId()).select();
-  for await (const page of readPages(progress ? query.startAfter(progress.lastChargeId) : query)) {
-    await Promise.all(page.map(({ id }) => migrateCharge(context, id)));
-    await reference.set({ isFinished: false, lastChargeId: page.at(-1).id });
-  }
-  await reference.set({ isFinished: true });
+/** Upgrades the charges of format version 1, and sends nothing. */
+export function migrateCharges(context) {
+  return runMigration(context, { name: 'chargeLedger', collectionName: 'charges' }, (chargeId) =>
+    migrateCharge(context, chargeId),
+  );
 }

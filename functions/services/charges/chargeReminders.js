@@ -42,6 +42,7 @@ const includesCharge = (lines, { id }) => lines.some(({ charge }) => charge.id =
 function describeAutopay(plan, charge, today) {
   if (!plan) return '';
   if (includesCharge(plan.unpaidLines, charge)) return ' Autopay won’t pay this.';
+  if (plan.isCardExpired) return ' Your autopay card won’t be valid for this.';
   return includesCharge(plan.lateLines, charge) && plan.runDate >= today
     ? ` Autopay won’t pay this until ${formatWeekdayDate(plan.runDate)}.`
     : ' Autopay won’t pay this on time.';
@@ -54,7 +55,7 @@ function describeAutopay(plan, charge, today) {
 async function readReminderDetails(context, tenancyId, today) {
   const charges = await readBalanceCharges(context, tenancyId);
   const plan = await readAutopayPlan(context, tenancyId, charges);
-  const onTimeLines = plan?.runDate >= today ? plan.onTimeLines : [];
+  const onTimeLines = plan?.runDate >= today && !plan.isCardExpired ? plan.onTimeLines : [];
   const lines = calculateBalance(charges, today).due.filter(
     ({ charge, uncoveredCents }) => uncoveredCents > 0 && !includesCharge(onTimeLines, charge),
   );

@@ -1,6 +1,7 @@
 import { isRecordedPayment } from '../../domain/payments.js';
 import { isDebitStillPlanned } from '../autopay/debitAuthorization.js';
-import { processDueRecords, readDocument } from '../firestore.js';
+import { announceDelayedDebit } from '../autopay/delayedDebits.js';
+import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
 import { applyIntentStatus } from './paymentStatusChanges.js';
 
 export const FAILURE_REASONS = {
@@ -17,6 +18,19 @@ const failPayment = (context, payment, failureReason) =>
   applyIntentStatus(context, payment.id, { status: 'failed', failureReason });
 
 /**
+ * Only the server confirms an autopay intent, and only after it has stored the id. A debit without one has therefore
+ * taken nothing, and can be cancelled while the provider is down.
+ */
+async function cancelUnstartedDebit(context, payment) {
+  if (await isDebitStillPlanned(context, payment)) return;
+  const reference = getPaymentReference(context, payment.id);
+  const cancellationReason = FAILURE_REASONS.notPlanned;
+  await updateIfUnchanged(reference, { providerIntentId: null }, { cancellationReason });
+  if (!(await readDocument(reference)).providerIntentId)
+    await failPayment(context, payment, cancellationReason);
+}
+
+/**
  * Creates the intent, or gets it again: the payment id is the idempotency key. A refusal fails the payment and
  * gives a null `intentId`. `clientToken` authorizes the debit, so it must not be stored or logged.
  */
@@ -30,10 +44,10 @@ export async function createProviderIntent(context, payment) {
   const { intentId, clientToken, refusalReason } = await context.paymentGateway
     .createIntent(input)
     .catch(async (error) => {
-      // Only this rejection proves that no intent exists. After any other the charges stay reserved.
+      // Only this rejection proves that no intent exists.
       if (error.code === 'provider-not-configured') {
         await failPayment(context, payment, FAILURE_REASONS.notConfigured);
-      }
+      } else if (payment.source === 'autopay') await cancelUnstartedDebit(context, payment);
       throw error;
     });
   if (refusalReason) {
@@ -64,7 +78,9 @@ async function cancelIntent(context, payment, cancellationReason, { isDeclined =
 }
 
 async function confirmAutopayIntent(context, payment) {
-  if (payment.cancellationReason) return cancelIntent(context, payment);
+  // An overlapping job can have cancelled the debit since `payment` was read.
+  const { cancellationReason } = await readDocument(getPaymentReference(context, payment.id));
+  if (cancellationReason) return cancelIntent(context, payment);
   if (!(await isDebitStillPlanned(context, payment))) {
     return cancelIntent(context, payment, FAILURE_REASONS.notPlanned);
   }
@@ -116,6 +132,9 @@ export async function synchronizePayment(context, paymentId, { isAbandoned = fal
 
 export function reconcilePayments(context) {
   return processDueRecords(context, { collectionName: 'payments', fieldName: 'nextCheckAt' }, (payment) =>
-    synchronizePayment(context, payment.id, { isAbandoned: true }),
+    synchronizePayment(context, payment.id, { isAbandoned: true }).catch(async (error) => {
+      await announceDelayedDebit(context, payment.id);
+      throw error;
+    }),
   );
 }

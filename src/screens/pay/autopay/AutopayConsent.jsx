@@ -15,9 +15,9 @@ const SAVE_ERROR_MESSAGES = {
   'landlord-data-invalid': 'Your landlord needs to correct some details first, so this wasn’t saved.',
 };
 
-function createConsent({ runDate, debitCents, quote }) {
+function createConsent({ runDate, debitCents, quote, blocker }) {
   const { baseCents, surchargeCents } = quote;
-  return { runDate, debitCents, baseCents, surchargeCents };
+  return { runDate, debitCents, baseCents, surchargeCents, isOverLimit: blocker === 'over-limit' };
 }
 
 /** Shows the plan under `settings`, and saves them together with what the tenant was shown. */
