@@ -11,15 +11,22 @@ import { applyProviderTimeouts } from './providers.js';
  *
  * @param {object} dependencies
  * @param {import('firebase-admin/app').App} dependencies.app
+ * @param {import('firebase-admin/firestore').Firestore} [dependencies.firestore]
  * @param {() => Date} dependencies.getCurrentTime
  * @param {import('./providers.js').ServerPaymentGateway} dependencies.paymentGateway
  * @param {import('./providers.js').ServerMediaStore} dependencies.mediaStore
  * @param {import('./providers.js').ServerPushService} dependencies.pushService
  * @param {number} [dependencies.providerTimeoutMs]
  */
-export function createFunctions({ app, getCurrentTime, providerTimeoutMs, ...providers }) {
+export function createFunctions({
+  app,
+  firestore = getFirestore(app),
+  getCurrentTime,
+  providerTimeoutMs,
+  ...providers
+}) {
   const context = {
-    firestore: getFirestore(app),
+    firestore,
     auth: getAuth(app),
     getCurrentTime,
     ...applyProviderTimeouts(providers, providerTimeoutMs),

@@ -29,12 +29,16 @@ export function createManagerConsole(
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
   const app = initializeApp({ projectId }, randomUUID());
-  // The functions call getFirestore(app), which returns the database of the service that is registered first.
-  if (customFirestore) app.getOrInitService('firestore', () => ({ getDatabase: () => customFirestore }));
-  const firestore = getFirestore(app);
+  const firestore = customFirestore ?? getFirestore(app);
   const store = recordStore ?? createFirestoreRecordStore(firestore);
   const providers = createFakeProviders(store, projectId);
-  const functions = createFunctions({ app, getCurrentTime, providerTimeoutMs, ...wrapProviders(providers) });
+  const functions = createFunctions({
+    app,
+    firestore,
+    getCurrentTime,
+    providerTimeoutMs,
+    ...wrapProviders(providers),
+  });
 
   /** Runs a callable as `caller`, which is `{ uid, token, address }` or null. */
   function callFunction(caller, name, data) {
