@@ -71,7 +71,8 @@ export async function deleteCharge(simulation) {
 export async function recordCheck({ manager, model, random, state }) {
   const reservedCharges = state.charges.filter((charge) => charge.amountCents > 0 && charge.activePaymentId);
   const charge = random.drawItem([...listPayableCharges(state.charges), ...reservedCharges]);
-  if (!charge) return null;
+  // A credit that was lowered after its use is payable too, and has no amount to write a check for.
+  if (!charge || charge.amountCents < 0) return null;
   const amountCents = Math.ceil(charge.amountCents * random.drawItem([0.25, 1, 1]));
   await manager.recordPayment(charge.id, { amountCents, paidMethod: 'Check' });
   model.checkCentsByChargeId.set(charge.id, (model.checkCentsByChargeId.get(charge.id) ?? 0) + amountCents);
