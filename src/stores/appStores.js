@@ -6,6 +6,7 @@ import { createLocalStore } from '../services/localStore';
 import { createSecurityActions } from './session/securityActions';
 import { createSessionStorage } from './session/sessionStorage';
 import { createSessionStore } from './session/sessionStore';
+import { createTwoFactorActions } from './session/twoFactorActions';
 import { createTenantStores } from './tenantStores';
 
 const APPEARANCE_KEY = 'appearance';
@@ -77,6 +78,7 @@ export function createAppStores(services) {
     device,
     session,
     security: createSecurityActions(services, api, session),
+    twoFactor: createTwoFactorActions(services, api, session),
     api,
     reportError,
     openLink,

@@ -12,7 +12,7 @@ import { TwoFactorSetup } from './TwoFactorSetup';
 const TITLE = 'Two-factor authentication';
 
 export default function TwoFactorScreen() {
-  const { security } = useAppStores();
+  const { twoFactor } = useAppStores();
   const api = useApi();
   const isEnabled = useProfile().data?.twoFactorEnabled;
   const isOffline = useIsOffline();
@@ -33,7 +33,7 @@ export default function TwoFactorScreen() {
       <Screen title={TITLE}>
         <TwoFactorSetup
           {...setup}
-          onConfirm={async (code) => setRecoveryCodes(await security.enableTwoFactor(code))}
+          onConfirm={async (code) => setRecoveryCodes(await twoFactor.enableTwoFactor(code))}
         />
       </Screen>
     );

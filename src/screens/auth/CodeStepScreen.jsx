@@ -4,7 +4,7 @@ import { Button, Screen } from '../../components/ui';
 import { useAppStores, useSession } from '../../context/AppContext';
 
 export default function CodeStepScreen() {
-  const { session, security } = useAppStores();
+  const { session, twoFactor } = useAppStores();
   const email = useSession((state) => state.user?.email);
   return (
     <Screen isRoot title="One more step" subtitle={email}>
@@ -13,7 +13,7 @@ export default function CodeStepScreen() {
         title="Enter your code"
         message="Your authenticator app shows 6 digits for Porchlight."
       />
-      <CodeEntry onSubmit={security.verifyTwoFactorCode} />
+      <CodeEntry onSubmit={twoFactor.verifyTwoFactorCode} />
       <Button label="Sign out" variant="plain" onPress={session.signOut} />
     </Screen>
   );

@@ -3,19 +3,6 @@ export function createSecurityActions({ authentication }, api, session) {
   const requestSessionToken = async (code) => (await api.verifyTwoFactorCode(code)).customToken;
 
   return {
-    async verifyTwoFactorCode(code) {
-      await authentication.signInWithToken(await requestSessionToken(code));
-      await session.requestAccessCheck();
-    },
-
-    /** Resolves to the recovery codes. */
-    enableTwoFactor: (code) =>
-      session.changeCredentials(async () => {
-        const { customToken, recoveryCodes } = await api.confirmTwoFactorSetup(code);
-        await authentication.signInWithToken(customToken);
-        return recoveryCodes;
-      }),
-
     /** Reauthenticating drops the two-factor claim, so with 2FA on `code` is first exchanged for a token that has it. */
     changePassword: ({ code, ...passwords }) =>
       session.changeCredentials(async () => {
