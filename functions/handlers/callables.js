@@ -5,6 +5,7 @@ import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '..
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
+import { signOutOtherPhones } from '../services/accounts/sessions.js';
 import {
   confirmTwoFactorSetup,
   disableTwoFactor,
@@ -74,6 +75,8 @@ const CALLABLES = {
     schema: v.object({ confirmation: v.literal('DELETE') }),
     runService: deleteAccount,
   },
+
+  signOutOtherPhones: defineTenantCallable(signOutOtherPhones),
 
   startTwoFactorSetup: defineTenantCallable(startTwoFactorSetup),
   confirmTwoFactorSetup: defineTenantCallable(confirmTwoFactorSetup, { code: codeSchema }),

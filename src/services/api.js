@@ -32,6 +32,7 @@ export function createApi({ callFunction, database }, onError) {
     /** `code` is a TOTP or recovery code. @returns {Promise<{customToken: string}>} */
     verifyTwoFactorCode: (code) => callServer('verifyTwoFactorCode', { code }),
     disableTwoFactor: (code) => callServer('disableTwoFactor', { code }),
+    signOutOtherPhones: () => callServer('signOutOtherPhones'),
     deleteAccount: () => callServer('deleteAccount', { confirmation: 'DELETE' }),
 
     // Profile, home and notifications

@@ -19,6 +19,7 @@ beforeEach(async () => {
     redeemInvite: { code },
     getAccessState: {},
     deleteAccount: { confirmation: 'DELETE' },
+    signOutOtherPhones: {},
     startTwoFactorSetup: {},
     confirmTwoFactorSetup: { code: '123456' },
     verifyTwoFactorCode: { code: '123456' },
