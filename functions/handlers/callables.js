@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
@@ -5,6 +6,11 @@ import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '..
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
+import {
+  getRecoveryCodeStatus,
+  getIssuedRecoveryCodes,
+  replaceRecoveryCodes,
+} from '../services/accounts/recoveryCodes.js';
 import { signOutOtherPhones } from '../services/accounts/sessions.js';
 import {
   confirmTwoFactorSetup,
@@ -79,13 +85,26 @@ const CALLABLES = {
   signOutOtherPhones: defineTenantCallable(signOutOtherPhones),
 
   startTwoFactorSetup: defineTenantCallable(startTwoFactorSetup),
-  confirmTwoFactorSetup: defineTenantCallable(confirmTwoFactorSetup, { code: codeSchema }),
+  confirmTwoFactorSetup: defineTenantCallable(confirmTwoFactorSetup, {
+    code: codeSchema,
+    idempotencyKey: v.nullish(clientIdSchema, () => randomUUID()),
+  }),
   verifyTwoFactorCode: {
     authorizeCaller: allowTenantBeforeCode,
     schema: v.object({ code: codeSchema }),
     runService: verifyTwoFactorCode,
   },
   disableTwoFactor: defineTenantCallable(disableTwoFactor, { code: codeSchema }),
+  getRecoveryCodeStatus: defineTenantCallable(getRecoveryCodeStatus),
+  replaceRecoveryCodes: defineTenantCallable(replaceRecoveryCodes, {
+    idempotencyKey: clientIdSchema,
+    code: v.nullish(v.pipe(v.string(), v.maxLength(200)), ''),
+  }),
+  getIssuedRecoveryCodes: {
+    authorizeCaller: allowTenantBeforeCode,
+    schema: v.object({ idempotencyKey: clientIdSchema }),
+    runService: getIssuedRecoveryCodes,
+  },
 
   registerDeviceToken: defineTenantCallable(registerDeviceToken, {
     token: tokenSchema,

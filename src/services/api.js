@@ -25,13 +25,21 @@ export function createApi({ callFunction, database }, onError) {
     redeemInvite: ({ code, fullName }) => callServer('redeemInvite', { code, fullName }),
     /** @returns {Promise<{state: 'ready' | 'needs-invite' | 'needs-code' | 'closed'}>} */
     getAccessState: () => callServer('getAccessState'),
-    /** @returns {Promise<{secret: string, uri: string}>} */
+    /** @returns {Promise<{secret: string, uri: string, isSecretReplaced: boolean}>} */
     startTwoFactorSetup: () => callServer('startTwoFactorSetup'),
     /** @returns {Promise<{customToken: string, recoveryCodes: string[]}>} */
-    confirmTwoFactorSetup: (code) => callServer('confirmTwoFactorSetup', { code }),
+    confirmTwoFactorSetup: ({ code, idempotencyKey }) =>
+      callServer('confirmTwoFactorSetup', { code, idempotencyKey }),
     /** `code` is a TOTP or recovery code. @returns {Promise<{customToken: string}>} */
     verifyTwoFactorCode: (code) => callServer('verifyTwoFactorCode', { code }),
     disableTwoFactor: (code) => callServer('disableTwoFactor', { code }),
+    /** @returns {Promise<{remainingCount: number, isCodeRequired: boolean}>} */
+    getRecoveryCodeStatus: () => callServer('getRecoveryCodeStatus'),
+    /** @returns {Promise<{recoveryCodes: string[]}>} */
+    replaceRecoveryCodes: ({ code, idempotencyKey }) =>
+      callServer('replaceRecoveryCodes', { code, idempotencyKey }),
+    /** @returns {Promise<{recoveryCodes: ?string[], customToken: ?string}>} */
+    getIssuedRecoveryCodes: (idempotencyKey) => callServer('getIssuedRecoveryCodes', { idempotencyKey }),
     signOutOtherPhones: () => callServer('signOutOtherPhones'),
     deleteAccount: () => callServer('deleteAccount', { confirmation: 'DELETE' }),
 

@@ -78,7 +78,7 @@ export function createAppStores(services) {
     device,
     session,
     security: createSecurityActions(services, api, session),
-    twoFactor: createTwoFactorActions(services, api, session),
+    twoFactor: createTwoFactorActions({ services, api, session, localStore }),
     api,
     reportError,
     openLink,

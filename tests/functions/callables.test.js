@@ -24,6 +24,9 @@ beforeEach(async () => {
     confirmTwoFactorSetup: { code: '123456' },
     verifyTwoFactorCode: { code: '123456' },
     disableTwoFactor: { code: '123456' },
+    getRecoveryCodeStatus: {},
+    replaceRecoveryCodes: { idempotencyKey: randomUUID() },
+    getIssuedRecoveryCodes: { idempotencyKey: randomUUID() },
     registerDeviceToken: { token, platform: 'ios' },
     unregisterDeviceToken: { token },
     getUtcOffsets: { timeZone: 'America/New_York' },
@@ -97,6 +100,7 @@ test('a password-only token reaches only the code step', async () => {
     'validateInvite',
     'getAccessState',
     'verifyTwoFactorCode',
+    'getIssuedRecoveryCodes',
   ]);
 });
 

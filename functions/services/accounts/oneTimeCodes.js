@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { Secret, TOTP } from 'otpauth';
 import { normalizeTypedCode } from '../../domain/inviteCode.js';
 import { hashValue } from '../hashing.js';
@@ -6,10 +7,9 @@ const RECOVERY_CODE_COUNT = 8;
 
 const createTotp = (secret, label) => new TOTP({ issuer: 'Porchlight', label, secret });
 
-export function createTotpSecret(email) {
-  const secret = new Secret({ size: 20 }).base32;
-  return { secret, uri: createTotp(secret, email).toString() };
-}
+export const createTotpSecret = () => new Secret({ size: 20 }).base32;
+
+export const getTotpUri = (secret, email) => createTotp(secret, email).toString();
 
 /** Returns the time step that `code` is valid for, allowing one step of clock drift, or null. */
 export function findTotpStep({ secret, code, now }) {
@@ -25,10 +25,15 @@ function normalizeTypedDigits(code) {
   return code.normalize('NFKC').replace(/[\s-]/g, '');
 }
 
-/** Each code has 60 random bits, written as three groups of four characters. */
-export function createRecoveryCodes() {
-  const createCode = () => new Secret({ size: 10 }).base32.slice(0, 12).match(/.{4}/g).join('-');
-  return Array.from({ length: RECOVERY_CODE_COUNT }, createCode);
+/**
+ * Each code has 60 bits, written as three groups of four characters. A repeated `idempotencyKey` gives the same
+ * codes. Only its hash is stored, so the database alone does not reveal them.
+ */
+export function deriveRecoveryCodes(secret, idempotencyKey) {
+  return Array.from({ length: RECOVERY_CODE_COUNT }, (_, index) => {
+    const digest = createHmac('sha256', secret).update(`${idempotencyKey}:${index}`).digest('hex');
+    return Secret.fromHex(digest).base32.slice(0, 12).match(/.{4}/g).join('-');
+  });
 }
 
 export const hashRecoveryCode = (uid, code) => hashValue(`${uid}:${normalizeTypedCode(code)}`);

@@ -1,27 +1,29 @@
+import { useEffect } from 'react';
 import { Banner, Button, Card, Row, Screen, Text } from '../../components/ui';
-import { useServices } from '../../context/AppContext';
+import { useAppStores, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showToast } from '../../services/toasts';
 
-const LEAVE_PROMPT = {
-  title: 'Have you saved your codes?',
-  message: 'They won’t be shown again. Without them, losing your phone locks you out.',
-  confirmLabel: 'Leave anyway',
-  cancelLabel: 'Go back to them',
-};
-
-export function RecoveryCodes({ codes }) {
+export function RecoveryCodes({ codes, isRoot, onDone }) {
   const { sharing } = useServices();
-  const leaveScreen = useLeaveGuard(true, LEAVE_PROMPT);
+  const { twoFactor, reportError } = useAppStores();
   const text = `Porchlight recovery codes\n${codes.join('\n')}`;
   const shareAction = useAction(() => sharing.shareText(text));
   const copyAction = useAction(async () => {
     await sharing.copyText(text);
     showToast('Codes copied');
   });
+
+  useEffect(() => {
+    twoFactor.markCodesSeen().catch(reportError);
+  }, [twoFactor, reportError]);
+
   return (
-    <Screen title="Recovery codes" footer={<Button label="I’ve saved them" onPress={leaveScreen} />}>
+    <Screen
+      isRoot={isRoot}
+      title="Recovery codes"
+      footer={<Button label="I’ve saved them" onPress={onDone} />}
+    >
       <Banner tone="success" icon="shield-checkmark-outline" title="Two-factor authentication is on" />
       <Text color="textSecondary">
         If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they won’t be

@@ -1,15 +1,21 @@
 import { useState } from 'react';
-import { CodeEntry } from '../../components/CodeEntry';
-import { Button, EmptyView, Screen, Sheet, Text } from '../../components/ui';
+import { Button, EmptyView, Screen } from '../../components/ui';
 import { useApi, useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useProfile } from '../../hooks/useProfile';
-import { showToast } from '../../services/toasts';
 import { RecoveryCodes } from './RecoveryCodes';
+import { TwoFactorSettings } from './TwoFactorSettings';
 import { TwoFactorSetup } from './TwoFactorSetup';
 
 const TITLE = 'Two-factor authentication';
+const LEAVE_PROMPT = {
+  title: 'Have you saved your codes?',
+  message: 'They won’t be shown again. Without them, losing your phone locks you out.',
+  confirmLabel: 'Leave anyway',
+  cancelLabel: 'Go back to them',
+};
 
 export default function TwoFactorScreen() {
   const { twoFactor } = useAppStores();
@@ -18,16 +24,10 @@ export default function TwoFactorScreen() {
   const isOffline = useIsOffline();
   const [setup, setSetup] = useState(null);
   const [recoveryCodes, setRecoveryCodes] = useState(null);
-  const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
+  const leaveScreen = useLeaveGuard(recoveryCodes !== null, LEAVE_PROMPT);
   const startSetupAction = useAction(async () => setSetup(await api.startTwoFactorSetup()));
 
-  async function disableTwoFactor(code) {
-    await api.disableTwoFactor(code);
-    setIsDisableSheetOpen(false);
-    showToast('Two-factor authentication turned off');
-  }
-
-  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} />;
+  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} onDone={leaveScreen} />;
   if (setup) {
     return (
       <Screen title={TITLE}>
@@ -38,39 +38,24 @@ export default function TwoFactorScreen() {
       </Screen>
     );
   }
-
-  const button = isEnabled
-    ? { label: 'Turn off', variant: 'outline', onPress: () => setIsDisableSheetOpen(true) }
-    : { label: 'Set up', isBusy: startSetupAction.isPending, onPress: startSetupAction.run };
+  if (isEnabled) return <TwoFactorSettings title={TITLE} onCodesIssued={setRecoveryCodes} />;
   return (
     <Screen
       title={TITLE}
       footer={
-        <Button {...button} {...(isOffline && { label: 'Connect to change this', isDisabled: true })} />
+        <Button
+          label={isOffline ? 'Connect to change this' : 'Set up'}
+          isDisabled={isOffline}
+          isBusy={startSetupAction.isPending}
+          onPress={startSetupAction.run}
+        />
       }
     >
-      {isEnabled ? (
-        <EmptyView
-          icon="shield-checkmark-outline"
-          tone="success"
-          title="Your account is protected"
-          message="Signing in needs your password and a code from your authenticator app. For new recovery codes, turn this off and set it up again."
-        />
-      ) : (
-        <EmptyView
-          icon="key-outline"
-          title="Add a second lock"
-          message="Signing in will also need a code from an authenticator app, so a stolen password can’t open your records or move your money."
-        />
-      )}
-      <Sheet
-        isOpen={isDisableSheetOpen}
-        title="Turn off two-factor"
-        onClose={() => setIsDisableSheetOpen(false)}
-      >
-        <Text color="textSecondary">Enter the 6 digits from your authenticator app.</Text>
-        <CodeEntry onSubmit={disableTwoFactor} />
-      </Sheet>
+      <EmptyView
+        icon="key-outline"
+        title="Add a second lock"
+        message="Signing in will also need a code from an authenticator app, so a stolen password can’t open your records or move your money."
+      />
     </Screen>
   );
 }

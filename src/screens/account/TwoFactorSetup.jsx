@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { CodeEntry } from '../../components/CodeEntry';
-import { Button, Card, SectionHeading, Text } from '../../components/ui';
+import { Banner, Button, Card, SectionHeading, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { showToast } from '../../services/toasts';
 import { RADII, SPACING } from '../../theme/tokens';
 
-export function TwoFactorSetup({ secret, uri, onConfirm }) {
+export function TwoFactorSetup({ secret, uri, isSecretReplaced, onConfirm }) {
   const colors = useColors();
   const { sharing } = useServices();
   const { openUrl } = useOpenUrl();
@@ -20,6 +20,14 @@ export function TwoFactorSetup({ secret, uri, onConfirm }) {
 
   return (
     <>
+      {isSecretReplaced && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          title="This is a new key"
+          message="The key from an earlier set-up no longer works. If your authenticator already lists Porchlight, replace that entry."
+        />
+      )}
       <SectionHeading title="1. Add Porchlight to your authenticator" />
       <Card>
         <Button
