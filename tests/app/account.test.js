@@ -152,8 +152,9 @@ describe('two-factor authentication', () => {
     await expectStillSignedIn(tenant);
   });
 
-  test('enabling it elsewhere sends this phone to the code step', async () => {
-    await manager.enableTwoFactor(await openHome());
+  test('a valid session without the current enrollment’s claim goes to the code step', async () => {
+    const { uid } = await openHome();
+    await manager.updateRecord(`accounts/${uid}`, { twoFactorEnrollmentId: 'new-enrollment' });
     await restartApp();
     await expectText('Enter your code');
   });

@@ -213,7 +213,7 @@ test('a forced sign-out keeps the outbox for the tenant’s return', async () =>
   const tenant = await openHome();
   setConnected(false);
   await sendRequest();
-  await manager.enableTwoFactor(tenant);
+  await manager.updateRecord(`accounts/${tenant.uid}`, { twoFactorEnrollmentId: 'new-enrollment' });
   setConnected(true);
   await expectText('Enter your code');
   await manager.updateRecord(`accounts/${tenant.uid}`, { twoFactorEnrollmentId: null });

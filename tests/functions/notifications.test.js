@@ -68,6 +68,7 @@ test('with 2FA on, only a phone that has passed the code step gets pushes', asyn
     ...tenant,
     ...(await backend.enableTwoFactor(tenant)),
   });
+  await backend.collectEvents();
   await backend.addCharge(tenant);
   expect(await listPushTitles(token)).toEqual([]);
   expect(await listPushTitles(verifiedToken)).toEqual(['New charge: Rent']);
