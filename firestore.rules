@@ -27,8 +27,14 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/tenancies/$(tenancyId)).data;
     }
 
+    // The console can overwrite tenantId, and the trigger that clears it runs later.
+    function hasOtherOwner(tenancyId) {
+      let ownerPath = /databases/$(database)/documents/tenancyOwners/$(tenancyId);
+      return exists(ownerPath) && get(ownerPath).data.tenantId != request.auth.uid;
+    }
+
     function ownsTenancy(tenancyId) {
-      return isOwner(getTenancy(tenancyId).tenantId);
+      return isOwner(getTenancy(tenancyId).tenantId) && !hasOtherOwner(tenancyId);
     }
 
     function ownsActiveTenancy(tenancyId) {

@@ -1,4 +1,4 @@
-import { prepareZXingModule } from 'barcode-detector';
+import { BarcodeDetector, prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import { files } from './files';
 import { PreviewDatePicker } from './PreviewDatePicker';
@@ -46,6 +46,14 @@ const sharing = {
   copyText: (text) => navigator.clipboard.writeText(text),
 };
 
+const qrCodes = {
+  async scanImage(uri) {
+    const image = await (await fetch(uri)).blob();
+    const barcodes = await new BarcodeDetector({ formats: ['qr_code'] }).detect(image);
+    return barcodes.map(({ rawValue }) => rawValue);
+  },
+};
+
 /** Returns browser stand-ins for the device services that do not work in one. */
 export function createPreviewServices() {
   // The QR scanner would otherwise fetch its decoder from a CDN.
@@ -54,6 +62,7 @@ export function createPreviewServices() {
     files,
     connectivity,
     notifications,
+    qrCodes,
     sharing,
     calendar: {
       addEvent: async (event) =>

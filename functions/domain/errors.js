@@ -9,6 +9,8 @@ export const ERROR_STATUSES = {
   'not-found': 'not-found',
   expired: 'failed-precondition',
   'already-used': 'failed-precondition',
+  'tenancy-already-owned': 'failed-precondition',
+  'invite-tenancy-ended': 'failed-precondition',
   'rate-limited': 'resource-exhausted',
   'tenancy-ended': 'failed-precondition',
   'landlord-data-invalid': 'failed-precondition',

@@ -1,7 +1,7 @@
 export const INVITE_CODE_LENGTH = 8;
 
 const INVITE_LINK_PREFIX = 'porchlight://invite/';
-const INVITE_LINK_PATTERN = /porchlight:\/\/invite\/([^/?#\s]*)/i;
+const INVITE_LINK_PATTERN = /porchlight:\/\/invite\/([A-Z0-9-]*)/i;
 
 /** Uppercases a typed code, removes spaces and dashes, and maps 0 and 1, which the alphabet lacks, to O and I. */
 export function normalizeTypedCode(input) {

@@ -25,6 +25,12 @@ export const ERROR_MESSAGES = {
   'not-found': 'Code not recognised',
   expired: 'Ask your manager for a new invite',
   'already-used': 'Invite already used',
+  'tenancy-already-owned':
+    'This invite is for a tenancy that someone has already joined. Ask your manager to set up a new tenancy for you. If it was you who joined, sign in first.',
+  'invite-tenancy-ended':
+    'You’ve already used this invite, and that tenancy has ended. Ask your manager for a new invite.',
+  'invite-not-in-image':
+    'We couldn’t find an invite’s QR code in that picture. Choose another one, or type the code.',
   'tenancy-ended': 'This tenancy has ended, so it can’t be changed.',
 
   'invalid-transition':

@@ -61,10 +61,41 @@ test('a second home keeps access to the first', async () => {
   ]);
 });
 
+/** Makes one unknown lookup, then advances its counter to `failedCount`. */
+async function recordFailedLookups(address, failedCount) {
+  await validateCode('AAAAAAAA', address);
+  const [{ id }] = await backend.listRecords('inviteLookups');
+  await backend.updateRecord(`inviteLookups/${id}`, { failedCount });
+}
+
+test('99 unknown codes do not block a valid one, and the 100th does', async () => {
+  await recordFailedLookups('203.0.113.7', 99);
+  expect(await validateCode(invite.code, '203.0.113.7')).toBe('accepted');
+  expect(await validateCode('BBBBBBBB', '203.0.113.7')).toBe('not-found');
+  expect(await validateCode(invite.code, '203.0.113.7')).toBe('rate-limited');
+});
+
+test('malformed, expired and used codes are not counted', async () => {
+  const expiredInvite = await backend.createInvite({ invitedAt: new Date('2027-01-01') });
+  const { code: usedCode } = await backend.createTenant();
+  expect(await validateCode('K7M2QX9', '203.0.113.7')).toBe('not-found');
+  expect(await validateCode(expiredInvite.code, '203.0.113.7')).toBe('expired');
+  expect(await validateCode(usedCode, '203.0.113.7')).toBe('already-used');
+  expect(await backend.listRecords('inviteLookups')).toEqual([]);
+});
+
+test.each([
+  ['2001:db8:0:1::1', '2001:0DB8:0:1:ffff:2:3:4', 'rate-limited'],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 'accepted'],
+  ['::ffff:203.0.113.7', '203.0.113.7', 'rate-limited'],
+  ['::ffff:203.0.113.7', '::ffff:203.0.113.8', 'accepted'],
+])('when %s is at the limit, a lookup from %s is %s', async (limitedAddress, address, expected) => {
+  await recordFailedLookups(limitedAddress, MAX_FAILED_LOOKUPS);
+  expect(await validateCode(invite.code, address)).toBe(expected);
+});
+
 describe('after too many failed lookups from one address', () => {
-  beforeEach(async () => {
-    for (let index = 0; index < MAX_FAILED_LOOKUPS; index += 1) await validateCode('AAAAAAAA', '203.0.113.7');
-  });
+  beforeEach(() => recordFailedLookups('203.0.113.7', MAX_FAILED_LOOKUPS));
 
   test('even a valid code is refused', async () => {
     expect(await validateCode(invite.code, '203.0.113.7')).toBe('rate-limited');

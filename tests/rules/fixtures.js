@@ -38,6 +38,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'managers',
   'invites',
   'inviteLookups',
+  'tenancyOwners',
   'abandonedPaymentIds',
   'deviceTokens',
   'migrations',
@@ -47,6 +48,7 @@ const ACCOUNTS = {
   owner: {},
   other: {},
   former: {},
+  reassigned: {},
   protected: { twoFactorEnrollmentId: 'current' },
   deleting: { status: 'deleting' },
   deleted: { status: 'deleted' },
@@ -80,6 +82,9 @@ export function setUpRulesEnvironment() {
         };
         const documents = { ...getOwnedDocuments(uid), [`accounts/${uid}`]: account };
         for (const [path, data] of Object.entries(documents)) batch.set(doc(database, path), data);
+      }
+      for (const uid of ['owner', 'reassigned']) {
+        batch.set(doc(database, `tenancyOwners/${uid}-tenancy`), { tenantId: 'owner' });
       }
       await batch.commit();
     });

@@ -9,6 +9,7 @@ import {
 import { processQuery } from '../firestore.js';
 import { waitForAll } from '../promises.js';
 import { announceSettingsChange, announceTermsChange } from './homeNotices.js';
+import { enforceTenancyOwner } from './tenancyOwners.js';
 
 const hasChanged = ({ before, after }, fieldNames) =>
   !before || fieldNames.some((name) => before[name] !== after[name]);
@@ -22,7 +23,10 @@ async function reconcileTenancy(context, tenancy) {
 async function reconcileTenancyChange(context, change) {
   const { before, after } = change;
   if (!hasChanged(change, ['tenantId', 'unitId', 'status', 'dueDay', 'currency'])) return;
-  if (before?.tenantId !== after.tenantId) await updateHomeAccess(context, before?.tenantId);
+  if (before?.tenantId !== after.tenantId) {
+    await enforceTenancyOwner(context, after.id, before);
+    await updateHomeAccess(context, before?.tenantId);
+  }
   await reconcileTenancy(context, after);
 }
 
@@ -45,7 +49,10 @@ export const handleTenancyChange = (context, change) =>
     announceTermsChange(context, change),
   ]);
 
-export const handleTenancyDeletion = (context, { before }) => reconcileTenancy(context, before);
+export async function handleTenancyDeletion(context, { before }) {
+  await enforceTenancyOwner(context, before.id, before);
+  await reconcileTenancy(context, before);
+}
 
 export async function handleUnitChange(context, change) {
   if (!hasChanged(change, ['propertyId'])) return;

@@ -6,6 +6,9 @@ import { requireRecord, requireValidFields } from '../invalidRecords.js';
 export const getTenanciesQuery = (firestore, tenantId) =>
   firestore.collection('tenancies').where('tenantId', '==', tenantId);
 
+export const getTenancyOwnerReference = ({ firestore }, tenancyId) =>
+  firestore.doc(`tenancyOwners/${tenancyId}`);
+
 export const findTenancy = ({ firestore }, tenancyId, transaction) =>
   readDocumentById(firestore.collection('tenancies'), tenancyId, transaction);
 
@@ -59,7 +62,8 @@ export function requireBillableHome({ tenancy, property }) {
 /** A missing tenancy and another tenant's tenancy get the same refusal, which reveals neither. */
 export async function readOwnTenancy(context, caller, tenancyId) {
   const tenancy = await findTenancy(context, tenancyId);
-  if (tenancy?.tenantId !== caller.uid) {
+  const owner = tenancy && (await readDocument(getTenancyOwnerReference(context, tenancyId)));
+  if (tenancy?.tenantId !== caller.uid || (owner && owner.tenantId !== caller.uid)) {
     throw new AppError('forbidden', `Tenancy ${tenancyId} does not belong to the caller`);
   }
   return tenancy;

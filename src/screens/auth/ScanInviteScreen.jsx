@@ -1,16 +1,26 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppError } from '../../../functions/domain/errors';
-import { parseInviteCode } from '../../../functions/domain/inviteCode';
-import { Button, Screen, TextField } from '../../components/ui';
+import { findInviteCodes } from '../../../functions/domain/inviteMessage';
+import { Button, ErrorBanner, Screen, TextField } from '../../components/ui';
 import { useApi, useDevice, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { InviteScanner } from './InviteScanner';
 
+/** Resolves to the invite of the first of `codes` that the server knows. */
+async function validateFirstKnownCode(api, [code, ...remainingCodes]) {
+  try {
+    return await api.validateInvite(code);
+  } catch (error) {
+    if (error.code !== 'not-found' || remainingCodes.length === 0) throw error;
+    return validateFirstKnownCode(api, remainingCodes);
+  }
+}
+
 export default function ScanInviteScreen({ route }) {
   const api = useApi();
-  const { haptics } = useServices();
-  const { openScreen } = useScreenNavigation();
+  const { haptics, pickers, qrCodes } = useServices();
+  const { isInView, openScreen } = useScreenNavigation();
   const isOnline = useDevice((state) => state.isOnline);
   const linkedCode = route.params?.code;
   const [typedCode, setTypedCode] = useState(linkedCode ?? '');
@@ -18,13 +28,27 @@ export default function ScanInviteScreen({ route }) {
 
   const validateAction = useAction(
     async (input) => {
-      const code = parseInviteCode(input);
-      if (!code) throw new AppError('not-found', 'input is not an 8-character invite code');
-      setTypedCode(code);
+      const codes = findInviteCodes(input);
+      if (codes.length === 0) throw new AppError('not-found', 'input contains no 8-character invite code');
+      if (codes.length === 1) setTypedCode(codes[0]);
       if (!isOnline) throw new AppError('offline');
-      const invite = await api.validateInvite(code);
+      const invite = await validateFirstKnownCode(api, codes);
+      if (!isInView()) return;
+      setTypedCode(invite.code);
       haptics.playSuccess();
       openScreen('ConfirmInvite', { invite });
+    },
+    { isErrorInline: true },
+  );
+
+  const scanImageAction = useAction(
+    async () => {
+      const [uri] = await pickers.choosePhotos(1);
+      if (!uri) return;
+      validateAction.clearError();
+      const content = (await qrCodes.scanImage(uri)).find((text) => findInviteCodes(text).length > 0);
+      if (!content) throw new AppError('invite-not-in-image', 'The image has no QR code with an invite code');
+      await validateAction.run(content);
     },
     { isErrorInline: true },
   );
@@ -43,6 +67,7 @@ export default function ScanInviteScreen({ route }) {
 
   function handleChange(text) {
     setTypedCode(text);
+    scanImageAction.clearError();
     validateAction.clearError();
   }
 
@@ -61,7 +86,7 @@ export default function ScanInviteScreen({ route }) {
       {!linkedCode && <InviteScanner onScan={handleScan} />}
       <TextField
         label="Invite code"
-        hint="8 letters and numbers, from your landlord or manager."
+        hint="8 letters and numbers, from your landlord or manager. You can paste their whole message."
         error={validateAction.errorMessage}
         value={typedCode}
         onChangeText={handleChange}
@@ -72,6 +97,14 @@ export default function ScanInviteScreen({ route }) {
         onSubmitEditing={() => validateAction.run(typedCode)}
         style={{ fontSize: 20, fontWeight: '700', letterSpacing: 3 }}
       />
+      <Button
+        label="Choose a screenshot"
+        icon="image-outline"
+        variant="outline"
+        isBusy={scanImageAction.isPending}
+        onPress={() => scanImageAction.run()}
+      />
+      <ErrorBanner message={scanImageAction.errorMessage} />
     </Screen>
   );
 }

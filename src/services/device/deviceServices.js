@@ -14,6 +14,7 @@ import NativeDatePicker from './NativeDatePicker';
 import { notifications } from './notifications';
 import { loadPdfViewerPage } from './pdfViewerPage';
 import { pickers } from './pickers';
+import { qrCodes } from './qrCodes';
 import { sharing } from './sharing';
 
 /** Returns every service that the phone itself provides. */
@@ -27,6 +28,7 @@ export function createDeviceServices() {
     links,
     notifications,
     pickers,
+    qrCodes,
     sharing,
     loadPdfViewerPage,
     DatePicker: NativeDatePicker,

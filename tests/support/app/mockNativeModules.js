@@ -30,6 +30,8 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
+  // An image file is JSON, and its `qrContents` lists the content of each QR code in it.
+  scanFromURLAsync: async (uri) => JSON.parse(mockPhone.files.get(uri)).qrContents.map((data) => ({ data })),
   useCameraPermissions: () => [{ granted: mockPhone.isCameraGranted }],
 }));
 
