@@ -26,8 +26,9 @@ async function cancelUnstartedDebit(context, payment) {
   const reference = getPaymentReference(context, payment.id);
   const cancellationReason = FAILURE_REASONS.notPlanned;
   await updateIfUnchanged(reference, { providerIntentId: null }, { cancellationReason });
-  if (!(await readDocument(reference)).providerIntentId)
+  if (!(await readDocument(reference)).providerIntentId) {
     await failPayment(context, payment, cancellationReason);
+  }
 }
 
 /**
