@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
+import { RentStatementRow } from '../../components/RentStatementRow';
 import {
   Chips,
   EmptyView,
   GroupedRow,
   ListRow,
-  RowGroup,
   ScreenFrame,
   ScreenList,
   TextField,
@@ -89,7 +89,7 @@ function IncompleteResult({ result, isOffline }) {
   );
 }
 
-export default function DocumentsTab({ navigation }) {
+export default function DocumentsTab() {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
   const clock = useHomeClock();
@@ -129,16 +129,7 @@ export default function DocumentsTab({ navigation }) {
               clearButtonMode="while-editing"
             />
             <Chips label="Document type" options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
-            {!isSearching && (kind === null || kind === 'receipt') && (
-              <RowGroup>
-                <ListRow
-                  icon="document-text-outline"
-                  title="Rent statement"
-                  subtitle="Every charge and payment"
-                  onPress={() => navigation.navigate('RentStatement')}
-                />
-              </RowGroup>
-            )}
+            {!isSearching && (kind === null || kind === 'receipt') && <RentStatementRow />}
             {!isSearching && (kind === null || kind === 'insurance') && <InsuranceRow />}
           </>
         }

@@ -3,15 +3,8 @@ import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels } from '../../../functions/domain/payments';
 import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import {
-  EmptyView,
-  GroupedRow,
-  HeaderButton,
-  ListRow,
-  RowGroup,
-  ScreenFrame,
-  ScreenList,
-} from '../../components/ui';
+import { RentStatementRow } from '../../components/RentStatementRow';
+import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useBalance } from '../../hooks/useBalance';
@@ -65,14 +58,7 @@ export default function PayTab({ navigation }) {
       <UnknownPaymentBanner />
       {/* The key resets the selection after each payment. */}
       <BalanceSection key={payments.data[0]?.id} balance={balance.data} isOnlineEnabled={isOnlineEnabled} />
-      <RowGroup>
-        <ListRow
-          icon="document-text-outline"
-          title="Rent statement"
-          subtitle="Every charge and payment"
-          onPress={() => navigation.navigate('RentStatement')}
-        />
-      </RowGroup>
+      <RentStatementRow />
     </>
   ) : (
     <QueryPlaceholder results={results} shapes={['balance', 'row', 'heading', 'row', 'row']} />
