@@ -133,6 +133,7 @@ const FALLBACK_ENTRIES = {
   payments: {
     tenancyId: id,
     tenantId: id,
+    payerName: optionalText,
     source: text,
     chargeIds: createListSchema(id),
     items: createListSchema(

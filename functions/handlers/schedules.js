@@ -6,6 +6,7 @@ import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
 import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
 import { migrateTenancyOwners } from '../services/homes/tenancyOwners.js';
+import { retryMethodDetachments } from '../services/payments/methodDetachments.js';
 import { reconcilePayments } from '../services/payments/paymentSettlement.js';
 import { SCHEDULE_OPTIONS } from './options.js';
 
@@ -19,6 +20,7 @@ export const JOBS = {
   sendRentReminders,
   sendInsuranceReminders,
   finishAccountDeletions,
+  retryMethodDetachments,
   migrateCharges,
   migrateAutopays,
   migrateTenancyOwners,

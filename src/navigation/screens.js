@@ -26,6 +26,7 @@ import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
 import NewRequestScreen from '../screens/requests/NewRequestScreen';
 import PhotoViewerScreen from '../screens/requests/PhotoViewerScreen';
 import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
+import HomeStatementScreen from './HomeStatementScreen';
 import TabNavigator from './TabNavigator';
 
 // The first screen of a stack's table is its initial route.
@@ -73,6 +74,7 @@ export const TENANT_SCREENS = {
   ChangePassword: EditPasswordScreen,
   TwoFactor: TwoFactorScreen,
   Homes: HomesScreen,
+  HomeStatement: HomeStatementScreen,
   ...INVITE_SCREENS,
   DeleteAccount: DeleteAccountScreen,
 };

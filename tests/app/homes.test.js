@@ -84,6 +84,27 @@ describe('with two homes, and Alder Street joined last', () => {
     expect(await findControl('Call the emergency line')).toBeOnTheScreen();
   });
 
+  describe('the deletion screen', () => {
+    beforeEach(async () => {
+      await manager.addCharge(alder, { label: 'Alder water', amountCents: 4_000 });
+      await manager.addCharge(birch, { label: 'Birch water', amountCents: 7_000 });
+      await pressControl('Account');
+      await pressControl('Delete account');
+    });
+
+    test('names each home’s unpaid amount', async () => {
+      await expectText(`You have $40.00 unpaid at ${ALDER_NAME}`, `You have $70.00 unpaid at ${BIRCH_NAME}`);
+    });
+
+    test('opens each home’s statement in turn', async () => {
+      await pressControl(`Save the rent statement for ${BIRCH_NAME}`);
+      await expectText('Birch water', BIRCH_NAME);
+      await pressControl('Back');
+      await pressControl(`Save the rent statement for ${ALDER_NAME}`);
+      await expectText('Alder water', ALDER_NAME);
+    });
+  });
+
   test('a form names its home', async () => {
     await fillRequest();
     await expectText(ALDER_NAME);

@@ -41,6 +41,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'tenancyOwners',
   'abandonedPaymentIds',
   'deviceTokens',
+  'methodDetachments',
   'migrations',
 ];
 

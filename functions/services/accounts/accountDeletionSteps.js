@@ -1,8 +1,11 @@
 import { getMediaPrefix } from '../../domain/media.js';
-import { deleteResults, processQuery, readDocument, updateResults } from '../firestore.js';
+import { createDisabledFields } from '../autopay/autopayFields.js';
+import { deleteResults, processQuery, updateResults } from '../firestore.js';
 import { getTenanciesQuery } from '../homes/homes.js';
 import { getDeviceTokensQuery } from '../notifications/deviceTokens.js';
+import { detachTenantMethods, queueDetachment } from '../payments/methodDetachments.js';
 import { getPaymentMethodsQuery } from '../payments/paymentMethods.js';
+import { waitForAll } from '../promises.js';
 
 const ANONYMOUS_SENDER_ID = 'deleted';
 
@@ -29,11 +32,18 @@ async function deletePrivateRecords({ firestore }, uid) {
   await firestore.doc(`twoFactorSecrets/${uid}`).delete();
 }
 
-function deletePaymentMethods({ firestore, paymentGateway }, uid) {
-  return processQuery(getPaymentMethodsQuery(firestore, uid), async (method) => {
-    await paymentGateway.detachMethod(method.providerRef);
-    await firestore.doc(`paymentMethods/${method.id}`).delete();
+function disableAutopays({ firestore }, uid) {
+  const query = firestore.collection('autopays').where('tenantId', '==', uid).where('enabled', '==', true);
+  return updateResults(query, createDisabledFields('account-deleted'));
+}
+
+async function deletePaymentMethods(context, uid) {
+  await processQuery(getPaymentMethodsQuery(context.firestore, uid), (method, snapshot) => {
+    const batch = context.firestore.batch().delete(snapshot.ref);
+    queueDetachment(context, batch, method);
+    return batch.commit();
   });
+  await detachTenantMethods(context, uid);
 }
 
 function deleteInsuranceRecords({ firestore }, uid) {
@@ -62,34 +72,52 @@ function anonymizeRequests({ firestore }, uid) {
   );
 }
 
+/** A tenancy can also have unused invites, which the manager replaced with the one that the tenant redeemed. */
+async function anonymizeInvites({ firestore }, uid) {
+  const clearEmails = (fieldName, value) =>
+    updateResults(firestore.collection('invites').where(fieldName, '==', value), { email: '' });
+  await clearEmails('usedByTenantId', uid);
+  await processTenancies(firestore, uid, (tenancy) => clearEmails('tenancyId', tenancy.id));
+}
+
+/** Copies the name to the payments first, because a payment that settles or is reversed later gets a new receipt. */
 async function anonymizeProfile({ firestore, getCurrentTime }, uid) {
-  await updateResults(firestore.collection('invites').where('usedByTenantId', '==', uid), { email: '' });
-  const reference = firestore.doc(`tenants/${uid}`);
-  if (!(await readDocument(reference))) return;
-  await reference.update({
+  const profile = await firestore.doc(`tenants/${uid}`).get();
+  if (!profile.exists) return;
+  const { fullName, deletedAt } = profile.data();
+  if (!deletedAt) {
+    await updateResults(firestore.collection('payments').where('tenantId', '==', uid), {
+      payerName: fullName,
+    });
+  }
+  await profile.ref.update({
     email: '',
     fullName: 'Former tenant',
     phone: null,
     twoFactorEnabled: false,
     notificationPreferences: {},
-    deletedAt: getCurrentTime(),
+    deletedAt: deletedAt ?? getCurrentTime(),
   });
 }
 
 /** With no media provider nothing was ever uploaded, so there is nothing to remove. */
-async function deletePersonalFiles({ mediaStore }, uid) {
-  for (const area of ['photos', 'insurance']) {
-    await ignoreErrorCode('provider-not-configured', mediaStore.removeAll(getMediaPrefix(uid, area)));
-  }
+function deletePersonalFiles({ mediaStore }, uid) {
+  return waitForAll(
+    ['photos', 'insurance'].map((area) =>
+      ignoreErrorCode('provider-not-configured', mediaStore.removeAll(getMediaPrefix(uid, area))),
+    ),
+  );
 }
 
-// Each step is idempotent, so an interrupted deletion restarts from the first.
+// The steps are idempotent and independent of each other, so they run concurrently and can all be repeated.
 export const DELETION_STEPS = [
   deleteAuthUser,
   deletePrivateRecords,
+  disableAutopays,
   deletePaymentMethods,
   deleteInsuranceRecords,
   anonymizeRequests,
+  anonymizeInvites,
   anonymizeProfile,
   deletePersonalFiles,
 ];

@@ -3,6 +3,7 @@ import { calculateBalance } from '../../domain/balance.js';
 import { AppError } from '../../domain/errors.js';
 import { quotePayment } from '../../domain/paymentQuote.js';
 import { LIMITS } from '../../domain/schemas.js';
+import { readActiveAccount } from '../accounts/activeAccount.js';
 import { readBalanceCharges, selectTenancyCharges } from '../charges/chargeQueries.js';
 import { readDocument, readDocuments } from '../firestore.js';
 import { hashValue } from '../hashing.js';
@@ -91,6 +92,7 @@ export async function createPaymentIntent(context, caller, input) {
     if (await readDocument(getAbandonedIdReference(context, caller, paymentId), transaction)) {
       throw new AppError('payment-abandoned', `Payment ${paymentId} was already reported as not-started`);
     }
+    await readActiveAccount(context, caller.uid, transaction);
     const home = await readHome(context, tenancyId, transaction);
     requireBillableHome(home);
     const paymentSettings = await requireOnlinePayments(context, home.property.id, transaction);

@@ -5,14 +5,20 @@ import { findHome } from '../homes/homes.js';
 import { requireRecord } from '../invalidRecords.js';
 import { renderReceipt } from './receiptPage.js';
 
+/** Deletion sets `payerName` before it anonymizes the profile, so the payment is read after the profile. */
+async function readPayerName({ firestore }, payment) {
+  const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
+  const currentPayment = await readDocument(firestore.doc(`payments/${payment.id}`));
+  return currentPayment.payerName ?? tenant.fullName;
+}
+
 /** A receipt proves a payment, so it is issued without the names of records that no longer exist. */
 async function readParties(context, payment) {
   const { firestore } = context;
   const { unit, property } = await findHome(context, payment.tenancyId);
-  const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
   const contact = await readDocumentById(firestore.collection('landlordContacts'), unit?.propertyId);
   return {
-    tenantName: tenant.fullName,
+    tenantName: await readPayerName(context, payment),
     landlordName: contact?.name ?? property?.name,
     unitLabel: unit?.label,
     addressLine: unit?.addressLine,

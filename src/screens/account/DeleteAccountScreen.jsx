@@ -53,6 +53,18 @@ function MoneyWarnings({ tenancy }) {
   );
 }
 
+function StatementRow({ tenancyId, onPress }) {
+  const homeName = useHomeName(tenancyId);
+  return (
+    <ListRow
+      icon="download-outline"
+      title={homeName ? `Save the rent statement for ${homeName}` : 'Save your rent statement first'}
+      subtitle="You won’t be able to get it afterwards."
+      onPress={onPress}
+    />
+  );
+}
+
 function DeletionForm({ isOffline, children }) {
   const { security } = useAppStores();
   const [typedWord, setTypedWord] = useState('');
@@ -112,12 +124,13 @@ function TenantDeletion({ navigation }) {
         />
       </RowGroup>
       <RowGroup>
-        <ListRow
-          icon="download-outline"
-          title="Save your rent statement first"
-          subtitle="You won’t be able to get it afterwards."
-          onPress={() => navigation.navigate('RentStatement')}
-        />
+        {tenancies.map(({ id }) => (
+          <StatementRow
+            key={id}
+            tenancyId={id}
+            onPress={() => navigation.navigate('HomeStatement', { tenancyId: id })}
+          />
+        ))}
       </RowGroup>
     </DeletionForm>
   );
