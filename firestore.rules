@@ -54,6 +54,11 @@ service cloud.firestore {
       return hasAccess() && resource == null;
     }
 
+    // The triggers count each tenant's requests and messages, and set blockedUntil at the daily limit.
+    function isBelowDailyLimit(kind) {
+      return getAccount().get(['blockedUntil', kind], request.time) <= request.time;
+    }
+
     function hasExactKeys(data, keys) {
       return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
     }
@@ -151,12 +156,12 @@ service cloud.firestore {
       allow get: if isMissingDocument();
       allow read: if ownsTenancy(resource.data.tenancyId);
       allow create: if ownsActiveTenancy(request.resource.data.tenancyId)
-        && isNewRequest(request.resource.data, requestId);
+        && isBelowDailyLimit('requests') && isNewRequest(request.resource.data, requestId);
 
       match /messages/{messageId} {
         allow read: if ownsTenancy(getRequestTenancyId(requestId));
         allow create: if ownsActiveTenancy(getRequestTenancyId(requestId))
-          && isNewMessage(request.resource.data, requestId, messageId);
+          && isBelowDailyLimit('messages') && isNewMessage(request.resource.data, requestId, messageId);
       }
     }
 

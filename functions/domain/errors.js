@@ -15,6 +15,11 @@ export const ERROR_STATUSES = {
   'tenancy-ended': 'failed-precondition',
   'landlord-data-invalid': 'failed-precondition',
 
+  'request-limit-reached': 'resource-exhausted',
+  'message-limit-reached': 'resource-exhausted',
+  'policy-limit-reached': 'resource-exhausted',
+  'payment-limit-reached': 'resource-exhausted',
+
   'invalid-transition': 'failed-precondition',
 
   'online-payments-off': 'failed-precondition',

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
+import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
 import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
 import { getAccessState } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
+import { checkDailyLimit } from '../services/accounts/dailyLimits.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
 import {
   getRecoveryCodeStatus,
@@ -115,6 +117,8 @@ const CALLABLES = {
   getUtcOffsets: defineTenantCallable(getUtcOffsets, {
     timeZone: v.pipe(createStringSchema(100), v.check(isKnownTimeZone)),
   }),
+
+  checkDailyLimit: defineTenantCallable(checkDailyLimit, { kind: v.picklist(Object.keys(DAILY_LIMITS)) }),
 
   updateRequestStatus: {
     authorizeCaller: allowTenantOrManager,

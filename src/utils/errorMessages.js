@@ -1,8 +1,12 @@
+import { DAILY_LIMITS } from '../../functions/domain/dailyLimits';
 import { LIMITS } from '../../functions/domain/schemas';
 import { isBug } from './errors';
 
 const TIMEOUT_MESSAGE = 'This is taking too long. Check your connection and try again.';
 const BUG_MESSAGE = 'Something went wrong on our side. We’ve been told about it.';
+
+const describeDailyLimit = (kind, noun) =>
+  `You’ve reached the limit of ${DAILY_LIMITS[kind].maxCount} ${noun} in 24 hours`;
 
 export const ERROR_MESSAGES = {
   offline: "You're offline",
@@ -32,6 +36,12 @@ export const ERROR_MESSAGES = {
   'invite-not-in-image':
     'We couldn’t find an invite’s QR code in that picture. Choose another one, or type the code.',
   'tenancy-ended': 'This tenancy has ended, so it can’t be changed.',
+
+  // The first two have no full stop, because they are part of a queued item's caption.
+  'request-limit-reached': `${describeDailyLimit('requests', 'requests')}. Try again later`,
+  'message-limit-reached': `${describeDailyLimit('messages', 'messages')}. Try again later`,
+  'policy-limit-reached': `${describeDailyLimit('policies', 'insurance uploads')}. Try again later.`,
+  'payment-limit-reached': `${describeDailyLimit('payments', 'payment attempts')}. Nothing was charged.`,
 
   'invalid-transition':
     'Your manager has just picked this up, so it wasn’t cancelled. Send them a message instead.',

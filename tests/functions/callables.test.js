@@ -30,6 +30,7 @@ beforeEach(async () => {
     registerDeviceToken: { token, platform: 'ios' },
     unregisterDeviceToken: { token },
     getUtcOffsets: { timeZone: 'America/New_York' },
+    checkDailyLimit: { kind: 'requests' },
     updateRequestStatus: { requestId, status: 'cancelled' },
     markThreadRead: { requestId },
     addPaymentMethod: { providerRef },

@@ -169,3 +169,21 @@ describe('marking a notification as read', () => {
     expect(await updateAs(uid, `notifications/${owner}`, { readAt: serverTimestamp() })).toBe('denied');
   });
 });
+
+describe.each([
+  ['requestsBlocked', 'denied', 'allowed'],
+  ['messagesBlocked', 'allowed', 'denied'],
+  ['blocksExpired', 'allowed', 'allowed'],
+])('with the daily limits of the account %s', (uid, expectedRequestResult, expectedMessageResult) => {
+  test(`a request is ${expectedRequestResult}`, async () => {
+    expect(await createRequest({}, { uid })).toBe(expectedRequestResult);
+  });
+
+  test(`a message is ${expectedMessageResult}`, async () => {
+    expect(await createMessage({}, { uid })).toBe(expectedMessageResult);
+  });
+
+  test('clearing blockedUntil is denied', async () => {
+    expect(await updateAs(uid, `accounts/${uid}`, { blockedUntil: {} })).toBe('denied');
+  });
+});

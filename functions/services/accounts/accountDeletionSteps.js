@@ -29,6 +29,7 @@ function deleteAuthUser({ auth }, uid) {
 async function deletePrivateRecords({ firestore }, uid) {
   await deleteResults(getDeviceTokensQuery(firestore, uid));
   await deleteResults(firestore.collection('notifications').where('tenantId', '==', uid));
+  await deleteResults(firestore.collection('creationLogs').where('tenantId', '==', uid));
   await firestore.doc(`twoFactorSecrets/${uid}`).delete();
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors.js';
 import { getInsurancePath, toFileUrl, validateInsuranceFile } from '../../domain/media.js';
+import { consumeDailyLimit } from '../accounts/dailyLimits.js';
 import { readDocument } from '../firestore.js';
 import { readOwnActiveTenancy, readOwnTenancy } from '../homes/homes.js';
 
@@ -20,6 +21,9 @@ export async function saveInsurancePolicy(context, caller, { uploadId, ...fields
     const previousPolicy = await readDocument(policyReference, transaction);
     const existingDocument = await readDocument(documentReference, transaction);
     if (existingDocument?.isArchived) return;
+    if (!existingDocument) {
+      await consumeDailyLimit(context, transaction, { uid: caller.uid, kind: 'policies', id: uploadId });
+    }
     if (previousPolicy && !existingDocument) {
       transaction.update(firestore.doc(`documents/${previousPolicy.documentId}`), { isArchived: true });
     }

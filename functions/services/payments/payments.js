@@ -3,7 +3,7 @@ import { calculateBalance } from '../../domain/balance.js';
 import { AppError } from '../../domain/errors.js';
 import { quotePayment } from '../../domain/paymentQuote.js';
 import { LIMITS } from '../../domain/schemas.js';
-import { readActiveAccount } from '../accounts/activeAccount.js';
+import { consumeDailyLimit } from '../accounts/dailyLimits.js';
 import { readBalanceCharges, selectTenancyCharges } from '../charges/chargeQueries.js';
 import { readDocument, readDocuments } from '../firestore.js';
 import { hashValue } from '../hashing.js';
@@ -92,7 +92,6 @@ export async function createPaymentIntent(context, caller, input) {
     if (await readDocument(getAbandonedIdReference(context, caller, paymentId), transaction)) {
       throw new AppError('payment-abandoned', `Payment ${paymentId} was already reported as not-started`);
     }
-    await readActiveAccount(context, caller.uid, transaction);
     const home = await readHome(context, tenancyId, transaction);
     requireBillableHome(home);
     const paymentSettings = await requireOnlinePayments(context, home.property.id, transaction);
@@ -103,6 +102,7 @@ export async function createPaymentIntent(context, caller, input) {
     );
     const balance = calculateBalance(charges, getZonedDate(context.getCurrentTime(), home.property.timeZone));
     const quote = requireQuote(input, { balance, paymentMethod: method, paymentSettings });
+    await consumeDailyLimit(context, transaction, { uid: caller.uid, kind: 'payments', id: paymentId });
     return reservePayment(context, transaction, {
       paymentId,
       source: 'manual',

@@ -1,6 +1,7 @@
 import { getRequestStatusLabel } from '../../domain/requests.js';
+import { countCreation } from '../accounts/dailyLimits.js';
 import { readDocument } from '../firestore.js';
-import { findHome, readTenancy } from '../homes/homes.js';
+import { findHome, findTenancy, readTenancy } from '../homes/homes.js';
 import { requireRecord } from '../invalidRecords.js';
 import { notifyTenancy, truncatePreview } from '../notifications/notifications.js';
 import { formatZonedVisitTime } from '../timeZone.js';
@@ -15,9 +16,14 @@ const STATUS_SENTENCES = {
 /** Returns the field that moves `updatedAt` to `time`, unless a later event has already been handled. */
 const createUpdateTimeField = (request, time) => time.toMillis() > request.updatedAt && { updatedAt: time };
 
-/** Adds one system message and one notification for a status change or a rescheduled visit. */
+async function countRequest(context, request) {
+  const tenancy = await findTenancy(context, request.tenancyId);
+  await countCreation(context, tenancy?.tenantId, 'requests', request);
+}
+
+/** Counts a new request. Adds one system message and one notification for a status change or a rescheduled visit. */
 export async function handleRequestChange(context, { before, after, id, time }) {
-  if (!before) return;
+  if (!before) return countRequest(context, after);
   const visitMillis = after.status === 'scheduled' ? after.scheduledFor : null;
   const hasStatusChanged = before.status !== after.status;
   if (!hasStatusChanged && (!visitMillis || visitMillis === before.scheduledFor)) return;
@@ -57,7 +63,7 @@ export async function handleRequestChange(context, { before, after, id, time }) 
   });
 }
 
-/** Updates the request's preview for a new message, and notifies the tenant of a manager's message. */
+/** Updates the request's preview for a new message, then counts a tenant's message or announces a manager's. */
 export async function handleMessageChange(context, { before, after, params, time }) {
   if (before || after.senderRole === 'system') return;
   const { firestore } = context;
@@ -73,8 +79,13 @@ export async function handleMessageChange(context, { before, after, params, time
     }
     return current;
   });
-  if (after.senderRole === 'tenant') return;
-  await notifyTenancy(context, await readTenancy(context, request.tenancyId), {
+  const tenancy = await readTenancy(context, request.tenancyId);
+  if (after.senderRole === 'tenant') {
+    // A message id is unique only within its request.
+    const message = { id: `${request.id}/${after.id}`, createdAt: after.createdAt };
+    return countCreation(context, tenancy.tenantId, 'messages', message);
+  }
+  await notifyTenancy(context, tenancy, {
     id: `message-${request.id}-${after.id}`,
     kind: 'messages',
     title: request.title,
