@@ -13,8 +13,13 @@ service cloud.firestore {
       return request.auth != null && isAccountOpenToToken(getAccount());
     }
 
+    function isSessionValid(account, authTime) {
+      return authTime >= account.get('sessionsValidAfter', 0) || authTime == account.get('keptAuthTime', null);
+    }
+
     function isAccountOpenToToken(account) {
       return account.status == 'active'
+        && isSessionValid(account, request.auth.token.auth_time)
         && (account.twoFactorEnrollmentId == null
           || account.twoFactorEnrollmentId == request.auth.token.get('twoFactorEnrollmentId', null));
     }

@@ -12,6 +12,7 @@ import { applyProviderTimeouts } from './providers.js';
  * @param {object} dependencies
  * @param {import('firebase-admin/app').App} dependencies.app
  * @param {import('firebase-admin/firestore').Firestore} [dependencies.firestore]
+ * @param {import('firebase-admin/auth').Auth} [dependencies.auth]
  * @param {() => Date} dependencies.getCurrentTime
  * @param {import('./providers.js').ServerPaymentGateway} dependencies.paymentGateway
  * @param {import('./providers.js').ServerMediaStore} dependencies.mediaStore
@@ -21,13 +22,14 @@ import { applyProviderTimeouts } from './providers.js';
 export function createFunctions({
   app,
   firestore = getFirestore(app),
+  auth = getAuth(app),
   getCurrentTime,
   providerTimeoutMs,
   ...providers
 }) {
   const context = {
     firestore,
-    auth: getAuth(app),
+    auth,
     getCurrentTime,
     ...applyProviderTimeouts(providers, providerTimeoutMs),
   };

@@ -12,11 +12,18 @@ const toRawRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: s
 
 /** What a manager, the payment provider and the scheduler do to existing records. */
 export function createManagerActions(context) {
-  const { firestore, mediaStore, paymentGateway, functions, getCurrentTime, callFunction } = context;
+  const { auth, firestore, mediaStore, paymentGateway, functions, getCurrentTime, callFunction } = context;
+
+  /** Resolves to the property's manager as a caller, and creates their Auth user if it is missing. */
+  async function signInManager({ propertyId }) {
+    const uid = getManagerId(propertyId);
+    await auth.importUsers([{ uid }]);
+    return { uid };
+  }
 
   async function getRequestManager(requestId) {
     const request = await readDocument(firestore.doc(`maintenanceRequests/${requestId}`));
-    return { uid: getManagerId((await readHome(context, request.tenancyId)).property.id) };
+    return signInManager({ propertyId: (await readHome(context, request.tenancyId)).property.id });
   }
 
   /** Resolves to the webhook's HTTP status. */
@@ -31,6 +38,7 @@ export function createManagerActions(context) {
     sendProviderEvent({ idempotencyKey: paymentId }, signature);
 
   return {
+    signInManager,
     sendProviderEvent,
     sendPaymentEvent,
 

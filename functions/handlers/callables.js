@@ -4,7 +4,7 @@ import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
 import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
-import { getAccessState } from '../services/accounts/access.js';
+import { getAccessState, getSignOutReason } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { checkDailyLimit } from '../services/accounts/dailyLimits.js';
 import { redeemInvite, validateInvite } from '../services/accounts/invites.js';
@@ -55,6 +55,7 @@ const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minV
 const MAX_EPOCH_MILLISECONDS = Date.UTC(9999, 0);
 
 const codeSchema = createStringSchema(200);
+const uidSchema = v.pipe(requiredId, v.maxLength(128));
 const tokenSchema = createStringSchema(4096);
 const dayOfMonthSchema = v.nullable(createIntegerSchema(1, 28));
 // A UUID cannot collide with the ids that the server derives for autopay payments and receipts.
@@ -78,6 +79,11 @@ const CALLABLES = {
     runService: redeemInvite,
   },
   getAccessState: { authorizeCaller: allowSignedIn, runService: getAccessState },
+  getSignOutReason: {
+    authorizeCaller: allowAnyone,
+    schema: v.object({ uid: uidSchema }),
+    runService: getSignOutReason,
+  },
   deleteAccount: {
     authorizeCaller: allowTenantOrNewUser,
     schema: v.object({ confirmation: v.literal('DELETE') }),

@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors.js';
-import { readAccessState } from '../services/accounts/access.js';
+import { readAccess } from '../services/accounts/access.js';
 import { readDocument } from '../services/firestore.js';
 
 function requireSignIn(auth) {
@@ -10,15 +10,17 @@ function requireSignIn(auth) {
 function createStateGuard(allowedStates) {
   return async (context, auth) => {
     requireSignIn(auth);
-    const state = await readAccessState(context, auth);
-    if (!allowedStates.includes(state)) throw new AppError('access-denied', `Access state is ${state}`);
-    return { role: 'tenant' };
+    const access = await readAccess(context, auth);
+    if (!allowedStates.includes(access.state)) {
+      throw new AppError('access-denied', `Access state is ${access.state}`);
+    }
+    return { access };
   };
 }
 
 export const allowAnyone = async () => ({});
 
-export const allowSignedIn = createStateGuard(['ready', 'needs-invite', 'needs-code', 'closed']);
+export const allowSignedIn = createStateGuard(['ready', 'needs-invite', 'needs-code', 'ended', 'closed']);
 
 export const allowTenant = createStateGuard(['ready']);
 
@@ -26,8 +28,10 @@ export const allowTenantOrNewUser = createStateGuard(['ready', 'needs-invite']);
 
 export const allowTenantBeforeCode = createStateGuard(['ready', 'needs-code']);
 
+/** A manager needs no account, but one who has an account passes the same checks as any tenant. */
 export async function allowTenantOrManager(context, auth) {
   requireSignIn(auth);
   const manager = await readDocument(context.firestore.doc(`managers/${auth.uid}`));
-  return manager ? { role: 'manager', propertyIds: manager.propertyIds } : allowTenant(context, auth);
+  const authorizeCaller = manager ? allowTenantOrNewUser : allowTenant;
+  return { ...(await authorizeCaller(context, auth)), managedPropertyIds: manager?.propertyIds ?? [] };
 }

@@ -23,8 +23,10 @@ export function createApi({ callFunction, database }, onError) {
     validateInvite: (code) => callServer('validateInvite', { code }),
     /** `fullName` is required for a first home. @returns {Promise<{tenancyId: string}>} */
     redeemInvite: ({ code, fullName }) => callServer('redeemInvite', { code, fullName }),
-    /** @returns {Promise<{state: 'ready' | 'needs-invite' | 'needs-code' | 'closed'}>} */
+    /** @returns {Promise<{state: 'ready' | 'needs-invite' | 'needs-code' | 'ended' | 'closed', reason?: string}>} */
     getAccessState: () => callServer('getAccessState'),
+    /** Needs no sign-in. @returns {Promise<{reason: import('../stores/session/sessionStore').SignOutReason}>} */
+    getSignOutReason: (uid) => callServer('getSignOutReason', { uid }),
     /** @returns {Promise<{secret: string, uri: string, isSecretReplaced: boolean}>} */
     startTwoFactorSetup: () => callServer('startTwoFactorSetup'),
     /** @returns {Promise<{customToken: string, recoveryCodes: string[]}>} */

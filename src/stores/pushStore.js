@@ -4,6 +4,16 @@ import { isConnectionFailure } from '../utils/errors';
 
 const UNREGISTER_TIMEOUT_MS = 3000;
 
+const settleRequest = (request) => applyTimeout(request, UNREGISTER_TIMEOUT_MS).catch(() => {});
+
+/**
+ * Invalidates this phone's token at the provider, which needs no sign-in. Idempotent, and never rejects, because
+ * sign-out must finish offline. The server prunes an invalidated token at its next push.
+ */
+export function unregisterDevice({ pushService, notifications }) {
+  return Promise.all([pushService.unregister(), notifications.dismissAll()].map(settleRequest));
+}
+
 /** @typedef {ReturnType<typeof createPushStore>} PushStore */
 
 /** `permission` is `granted`, `requestable` or `denied`, and null until it has been read. */
@@ -34,23 +44,18 @@ export function createPushStore({ services, api, reportError }) {
     refreshPermission,
     requestPermission: () => notifications.requestPermission().then(applyPermission, reportError),
 
-    /** Registers afresh, because a token is bound to the two-factor enrollment of the session that sent it. */
+    /** Registers afresh, because a token is bound to the session that sent it. */
     async start() {
       registeredToken = null;
       await notifications.configure().catch(reportError);
       await refreshPermission();
     },
 
-    /** Never rejects, because sign-out must finish offline. The server prunes an invalidated token at its next push. */
-    async unregister() {
-      const requests = [
-        ...(registeredToken ? [api.unregisterDeviceToken(registeredToken)] : []),
-        pushService.unregister(),
-        notifications.dismissAll(),
-      ];
-      await Promise.all(
-        requests.map((request) => applyTimeout(request, UNREGISTER_TIMEOUT_MS).catch(() => {})),
-      );
-    },
+    /** Never rejects. */
+    unregister: () =>
+      Promise.all([
+        registeredToken && settleRequest(api.unregisterDeviceToken(registeredToken)),
+        unregisterDevice(services),
+      ]),
   };
 }

@@ -7,11 +7,13 @@ import {
   openThread,
   sendMessage,
   sendRequest,
+  submitSignIn,
   waitForHome,
 } from '../support/app/flows';
 import { createTestServices, launchApp, quitApp, restartApp } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
 import { createPickerResult, moveDocumentDirectory, phone, setConnected } from '../support/app/phone';
+import { startSession } from '../support/sessions';
 
 const listRequests = ({ tenancyId }) => manager.listRecords('maintenanceRequests', { tenancyId });
 
@@ -213,11 +215,10 @@ test('a forced sign-out keeps the outbox for the tenant’s return', async () =>
   const tenant = await openHome();
   setConnected(false);
   await sendRequest();
-  await manager.updateRecord(`accounts/${tenant.uid}`, { twoFactorEnrollmentId: 'new-enrollment' });
+  await manager.callFunction(await startSession(tenant), 'signOutOtherPhones');
   setConnected(true);
-  await expectText('Enter your code');
-  await manager.updateRecord(`accounts/${tenant.uid}`, { twoFactorEnrollmentId: null });
-  await restartApp();
+  await expectText(/^This phone was signed out/);
+  await submitSignIn(tenant);
   await waitForHome();
   expect(await waitForRecords('maintenanceRequests', { tenancyId: tenant.tenancyId })).toHaveLength(1);
 });

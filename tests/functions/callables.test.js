@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ERROR_STATUSES } from '../../functions/domain/errors';
 import { createBackend, getRefusalCode } from '../support/backend';
 import { createTenantWithAllRecords, deleteAccount } from '../support/personalData';
+import { startSession, waitForNextSecond } from '../support/sessions';
 
 let backend;
 let tenant;
@@ -18,6 +19,7 @@ beforeEach(async () => {
     validateInvite: { code },
     redeemInvite: { code },
     getAccessState: {},
+    getSignOutReason: { uid: tenant.uid },
     deleteAccount: { confirmation: 'DELETE' },
     signOutOtherPhones: {},
     startTwoFactorSetup: {},
@@ -89,9 +91,10 @@ test('this suite has an input for every callable', () => {
   expect(Object.keys(validInputs).sort()).toEqual(listCallableNames().sort());
 });
 
-test('a signed-out caller reaches only validateInvite', async () => {
+test('a signed-out caller reaches only the public callables', async () => {
   expect(listAdmitted(await callEach(null, listCallableNames()), 'not-signed-in')).toEqual([
     'validateInvite',
+    'getSignOutReason',
   ]);
 });
 
@@ -100,17 +103,44 @@ test('a password-only token reaches only the code step', async () => {
   expect(listAdmitted(results, 'access-denied')).toEqual([
     'validateInvite',
     'getAccessState',
+    'getSignOutReason',
     'verifyTwoFactorCode',
     'getIssuedRecoveryCodes',
   ]);
 });
 
-test('a deleted account’s token reaches only validateInvite and getAccessState', async () => {
+test('a deleted account’s token reaches only the public callables and getAccessState', async () => {
   await deleteAccount(backend, tenant);
   expect(listAdmitted(await callEach(tenant, listCallableNames()), 'access-denied')).toEqual([
     'validateInvite',
     'getAccessState',
+    'getSignOutReason',
   ]);
+});
+
+describe('after a revocation', () => {
+  let endedSession;
+  let keptSession;
+
+  beforeEach(async () => {
+    endedSession = await startSession(tenant);
+    keptSession = await startSession(tenant);
+    await waitForNextSecond();
+    await backend.callFunction(keptSession, 'signOutOtherPhones');
+  });
+
+  test('an older token reaches only the public callables and getAccessState', async () => {
+    expect(listAdmitted(await callEach(endedSession, listCallableNames()), 'access-denied')).toEqual([
+      'validateInvite',
+      'getAccessState',
+      'getSignOutReason',
+    ]);
+  });
+
+  test('the token that caused it passes every guard', async () => {
+    const names = [...listCallableNames().filter((name) => name !== 'deleteAccount'), 'deleteAccount'];
+    expect(listAdmitted(await callEach(keptSession, names), 'access-denied')).toEqual(names);
+  });
 });
 
 test('missing, mistyped and oversized arguments are refused and change nothing', async () => {

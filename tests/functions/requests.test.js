@@ -1,4 +1,3 @@
-import { getManagerId } from '../../dev/manager/recordBuilders';
 import { createBackend, getRefusalCode } from '../support/backend';
 
 const VISIT_TIME = Date.parse('2027-02-25T15:00Z');
@@ -16,7 +15,6 @@ beforeEach(async () => {
 
 const setStatus = (caller, status) =>
   getRefusalCode(backend.callFunction(caller, 'updateRequestStatus', { requestId, status }));
-const getManager = ({ propertyId }) => ({ uid: getManagerId(propertyId) });
 const readRequest = () => backend.readRecord(`maintenanceRequests/${requestId}`);
 
 async function listMessages() {
@@ -39,21 +37,23 @@ describe('status changes', () => {
 
   test('the manager cannot move a request back', async () => {
     await backend.advanceRequest(requestId, 'in_progress');
-    expect(await setStatus(getManager(tenant), 'acknowledged')).toBe('invalid-transition');
+    expect(await setStatus(await backend.signInManager(tenant), 'acknowledged')).toBe('invalid-transition');
   });
 
   test('another property’s manager is refused', async () => {
-    expect(await setStatus(getManager(await backend.createTenant()), 'acknowledged')).toBe('forbidden');
+    expect(await setStatus(await backend.signInManager(await backend.createTenant()), 'acknowledged')).toBe(
+      'forbidden',
+    );
   });
 
   test('scheduling needs a visit time', async () => {
-    expect(await setStatus(getManager(tenant), 'scheduled')).toBe('invalid-input');
+    expect(await setStatus(await backend.signInManager(tenant), 'scheduled')).toBe('invalid-input');
   });
 
   test('of a simultaneous cancel and acknowledgement one wins', async () => {
     const results = await Promise.all([
       setStatus(tenant, 'cancelled'),
-      setStatus(getManager(tenant), 'acknowledged'),
+      setStatus(await backend.signInManager(tenant), 'acknowledged'),
     ]);
     const expectedResults = {
       cancelled: ['accepted', 'invalid-transition'],

@@ -42,6 +42,17 @@ const READERS = [
     claims: { twoFactorEnrollmentId: 'old' },
     expected: 'denied',
   },
+  ...[
+    ['a session from before a revocation', 1999, 'denied'],
+    ['a session from after a revocation', 2000, 'allowed'],
+    ['the session that ended the others', 1000, 'allowed'],
+  ].map(([name, authTime, expected]) => ({
+    name,
+    owner: 'revoked',
+    uid: 'revoked',
+    claims: { auth_time: authTime },
+    expected,
+  })),
   { name: 'an account that is being deleted', owner: 'deleting', uid: 'deleting', expected: 'denied' },
   { name: 'a deleted account', owner: 'deleted', uid: 'deleted', expected: 'denied' },
 ];
@@ -90,6 +101,14 @@ describe.each([
       await getAccessResult(getDocs(query(collection(getFirestore(uid), name), where(field, '==', value)))),
     ).toBe(expected);
   });
+});
+
+test.each([
+  [1999, 'denied'],
+  [2000, 'allowed'],
+])('after a revocation at 2000, a write with auth_time %i is %s', async (authTime, expected) => {
+  const profile = doc(getFirestore('revoked', { auth_time: authTime }), 'tenants/revoked');
+  expect(await getAccessResult(updateDoc(profile, { fullName: 'Maya Lee' }))).toBe(expected);
 });
 
 describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {

@@ -55,6 +55,7 @@ const ACCOUNTS = {
   messagesBlocked: { blockedUntil: { messages: new Date('2999-01-01') } },
   blocksExpired: { blockedUntil: { requests: new Date(0), messages: new Date(0) } },
   protected: { twoFactorEnrollmentId: 'current' },
+  revoked: { sessionsValidAfter: 2000, keptAuthTime: 1000 },
   deleting: { status: 'deleting' },
   deleted: { status: 'deleted' },
 };

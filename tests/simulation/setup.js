@@ -93,6 +93,7 @@ export function createSimulation({ seed, database, profile }) {
     { ...profile, projectId: `demo-${randomUUID().slice(0, 18)}` },
     {
       customFirestore: database.firestore,
+      customAuth: { getUser: async (uid) => ({ uid, email: 'maya@tenant.example', metadata: {} }) },
       recordStore: createMemoryRecordStore(),
       getCurrentTime: () => new Date(simulation.now),
       wrapProviders(providers) {

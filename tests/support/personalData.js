@@ -21,15 +21,15 @@ export async function createTenantWithAllRecords(backend) {
     startDate: '2027-01-01',
     expiryDate: '2028-01-01',
   };
-  const [paymentId, deviceToken] = await Promise.all([
+  const [paymentId] = await Promise.all([
     backend.payCharge(payer),
-    backend.registerDevice(payer),
     backend.sendMessage(requestId, 'Hello', { senderRole: 'tenant', senderId: uid, photoUrl: photo.url }),
     backend.callFunction(payer, 'saveInsurancePolicy', policy),
     backend.updateRecord(`notifications/${uid}`, { tenantId: uid }),
     backend.enableAutopay(payer, { methodId: payer.methodId }),
   ]);
   const { token } = await backend.enableTwoFactor(payer);
+  const deviceToken = await backend.registerDevice({ ...payer, token });
   return {
     ...payer,
     token,

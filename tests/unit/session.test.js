@@ -13,13 +13,17 @@ function startSession({ storedSession = null, pendingInvite = null, accessState 
   const stored = { session: storedSession, pendingInvite, hasCache: true, hasUnsentWork: true };
   const api = {
     getAccessState: jest.fn(async () => ({ state: accessState })),
+    getSignOutReason: jest.fn(async () => ({ reason: 'expired' })),
     redeemInvite: jest.fn(async () => ({ tenancyId: 'joined' })),
   };
+  const pushService = { unregister: jest.fn(async () => {}) };
   let authListener;
   const session = createSessionStore({
     api,
     reportError() {},
     services: {
+      pushService,
+      notifications: { dismissAll: async () => {} },
       crashReporter: { setUser() {} },
       authentication: {
         subscribe: (listener) => (authListener = listener),
@@ -48,7 +52,7 @@ function startSession({ storedSession = null, pendingInvite = null, accessState 
     authListener(user);
     await flushPromises();
   }
-  return { session, api, stored, emitAuthUser };
+  return { session, api, pushService, stored, emitAuthUser };
 }
 
 async function startSignedInSession(options) {
@@ -96,6 +100,16 @@ describe('launch', () => {
     await emitAuthUser(null);
     expect(session.getState()).toMatchObject({ status: 'signed-out', signOutReason: 'expired' });
   });
+});
+
+test.each([
+  ['deleted', false],
+  ['password-changed', true],
+])('a user whom Firebase Auth dropped as %s keeps unsent work: %s', async (reason, hasUnsentWork) => {
+  const { session, api, stored, emitAuthUser } = startSession({ storedSession: { user: MAYA } });
+  api.getSignOutReason.mockResolvedValue({ reason });
+  await emitAuthUser(null);
+  expect([session.getState().signOutReason, stored.hasUnsentWork]).toEqual([reason, hasUnsentWork]);
 });
 
 describe('signing in', () => {
@@ -180,6 +194,12 @@ describe('a permission refusal', () => {
 });
 
 describe('signing out', () => {
+  test('from the code step invalidates the push token', async () => {
+    const { session, pushService } = await startSignedInSession({ accessState: 'needs-code' });
+    await session.signOut();
+    expect(pushService.unregister).toHaveBeenCalledTimes(1);
+  });
+
   test('stops the tenant’s stores', async () => {
     const { session } = await startSignedInSession();
     const { tenantStores } = session.getState();

@@ -36,10 +36,12 @@ export function createFakePushService({ sendAction }, { asyncStorage, createId, 
     },
 
     async unregister() {
-      const oldToken = token;
       token = null;
+      const storedToken = await asyncStorage.getItem(TOKEN_KEY);
+      if (!storedToken) return;
+      // As with FCM, the token stays valid and stored if the provider is unreachable.
+      await sendAction('invalidateToken', { token: storedToken });
       await asyncStorage.removeItem(TOKEN_KEY);
-      if (oldToken) await sendAction('invalidateToken', { token: oldToken });
     },
   };
 }

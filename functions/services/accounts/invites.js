@@ -7,6 +7,7 @@ import { readDocument } from '../firestore.js';
 import { hashValue } from '../hashing.js';
 import { findTenancy, getTenancyOwnerReference, readHome } from '../homes/homes.js';
 import { findTenancyOwnerId } from '../homes/tenancyOwners.js';
+import { createSessionFields } from './sessionValidity.js';
 
 export const MAX_FAILED_LOOKUPS = 100;
 const LOOKUP_WINDOW_MINUTES = 15;
@@ -110,7 +111,9 @@ export function redeemInvite(context, caller, { code, fullName }) {
       propertyIds: FieldValue.arrayUnion(property.id),
       unitIds: FieldValue.arrayUnion(unit.id),
     };
-    const newAccount = account ? {} : { status: 'active', twoFactorEnrollmentId: null };
+    const newAccount = account
+      ? {}
+      : { status: 'active', twoFactorEnrollmentId: null, ...createSessionFields(caller.access.credentials) };
     transaction.set(accountReference, { ...newAccount, ...scope }, { merge: true });
     transaction.update(firestore.doc(`invites/${invite.id}`), {
       usedAt: getCurrentTime(),

@@ -1,5 +1,14 @@
-import { readDocument } from '../firestore.js';
+import { AppError } from '../../domain/errors.js';
+import {
+  getCredentialChanges,
+  hasPassedTwoFactor,
+  isSessionValid,
+  readCredentials,
+} from '../accounts/sessionValidity.js';
+import { readDocument, readQuery } from '../firestore.js';
 import { hashValue } from '../hashing.js';
+
+export const MAX_DEVICE_TOKENS = 20;
 
 export const getDeviceTokenReference = (firestore, token) =>
   firestore.doc(`deviceTokens/${hashValue(token)}`);
@@ -8,19 +17,57 @@ export function getDeviceTokensQuery(firestore, tenantId) {
   return firestore.collection('deviceTokens').where('tenantId', '==', tenantId);
 }
 
-/** The token is the document key, so registering it takes it from any earlier owner. */
+/**
+ * Deletes the tokens of ended sessions and of other two-factor enrollments, and returns the remaining records.
+ * It reads Firebase Auth too, because a password reset must stop pushes before the next callable.
+ */
+export async function pruneDeviceTokens(context, tenantId) {
+  const { firestore } = context;
+  const query = getDeviceTokensQuery(firestore, tenantId);
+  if ((await readQuery(query.limit(1))).length === 0) return [];
+  const credentials = await readCredentials(context, tenantId);
+  if (!credentials) return [];
+  return firestore.runTransaction(async (transaction) => {
+    const storedAccount = await readDocument(firestore.doc(`accounts/${tenantId}`), transaction);
+    const account = { ...storedAccount, ...getCredentialChanges(storedAccount, credentials) };
+    const isValid = (device) =>
+      isSessionValid(account, device.authTime) && hasPassedTwoFactor(account, device);
+    const devices = await readQuery(query, transaction);
+    for (const device of devices) {
+      if (!isValid(device)) transaction.delete(getDeviceTokenReference(firestore, device.token));
+    }
+    return devices.filter(isValid);
+  });
+}
+
+/**
+ * The token is the document key, so registering it takes it from any earlier owner. Above MAX_DEVICE_TOKENS,
+ * the least recently registered tokens are deleted.
+ */
 export async function registerDeviceToken(
   { firestore, pushService, getCurrentTime },
   caller,
   { token, platform },
 ) {
   await pushService.register({ token, platform });
-  await getDeviceTokenReference(firestore, token).set({
-    tenantId: caller.uid,
-    token,
-    platform,
-    twoFactorEnrollmentId: caller.token.twoFactorEnrollmentId ?? null,
-    updatedAt: getCurrentTime(),
+  await firestore.runTransaction(async (transaction) => {
+    const account = await readDocument(firestore.doc(`accounts/${caller.uid}`), transaction);
+    if (account.status !== 'active') {
+      throw new AppError('access-denied', `Account status is ${account.status}`);
+    }
+    const excessDevices = (await readQuery(getDeviceTokensQuery(firestore, caller.uid), transaction))
+      .filter((device) => device.token !== token)
+      .sort((left, right) => right.updatedAt.toMillis() - left.updatedAt.toMillis())
+      .slice(MAX_DEVICE_TOKENS - 1);
+    for (const device of excessDevices) transaction.delete(getDeviceTokenReference(firestore, device.token));
+    transaction.set(getDeviceTokenReference(firestore, token), {
+      tenantId: caller.uid,
+      token,
+      platform,
+      authTime: caller.token.auth_time,
+      twoFactorEnrollmentId: caller.token.twoFactorEnrollmentId ?? null,
+      updatedAt: getCurrentTime(),
+    });
   });
 }
 

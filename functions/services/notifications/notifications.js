@@ -3,7 +3,7 @@ import { isPushEnabled } from '../../domain/notificationKinds.js';
 import { countCharacters, truncateText } from '../../domain/text.js';
 import { readDocument, readQuery } from '../firestore.js';
 import { findUnit, getTenanciesQuery } from '../homes/homes.js';
-import { getDeviceTokenReference, getDeviceTokensQuery } from './deviceTokens.js';
+import { getDeviceTokenReference, pruneDeviceTokens } from './deviceTokens.js';
 
 const MAX_PREVIEW_LENGTH = 240;
 
@@ -22,14 +22,14 @@ async function formatPushBody(context, { tenantId, tenancyId, body }) {
   return unit ? truncatePreview(`${formatHomeName(unit)} · ${body}`) : body;
 }
 
-async function sendPush(context, account, id, row) {
+async function sendPush(context, id, row) {
   const { firestore, pushService } = context;
   const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
   if (!isPushEnabled(tenant?.notificationPreferences, row.kind)) return;
-  const enrollmentId = account.twoFactorEnrollmentId;
-  const devices = (await readQuery(getDeviceTokensQuery(firestore, row.tenantId)))
-    .filter((device) => !enrollmentId || device.twoFactorEnrollmentId === enrollmentId)
-    .map(({ token, platform }) => ({ token, platform }));
+  const devices = (await pruneDeviceTokens(context, row.tenantId)).map(({ token, platform }) => ({
+    token,
+    platform,
+  }));
   if (devices.length === 0) return;
   const { deadTokens } = await pushService.send(devices, {
     title: row.title,
@@ -52,10 +52,10 @@ export async function notifyTenant(
   const { firestore } = context;
   const reference = firestore.doc(`notifications/${id}`);
   const row = { tenantId, tenancyId, kind, title: truncatePreview(title), body: truncatePreview(body), path };
-  const recipient = await firestore.runTransaction(async (transaction) => {
+  const isPushDue = await firestore.runTransaction(async (transaction) => {
     const account = await readDocument(firestore.doc(`accounts/${tenantId}`), transaction);
     const existingRow = await readDocument(reference, transaction);
-    if (account?.status !== 'active' || (existingRow && !existingRow.hasPushFailed)) return null;
+    if (account?.status !== 'active' || (existingRow && !existingRow.hasPushFailed)) return false;
     if (existingRow) transaction.update(reference, { hasPushFailed: false });
     else {
       transaction.create(reference, {
@@ -64,11 +64,11 @@ export async function notifyTenant(
         readAt: null,
       });
     }
-    return account;
+    return true;
   });
-  if (!recipient) return;
+  if (!isPushDue) return;
   try {
-    await sendPush(context, recipient, id, row);
+    await sendPush(context, id, row);
   } catch (error) {
     if (error.code === 'provider-not-configured') return;
     await reference.update({ hasPushFailed: true });

@@ -11,21 +11,23 @@ function isTransitionAllowed({ role, fromStatus, toStatus }) {
   return fromIndex >= 0 && REQUEST_STAGES.indexOf(toStatus) > fromIndex;
 }
 
-/** Returns the request's reference if the caller is its tenant or a manager of its property. */
+/** Returns the request's reference and the caller's `roles` for it: `tenant`, `manager` or both, in that order. */
 async function authorizeRequest(context, caller, requestId) {
   const reference = context.firestore.doc(`maintenanceRequests/${requestId}`);
   const request = await readDocument(reference);
   const { tenancy, unit } = await findHome(context, request?.tenancyId);
-  const isAuthorized =
-    caller.role === 'manager'
-      ? caller.propertyIds.includes(unit?.propertyId)
-      : tenancy?.tenantId === caller.uid;
-  if (!isAuthorized) throw new AppError('forbidden', `Request ${requestId} is not accessible to the caller`);
-  return reference;
+  const roles = [
+    ...(tenancy?.tenantId === caller.uid ? ['tenant'] : []),
+    ...(caller.managedPropertyIds.includes(unit?.propertyId) ? ['manager'] : []),
+  ];
+  if (roles.length === 0) {
+    throw new AppError('forbidden', `Request ${requestId} is not accessible to the caller`);
+  }
+  return { reference, roles };
 }
 
 export async function updateRequestStatus(context, caller, { requestId, status, scheduledFor }) {
-  const reference = await authorizeRequest(context, caller, requestId);
+  const { reference, roles } = await authorizeRequest(context, caller, requestId);
   const isScheduling = status === 'scheduled';
   if (isScheduling && !scheduledFor) {
     throw new AppError('invalid-input', 'Argument scheduledFor is required when status is scheduled');
@@ -33,8 +35,8 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
   await context.firestore.runTransaction(async (transaction) => {
     const request = await readDocument(reference, transaction);
     if (request.status === status && !isScheduling) return;
-    if (!isTransitionAllowed({ role: caller.role, fromStatus: request.status, toStatus: status })) {
-      const message = `A ${caller.role} cannot move a request from ${request.status} to ${status}`;
+    if (!roles.some((role) => isTransitionAllowed({ role, fromStatus: request.status, toStatus: status }))) {
+      const message = `A ${roles.join(' and ')} cannot move a request from ${request.status} to ${status}`;
       throw new AppError('invalid-transition', message, { status: request.status });
     }
     transaction.update(reference, { status, ...(isScheduling && { scheduledFor: new Date(scheduledFor) }) });
@@ -43,8 +45,9 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
 
 /** Sets `readAt` on the other party's unread messages. */
 export async function markThreadRead(context, caller, { requestId }) {
-  const messages = (await authorizeRequest(context, caller, requestId)).collection('messages');
-  const senderRole = caller.role === 'tenant' ? 'manager' : 'tenant';
+  const { reference, roles } = await authorizeRequest(context, caller, requestId);
+  const messages = reference.collection('messages');
+  const senderRole = roles.includes('tenant') ? 'manager' : 'tenant';
   const unreadMessages = messages.where('senderRole', '==', senderRole).where('readAt', '==', null);
   await updateResults(unreadMessages, { readAt: context.getCurrentTime() });
 }

@@ -4,6 +4,10 @@ import { useSession } from '../../context/AppContext';
 
 const SIGN_OUT_MESSAGES = {
   expired: 'You were signed out. Sign in again to pick up where you left off.',
+  'other-phone': 'This phone was signed out from another phone. Sign in again to continue.',
+  'password-changed':
+    'Your password was changed, so this phone was signed out. Sign in with the new password.',
+  'email-changed': 'Your email was changed, so this phone was signed out. Sign in with the new email.',
   deleted: 'Your account has been deleted.',
 };
 

@@ -1,8 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { isRefusal } from '../../utils/errors';
+import { unregisterDevice } from '../pushStore';
 import { getNextStatus } from './sessionMachine';
 
 /**
+ * @typedef {'requested' | 'interrupted' | 'expired' | 'deleted' | 'other-phone' | 'password-changed' | 'email-changed'} SignOutReason
+ *
  * @typedef {object} SessionState
  * @property {import('./sessionMachine').SessionStatus} status
  * @property {?{uid: string, email: string}} user
@@ -10,10 +13,12 @@ import { getNextStatus } from './sessionMachine';
  * @property {?string} activeTenancyId
  * @property {?Error} checkError Why `status` is `check-failed`.
  * @property {?Error} joinError Why the invite that was accepted before sign-in was refused.
- * @property {?('requested' | 'deleted' | 'expired' | 'interrupted')} signOutReason
+ * @property {?SignOutReason} signOutReason
  *
  * @typedef {ReturnType<typeof createSessionStore>} SessionStore
  */
+
+const ADMITTED_STATUSES = ['ready', 'needs-code', 'needs-invite'];
 
 const EMPTY_SESSION = {
   user: null,
@@ -50,11 +55,11 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     storage.setSession({ user: getState().user, activeTenancyId });
   }
 
-  /** `requested` and `deleted` remove unsent work. `expired` and `interrupted` keep it for this uid. */
+  /** `requested` and `deleted` remove unsent work. Every other reason keeps it for this uid. */
   async function signOut(reason = 'requested') {
     const { user, status, tenantStores } = getState();
     tenantStores?.stop();
-    await tenantStores?.push.unregister();
+    await (tenantStores ? tenantStores.push.unregister() : unregisterDevice(services));
     if (!applyEvent('signed-out', { ...EMPTY_SESSION, signOutReason: reason })) return;
     // Someone who has only the password, and stops at the code step, must not be able to erase unsent work.
     const isUnsentWorkRemoved = reason === 'deleted' || (reason === 'requested' && status === 'ready');
@@ -64,6 +69,14 @@ export function createSessionStore({ services, api, reportError, storage, openTe
       isUnsentWorkRemoved ? storage.removeAllData(user.uid) : storage.removeCachedData(user.uid),
       authentication.signOut().catch(reportError),
     ]);
+  }
+
+  /** Signs out a user whose token Firebase Auth no longer accepts, then asks the server for the cause. */
+  async function signOutRevokedUser({ uid }) {
+    await signOut('interrupted');
+    const { reason } = await api.getSignOutReason(uid).catch(() => ({ reason: 'expired' }));
+    if (reason === 'deleted') await storage.removeAllData(uid);
+    if (getState().signOutReason === 'interrupted') setState({ signOutReason: reason });
   }
 
   /** Resolves to the joined tenancy's id, or null. An unknown outcome keeps the invite for the next attempt. */
@@ -86,9 +99,10 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     const { user } = getState();
     const isSuperseded = () => getState().user !== user;
     try {
-      const { state } = await api.getAccessState();
+      const { state, reason } = await api.getAccessState();
       if (isSuperseded()) return;
       if (state === 'closed') return await signOut('deleted');
+      if (state === 'ended') return await signOut(reason);
       if (state === 'needs-code') return void applyEvent('code-required');
       const tenancyId = await redeemPendingInvite();
       if (isSuperseded()) return;
@@ -97,7 +111,7 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     } catch (error) {
       reportError(error);
       if (isSuperseded()) return;
-      if (error.code === 'not-signed-in') await signOut('expired');
+      if (error.code === 'not-signed-in') await signOutRevokedUser(user);
       else applyEvent('check-failed', { checkError: error });
     }
   }
@@ -106,26 +120,28 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     if (applyEvent('check-requested', { checkError: null })) await checkAccess();
   }
 
-  /** Resolves to null if the server could not be asked. */
-  async function fetchAccessState() {
-    try {
-      return (await api.getAccessState()).state;
-    } catch (error) {
-      return error.code === 'not-signed-in' ? 'closed' : null;
-    }
+  /** `state` is `unknown` if the server could not be asked. */
+  function fetchAccess() {
+    return api
+      .getAccessState()
+      .catch((error) => ({ state: error.code === 'not-signed-in' ? 'revoked' : 'unknown' }));
   }
 
-  async function endSessionUnlessAllowed({ user, tenantStores }) {
-    const state = await fetchAccessState();
-    if (state === null || state === 'ready' || getState().tenantStores !== tenantStores) return;
-    if (state !== 'needs-code') return signOut('expired');
+  async function endSessionUnlessAllowed({ user, status, tenantStores }) {
+    const { state, reason } = await fetchAccess();
+    if (getState().user !== user || getState().tenantStores !== tenantStores) return;
+    if (state === 'revoked') return signOutRevokedUser(user);
+    if (state === 'closed') return signOut('deleted');
+    if (state === 'ended') return signOut(reason);
+    if (status !== 'ready' || state === 'ready' || state === 'unknown') return;
+    if (state === 'needs-invite') return signOut('expired');
     applyEvent('code-required');
     await Promise.all([storage.setSession(null), storage.removeCachedData(user.uid)]);
   }
 
   /** A deleted record or a new enrollment also causes a refusal, so the server is asked once before signing out. */
   function handleRefusal() {
-    if (getState().status !== 'ready' || accessCheck || isChangingCredentials) return;
+    if (!ADMITTED_STATUSES.includes(getState().status) || accessCheck || isChangingCredentials) return;
     accessCheck = endSessionUnlessAllowed(getState()).finally(() => (accessCheck = null));
   }
 
@@ -140,9 +156,9 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     } else if (authUser) {
       if (!wasAuthRestored) tenantStores?.start();
     } else if (!user) {
-      applyEvent('signed-out');
+      if (applyEvent('signed-out')) unregisterDevice(services);
     } else if (!isChangingCredentials) {
-      signOut('expired');
+      signOutRevokedUser(user);
     }
   }
 
@@ -207,9 +223,11 @@ export function createSessionStore({ services, api, reportError, storage, openTe
       };
     },
 
-    retryPendingOperations: () =>
-      getState().status === 'check-failed'
-        ? requestAccessCheck()
-        : getState().tenantStores?.retryPendingOperations(),
+    retryPendingOperations() {
+      const { status, tenantStores } = getState();
+      // An offline sign-out leaves the push token valid.
+      if (status === 'signed-out') return unregisterDevice(services);
+      return status === 'check-failed' ? requestAccessCheck() : tenantStores?.retryPendingOperations();
+    },
   };
 }
