@@ -64,6 +64,13 @@ describe('after deletion', () => {
   });
 });
 
+test('deletion reaches a tenancy that the manager has reset', async () => {
+  const tenant = await createTenantWithAllRecords(backend);
+  await backend.updateRecord(`tenancies/${tenant.tenancyId}`, { tenantId: null, status: 'invited' });
+  await deleteAccount(backend, tenant);
+  expect(await backend.listRecords('insurancePolicies')).toEqual([]);
+});
+
 test('deletion anonymizes more messages than one batch holds', async () => {
   const tenant = await backend.createTenant();
   const requestId = await backend.addRequest(tenant);

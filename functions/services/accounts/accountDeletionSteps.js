@@ -17,8 +17,10 @@ async function ignoreErrorCode(code, promise) {
   }
 }
 
-function processTenancies(firestore, uid, processTenancy) {
-  return processQuery(getTenanciesQuery(firestore, uid), processTenancy);
+/** The owner record also finds a tenancy that the manager has reset or deleted. `processTenancy` can run twice for one. */
+async function processTenancies(firestore, uid, processTenancy) {
+  await processQuery(getTenanciesQuery(firestore, uid), processTenancy);
+  await processQuery(firestore.collection('tenancyOwners').where('tenantId', '==', uid), processTenancy);
 }
 
 /** Deleting the Auth user also revokes its refresh tokens. */

@@ -94,6 +94,9 @@ export function redeemInvite(context, caller, { code, fullName }) {
     const { unit, property } = await readHome(context, invite.tenancyId, transaction);
     const accountReference = firestore.doc(`accounts/${uid}`);
     const account = await readDocument(accountReference, transaction);
+    if (account && account.status !== 'active') {
+      throw new AppError('access-denied', `Account ${uid} has status ${account.status}, expected active`);
+    }
     if (!account) {
       if (!fullName) throw new AppError('invalid-input', 'Argument fullName is required for a first home');
       transaction.create(firestore.doc(`tenants/${uid}`), {
