@@ -21,7 +21,9 @@ export function createDevServices({ profile, host, deviceServices, appName }) {
       ? browserLocalPersistence
       : getReactNativePersistence(deviceServices.asyncStorage);
   const firebase = createFirebase({ config: { projectId, apiKey: 'emulator' }, persistence, appName });
-  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  for (const auth of [firebase.auth, firebase.confirmationAuth]) {
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  }
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
   connectFirestoreLiteEmulator(firebase.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);

@@ -1,4 +1,5 @@
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import EditEmailScreen from '../screens/account/EditEmailScreen';
 import EditPasswordScreen from '../screens/account/EditPasswordScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
 import HomesScreen from '../screens/account/HomesScreen';
@@ -71,6 +72,7 @@ export const TENANT_SCREENS = {
   SwitchHome: SwitchHomeScreen,
   Inbox: InboxScreen,
   EditProfile: EditProfileScreen,
+  ChangeEmail: EditEmailScreen,
   ChangePassword: EditPasswordScreen,
   TwoFactor: TwoFactorScreen,
   Homes: HomesScreen,

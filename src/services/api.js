@@ -49,8 +49,7 @@ export function createApi({ callFunction, database }, onError) {
 
     /** @param {{fullName?: string, phone?: ?string}} changes */
     updateProfile: (uid, changes) => observeFailure(database.updateProfile(uid, changes)),
-    setPushEnabled: (uid, kind, isEnabled) =>
-      observeFailure(database.updateProfile(uid, { [`notificationPreferences.${kind}`]: isEnabled })),
+    setPushEnabled: (uid, kind, isEnabled) => observeFailure(database.setPushEnabled(uid, kind, isEnabled)),
     /** @returns {Promise<{periods: import('../utils/homeClock').OffsetPeriod[]}>} */
     getUtcOffsets: (timeZone) => callServer('getUtcOffsets', { timeZone }),
     /** Offline, the write waits in the Firestore SDK's queue. */

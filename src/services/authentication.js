@@ -1,13 +1,12 @@
 import {
   createUserWithEmailAndPassword,
-  EmailAuthProvider,
   onIdTokenChanged,
-  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
+  verifyBeforeUpdateEmail,
 } from 'firebase/auth';
 import { AppError } from '../../functions/domain/errors';
 import { applyTimeout } from './timeout';
@@ -25,15 +24,22 @@ const ERROR_CODES = {
   'auth/network-request-failed': 'offline',
 };
 
-async function runAuthRequest(promise) {
+// In a request that carries no password, these two codes describe the new address.
+const EMAIL_CHANGE_ERROR_CODES = {
+  ...ERROR_CODES,
+  'auth/invalid-email': 'invalid-email',
+  'auth/invalid-new-email': 'invalid-email',
+};
+
+async function runAuthRequest(promise, errorCodes = ERROR_CODES) {
   try {
-    await applyTimeout(promise);
+    return await applyTimeout(promise);
   } catch (error) {
-    throw ERROR_CODES[error.code] ? new AppError(ERROR_CODES[error.code], error.message) : error;
+    throw errorCodes[error.code] ? new AppError(errorCodes[error.code], error.message) : error;
   }
 }
 
-export function createAuthentication(auth) {
+export function createAuthentication(auth, confirmationAuth) {
   return {
     // onAuthStateChanged does not fire after signInWithCustomToken for the same uid.
     subscribe: (listener) =>
@@ -53,12 +59,21 @@ export function createAuthentication(auth) {
       }
     },
 
-    async changePassword({ currentPassword, newPassword }) {
-      const user = auth.currentUser;
-      await runAuthRequest(
-        reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, currentPassword)),
+    /**
+     * Checks the signed-in user's `password`, and resolves to the operations that need a recent sign-in. It uses
+     * `confirmationAuth`, because reauthenticating would change the session's `auth_time` and drop its two-factor claim.
+     */
+    async confirmPassword(password) {
+      const { user } = await runAuthRequest(
+        signInWithEmailAndPassword(confirmationAuth, auth.currentUser.email, password),
       );
-      await runAuthRequest(updatePassword(user, newPassword));
+      // `user` keeps its own tokens, so they live only as long as the returned operations.
+      await signOut(confirmationAuth);
+      return {
+        updatePassword: (newPassword) => runAuthRequest(updatePassword(user, newPassword)),
+        sendEmailChangeLink: (newEmail) =>
+          runAuthRequest(verifyBeforeUpdateEmail(user, newEmail), EMAIL_CHANGE_ERROR_CODES),
+      };
     },
   };
 }

@@ -4,10 +4,10 @@ import { createDatabase } from './database';
 import { readHistory } from './history';
 
 /** Returns the services that talk to Firebase. */
-export function createBackendServices({ auth, firestore, firestoreLite, functions }) {
+export function createBackendServices({ auth, confirmationAuth, firestore, firestoreLite, functions }) {
   return {
-    authentication: createAuthentication(auth),
-    database: createDatabase(firestore),
+    authentication: createAuthentication(auth, confirmationAuth),
+    database: createDatabase(firestore, firestoreLite),
     readHistory: (query) => readHistory(firestoreLite, query),
     callFunction: (name, input) => callFunction(functions, name, input),
   };

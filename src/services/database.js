@@ -1,6 +1,8 @@
 import * as sdk from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { parseRecord } from '../../functions/domain/records';
 import { buildListQuery } from './listQuery';
+import { runLiteRequest } from './liteRequest';
 import { applyTimeout } from './timeout';
 
 function toRecord(collectionName, snapshot) {
@@ -17,7 +19,7 @@ function toResult({ collectionName, documentId }, snapshot) {
   return snapshot.docs.filter(isConfirmed).map((document) => toRecord(collectionName, document));
 }
 
-export function createDatabase(firestore) {
+export function createDatabase(firestore, firestoreLite) {
   function toReference(query) {
     if (query.documentId) return sdk.doc(firestore, query.collectionName, query.documentId);
     return buildListQuery(sdk, firestore, query);
@@ -72,7 +74,15 @@ export function createDatabase(firestore) {
         readAt: null,
       }),
 
-    updateProfile: (uid, changes) => applyTimeout(sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), changes)),
+    /** Lite sends one request. The full SDK would queue a failed write and send it after the edit was discarded. */
+    updateProfile: (uid, changes) =>
+      runLiteRequest(liteSdk.updateDoc(liteSdk.doc(firestoreLite, 'tenants', uid), changes)),
+
+    /** The full SDK applies the write to its listeners at once, so a switch always shows what will be stored. */
+    setPushEnabled: (uid, kind, isEnabled) =>
+      applyTimeout(
+        sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), { [`notificationPreferences.${kind}`]: isEnabled }),
+      ),
 
     markNotificationsRead(ids) {
       const batch = sdk.writeBatch(firestore);

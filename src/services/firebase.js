@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
@@ -10,6 +10,10 @@ export function createFirebase({ config, persistence, appName }) {
   return {
     app,
     auth: initializeAuth(app, { persistence }),
+    // An app has one signed-in user, so a second app checks passwords without replacing that user's token.
+    confirmationAuth: initializeAuth(initializeApp(config, `${app.name}-confirmation`), {
+      persistence: inMemoryPersistence,
+    }),
     firestore: getFirestore(app),
     firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app, FUNCTIONS_REGION),

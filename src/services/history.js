@@ -1,8 +1,7 @@
 import * as liteSdk from 'firebase/firestore/lite';
-import { AppError } from '../../functions/domain/errors';
 import { parseRecord } from '../../functions/domain/records';
 import { buildListQuery } from './listQuery';
-import { applyTimeout } from './timeout';
+import { runLiteRequest } from './liteRequest';
 
 /**
  * Reads every result of a list query from the server, whatever its page size. It uses Firestore Lite, because
@@ -10,9 +9,6 @@ import { applyTimeout } from './timeout';
  */
 export async function readHistory(firestoreLite, query) {
   const reference = buildListQuery(liteSdk, firestoreLite, { ...query, limit: null });
-  const { docs } = await applyTimeout(liteSdk.getDocs(reference)).catch((error) => {
-    // Lite reports a request that got no HTTP response as `unknown`.
-    throw error.code === 'unknown' ? new AppError('unavailable', error.message) : error;
-  });
+  const { docs } = await runLiteRequest(liteSdk.getDocs(reference));
   return docs.map((snapshot) => parseRecord(query.collectionName, { ...snapshot.data(), id: snapshot.id }));
 }

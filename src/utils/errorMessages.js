@@ -23,6 +23,10 @@ export const ERROR_MESSAGES = {
 
   'wrong-credentials': 'Incorrect email or password',
   'email-in-use': 'That email already has an account.',
+  'invalid-email': 'We can’t send email to that address. Check it for typos.',
+  'password-change-unconfirmed':
+    'We couldn’t confirm the change. If your current password stops working, use the new one.',
+  'session-not-renewed': 'Your password was changed. You’ll need to sign in again with the new one.',
   'weak-password': 'Choose a longer password that’s harder to guess.',
   'rate-limited': 'Too many tries. Wait 15 minutes and try again.',
 

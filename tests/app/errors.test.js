@@ -114,6 +114,6 @@ describe('work that ends after its screen has closed', () => {
     const releaseRequests = await startHeldPasswordChange();
     phone.blockedRequests = /accounts:update/;
     releaseRequests();
-    await expectText("You're offline");
+    await expectText(/^We couldn’t confirm the change/);
   });
 });

@@ -27,6 +27,21 @@ export async function captureAccount({ app, captureState, maya }) {
   await captureState('change-password-error');
 }
 
+export async function captureEmailChange({ app, captureState, manager }) {
+  const tenant = await manager.createTenant();
+  await app.signIn(tenant);
+  await app.openTab('Account');
+  await app.pressControl('Sign out other phones');
+  await captureState('sign-out-other-phones-dialog');
+  await app.pressControl('Cancel');
+  await app.pressControl('Change email');
+  await app.fillFields({ 'New email': `new.${tenant.email}`, 'Current password': tenant.password });
+  await captureState('change-email');
+  await app.pressControl('Send link');
+  await app.waitForText('Check your new inbox');
+  await captureState('change-email-sent');
+}
+
 export async function captureTwoFactorSetup({ app, captureState, manager }) {
   const tenant = await manager.createTenant();
   await app.signIn(tenant);

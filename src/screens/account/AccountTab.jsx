@@ -8,6 +8,7 @@ import { AppearanceRow } from './AppearanceRow';
 import { Avatar } from './Avatar';
 import { NotificationSwitches } from './NotificationSwitches';
 import { SignOutButton } from './SignOutButton';
+import { SignOutOtherPhonesRow } from './SignOutOtherPhonesRow';
 
 export default function AccountTab({ navigation }) {
   const { appVersion } = useServices();
@@ -24,7 +25,7 @@ export default function AccountTab({ navigation }) {
               leading={<Avatar fullName={profile.fullName} />}
               title={profile.fullName}
               subtitle={profile.email}
-              onPress={() => navigation.navigate('EditProfile', { profile })}
+              onPress={() => navigation.navigate('EditProfile')}
             />
             <ListRow
               icon="home-outline"
@@ -46,6 +47,12 @@ export default function AccountTab({ navigation }) {
               title="Change password"
               onPress={() => navigation.navigate('ChangePassword')}
             />
+            <ListRow
+              icon="mail-outline"
+              title="Change email"
+              onPress={() => navigation.navigate('ChangeEmail')}
+            />
+            <SignOutOtherPhonesRow />
           </RowGroup>
           <SectionHeading title="Notifications" />
           <NotificationBanner

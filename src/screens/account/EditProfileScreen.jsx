@@ -1,27 +1,60 @@
+import { useState } from 'react';
 import { DetailRow } from '../../components/DetailRow';
+import { QueryPlaceholder } from '../../components/QueryStates';
 import { Button, Column, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useProfile } from '../../hooks/useProfile';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showToast } from '../../services/toasts';
 import { profileSchema } from '../../utils/formSchemas';
 
-export default function EditProfileScreen({ route }) {
-  const { profile } = route.params;
+const UNCONFIRMED_MESSAGE = 'We couldn’t confirm that this was saved. Check your connection and save again.';
+const SAVE_MESSAGES = {
+  timeout: UNCONFIRMED_MESSAGE,
+  unavailable: UNCONFIRMED_MESSAGE,
+  'deadline-exceeded': UNCONFIRMED_MESSAGE,
+};
+const UNCONFIRMED_PROMPT = {
+  title: 'Leave without saving again?',
+  message: 'Your changes may have reached us. We won’t send them again, and Account shows what’s saved.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Keep editing',
+};
+
+export default function EditProfileScreen() {
+  const result = useProfile();
+  if (result.data) return <ProfileForm profile={result.data} />;
+  return (
+    <Screen title="Profile">
+      <QueryPlaceholder results={[result]} shapes={['row', 'row']} />
+    </Screen>
+  );
+}
+
+function ProfileForm({ profile }) {
   const api = useApi();
   const isOffline = useIsOffline();
-  const form = useValidatedForm(profileSchema, { fullName: profile.fullName, phone: profile.phone ?? '' });
-  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const values = { fullName: profile.fullName, phone: profile.phone ?? '' };
+  // Fields that the tenant has not edited follow the stored profile.
+  const form = useValidatedForm(profileSchema, values, { values, resetOptions: { keepDirtyValues: true } });
+  const { isDirty, dirtyFields } = form.formState;
+  const [isSaveSent, setIsSaveSent] = useState(false);
+  const leaveScreen = useLeaveGuard(isDirty, isSaveSent ? UNCONFIRMED_PROMPT : undefined);
 
   const saveAction = useAction(
     async ({ fullName, phone }) => {
-      await api.updateProfile(profile.id, { fullName, phone: phone || null });
+      setIsSaveSent(true);
+      await api.updateProfile(profile.id, {
+        ...(dirtyFields.fullName && { fullName }),
+        ...(dirtyFields.phone && { phone: phone || null }),
+      });
       showToast('Profile saved');
       leaveScreen();
     },
-    { isErrorInline: true },
+    { isErrorInline: true, messages: SAVE_MESSAGES },
   );
   const submitForm = form.handleSubmit(saveAction.run);
 

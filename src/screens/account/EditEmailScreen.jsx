@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { DetailRow } from '../../components/DetailRow';
+import {
+  Button,
+  Column,
+  EmptyView,
+  ErrorBanner,
+  FormField,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useAppStores, useSession } from '../../context/AppContext';
+import { useCredentialChange } from '../../hooks/useCredentialChange';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { currentPasswordSchema, emailSchema } from '../../utils/formSchemas';
+import { EmailField } from '../auth/EmailField';
+import { ConfirmCodeSheet } from './ConfirmCodeSheet';
+
+const TITLE = 'Change email';
+
+const createEmailChangeSchema = (currentEmail) =>
+  v.object({
+    email: v.pipe(emailSchema, v.notValue(currentEmail, 'That’s already your email.')),
+    currentPassword: currentPasswordSchema,
+  });
+
+export default function EditEmailScreen() {
+  const { security } = useAppStores();
+  const currentEmail = useSession((state) => state.user?.email);
+  const form = useValidatedForm(createEmailChangeSchema(currentEmail), { email: '', currentPassword: '' });
+  const [sentEmail, setSentEmail] = useState(null);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty && !sentEmail);
+  const { submitForm, isPending, errorMessage, codeSheet } = useCredentialChange(form, async (values) => {
+    await security.requestEmailChange(values);
+    setSentEmail(values.email);
+  });
+
+  if (sentEmail) {
+    return (
+      <Screen title={TITLE} footer={<Button label="Done" onPress={leaveScreen} />}>
+        <EmptyView
+          icon="mail-unread-outline"
+          tone="success"
+          title="Check your new inbox"
+          message={`Open the link sent to ${sentEmail}. You’ll then sign in again on each phone with that address. Until then, keep using ${currentEmail}.`}
+        />
+        <Text variant="secondary" isCentered>
+          No email? Check your spam folder. An address that already has a Porchlight account gets no link.
+        </Text>
+        <Button label="Use a different address" variant="plain" onPress={() => setSentEmail(null)} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={TITLE} footer={<Button label="Send link" isBusy={isPending} onPress={submitForm} />}>
+      <ErrorBanner message={errorMessage} />
+      <Column gap="lg">
+        <Text color="textSecondary">
+          We’ll send a link to your new address. Nothing changes until you open it.
+        </Text>
+        <RowGroup>
+          <DetailRow term="You sign in with" value={currentEmail} />
+        </RowGroup>
+        <EmailField form={form} label="New email" nextName="currentPassword" textContentType="emailAddress" />
+        <FormField
+          form={form}
+          name="currentPassword"
+          label="Current password"
+          isSecret
+          autoComplete="current-password"
+          onSubmit={submitForm}
+        />
+      </Column>
+      <ConfirmCodeSheet {...codeSheet} />
+    </Screen>
+  );
+}

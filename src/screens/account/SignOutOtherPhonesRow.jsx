@@ -1,0 +1,31 @@
+import { ListRow } from '../../components/ui';
+import { useApi } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { showToast } from '../../services/toasts';
+
+const PROMPT = {
+  title: 'Sign out other phones?',
+  message:
+    'They’ll lose access and stop getting notifications. You’ll stay signed in here. If someone else knows your password, change it too.',
+  confirmLabel: 'Sign them out',
+  cancelLabel: 'Cancel',
+};
+
+export function SignOutOtherPhonesRow() {
+  const api = useApi();
+  const askConfirmation = useConfirm();
+  const signOutAction = useAction(async () => {
+    if (!(await askConfirmation(PROMPT))) return;
+    await api.signOutOtherPhones();
+    showToast('Other phones signed out');
+  });
+  return (
+    <ListRow
+      icon="phone-portrait-outline"
+      title="Sign out other phones"
+      isBusy={signOutAction.isPending}
+      onPress={signOutAction.run}
+    />
+  );
+}
