@@ -16,6 +16,16 @@ export function createApi({ callFunction, database }, onError) {
   }
   const callServer = (name, input) => observeFailure(callFunction(name, input));
 
+  /** The rules deny a write without a reason. If a daily limit is the reason, this rejects with its typed code. */
+  async function observeLimitedWrite(kind, write) {
+    try {
+      await observeFailure(write);
+    } catch (error) {
+      if (error.code === 'permission-denied') await callServer('checkDailyLimit', { kind });
+      throw error;
+    }
+  }
+
   return {
     // Joining and access
 
@@ -59,8 +69,8 @@ export function createApi({ callFunction, database }, onError) {
 
     // Requests. Screens queue the first two in the outbox, which repeats them until the server confirms.
 
-    createRequest: (id, fields) => observeFailure(database.createRequest(id, fields)),
-    createMessage: (id, fields) => observeFailure(database.createMessage(id, fields)),
+    createRequest: (id, fields) => observeLimitedWrite('requests', database.createRequest(id, fields)),
+    createMessage: (id, fields) => observeLimitedWrite('messages', database.createMessage(id, fields)),
     cancelRequest: (requestId) => callServer('updateRequestStatus', { requestId, status: 'cancelled' }),
     markThreadRead: (requestId) => callServer('markThreadRead', { requestId }),
 

@@ -1,5 +1,7 @@
+import { isDailyLimitCode } from '../../functions/domain/dailyLimits';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
 import { formatTimeAgo } from './dates';
+import { ERROR_MESSAGES } from './errorMessages';
 
 const CATEGORY_PRESENTATIONS = {
   plumbing: { label: 'Plumbing', icon: 'water', tone: 'info' },
@@ -43,6 +45,7 @@ export function describeRequestActivity(request, now, clock) {
 
 /** Describes an outbox item from its delivery state. */
 export function describeDelivery(delivery, isOffline) {
+  if (isDailyLimitCode(delivery)) return { detail: ERROR_MESSAGES[delivery], needsAttention: true };
   if (delivery === 'refused') return { detail: 'Porchlight couldn’t accept this', needsAttention: true };
   if (delivery === 'failed') return { detail: 'Something went wrong on our side', needsAttention: true };
   if (isOffline) return { detail: 'Sends when you’re online', needsAttention: false };

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { isDailyLimitCode } from '../../../functions/domain/dailyLimits';
 import { AppError } from '../../../functions/domain/errors';
 import { getMediaPrefix } from '../../../functions/domain/media';
 import { isConnectionFailure, isRefusal } from '../../utils/errors';
@@ -14,7 +15,8 @@ const UPLOAD_ATTEMPT_COUNT = 3;
  * Sends items of any of `kinds`: persist, upload, write, and delete only after the server confirms. Items of one
  * queue go in order; different queues never wait for each other.
  *
- * `deliveries[itemId]` is `sending`, `waiting` (retries by itself), `upload-failed`, `refused` or `failed` (a bug).
+ * `deliveries[itemId]` is `sending`, `waiting` (retries by itself), `upload-failed`, `refused`, `failed` (a bug)
+ * or the error code of a daily limit.
  * `uploads[attachmentId]` is `{ progress }` or `{ errorCode }`.
  */
 export function createOutboxStore({
@@ -91,6 +93,7 @@ export function createOutboxStore({
   function getFailedDelivery(error) {
     if (error.code === 'upload-failed') return isOnline() ? 'upload-failed' : 'waiting';
     if (isConnectionFailure(error)) return 'waiting';
+    if (isDailyLimitCode(error.code)) return error.code;
     return isRefusal(error) ? 'refused' : 'failed';
   }
 
