@@ -32,6 +32,19 @@ test('a phone that was closed during a deletion says so and removes its draft', 
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain(tenant.uid));
 });
 
+test('a phone that could not ask why it was signed out learns of the deletion at its next launch', async () => {
+  const tenant = await openHome();
+  await quitApp();
+  await manager.callFunction(tenant, 'deleteAccount', { confirmation: 'DELETE' });
+  phone.blockedRequests = /getSignOutReason/;
+  launchApp();
+  await expectText('Join with an invite');
+  await quitApp();
+  phone.blockedRequests = null;
+  launchApp();
+  await expectText('Your account has been deleted.');
+});
+
 test('an offline sign-out invalidates the push token on reconnection', async () => {
   phone.notificationPermission = { granted: true };
   const tenant = await openHome();

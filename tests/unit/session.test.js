@@ -35,6 +35,8 @@ function startSession({ storedSession = null, pendingInvite = null, accessState 
       setSession: (value) => (stored.session = value),
       getPendingInvite: () => stored.pendingInvite,
       setPendingInvite: (value) => (stored.pendingInvite = value),
+      getRevokedUid: () => stored.revokedUid,
+      setRevokedUid: (value) => (stored.revokedUid = value),
       removeCachedData: () => (stored.hasCache = false),
       removeAllData: () => Object.assign(stored, { hasCache: false, hasUnsentWork: false }),
     },

@@ -71,13 +71,24 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     ]);
   }
 
-  /** Signs out a user whose token Firebase Auth no longer accepts, then asks the server for the cause. */
+  /** Asks the server why Firebase Auth dropped the user. An unanswered question is repeated on launch and reconnection. */
+  async function resolveSignOutReason() {
+    const uid = storage.getRevokedUid();
+    if (!uid) return;
+    const answer = await api.getSignOutReason(uid).catch(() => null);
+    if (answer?.reason === 'deleted') await storage.removeAllData(uid);
+    if (answer) await storage.setRevokedUid(null);
+    if (getState().status === 'signed-out') setState({ signOutReason: answer?.reason ?? 'expired' });
+  }
+
   async function signOutRevokedUser({ uid }) {
     await signOut('interrupted');
-    const { reason } = await api.getSignOutReason(uid).catch(() => ({ reason: 'expired' }));
-    if (reason === 'deleted') await storage.removeAllData(uid);
-    if (getState().signOutReason === 'interrupted') setState({ signOutReason: reason });
+    await storage.setRevokedUid(uid);
+    await resolveSignOutReason();
   }
+
+  /** An offline sign-out leaves the push token valid and its reason unknown. */
+  const completeSignOut = () => Promise.all([unregisterDevice(services), resolveSignOutReason()]);
 
   /** Resolves to the joined tenancy's id, or null. An unknown outcome keeps the invite for the next attempt. */
   async function redeemPendingInvite() {
@@ -152,11 +163,13 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     crashReporter.setUser(authUser?.uid);
     if (authUser && authUser.uid !== user?.uid) {
       applyEvent('user-changed', { ...EMPTY_SESSION, user: authUser });
+      if (storage.getRevokedUid() === authUser.uid) storage.setRevokedUid(null);
+      resolveSignOutReason();
       checkAccess();
     } else if (authUser) {
       if (!wasAuthRestored) tenantStores?.start();
     } else if (!user) {
-      if (applyEvent('signed-out')) unregisterDevice(services);
+      if (applyEvent('signed-out')) completeSignOut();
     } else if (!isChangingCredentials) {
       signOutRevokedUser(user);
     }
@@ -225,8 +238,7 @@ export function createSessionStore({ services, api, reportError, storage, openTe
 
     retryPendingOperations() {
       const { status, tenantStores } = getState();
-      // An offline sign-out leaves the push token valid.
-      if (status === 'signed-out') return unregisterDevice(services);
+      if (status === 'signed-out') return completeSignOut();
       return status === 'check-failed' ? requestAccessCheck() : tenantStores?.retryPendingOperations();
     },
   };
