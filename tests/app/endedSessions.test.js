@@ -45,6 +45,29 @@ test('a phone that could not ask why it was signed out learns of the deletion at
   await expectText('Your account has been deleted.');
 });
 
+test('a phone that returns to the foreground after an email change says so', async () => {
+  const { uid, email } = await openHome();
+  phone.emit('app-state', 'background');
+  await waitForNextSecond();
+  await manager.auth.updateUser(uid, { email: `new.${email}` });
+  phone.emit('app-state', 'active');
+  await expectText(/^Your email was changed/);
+});
+
+test('a phone that was signed out removes its draft after a later deletion', async () => {
+  const tenant = await openHome();
+  await fillRequest({ title: 'Private draft' });
+  await pressControl('Back');
+  const session = await startSession(tenant);
+  await manager.callFunction(session, 'signOutOtherPhones');
+  await expectText(/^This phone was signed out from another phone/);
+  await quitApp();
+  await manager.callFunction(session, 'deleteAccount', { confirmation: 'DELETE' });
+  launchApp();
+  await expectText('Your account has been deleted.');
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(tenant.uid);
+});
+
 test('an offline sign-out invalidates the push token on reconnection', async () => {
   phone.notificationPermission = { granted: true };
   const tenant = await openHome();

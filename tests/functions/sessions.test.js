@@ -59,6 +59,13 @@ describe.each([
     expect(await countMessagePushes(deviceToken)).toBe(0);
   });
 
+  test('pushes its alert to the session that it ends', async () => {
+    const deviceToken = await backend.registerDevice(tenant);
+    await updateAuthUser(changes);
+    await getAccess(tenant);
+    expect(await backend.pushService.listPushes(deviceToken)).toMatchObject([{ title: alertTitle }]);
+  });
+
   test('is reported to a phone that has no token', async () => {
     await updateAuthUser(changes);
     expect(await backend.callFunction(null, 'getSignOutReason', { uid: tenant.uid })).toEqual({ reason });
@@ -100,7 +107,10 @@ describe('an account from 1.0.1', () => {
 
   beforeEach(async () => {
     deviceToken = await backend.registerDevice(tenant);
-    await getDeviceTokenReference(backend.firestore, deviceToken).update({ authTime: FieldValue.delete() });
+    await getDeviceTokenReference(backend.firestore, deviceToken).update({
+      authTime: FieldValue.delete(),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
     await backend.updateRecord(`accounts/${tenant.uid}`, {
       credentials: FieldValue.delete(),
       sessionsValidAfter: FieldValue.delete(),
@@ -119,6 +129,7 @@ describe('an account from 1.0.1', () => {
   });
 
   test('loses its device tokens at its first revocation', async () => {
+    await waitForNextSecond();
     await backend.callFunction(tenant, 'signOutOtherPhones');
     expect(await listDeviceTokens()).toEqual([]);
   });

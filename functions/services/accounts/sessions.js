@@ -10,14 +10,14 @@ import { getCredentialChanges } from './sessionValidity.js';
 const ALERT_FIELDS = { tenancyId: null, kind: 'security', path: 'account' };
 
 const CREDENTIAL_ALERTS = {
-  'password-changed': () => ({
+  'password-changed': {
     title: 'Your password was changed',
     body: 'Your other phones were signed out. If it wasn’t you, reset your password now.',
-  }),
-  'email-changed': (email) => ({
+  },
+  'email-changed': {
     title: 'Your email was changed',
-    body: `You now sign in with ${email}. If it wasn’t you, change your email and password now.`,
-  }),
+    body: 'Sign in with the new address. If it wasn’t you, tell your landlord now.',
+  },
 };
 
 /**
@@ -45,9 +45,11 @@ export function endOtherSessions({ firestore }, transaction, { uid, token }) {
   });
 }
 
-/** Idempotent for one `id`. */
+/** Idempotent for one `id`. The change that it reports is committed, so a failed alert must not fail the call. */
 export function sendSecurityAlert(context, uid, { id, title, body }) {
-  return notifyTenant(context, { ...ALERT_FIELDS, id, tenantId: uid, title, body });
+  return notifyTenant(context, { ...ALERT_FIELDS, id, tenantId: uid, title, body }).catch((error) =>
+    logger.error(`Security alert ${id} failed`, error),
+  );
 }
 
 export async function signOutOtherPhones(context, caller) {
@@ -71,7 +73,7 @@ export async function reconcileCredentials(context, account, credentials) {
     updateSessions(firestore, transaction, uid, changes, { email });
     // With no recorded credentials, the change can be arbitrarily old.
     if (storedAccount.credentials) {
-      const alert = CREDENTIAL_ALERTS[changes.sessionsEndedBy](email);
+      const alert = CREDENTIAL_ALERTS[changes.sessionsEndedBy];
       queueNotification(context, transaction, { ...ALERT_FIELDS, ...alert, id: alertId, tenantId: uid });
     }
     return { ...storedAccount, ...changes };

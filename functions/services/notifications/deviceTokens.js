@@ -30,8 +30,10 @@ export async function pruneDeviceTokens(context, tenantId) {
   return firestore.runTransaction(async (transaction) => {
     const storedAccount = await readDocument(firestore.doc(`accounts/${tenantId}`), transaction);
     const account = { ...storedAccount, ...getCredentialChanges(storedAccount, credentials) };
+    // A token of release 1.0.1 has no `authTime`, so its registration time stands for it.
     const isValid = (device) =>
-      isSessionValid(account, device.authTime) && hasPassedTwoFactor(account, device);
+      isSessionValid(account, device.authTime ?? device.updatedAt.seconds) &&
+      hasPassedTwoFactor(account, device);
     const devices = await readQuery(query, transaction);
     for (const device of devices) {
       if (!isValid(device)) transaction.delete(getDeviceTokenReference(firestore, device.token));

@@ -3,7 +3,7 @@ import { isPushEnabled } from '../../domain/notificationKinds.js';
 import { countCharacters, truncateText } from '../../domain/text.js';
 import { readDocument, readQuery } from '../firestore.js';
 import { findUnit, getTenanciesQuery } from '../homes/homes.js';
-import { getDeviceTokenReference, pruneDeviceTokens } from './deviceTokens.js';
+import { getDeviceTokenReference, getDeviceTokensQuery, pruneDeviceTokens } from './deviceTokens.js';
 
 const MAX_PREVIEW_LENGTH = 240;
 
@@ -22,11 +22,19 @@ async function formatPushBody(context, { tenantId, tenancyId, body }) {
   return unit ? truncatePreview(`${formatHomeName(unit)} · ${body}`) : body;
 }
 
+/** A security alert also goes to the sessions that have just ended, because they may be the owner's. It is their last push. */
+async function listRecipientDevices(context, { tenantId, kind }) {
+  if (kind !== 'security') return pruneDeviceTokens(context, tenantId);
+  const devices = await readQuery(getDeviceTokensQuery(context.firestore, tenantId));
+  await pruneDeviceTokens(context, tenantId);
+  return devices;
+}
+
 async function sendPush(context, id, row) {
   const { firestore, pushService } = context;
   const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
   if (!isPushEnabled(tenant?.notificationPreferences, row.kind)) return;
-  const devices = (await pruneDeviceTokens(context, row.tenantId)).map(({ token, platform }) => ({
+  const devices = (await listRecipientDevices(context, row)).map(({ token, platform }) => ({
     token,
     platform,
   }));

@@ -3,7 +3,7 @@ import { removeCachedQueries, removeUserValues } from '../userStorage';
 
 const SESSION_KEY = 'session';
 const PENDING_INVITE_KEY = 'pending-invite';
-const REVOKED_UID_KEY = 'revoked-uid';
+const RETAINED_UID_KEY = 'retained-uid';
 
 /** What the session persists. No method rejects: a full disk must not block signing in or out. */
 export function createSessionStorage({ services, localStore, reportError }) {
@@ -19,8 +19,8 @@ export function createSessionStorage({ services, localStore, reportError }) {
     setSession: (session) => persistValue(SESSION_KEY, session),
     getPendingInvite: () => localStore.get(PENDING_INVITE_KEY),
     setPendingInvite: (invite) => persistValue(PENDING_INVITE_KEY, invite),
-    getRevokedUid: () => localStore.get(REVOKED_UID_KEY),
-    setRevokedUid: (uid) => persistValue(REVOKED_UID_KEY, uid),
+    getRetainedUid: () => localStore.get(RETAINED_UID_KEY),
+    setRetainedUid: (uid) => persistValue(RETAINED_UID_KEY, uid),
 
     /** Removes what came from the server, and keeps unsent work. */
     removeCachedData: (uid) =>

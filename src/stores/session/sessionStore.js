@@ -67,28 +67,32 @@ export function createSessionStore({ services, api, reportError, storage, openTe
       storage.setSession(null),
       storage.setPendingInvite(null),
       isUnsentWorkRemoved ? storage.removeAllData(user.uid) : storage.removeCachedData(user.uid),
+      !isUnsentWorkRemoved && storage.setRetainedUid(user.uid),
       authentication.signOut().catch(reportError),
     ]);
   }
 
-  /** Asks the server why Firebase Auth dropped the user. An unanswered question is repeated on launch and reconnection. */
-  async function resolveSignOutReason() {
-    const uid = storage.getRevokedUid();
-    if (!uid) return;
-    const answer = await api.getSignOutReason(uid).catch(() => null);
-    if (answer?.reason === 'deleted') await storage.removeAllData(uid);
-    if (answer) await storage.setRevokedUid(null);
-    if (getState().status === 'signed-out') setState({ signOutReason: answer?.reason ?? 'expired' });
+  /** Asks about the user whose unsent work was kept, and removes it if they were deleted. Resolves to their reason. */
+  async function checkRetainedUser() {
+    const uid = storage.getRetainedUid();
+    if (!uid) return 'expired';
+    const { reason } = await api.getSignOutReason(uid).catch(() => ({ reason: 'expired' }));
+    if (reason !== 'deleted') return reason;
+    await storage.removeAllData(uid);
+    await storage.setRetainedUid(null);
+    if (getState().status === 'signed-out') setState({ signOutReason: reason });
+    return reason;
   }
 
-  async function signOutRevokedUser({ uid }) {
+  /** Signs out a user whose token Firebase Auth no longer accepts, then asks the server for the cause. */
+  async function signOutRevokedUser() {
     await signOut('interrupted');
-    await storage.setRevokedUid(uid);
-    await resolveSignOutReason();
+    const reason = await checkRetainedUser();
+    if (getState().signOutReason === 'interrupted') setState({ signOutReason: reason });
   }
 
-  /** An offline sign-out leaves the push token valid and its reason unknown. */
-  const completeSignOut = () => Promise.all([unregisterDevice(services), resolveSignOutReason()]);
+  /** An offline sign-out leaves the push token valid, and an account can be deleted after its phone was signed out. */
+  const completeSignOut = () => Promise.all([unregisterDevice(services), checkRetainedUser()]);
 
   /** Resolves to the joined tenancy's id, or null. An unknown outcome keeps the invite for the next attempt. */
   async function redeemPendingInvite() {
@@ -122,7 +126,7 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     } catch (error) {
       reportError(error);
       if (isSuperseded()) return;
-      if (error.code === 'not-signed-in') await signOutRevokedUser(user);
+      if (error.code === 'not-signed-in') await signOutRevokedUser();
       else applyEvent('check-failed', { checkError: error });
     }
   }
@@ -141,7 +145,7 @@ export function createSessionStore({ services, api, reportError, storage, openTe
   async function endSessionUnlessAllowed({ user, status, tenantStores }) {
     const { state, reason } = await fetchAccess();
     if (getState().user !== user || getState().tenantStores !== tenantStores) return;
-    if (state === 'revoked') return signOutRevokedUser(user);
+    if (state === 'revoked') return signOutRevokedUser();
     if (state === 'closed') return signOut('deleted');
     if (state === 'ended') return signOut(reason);
     if (status !== 'ready' || state === 'ready' || state === 'unknown') return;
@@ -163,15 +167,14 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     crashReporter.setUser(authUser?.uid);
     if (authUser && authUser.uid !== user?.uid) {
       applyEvent('user-changed', { ...EMPTY_SESSION, user: authUser });
-      if (storage.getRevokedUid() === authUser.uid) storage.setRevokedUid(null);
-      resolveSignOutReason();
+      if (storage.getRetainedUid() === authUser.uid) storage.setRetainedUid(null);
       checkAccess();
     } else if (authUser) {
       if (!wasAuthRestored) tenantStores?.start();
     } else if (!user) {
       if (applyEvent('signed-out')) completeSignOut();
     } else if (!isChangingCredentials) {
-      signOutRevokedUser(user);
+      signOutRevokedUser();
     }
   }
 
@@ -239,6 +242,8 @@ export function createSessionStore({ services, api, reportError, storage, openTe
     retryPendingOperations() {
       const { status, tenantStores } = getState();
       if (status === 'signed-out') return completeSignOut();
+      // An emailed link can have changed the password or email, which the rules learn of only through a callable.
+      if (isAuthRestored) handleRefusal();
       return status === 'check-failed' ? requestAccessCheck() : tenantStores?.retryPendingOperations();
     },
   };
