@@ -70,7 +70,7 @@ test('with 2FA on, only a phone that has passed the code step gets pushes', asyn
   });
   await backend.collectEvents();
   await backend.addCharge(tenant);
-  expect(await listPushTitles(token)).toEqual([]);
+  expect(await listPushTitles(token)).toEqual(['Two-factor authentication was turned on']);
   expect(await listPushTitles(verifiedToken)).toEqual(['New charge: Rent']);
 });
 
