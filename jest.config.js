@@ -37,4 +37,6 @@ export default {
   testTimeout: 180_000,
   // Firebase's SDKs keep timers and sockets open.
   forceExit: true,
+  // Those handles retain each finished test file's modules, so a worker is restarted once its heap passes this size.
+  workerIdleMemoryLimit: '700MB',
 };
