@@ -4,6 +4,7 @@ import { createManagerConsole } from '../manager/console.js';
 import { getPreviewUrl, LOOPBACK_HOST, PROFILES } from '../profiles.js';
 import { describeSeed, seedBuilding } from '../seed/building.js';
 import { runWithoutTriggers, startEmulators } from './emulators.js';
+import { getMetroCommand } from './metro.js';
 import { copyScannerDecoder } from './preview.js';
 import { runCommand, startProcess, stopProcessTree } from './processes.js';
 
@@ -19,19 +20,8 @@ await runCommand(async (addCleanup) => {
   );
 
   copyScannerDecoder();
-  const metroArguments = [
-    'expo',
-    'start',
-    'dev',
-    '--go',
-    isLan ? '--lan' : '--localhost',
-    '--port',
-    String(profile.ports.preview),
-  ];
-  // Headless mode skips a DevTools download, but also hides the QR code that a phone needs.
-  const metro = startProcess('npx', metroArguments, {
-    env: isLan ? {} : { EXPO_UNSTABLE_HEADLESS: '1' },
-  });
+  const { metroArguments, env } = getMetroCommand({ isLan, port: profile.ports.preview });
+  const metro = startProcess('npx', metroArguments, { env });
   addCleanup(() => stopProcessTree(metro));
   const [exitCode] = await once(metro, 'exit');
   return exitCode;

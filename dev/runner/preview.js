@@ -20,7 +20,7 @@ export async function servePreviewBuild(profile, addCleanup) {
   const exitCode = await runProcess(
     'npx',
     ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
-    { cwd: join(ROOT_DIRECTORY, 'dev'), stdio: ['ignore', 'ignore', 'inherit'] },
+    { cwd: join(ROOT_DIRECTORY, 'dev'), env: { EXPO_OFFLINE: '1' }, stdio: ['ignore', 'ignore', 'inherit'] },
   );
   if (exitCode !== 0) throw new SetupError('The browser preview did not build.');
   const serveFile = serveStatic(outputDirectory);

@@ -9,7 +9,6 @@ export const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 const OFFLINE_ENVIRONMENT = {
   // The Firebase CLI otherwise waits for `npm view firebase-functions` at each start.
   npm_config_offline: 'true',
-  EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   METADATA_SERVER_DETECTION: 'none',
 };

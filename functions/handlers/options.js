@@ -1,6 +1,7 @@
 import { FUNCTIONS_REGION } from '../domain/region.js';
 
-const BASE_OPTIONS = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: 60, maxInstances: 20 };
+// A new project's Cloud Run quota can reject more than 10 instances. Each serves 80 requests at once.
+const BASE_OPTIONS = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: 60, maxInstances: 10 };
 
 export const HTTP_OPTIONS = BASE_OPTIONS;
 

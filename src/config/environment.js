@@ -7,7 +7,7 @@ export function readEnvironment() {
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     EXPO_PUBLIC_BUGSNAG_API_KEY: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
   };
-  const missingNames = Object.keys(variables).filter((name) => !variables[name]);
+  const missingNames = Object.keys(variables).filter((name) => !variables[name]?.trim());
   if (missingNames.length > 0) throw new Error(`Missing environment variables: ${missingNames.join(', ')}`);
   return {
     firebaseConfig: {

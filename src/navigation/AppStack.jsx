@@ -55,8 +55,8 @@ export function AppStack({ screens, screenLayout, isLinkReady = () => true, onLi
           screenLayout={screenLayout}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         >
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+          {Object.entries(screens).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} getId={getScreenId} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

@@ -7,7 +7,7 @@ import { AppStack } from './AppStack';
 import { NO_HOME_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import TenantNavigator from './TenantNavigator';
 
-const CODE_STEP_SCREENS = { CodeStep: CodeStepScreen };
+const CODE_STEP_SCREENS = { CodeStep: () => CodeStepScreen };
 
 export default function RootNavigator() {
   const { hideSplashScreen } = useServices();

@@ -17,21 +17,21 @@ const renderHomeLayout = ({ children }) => <HomeNameScope>{children}</HomeNameSc
 
 // `kinds` are the notification kinds that the tab's badge counts.
 const TABS = {
-  Home: { component: HomeTab, icon: 'home', kinds: [] },
+  Home: { getComponent: () => HomeTab, icon: 'home', kinds: [] },
   Requests: {
-    component: RequestsTab,
+    getComponent: () => RequestsTab,
     icon: 'construct',
     kinds: ['repairs', 'messages'],
     layout: renderHomeLayout,
   },
-  Pay: { component: PayTab, icon: 'card', kinds: ['payments'], layout: renderHomeLayout },
+  Pay: { getComponent: () => PayTab, icon: 'card', kinds: ['payments'], layout: renderHomeLayout },
   Documents: {
-    component: DocumentsTab,
+    getComponent: () => DocumentsTab,
     icon: 'folder',
     kinds: ['documents', 'insurance'],
     layout: renderHomeLayout,
   },
-  Account: { component: AccountTab, icon: 'person', kinds: [] },
+  Account: { getComponent: () => AccountTab, icon: 'person', kinds: [] },
 };
 
 function TabButton({ name, isSelected, onPress }) {
@@ -82,8 +82,8 @@ const renderTabBar = (props) => <TabBar {...props} />;
 export default function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {Object.entries(TABS).map(([name, { component, layout }]) => (
-        <Tabs.Screen key={name} name={name} component={component} layout={layout} />
+      {Object.entries(TABS).map(([name, { getComponent, layout }]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} layout={layout} />
       ))}
     </Tabs.Navigator>
   );

@@ -30,53 +30,54 @@ import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
 import HomeStatementScreen from './HomeStatementScreen';
 import TabNavigator from './TabNavigator';
 
-// The first screen of a stack's table is its initial route.
+// The first screen of a stack's table is its initial route. Each entry is a function, so that a screen's module is
+// evaluated when the screen first opens (metro.config.cjs).
 
-const INVITE_SCREENS = { ScanInvite: ScanInviteScreen, ConfirmInvite: ConfirmInviteScreen };
+const INVITE_SCREENS = { ScanInvite: () => ScanInviteScreen, ConfirmInvite: () => ConfirmInviteScreen };
 
 export const SIGNED_OUT_SCREENS = {
-  Welcome: WelcomeScreen,
+  Welcome: () => WelcomeScreen,
   ...INVITE_SCREENS,
-  CreateAccount: CreateAccountScreen,
-  SignIn: SignInScreen,
-  ResetPassword: ResetPasswordScreen,
+  CreateAccount: () => CreateAccountScreen,
+  SignIn: () => SignInScreen,
+  ResetPassword: () => ResetPasswordScreen,
 };
 
 export const NO_HOME_SCREENS = {
-  NoHome: NoHomeScreen,
+  NoHome: () => NoHomeScreen,
   ...INVITE_SCREENS,
-  DeleteAccount: DeleteAccountScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };
 
 /** The screens that show or change one home. They name it when the tenant has several. */
 export const HOME_SCREENS = {
-  Emergency: EmergencyScreen,
-  NewRequest: NewRequestScreen,
-  RequestDetail: RequestDetailScreen,
-  PhotoViewer: PhotoViewerScreen,
-  PaymentMethods: PaymentMethodsScreen,
-  ReviewPayment: ReviewPaymentScreen,
-  PaymentResult: PaymentResultScreen,
-  ChargeDetail: ChargeDetailScreen,
-  PaymentDetail: PaymentDetailScreen,
-  Autopay: AutopayScreen,
-  DocumentViewer: DocumentViewerScreen,
-  Insurance: InsuranceScreen,
-  PolicyForm: PolicyFormScreen,
-  RentStatement: RentStatementScreen,
+  Emergency: () => EmergencyScreen,
+  NewRequest: () => NewRequestScreen,
+  RequestDetail: () => RequestDetailScreen,
+  PhotoViewer: () => PhotoViewerScreen,
+  PaymentMethods: () => PaymentMethodsScreen,
+  ReviewPayment: () => ReviewPaymentScreen,
+  PaymentResult: () => PaymentResultScreen,
+  ChargeDetail: () => ChargeDetailScreen,
+  PaymentDetail: () => PaymentDetailScreen,
+  Autopay: () => AutopayScreen,
+  DocumentViewer: () => DocumentViewerScreen,
+  Insurance: () => InsuranceScreen,
+  PolicyForm: () => PolicyFormScreen,
+  RentStatement: () => RentStatementScreen,
 };
 
 export const TENANT_SCREENS = {
-  Tabs: TabNavigator,
+  Tabs: () => TabNavigator,
   ...HOME_SCREENS,
-  SwitchHome: SwitchHomeScreen,
-  Inbox: InboxScreen,
-  EditProfile: EditProfileScreen,
-  ChangeEmail: EditEmailScreen,
-  ChangePassword: EditPasswordScreen,
-  TwoFactor: TwoFactorScreen,
-  Homes: HomesScreen,
-  HomeStatement: HomeStatementScreen,
+  SwitchHome: () => SwitchHomeScreen,
+  Inbox: () => InboxScreen,
+  EditProfile: () => EditProfileScreen,
+  ChangeEmail: () => EditEmailScreen,
+  ChangePassword: () => EditPasswordScreen,
+  TwoFactor: () => TwoFactorScreen,
+  Homes: () => HomesScreen,
+  HomeStatement: () => HomeStatementScreen,
   ...INVITE_SCREENS,
-  DeleteAccount: DeleteAccountScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };
