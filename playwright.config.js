@@ -1,9 +1,16 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_VIEWPORT } from './dev/browser/launch.js';
 import { getPreviewUrl, PROFILES } from './dev/profiles.js';
+import { IS_WEBKIT_EXCLUDED } from './tests/support/webview/webKitDriver.js';
 
 export default defineConfig({
-  testDir: 'tests/browser',
+  projects: [
+    { name: 'browser', testDir: 'tests/browser' },
+    { name: 'chromium', testDir: 'tests/webview', use: { engineName: 'chromium' } },
+    ...(IS_WEBKIT_EXCLUDED
+      ? []
+      : [{ name: 'webkit', testDir: 'tests/webview', use: { engineName: 'webkit' } }]),
+  ],
   outputDir: '.local/playwright',
   reporter: 'list',
   workers: 1,

@@ -28,6 +28,7 @@ const page = `<!doctype html><html lang="en"><head><meta charset="utf-8">
 body { margin: 0; }
 main { box-sizing: border-box; padding: 12px 12px 0; }
 section { margin-bottom: 12px; background: white; box-shadow: 0 1px 4px rgba(0, 0, 0, 0.25); }
+p { margin: 0; padding: 48px 24px; font: 1rem/1.5 system-ui, sans-serif; text-align: center; }
 canvas { display: block; width: 100%; }
 </style></head><body><main></main>
 ${DECODER_FILES.map(renderDecoder).join('\n')}

@@ -4,6 +4,7 @@ import { getWorkerProfile, PROFILES } from '../dev/profiles.js';
 import { startEmulators } from '../dev/runner/emulators.js';
 import { servePreviewBuild } from '../dev/runner/preview.js';
 import { runCommand, runProcess } from '../dev/runner/processes.js';
+import { findWebKitDriver, IS_WEBKIT_EXCLUDED } from './support/webview/webKitDriver.js';
 
 // Usage: npm test [-- <Jest arguments>]. With arguments, only Jest runs.
 
@@ -16,6 +17,7 @@ await runCommand(async (addCleanup) => {
   const jestArguments = process.argv.slice(2);
   const includesBrowser = jestArguments.length === 0;
   if (includesBrowser) findChromium();
+  if (includesBrowser && !IS_WEBKIT_EXCLUDED) findWebKitDriver();
   const profiles = Array.from({ length: workerCount }, (value, index) => getWorkerProfile(index + 1));
   // The first starts alone, because the Firebase CLI downloads its Firestore emulator on first use.
   await startEmulators(profiles[0], addCleanup);
@@ -28,5 +30,7 @@ await runCommand(async (addCleanup) => {
   if (jestExitCode !== 0 || !includesBrowser) return jestExitCode;
 
   await servePreviewBuild(PROFILES.test, addCleanup);
-  return runProcess('npx', ['playwright', 'test']);
+  const playwrightExitCode = await runProcess('npx', ['playwright', 'test']);
+  if (IS_WEBKIT_EXCLUDED) console.warn('WEBKIT_DRIVER=none: the WebKit tests were left out.');
+  return playwrightExitCode;
 });

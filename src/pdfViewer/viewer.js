@@ -1,12 +1,13 @@
 // Runs inside the WebView, after pdf.js. `npm run generate` inlines it into the viewer page.
 //
-// From the app: { type: 'chunk', base64 }, { type: 'open' }, { type: 'zoom', zoom }.
+// From the app: { type: 'chunk', base64 }, { type: 'open', pageNumber }, { type: 'zoom', zoom }.
 // To the app: { type: 'ready' }, { type: 'position', pageNumber, pageCount }, { type: 'error', reason }.
 
 // iOS refuses a canvas of more than about 16 million pixels, and memory runs out well before that.
 const MAX_CANVAS_PIXELS = 8_000_000;
 // Pinch zoom enlarges the rendered canvas, so pages are drawn with detail to spare.
 const OVERSAMPLING = 1.5;
+const LETTER_PAGE_SIZE = { width: 612, height: 792 };
 
 const container = document.querySelector('main');
 const chunks = [];
@@ -36,6 +37,15 @@ class InlineDataFactory {
   }
 }
 
+/** Reads the stream itself, because `getTextContent` needs an async-iterable ReadableStream, which WebKit lacks. */
+async function extractText(page) {
+  const items = [];
+  await page
+    .streamTextContent()
+    .pipeTo(new WritableStream({ write: (chunk) => void items.push(...chunk.items) }));
+  return items.map((item) => item.str).join(' ');
+}
+
 async function renderPage(element) {
   const page = await pdf.getPage(getPageNumber(element));
   const { width, height } = page.getViewport({ scale: 1 });
@@ -52,9 +62,15 @@ async function renderPage(element) {
   await page.render({ canvas, viewport }).promise;
   if (isNearViewport(element)) element.replaceChildren(canvas);
   // A screen reader reads the canvas's fallback content.
-  canvas.textContent = (await page.getTextContent()).items.map((item) => item.str).join(' ');
+  canvas.textContent = await extractText(page).catch(() => 'The text of this page can’t be read aloud.');
   // Releases the page's decoded images, which pdf.js would otherwise keep.
   page.cleanup();
+}
+
+function showPageError(element) {
+  const message = document.createElement('p');
+  message.textContent = `Page ${getPageNumber(element)} can’t be shown. Share this file to open it in another app.`;
+  element.replaceChildren(message);
 }
 
 function reportError(error) {
@@ -63,7 +79,9 @@ function reportError(error) {
 
 /** pdf.js shares one thread here, so pages render in turn: the first appears sooner, and one scrolled past is skipped. */
 function enqueueRender(element) {
-  renderQueue = renderQueue.then(() => isNearViewport(element) && renderPage(element)).catch(reportError);
+  renderQueue = renderQueue
+    .then(() => isNearViewport(element) && renderPage(element))
+    .catch(() => showPageError(element));
 }
 
 // Only pages near the screen keep a canvas, so memory does not grow with the page count.
@@ -89,7 +107,12 @@ function reportPosition() {
   postToApp({ type: 'position', pageNumber: reportedPageNumber, pageCount: pdf.numPages });
 }
 
-async function openDocument() {
+/** Puts the reading line of `reportPosition` in the middle of the page. */
+function scrollToPage(pageNumber) {
+  scrollTo(0, ((pageNumber - 0.5) / pdf.numPages) * (document.documentElement.scrollHeight - innerHeight));
+}
+
+async function openDocument(initialPageNumber) {
   const data = await new Blob(chunks.splice(0)).arrayBuffer();
   pdf = await globalThis.pdfjsLib.getDocument({
     data,
@@ -97,13 +120,18 @@ async function openDocument() {
     useWorkerFetch: false,
     isEvalSupported: false,
   }).promise;
-  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  // Each page has this size until it is rendered.
+  const { width, height } = await pdf.getPage(1).then(
+    (page) => page.getViewport({ scale: 1 }),
+    () => LETTER_PAGE_SIZE,
+  );
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const element = container.appendChild(document.createElement('section'));
     element.dataset.pageNumber = pageNumber;
     element.style.aspectRatio = `${width} / ${height}`;
     renderObserver.observe(element);
   }
+  if (initialPageNumber > 1) scrollToPage(initialPageNumber);
   addEventListener('scroll', reportPosition, { passive: true });
   reportPosition();
 }
@@ -118,7 +146,7 @@ function applyZoom(zoom) {
 function handleMessage({ data }) {
   const message = JSON.parse(data);
   if (message.type === 'chunk') chunks.push(decodeBase64(message.base64));
-  if (message.type === 'open') openDocument().catch(reportError);
+  if (message.type === 'open') openDocument(message.pageNumber).catch(reportError);
   if (message.type === 'zoom') applyZoom(message.zoom);
 }
 

@@ -44,8 +44,19 @@ async function openSharedDocument(fields) {
   await manager.shareDocument(tenant, { title: 'Lease', bytes: PDF_BYTES, ...fields });
   await openHome(tenant);
   await pressControl('Documents');
-  await pressControl(/^Lease, .*New$/);
+  await pressControl(fields?.kind === 'receipt' ? /^Lease, Receipt/ : /^Lease, .*New$/);
   await findControl('Share');
+}
+
+/** Resolves to the last WebView whose process ended. */
+async function endWebViewProcess(repeatCount = 1) {
+  const eventName = Platform.select({ ios: 'contentProcessDidTerminate', android: 'renderProcessGone' });
+  let webView;
+  for (let index = 0; index < repeatCount; index += 1) {
+    webView = await findNativeView('WebView');
+    fireEvent(webView, eventName, { nativeEvent: {} });
+  }
+  return webView;
 }
 
 const waitForSharedFile = () => waitUntil('a shared file', () => phone.sharedFiles[0]);
@@ -180,6 +191,37 @@ describe('viewer', () => {
     });
     await expectText('This file is damaged');
     expect(backButton).toBeOnTheScreen();
+  });
+
+  describe.each([
+    ['PDF', {}],
+    [
+      'receipt',
+      { kind: 'receipt', totalCents: 120_000, mimeType: 'text/html', bytes: Buffer.from('<p>Paid</p>') },
+    ],
+  ])('when the WebView process of a %s ends', (name, fields) => {
+    beforeEach(() => openSharedDocument(fields));
+
+    test('a new WebView replaces the blank one', async () => {
+      const endedWebView = await endWebViewProcess();
+      expect(endedWebView).not.toBeOnTheScreen();
+      expect(await findNativeView('WebView')).toBeOnTheScreen();
+    });
+
+    test('the third end stops the reloads and offers Share', async () => {
+      await endWebViewProcess(3);
+      await expectText('This document keeps closing');
+      expect(screen.UNSAFE_queryByType('WebView')).toBeNull();
+      await pressControl('Share');
+      expect((await waitForSharedFile()).name).toMatch(/Lease\.pdf$/);
+    });
+
+    test('Retry opens a viewer that recovers again', async () => {
+      await endWebViewProcess(3);
+      await pressControl('Retry');
+      await endWebViewProcess();
+      expect(await findNativeView('WebView')).toBeOnTheScreen();
+    });
   });
 
   test('an unsupported file says so and offers Share', async () => {

@@ -25,6 +25,7 @@ import { isBug } from '../../utils/errors';
 import { IsolatedWebView } from './IsolatedWebView';
 import { PdfView } from './PdfView';
 import { useDocumentContent } from './useDocumentContent';
+import { useViewerRecovery } from './useViewerRecovery';
 
 const DISPLAY_PROBLEMS = {
   password: { icon: 'lock-closed-outline', title: 'This PDF is password-protected' },
@@ -71,6 +72,7 @@ function DocumentView({ document }) {
   const { userFiles } = useTenantStores();
   const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
   const [renderProblem, setRenderProblem] = useState(null);
+  const recovery = useViewerRecovery();
   const { id: documentId, title } = document;
 
   const shouldMarkOpened = Boolean(content) && !isOffline && isNewDocument(document);
@@ -87,6 +89,7 @@ function DocumentView({ document }) {
 
   const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
   const problem = content && DISPLAY_PROBLEMS[renderProblem ?? contentType];
+  const isShareInFooter = Boolean(problem) || recovery.hasFailed;
   const shareProps = {
     icon: 'share-outline',
     label: 'Share',
@@ -111,11 +114,38 @@ function DocumentView({ document }) {
         />
       );
     }
+    if (recovery.hasFailed) {
+      return (
+        <ProblemView
+          icon="alert-circle-outline"
+          tone="warning"
+          title="This document keeps closing"
+          message="Your phone may be low on memory. Try again, or share it to open it in another app."
+        >
+          <Button label="Retry" icon="refresh" variant="outline" onPress={recovery.reset} />
+        </ProblemView>
+      );
+    }
     return (
       <>
-        {contentType === 'receipt' && <IsolatedWebView aria-label="Receipt" html={content.html} />}
+        {contentType === 'receipt' && (
+          <IsolatedWebView
+            key={recovery.viewerKey}
+            aria-label="Receipt"
+            html={content.html}
+            onProcessEnd={recovery.recordProcessEnd}
+          />
+        )}
         {contentType === 'pdf' && (
-          <PdfView base64={content?.base64} title={title} onError={setRenderProblem} />
+          <PdfView
+            key={recovery.viewerKey}
+            base64={content?.base64}
+            title={title}
+            initialPageNumber={recovery.pageNumber}
+            onPageChange={recovery.setPageNumber}
+            onError={setRenderProblem}
+            onProcessEnd={recovery.recordProcessEnd}
+          />
         )}
         {contentType === 'image' && (
           <View style={{ flex: 1 }}>
@@ -132,8 +162,8 @@ function DocumentView({ document }) {
     <ScreenFrame
       title={title}
       subtitle={formatFullDate(clock.getDate(document.createdAt))}
-      action={content && !problem && <HeaderButton {...shareProps} />}
-      footer={problem && <Button {...shareProps} />}
+      action={content && !isShareInFooter && <HeaderButton {...shareProps} />}
+      footer={content && isShareInFooter && <Button {...shareProps} />}
     >
       {renderBody()}
     </ScreenFrame>

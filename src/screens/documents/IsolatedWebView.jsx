@@ -5,14 +5,19 @@ import { useColors } from '../../context/AppearanceContext';
 const ALL_ORIGINS = ['*'];
 const isInitialLoad = ({ url }) => url === 'about:blank';
 
-/** Shows `html` and cannot navigate. Each page's Content-Security-Policy keeps it off the network. */
-export function IsolatedWebView({ html, ...props }) {
+/**
+ * Shows `html` and cannot navigate. Each page's Content-Security-Policy keeps it off the network.
+ * After `onProcessEnd` the view is blank, and Android cannot reuse it, so the caller must remount it.
+ */
+export function IsolatedWebView({ html, onProcessEnd, ...props }) {
   const { WebView } = useServices();
   return (
     <WebView
       source={{ html }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={isInitialLoad}
+      onContentProcessDidTerminate={onProcessEnd}
+      onRenderProcessGone={onProcessEnd}
       javaScriptEnabled={false}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}

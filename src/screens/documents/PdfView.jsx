@@ -14,29 +14,30 @@ const CHUNK_LENGTH = 512 * 1024;
 
 const postMessage = (webView, message) => webView.postMessage(JSON.stringify(message));
 
-function sendDocument(webView, base64) {
+function sendDocument(webView, base64, pageNumber) {
   for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
     postMessage(webView, { type: 'chunk', base64: base64.slice(offset, offset + CHUNK_LENGTH) });
   }
-  postMessage(webView, { type: 'open' });
+  postMessage(webView, { type: 'open', pageNumber });
 }
 
 /**
  * Drives the bundled pdf.js page, which starts while `base64` is still undefined and downloading.
- * `onError` receives `password`, `damaged` or `unsupported`.
+ * `onError` receives `password`, `damaged` or `unsupported`. `initialPageNumber` is read once, at mount.
  */
-export function PdfView({ base64, title, onError }) {
+export function PdfView({ base64, title, initialPageNumber, onPageChange, onError, onProcessEnd }) {
   const viewerPage = useAsyncValue('viewer-page', useServices().loadPdfViewerPage);
   const styles = useStyles(buildStyles);
   const webViewRef = useRef(null);
+  const [openingPageNumber] = useState(initialPageNumber);
   const [position, setPosition] = useState(null);
   const [zoomIndex, setZoomIndex] = useState(0);
   // A WebView that reloads reports `ready` again, and needs the document again.
   const [readyCount, setReadyCount] = useState(0);
 
   useEffect(() => {
-    if (readyCount > 0 && base64) sendDocument(webViewRef.current, base64);
-  }, [readyCount, base64]);
+    if (readyCount > 0 && base64) sendDocument(webViewRef.current, base64, openingPageNumber);
+  }, [readyCount, base64, openingPageNumber]);
 
   useEffect(() => {
     if (viewerPage.error) onError('unsupported');
@@ -44,7 +45,10 @@ export function PdfView({ base64, title, onError }) {
 
   function handleMessage({ nativeEvent }) {
     const message = JSON.parse(nativeEvent.data);
-    if (message.type === 'position') setPosition(message);
+    if (message.type === 'position') {
+      setPosition(message);
+      onPageChange(message.pageNumber);
+    }
     if (message.type === 'error') onError(message.reason);
     if (message.type === 'ready') setReadyCount((count) => count + 1);
   }
@@ -64,6 +68,7 @@ export function PdfView({ base64, title, onError }) {
             html={viewerPage.value}
             javaScriptEnabled
             onMessage={handleMessage}
+            onProcessEnd={onProcessEnd}
           />
         )}
       </View>
