@@ -9,10 +9,10 @@ const INVITE_LIFETIME_DAYS = 14;
 
 const DEFAULT_CONTACT = {
   name: 'Alder Property Group',
-  phone: '(555) 010-0142',
+  phone: '(312) 555-0142',
   email: 'office@alder.example',
   officeHours: 'Mon–Fri, 9 AM–5 PM',
-  emergencyPhone: '(555) 010-0199',
+  emergencyPhone: '(312) 555-0199',
 };
 
 const DEFAULT_PAYMENT_SETTINGS = {

@@ -33,11 +33,15 @@ export function detectMimeType(bytes) {
   return /%PDF-\d\.\d/.test(header) ? 'application/pdf' : null;
 }
 
-/** Returns the MIME type of an acceptable policy file, or throws the reason for its refusal. */
-export function validateInsuranceFile({ header, byteCount }) {
+export function validateInsuranceFileSize(byteCount) {
   if (byteCount > MAX_INSURANCE_FILE_BYTES) {
     throw new AppError('file-too-large', `byteCount ${byteCount} exceeds ${MAX_INSURANCE_FILE_BYTES}`);
   }
+}
+
+/** Returns the MIME type of an acceptable policy file, or throws the reason for its refusal. */
+export function validateInsuranceFile({ header, byteCount }) {
+  validateInsuranceFileSize(byteCount);
   const mimeType = detectMimeType(header);
   if (!mimeType) throw new AppError('file-type-unsupported', 'File content is not PDF, JPEG or PNG');
   return mimeType;

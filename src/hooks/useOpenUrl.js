@@ -1,6 +1,5 @@
 import { useServices } from '../context/AppContext';
 import { showToast } from '../services/toasts';
-import { toEmailUrl, toPhoneUrl } from '../utils/contactLinks';
 
 /** Each function opens another app, and says what to do instead on a device that has none for the job. */
 export function useOpenUrl() {
@@ -16,8 +15,8 @@ export function useOpenUrl() {
 
   return {
     openUrl,
-    callPhone: (phone) =>
-      openUrl(toPhoneUrl(phone), `This device can’t place the call. The number is ${phone}.`),
-    sendEmail: (email) => openUrl(toEmailUrl(email), `No email app is set up. The address is ${email}.`),
+    /** `callPhone` and `sendEmail` take a result of `findPhoneNumber` and `findEmailAddress`. */
+    callPhone: ({ label, url }) => openUrl(url, `This device can’t place the call. The number is ${label}.`),
+    sendEmail: ({ label, url }) => openUrl(url, `No email app is set up. The address is ${label}.`),
   };
 }

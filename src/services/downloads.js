@@ -103,7 +103,9 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
       const url = await mediaStore.getUrl(toMediaPath(fileUrl));
       await files.cache.download(url, toName(getBaseName(fileUrl)), { signal, onProgress });
     } catch (error) {
-      throw error.code === 'provider-not-configured' ? error : new AppError('download-failed', error.message);
+      throw ['provider-not-configured', 'storage-full'].includes(error.code)
+        ? error
+        : new AppError('download-failed', error.message);
     } finally {
       clearTimeout(stallTimer);
     }

@@ -1,11 +1,21 @@
 import { AppError } from '../../functions/domain/errors';
-import { FILE_EXTENSIONS, MAX_PHOTO_BYTES, validateInsuranceFile } from '../../functions/domain/media';
+import {
+  FILE_EXTENSIONS,
+  MAX_PHOTO_BYTES,
+  validateInsuranceFile,
+  validateInsuranceFileSize,
+} from '../../functions/domain/media';
 import { toFileName } from '../utils/fileName';
 import { getLegacyDownloadDirectory } from './downloads';
 import { applyTimeout } from './timeout';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const UPLOAD_TIMEOUT_MS = 180_000;
+
+/** Returns a rejection handler that rethrows with `code`, unless the error is already an `AppError`. */
+const rethrowAs = (code) => (error) => {
+  throw error instanceof AppError ? error : new AppError(code, error.message);
+};
 
 /**
  * Manages one user's files on the phone: attachments not yet sent, downloads and exports. `downloads` comes
@@ -32,17 +42,26 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
 
   return {
     async importPhoto(sourceUri) {
-      const { uri, width, height } = await pickers.encodePhoto(sourceUri).catch((error) => {
-        throw new AppError('photo-unreadable', error.message);
-      });
+      const { uri, width, height } = await pickers
+        .encodePhoto(sourceUri)
+        .catch(rethrowAs('photo-unreadable'));
       const { byteCount } = await files.inspect(uri);
       if (byteCount > MAX_PHOTO_BYTES) throw new AppError('photo-too-large', `byteCount is ${byteCount}`);
       return storeAttachment(uri, { mimeType: 'image/jpeg', width, height });
     },
 
-    async importPolicyFile({ uri, name }) {
-      const mimeType = validateInsuranceFile(await files.inspect(uri));
-      return storeAttachment(uri, { mimeType, displayName: name });
+    /** `uri` belongs to another app, so it is copied and never moved. `size` is undefined if unknown. */
+    async importPolicyFile({ uri, name, size }) {
+      validateInsuranceFileSize(size);
+      const copyName = `${rootDirectory}/imports/${createId()}`;
+      try {
+        await files.cache.copy(uri, copyName).catch(rethrowAs('file-unreadable'));
+        const copyUri = await files.cache.getUri(copyName);
+        const mimeType = validateInsuranceFile(await files.inspect(copyUri));
+        return await storeAttachment(copyUri, { mimeType, displayName: name });
+      } finally {
+        await files.cache.remove(copyName);
+      }
     },
 
     getAttachmentUri: (attachment) => files.documents.getUri(attachment.fileName),

@@ -1,24 +1,50 @@
-const KEYPAD_LETTERS = ['ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
-// The digits in a remark such as "(24 hours)" or "24/7" are not part of the number.
-const REMARK_PATTERN = /\((?!ext|x)[^)]*[a-z][^)]*\)|\b24 ?(\/ ?7|h)/gi;
-const PHONE_PATTERN = /(\+?[\d(][\dA-Z\s().-]*[\dA-Z])(?![a-z])(?:[\s,]*(?:[Ee]xt\.?|x|#)\s*(\d+))?/;
+import { findPhoneNumbersInText, parseIncompletePhoneNumber } from 'libphonenumber-js/min';
 
-const toKeypadDigit = (letter) => KEYPAD_LETTERS.findIndex((letters) => letters.includes(letter)) + 2;
+const DEFAULT_COUNTRY = 'US';
+// libphonenumber-js would read the digits in "312-555-0142, 24 hours" as an extension.
+const LIST_SEPARATOR_PATTERN = /[,;](?=\s+\d)/g;
+// A field of nothing but digit groups, such as "911" or another country's "020 7946 0000".
+const DIGIT_GROUPS_PATTERN = /^\(?\d{2,}(?:[\s().-]+\d{2,})*$/;
+const EMAIL_ADDRESS_PATTERN = /[^\s<>()[\]",;:@]+@[^\s<>()[\]",;:@?]*[^\s<>()[\]",;:@?!.]/;
 
-/** Returns a `tel:` URL for the first number in `phone`, or null. An extension is dialled after a pause. */
-export function toPhoneUrl(phone) {
-  const match = PHONE_PATTERN.exec(
-    phone
-      .replace(REMARK_PATTERN, ';')
-      .replace(/[\u2010-\u2015]/g, '-')
-      .replace(/\s(EXT|X)\b/, ' x'),
-  );
-  if (!match) return null;
-  const [, number, extension] = match;
-  return `tel:${number.replace(/[A-Z]/g, toKeypadDigit).replace(/[^+\d]/g, '')}${extension ? `,${extension}` : ''}`;
+/** A valid number takes precedence over one that only has a possible length. */
+function findFirstMatch(text) {
+  const searchText = text.replace(LIST_SEPARATOR_PATTERN, '|');
+  const matches = findPhoneNumbersInText(searchText, { defaultCountry: DEFAULT_COUNTRY, extended: true });
+  return matches.find(({ number }) => number.isValid()) ?? matches[0];
 }
 
-export const getEmergencyPhone = (contact) => contact?.emergencyPhone ?? contact?.phone;
+/** A national number is dialled as written, because its country may not be `DEFAULT_COUNTRY`. */
+function toPhoneUrl(label, { number, ext: extension = '' }) {
+  const characters = parseIncompletePhoneNumber(label);
+  const digits = characters.includes('+')
+    ? number
+    : characters.slice(0, characters.length - extension.length);
+  return extension ? `tel:${digits},${extension}` : `tel:${digits}`;
+}
 
-/** Encodes the address, so that it cannot add headers such as `?bcc=` to the URL. */
-export const toEmailUrl = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+/**
+ * Returns `{ label, url }` for the first phone number in `text`, or null. `label` is the number as written, and
+ * `url` dials its extension after a pause.
+ */
+export function findPhoneNumber(text) {
+  if (!text) return null;
+  const match = findFirstMatch(text);
+  if (match) {
+    const label = text.slice(match.startsAt, match.endsAt);
+    return { label, url: toPhoneUrl(label, match.number) };
+  }
+  const label = text.trim();
+  return DIGIT_GROUPS_PATTERN.test(label) ? { label, url: `tel:${parseIncompletePhoneNumber(label)}` } : null;
+}
+
+export const findEmergencyPhoneNumber = (contact) =>
+  findPhoneNumber(contact?.emergencyPhone) ?? findPhoneNumber(contact?.phone);
+
+/** Returns `{ label, url }` for the first email address in `text`, or null. */
+export function findEmailAddress(text) {
+  const label = text?.match(EMAIL_ADDRESS_PATTERN)?.[0];
+  if (!label) return null;
+  // Encoding keeps the address from adding a header such as `?bcc=` to the URL.
+  return { label, url: `mailto:${label.split('@').map(encodeURIComponent).join('@')}` };
+}

@@ -52,6 +52,9 @@ export const ERROR_MESSAGES = {
   'camera-denied': 'Porchlight can’t use your camera. Allow it in Settings.',
   'library-denied': 'Porchlight can’t open your photos. Allow it in Settings.',
   'calendar-denied': 'Porchlight can’t open your calendar. Allow it in Settings.',
+  'camera-unavailable': 'This device has no camera app. Choose a photo from your library instead.',
+  'calendar-unavailable': 'This device has no calendar app.',
+  'share-in-progress': 'Finish or close the share that’s already open, then try again.',
   'photo-unreadable': 'That photo couldn’t be read. Try another one.',
   'photo-too-large': 'That photo is over 10 MB even after resizing. Try another one.',
 
@@ -70,6 +73,7 @@ export const ERROR_MESSAGES = {
   'file-type-unsupported': 'That file isn’t a PDF, JPEG or PNG. Choose another one.',
   'file-too-large': 'That file is over 15 MB. Choose a smaller one, or take a photo.',
   'upload-failed': 'That didn’t upload. Check your connection and try again.',
+  'file-unreadable': 'That file couldn’t be read. Save it to your phone and choose it again.',
   'file-missing': 'That file is no longer there. Choose it again.',
 
   'wrong-code': 'That code isn’t right.',

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { expectText, findControl, pressControl } from '../support/app/controls';
 import { openHome } from '../support/app/flows';
 import { createTestServices, launchApp, quitApp, restartApp } from '../support/app/lifecycle';
@@ -12,17 +12,31 @@ test('a tenant with nothing yet sees the empty states', async () => {
 
 test('Call and Email open the phone’s own apps', async () => {
   await openHome();
-  await pressControl('Call');
+  await pressControl('Call (312) 555-0142');
   await pressControl('Email');
-  expect(phone.openedUrls).toEqual(['tel:5550100142', 'mailto:office@alder.example']);
+  expect(phone.openedUrls).toEqual(['tel:3125550142', 'mailto:office@alder.example']);
 });
 
 test('emergency help calls the landlord’s emergency line or emergency services', async () => {
   await openHome();
   await pressControl(/Get help now/);
-  await pressControl('Call the emergency line');
+  await pressControl('Call (312) 555-0199');
   await pressControl('Call 911');
-  expect(phone.openedUrls).toEqual(['tel:5550100199', 'tel:911']);
+  expect(phone.openedUrls).toEqual(['tel:3125550199', 'tel:911']);
+});
+
+test('contact text without a number or an address is shown with no button', async () => {
+  const contact = { name: 'Al', phone: 'Call the super', email: 'Use the portal' };
+  await openHome(await manager.createTenant({ property: { contact } }));
+  await expectText(/Call the super/);
+  expect(screen.queryByRole('button', { name: /^(Call|Email)/ })).toBeNull();
+});
+
+test('a device with no dialler shows the number', async () => {
+  await openHome();
+  phone.nativeErrors.openURL = new Error('Unable to open URL');
+  await pressControl('Call (312) 555-0142');
+  await expectText('This device can’t place the call. The number is (312) 555-0142.');
 });
 
 describe('a returning tenant with $1,200 due', () => {

@@ -81,7 +81,7 @@ describe('with two homes, and Alder Street joined last', () => {
     setConnected(false);
     await switchHome('Apt 7A');
     await pressControl(/Get help now/);
-    expect(await findControl('Call the emergency line')).toBeOnTheScreen();
+    expect(await findControl('Call (312) 555-0199')).toBeOnTheScreen();
   });
 
   describe('the deletion screen', () => {

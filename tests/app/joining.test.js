@@ -31,7 +31,7 @@ async function createAccount() {
 test('check 1: scanning an invite and creating an account opens Home with the unit and the landlord', async () => {
   await scanInvite((await manager.createInvite()).code);
   await createAccount();
-  await expectText('Alder Property Group', /\(555\) 010-0142/, 'Apt 4B');
+  await expectText('Alder Property Group', /^\(312\) 555-0142/, 'Apt 4B');
 });
 
 test('check 2: an expired code asks for a new invite and opens no account step', async () => {

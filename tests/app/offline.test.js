@@ -111,7 +111,7 @@ test('an urgent request that is still unsent offers the call', async () => {
   await pressControl('Urgent');
   await pressControl('Send request');
   await pressControl(/hasn’t reached your manager/);
-  expect(phone.openedUrls).toEqual(['tel:5550100199']);
+  expect(phone.openedUrls).toEqual(['tel:3125550199']);
 });
 
 test('a discarded request leaves the list', async () => {

@@ -103,6 +103,21 @@ test('a rotated 12-megapixel photo is stored upright, resized and without its lo
   expect(topRightPixel).toBeGreaterThan(250);
 });
 
+test('dark marks on a transparent PNG are stored on white', async ({ page }) => {
+  // The left half is black, and the right half is transparent.
+  const photo = await sharp({ create: { width: 100, height: 100, channels: 4, background: 'black' } })
+    .extend({ right: 100, background: '#0000' })
+    .png()
+    .toBuffer();
+  const tenant = await manager.createTenant();
+  const { photos } = await sendRequest(await openHome(page, tenant), tenant, [photo]);
+
+  const storedPhoto = sharp(await manager.mediaStore.read(photos[0].fileUrl));
+  const pixels = await storedPhoto.greyscale().raw().toBuffer();
+  expect(pixels[50]).toBeLessThan(5);
+  expect(pixels[150]).toBeGreaterThan(250);
+});
+
 test.describe('the viewer, with a three-page PDF', () => {
   let app;
 

@@ -1,8 +1,8 @@
-import { Button, Card, Column, IconTile, Row, Screen, Text } from '../../components/ui';
+import { Button, Card, Column, IconTile, Row, RowContent, Screen, Text } from '../../components/ui';
 import { EMERGENCY_SERVICES_PHONE } from '../../config/constants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLandlordContact } from '../../hooks/useProperty';
-import { getEmergencyPhone } from '../../utils/contactLinks';
+import { findEmergencyPhoneNumber, findPhoneNumber } from '../../utils/contactLinks';
 
 const GUIDANCE = [
   {
@@ -37,10 +37,24 @@ const GUIDANCE = [
   },
 ];
 
+/** Shows the contact's text in full, because it may hold hours or instructions and no number. */
+function LandlordPhones({ contact }) {
+  const { emergencyPhone, phone } = contact ?? {};
+  if (!emergencyPhone && !phone) return null;
+  return (
+    <Card>
+      {emergencyPhone && <RowContent icon="call-outline" title="Emergency line" subtitle={emergencyPhone} />}
+      {!findPhoneNumber(emergencyPhone) && phone && (
+        <RowContent icon="business-outline" title="Your landlord" subtitle={phone} />
+      )}
+    </Card>
+  );
+}
+
 export default function EmergencyScreen() {
   const { callPhone } = useOpenUrl();
   const contact = useLandlordContact().data;
-  const landlordPhone = getEmergencyPhone(contact);
+  const landlordPhone = findEmergencyPhoneNumber(contact);
   return (
     <Screen
       title="Emergency help"
@@ -50,11 +64,11 @@ export default function EmergencyScreen() {
             label={`Call ${EMERGENCY_SERVICES_PHONE}`}
             icon="call"
             variant="danger"
-            onPress={() => callPhone(EMERGENCY_SERVICES_PHONE)}
+            onPress={() => callPhone(findPhoneNumber(EMERGENCY_SERVICES_PHONE))}
           />
           {landlordPhone && (
             <Button
-              label={contact.emergencyPhone ? 'Call the emergency line' : 'Call your landlord'}
+              label={`Call ${landlordPhone.label}`}
               icon="call-outline"
               variant="outline"
               onPress={() => callPhone(landlordPhone)}
@@ -66,6 +80,7 @@ export default function EmergencyScreen() {
       <Text color="textSecondary">
         If anyone is in danger, call first. A repair request may not be read right away.
       </Text>
+      <LandlordPhones contact={contact} />
       {GUIDANCE.map(({ icon, tone, title, steps }) => (
         <Card key={title}>
           <Row>

@@ -1,12 +1,15 @@
 import { memo } from 'react';
 import { Button, Card, Row, RowContent } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { findEmailAddress, findPhoneNumber } from '../../utils/contactLinks';
 
 const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' };
 
 export const LandlordCard = memo(function LandlordCard({ contact }) {
   const { callPhone, sendEmail } = useOpenUrl();
   const { name, phone, email, officeHours } = contact ?? {};
+  const phoneNumber = findPhoneNumber(phone);
+  const emailAddress = findEmailAddress(email);
   const details = [phone, email, officeHours].filter(Boolean).join('\n');
   return (
     <Card>
@@ -20,23 +23,23 @@ export const LandlordCard = memo(function LandlordCard({ contact }) {
           subtitle={name ?? 'You can message your manager inside any request.'}
         />
       )}
-      {(phone || email) && (
+      {(phoneNumber || emailAddress) && (
         <Row isWrapping>
-          {phone && (
+          {phoneNumber && (
             <Button
-              label="Call"
+              label={`Call ${phoneNumber.label}`}
               icon="call-outline"
               variant="outline"
-              onPress={() => callPhone(phone)}
+              onPress={() => callPhone(phoneNumber)}
               style={BUTTON_STYLE}
             />
           )}
-          {email && (
+          {emailAddress && (
             <Button
               label="Email"
               icon="mail-outline"
               variant="outline"
-              onPress={() => sendEmail(email)}
+              onPress={() => sendEmail(emailAddress)}
               style={BUTTON_STYLE}
             />
           )}

@@ -6,7 +6,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDelivery } from '../../hooks/useOutbox';
 import { useLandlordContact } from '../../hooks/useProperty';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
-import { getEmergencyPhone } from '../../utils/contactLinks';
+import { findEmergencyPhoneNumber } from '../../utils/contactLinks';
 import { useUploadProblem } from './useUploadProblem';
 
 const DISCARD_PROMPT = {
@@ -19,13 +19,13 @@ const DISCARD_PROMPT = {
 function UrgentCallBanner() {
   const navigation = useNavigation();
   const { callPhone } = useOpenUrl();
-  const phone = getEmergencyPhone(useLandlordContact().data);
+  const phone = findEmergencyPhoneNumber(useLandlordContact().data);
   return (
     <Banner
       tone="danger"
       icon="call-outline"
       title="This urgent request hasn’t reached your manager"
-      actionLabel={phone ? `Call ${phone}` : 'Get emergency help'}
+      actionLabel={phone ? `Call ${phone.label}` : 'Get emergency help'}
       onPress={() => (phone ? callPhone(phone) : navigation.navigate('Emergency'))}
     />
   );

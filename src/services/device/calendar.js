@@ -11,6 +11,12 @@ export const calendar = {
       const { granted } = await requestCalendarPermissionsAsync();
       if (!granted) throw new AppError('calendar-denied', 'Calendar permission is denied');
     }
-    await createEventInCalendarAsync(event);
+    try {
+      await createEventInCalendarAsync(event);
+    } catch (error) {
+      throw /No Activity found/.test(error.message)
+        ? new AppError('calendar-unavailable', error.message)
+        : error;
+    }
   },
 };

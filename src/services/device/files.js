@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { FILE_HEADER_BYTES } from '../../../functions/domain/media';
+import { runFileWrite } from './storageErrors';
 
 /** A `name` is relative to `Paths[rootName]`, whose absolute path changes when iOS updates the app. */
 function createFileArea(rootName) {
@@ -22,9 +23,14 @@ function createFileArea(rootName) {
     /** Resolves to null if the file does not exist. */
     getUri: async (name) => (getFile(name).exists ? getFile(name).uri : null),
 
-    copy: (sourceUri, name) => new File(sourceUri).copy(prepareDestination(name), { overwrite: true }),
+    copy: (sourceUri, name) =>
+      runFileWrite(() => new File(sourceUri).copy(prepareDestination(name), { overwrite: true })),
 
-    move: (sourceUri, name) => new File(sourceUri).move(prepareDestination(name), { overwrite: true }),
+    move: (sourceUri, name) =>
+      runFileWrite(() => new File(sourceUri).move(prepareDestination(name), { overwrite: true })),
+
+    writeBase64: (base64, name) =>
+      runFileWrite(() => prepareDestination(name).write(base64, { encoding: 'base64' })),
 
     /** `onProgress` receives `{ bytesWritten, totalBytes }`, and `totalBytes` is not positive when unknown. */
     async download(url, name, { signal, onProgress }) {
@@ -32,7 +38,9 @@ function createFileArea(rootName) {
       const partialName = `${name}.partial`;
       const options = { idempotent: true, signal, onProgress };
       try {
-        const partialFile = await File.downloadFileAsync(url, prepareDestination(partialName), options);
+        const partialFile = await runFileWrite(() =>
+          File.downloadFileAsync(url, prepareDestination(partialName), options),
+        );
         await partialFile.move(getFile(name), { overwrite: true });
       } finally {
         await remove(partialName);

@@ -3,6 +3,7 @@ import {
   addCacheFile as mockAddCacheFile,
   phone as mockPhone,
   subscribeToPhone as mockSubscribe,
+  throwNativeError as mockThrowNativeError,
 } from './phone';
 
 // Only modules with native code are mocked. The app's own device services run unchanged on top of them.
@@ -17,6 +18,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.mock('expo-document-picker', () => require('./mocks/documentPicker'));
+jest.mock('expo-print', () => require('./mocks/print'));
+jest.mock('expo-sharing', () => require('./mocks/sharing'));
+jest.mock('expo-image', () => require('./mocks/image'));
 jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
 
@@ -37,34 +42,36 @@ jest.mock('expo-camera', () => ({
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: mockPhone.isCameraGranted }),
-  launchCameraAsync: async () => mockPhone.pickerResult,
-  launchImageLibraryAsync: async () => mockPhone.pickerResult,
+  async launchCameraAsync() {
+    mockThrowNativeError('launchCameraAsync');
+    return mockPhone.pickerResult;
+  },
+  async launchImageLibraryAsync() {
+    mockThrowNativeError('launchImageLibraryAsync');
+    return mockPhone.pickerResult;
+  },
   getPendingResultAsync: async () => mockPhone.pendingPickerResult,
 }));
 
 jest.mock('expo-linking', () => ({
-  openURL: async (url) => mockPhone.openedUrls.push(url),
+  async openURL(url) {
+    mockThrowNativeError('openURL');
+    mockPhone.openedUrls.push(url);
+  },
   openSettings: async () => mockPhone.openedUrls.push('settings'),
   getInitialURL: async () => mockPhone.launchUrl,
   addEventListener: (eventName, listener) => mockSubscribe(eventName, listener),
 }));
 
-jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri, { mimeType }) =>
-    mockPhone.sharedFiles.push({
-      name: uri.split('/').at(-1),
-      mimeType,
-      text: String(mockPhone.files.get(uri)),
-    }),
-}));
-
 jest.mock('expo-calendar/legacy', () => ({
-  requestCalendarPermissionsAsync: async () => ({ granted: true }),
-  createEventInCalendarAsync: async (event) => mockPhone.calendarEvents.push(event),
+  requestCalendarPermissionsAsync: async () => ({ granted: mockPhone.isCalendarGranted }),
+  async createEventInCalendarAsync(event) {
+    mockThrowNativeError('createEventInCalendarAsync');
+    if (mockPhone.calendarAction === 'saved') mockPhone.calendarEvents.push(event);
+    return { action: mockPhone.calendarAction };
+  },
 }));
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => mockPhone.pickerResult }));
-jest.mock('expo-print', () => ({ printToFileAsync: async ({ html }) => ({ uri: mockAddCacheFile(html) }) }));
 jest.mock('expo-asset', () => ({
   Asset: { loadAsync: async () => [{ localUri: mockAddCacheFile('<html>') }] },
 }));
@@ -74,7 +81,6 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 

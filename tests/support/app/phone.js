@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
+export const CACHE_DIRECTORY = 'file:///cache';
+/** Expo Go's own cache on Android, which is outside the app's directories. */
+export const EXPO_GO_CACHE_DIRECTORY = 'file:///expo-go/cache';
+
 /** The state of the simulated phone. The native module mocks read it, and tests set it. */
 export const phone = new EventEmitter().setMaxListeners(0);
 
@@ -18,6 +22,16 @@ export function resetPhone() {
     requestedUrls: [],
     files: new Map(),
     documentDirectory: 'file:///container-1/Documents',
+    isExpoGo: true,
+    isDiskFull: false,
+    /** The error with which a native function rejects, by function name. */
+    nativeErrors: {},
+    bitmaps: [],
+    imageDiskCacheUris: [],
+    /** A promise that keeps the share sheet open until it resolves. */
+    shareSheetDismissal: null,
+    isCalendarGranted: true,
+    calendarAction: 'saved',
     isCameraGranted: true,
     notificationPermission: { granted: false, canAskAgain: true },
     launchNotification: null,
@@ -47,10 +61,28 @@ export const createNotificationResponse = (data) => ({ notification: { request: 
 
 export const tapNotification = (data) => phone.emit('notification-tap', createNotificationResponse(data));
 
+export const createNativeError = (code) => Object.assign(new Error(`Native call failed: ${code}`), { code });
+
+export function throwNativeError(functionName) {
+  if (phone.nativeErrors[functionName]) throw phone.nativeErrors[functionName];
+}
+
+/** Records a native bitmap, which holds memory until it is released. */
+export function createBitmap(size) {
+  const bitmap = { ...size, isReleased: false, release: () => (bitmap.isReleased = true) };
+  phone.bitmaps.push(bitmap);
+  return bitmap;
+}
+
+export function writeFile(uri, bytes) {
+  if (phone.isDiskFull) throw new Error('write failed: ENOSPC (No space left on device)');
+  phone.files.set(uri, Buffer.from(bytes));
+}
+
 /** Adds a file to the cache directory, where pickers leave theirs, and returns its URI. */
 export function addCacheFile(bytes) {
-  const uri = `file:///cache/${randomUUID()}`;
-  phone.files.set(uri, Buffer.from(bytes));
+  const uri = `${CACHE_DIRECTORY}/${randomUUID()}`;
+  writeFile(uri, bytes);
   return uri;
 }
 

@@ -1,4 +1,4 @@
-import { phone } from '../phone';
+import { CACHE_DIRECTORY, phone, writeFile } from '../phone';
 
 // The part of expo-file-system that the app uses, over the phone's map of files.
 
@@ -8,8 +8,20 @@ export const Paths = {
   get document() {
     return phone.documentDirectory;
   },
-  cache: 'file:///cache',
+  cache: CACHE_DIRECTORY,
 };
+
+const isAppFile = (uri) => [Paths.document, Paths.cache].some((root) => uri.startsWith(`${root}/`));
+
+function assertWritable(uri) {
+  if (!isAppFile(uri)) throw new Error(`Missing 'WRITE' permission for ${uri}`);
+}
+
+function assertReadable(uri) {
+  if (!isAppFile(uri) && !uri.startsWith('content://')) {
+    throw new Error(`Missing 'READ' permission for ${uri}`);
+  }
+}
 
 export class Directory {
   constructor(...parts) {
@@ -34,7 +46,7 @@ export class File {
   static async downloadFileAsync(url, destination, { signal }) {
     const response = await fetch(url, { signal });
     if (!response.ok) throw new Error(`UnableToDownload: status ${response.status}`);
-    phone.files.set(destination.uri, Buffer.from(await response.arrayBuffer()));
+    destination.write(await response.arrayBuffer());
     return destination;
   }
 
@@ -50,13 +62,21 @@ export class File {
     return this.readBytes().length;
   }
   readBytes() {
+    assertReadable(this.uri);
     if (!this.exists) throw new Error(`No file at ${this.uri}`);
     return phone.files.get(this.uri);
   }
   open = () => ({ readBytes: (count) => this.readBytes().subarray(0, count), close() {} });
   base64 = async () => this.readBytes().toString('base64');
   text = async () => this.readBytes().toString();
-  delete = () => phone.files.delete(this.uri);
-  copy = async (destination) => phone.files.set(destination.uri, this.readBytes());
+  write(content, { encoding } = {}) {
+    assertWritable(this.uri);
+    writeFile(this.uri, Buffer.from(content, encoding));
+  }
+  delete = () => {
+    assertWritable(this.uri);
+    if (!phone.files.delete(this.uri)) throw new Error(`No file at ${this.uri}`);
+  };
+  copy = async (destination) => destination.write(this.readBytes());
   move = async (destination) => this.copy(destination).then(this.delete);
 }

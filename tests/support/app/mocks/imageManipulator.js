@@ -1,24 +1,20 @@
 import { JPEG_BYTES } from '../../files';
-import { addCacheFile, phone } from '../phone';
-
-// A source image here is its size as JSON. tests/browser checks real encoding.
+import { addCacheFile, createBitmap } from '../phone';
 
 export const SaveFormat = { JPEG: 'jpeg' };
 
 export const ImageManipulator = {
-  manipulate(uri) {
-    let size = JSON.parse(phone.files.get(uri));
-    return {
+  manipulate(source) {
+    let size = { width: source.width, height: source.height };
+    return Object.assign(createBitmap(size), {
       resize({ width, height }) {
         const scale = width ? width / size.width : height / size.height;
         size = { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
       },
-      renderAsync: async () => ({
-        ...size,
-        saveAsync: async () => ({ uri: addCacheFile(JPEG_BYTES), ...size }),
-        release() {},
-      }),
-      release() {},
-    };
+      renderAsync: async () =>
+        Object.assign(createBitmap(size), {
+          saveAsync: async () => ({ uri: addCacheFile(JPEG_BYTES), ...size }),
+        }),
+    });
   },
 };
