@@ -152,8 +152,15 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
     async addFile(fileUrl, sourceUri) {
       await indexLoaded;
       if (isStopped) return;
-      await files.cache.copy(sourceUri, toName(getBaseName(fileUrl)));
-      await recordUse(getBaseName(fileUrl));
+      const baseName = getBaseName(fileUrl);
+      try {
+        await files.cache.copy(sourceUri, toName(baseName));
+        await recordUse(baseName);
+      } catch (error) {
+        // The file can be downloaded later, so a full disk must not fail its upload.
+        if (error.code !== 'storage-full') throw error;
+        await deleteFile(baseName);
+      }
     },
 
     async removeFile(fileUrl) {

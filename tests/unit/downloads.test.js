@@ -1,8 +1,9 @@
+import { AppError } from '../../functions/domain/errors';
 import { createDownloads, MAX_DOWNLOAD_BYTES, STALL_TIMEOUT_MS } from '../../src/services/downloads';
 
 const toFileUrl = (name) => `media://tenants/u1/shared/${name}`;
 
-/** A phone whose files are a map of URI to size, and whose transfers the test drives. */
+/** A phone whose files are a map of URI to size, and whose transfers the test drives. It has no space for a copy. */
 function createPhone() {
   const byteCounts = new Map();
   const storedValues = new Map();
@@ -10,6 +11,10 @@ function createPhone() {
   const cache = {
     getUri: async (name) => (byteCounts.has(name) ? name : null),
     remove: async (name) => byteCounts.delete(name),
+    async copy(sourceUri, name) {
+      byteCounts.set(name, 1);
+      throw new AppError('storage-full');
+    },
     listFiles: async () =>
       [...byteCounts].map(([name, byteCount]) => ({ baseName: name.split('/').at(-1), byteCount })),
     download: (url, name, options) =>
@@ -59,6 +64,11 @@ test('a stalled download times out and is aborted', async () => {
   await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
   expect(await outcome).toMatchObject({ code: 'timeout' });
   expect(transfer.signal.aborted).toBe(true);
+});
+
+test('an uploaded file that does not fit on the disk is skipped, with no partial copy', async () => {
+  await downloads.addFile(toFileUrl('photo'), 'photo.jpg');
+  expect(phone.byteCounts.size).toBe(0);
 });
 
 test('a download that timed out can be repeated', async () => {
