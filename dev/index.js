@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 import App from '../src/App';
 import { createDeviceServices } from '../src/services/device/deviceServices';
+import { defineOutboxTask } from '../src/stores/outbox/outboxTask';
 import { createDevServices } from './createDevServices';
 import { GatewaySheets } from './fakes/app/GatewaySheets';
 import { LOOPBACK_HOST, PROFILES } from './profiles';
@@ -26,4 +27,5 @@ function createPhoneServices() {
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
 
+defineOutboxTask(services);
 registerRootComponent(() => createElement(App, { services }, createElement(GatewaySheets)));

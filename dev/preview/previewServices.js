@@ -18,8 +18,9 @@ const connectivity = {
   // navigator.onLine is false on a machine with no internet, although the emulators are reachable.
   subscribe(listener) {
     const controller = new AbortController();
-    window.addEventListener('online', () => listener(true), controller);
-    window.addEventListener('offline', () => listener(false), controller);
+    listener({ isOnline: true });
+    window.addEventListener('online', () => listener({ isOnline: true }), controller);
+    window.addEventListener('offline', () => listener({ isOnline: false }), controller);
     return () => controller.abort();
   },
 };
@@ -27,6 +28,9 @@ const connectivity = {
 const notifications = {
   configure: noop,
   dismissAll: noop,
+  scheduleOutboxReminder: noop,
+  cancelOutboxReminder: noop,
+  takeLaunchNotification: () => null,
   getPermission: async () => localStorage.getItem(PERMISSION_KEY) ?? 'requestable',
   async requestPermission() {
     localStorage.setItem(PERMISSION_KEY, 'granted');
@@ -60,6 +64,7 @@ export function createPreviewServices() {
   prepareZXingModule({ overrides: { locateFile: (fileName) => `/${fileName}` } });
   return {
     files,
+    backgroundTask: { define: noop, setRegistered: noop },
     connectivity,
     notifications,
     qrCodes,

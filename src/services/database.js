@@ -45,6 +45,9 @@ export function createDatabase(firestore, firestoreLite) {
     /** On React Native the SDK cannot see connectivity, and would wait out a backoff of up to a minute. */
     setOnline: (isOnline) => (isOnline ? sdk.enableNetwork(firestore) : sdk.disableNetwork(firestore)),
 
+    /** Replaces the SDK's streams, whose sockets die silently with their network. The SDK runs both calls in order. */
+    reconnect: () => Promise.all([sdk.disableNetwork(firestore), sdk.enableNetwork(firestore)]),
+
     /**
      * Calls `onData(data, rowCount)`, where `rowCount` includes unconfirmed creates, which count toward the limit.
      * Offline, the SDK emits empty or stale `fromCache` snapshots. Those call `onUnreachable` instead.

@@ -1,7 +1,7 @@
 import { NOTIFICATION_KINDS } from '../../functions/domain/notificationKinds';
-import { expectNoText, expectText, findControl, pressControl } from '../support/app/controls';
-import { openHome, openThread } from '../support/app/flows';
-import { restartApp } from '../support/app/lifecycle';
+import { expectNoText, expectText, findControl, pressControl, queryControl } from '../support/app/controls';
+import { openHome, openThread, submitSignIn, waitForHome } from '../support/app/flows';
+import { createTestServices, launchApp, restartApp } from '../support/app/lifecycle';
 import { manager, waitForRecords } from '../support/app/manager';
 import { createNotificationResponse, phone, tapNotification } from '../support/app/phone';
 
@@ -17,7 +17,17 @@ test('check 5: scheduling a request sends a push, and the thread shows the messa
 
 test('every notification kind has an Android channel before permission is asked', async () => {
   await openHome();
-  expect(phone.channels).toEqual(Object.keys(NOTIFICATION_KINDS));
+  expect(phone.channels).toEqual([...Object.keys(NOTIFICATION_KINDS), 'outbox']);
+});
+
+test('the device registers, with no error report, when creating a channel rejects', async () => {
+  phone.channelError = new Error('setNotificationChannelAsync has been rejected');
+  const { uid } = await openHome();
+  phone.notificationPermission = { granted: true };
+  const reportError = jest.fn();
+  await restartApp(() => ({ ...createTestServices(), crashReporter: { setUser() {}, reportError } }));
+  await waitForRecords('deviceTokens', { tenantId: uid });
+  expect(reportError).not.toHaveBeenCalled();
 });
 
 test('a tapped notification opens its screen from a cold start', async () => {
@@ -29,6 +39,43 @@ test('a tapped notification opens its screen from a cold start', async () => {
   });
   await restartApp();
   expect(await findControl('Cancel request')).toBeOnTheScreen();
+});
+
+test('a tap that launches a signed-out app opens its screen after sign-in', async () => {
+  const tenant = await manager.createTenant();
+  const path = `requests/${await manager.addRequest(tenant)}`;
+  const data = { tenantId: tenant.uid, tenancyId: tenant.tenancyId, path };
+  phone.launchNotification = createNotificationResponse(data);
+  launchApp();
+  await submitSignIn(tenant);
+  expect(await findControl('Cancel request')).toBeOnTheScreen();
+});
+
+test('a tap that launches the app switches to the notification’s home', async () => {
+  const { uid, email, password } = await openHome();
+  const otherHome = await manager.createTenant({ user: { uid, email, password }, unit: { label: 'Apt 7A' } });
+  const path = `requests/${await manager.addRequest(otherHome)}`;
+  phone.launchNotification = createNotificationResponse({
+    tenantId: uid,
+    tenancyId: otherHome.tenancyId,
+    path,
+  });
+  await restartApp();
+  await findControl('Cancel request');
+  await pressControl('Back');
+  expect(await findControl(/^Switch home, Apt 7A/)).toBeOnTheScreen();
+});
+
+test('a tap that the system delivers again on the next launch opens nothing', async () => {
+  const { uid, tenancyId, requestId } = await openThread();
+  const response = createNotificationResponse({ tenantId: uid, tenancyId, path: `requests/${requestId}` });
+  phone.launchNotification = response;
+  await restartApp();
+  await findControl('Cancel request');
+  phone.launchNotification = response;
+  await restartApp();
+  await waitForHome();
+  expect(queryControl('Cancel request')).toBeNull();
 });
 
 test('a notification for another tenant opens nothing', async () => {

@@ -5,6 +5,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { Appearance, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { v4 as createUuid } from 'uuid';
+import { backgroundTask } from './backgroundTask';
 import { calendar } from './calendar';
 import { connectivity } from './connectivity';
 import { files } from './files';
@@ -21,6 +22,7 @@ import { sharing } from './sharing';
 export function createDeviceServices() {
   return {
     asyncStorage: AsyncStorage,
+    backgroundTask,
     calendar,
     connectivity,
     files,

@@ -1,6 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { NOTIFICATION_KINDS } from '../../../functions/domain/notificationKinds';
 
+const OUTBOX_REMINDER_ID = 'outbox';
+const CHANNEL_NAMES = { ...NOTIFICATION_KINDS, [OUTBOX_REMINDER_ID]: 'Unsent requests and messages' };
+// A send that is about to finish, or a short visit to the camera, cancels the reminder before it shows.
+const OUTBOX_REMINDER_DELAY_SECONDS = 60;
+
 function toPermission({ granted, canAskAgain }) {
   if (granted) return 'granted';
   return canAskAgain ? 'requestable' : 'denied';
@@ -18,8 +23,9 @@ export const notifications = {
         shouldSetBadge: false,
       }),
     });
-    await Promise.all(
-      Object.entries(NOTIFICATION_KINDS).map(([kind, name]) =>
+    // Expo Go on Android rejects these calls. A notification whose channel is missing uses the fallback channel.
+    await Promise.allSettled(
+      Object.entries(CHANNEL_NAMES).map(([kind, name]) =>
         Notifications.setNotificationChannelAsync(kind, {
           name,
           importance: Notifications.AndroidImportance.HIGH,
@@ -33,16 +39,40 @@ export const notifications = {
 
   requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
 
-  /** Calls `handler` with the data of each tapped notification, including the one that launched the app. */
+  /** Returns `{ id, data }` of the notification whose tap launched the app, or null, and clears it. */
+  takeLaunchNotification() {
+    const response = Notifications.getLastNotificationResponse();
+    if (!response) return null;
+    Notifications.clearLastNotificationResponse();
+    const { date, request } = response.notification;
+    return { id: `${request.identifier}:${date}`, data: request.content.data };
+  },
+
+  /** Calls `handler` with the data of each notification that is tapped while the app runs. */
   onOpen(handler) {
-    const handleResponse = (response) => {
+    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      handler(response.notification.request.content.data);
-    };
-    const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handler(notification.request.content.data);
+    });
     return () => subscription.remove();
+  },
+
+  /** @param {{title: string, body: string, data: object}} content */
+  scheduleOutboxReminder: (content) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: OUTBOX_REMINDER_ID,
+      content,
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: OUTBOX_REMINDER_DELAY_SECONDS,
+        channelId: OUTBOX_REMINDER_ID,
+      },
+    }),
+
+  /** Removes the reminder, whether it is still scheduled or already presented. */
+  async cancelOutboxReminder() {
+    await Notifications.cancelScheduledNotificationAsync(OUTBOX_REMINDER_ID);
+    await Notifications.dismissNotificationAsync(OUTBOX_REMINDER_ID);
   },
 
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),

@@ -9,6 +9,8 @@ import * as v from 'valibot';
  * @property {{id: string, fileName: string, mimeType: string, fileUrl?: string}[]} attachments
  *
  * @typedef {object} OutboxKind
+ * @property {string} label The tenant's word for an item.
+ * @property {(item: OutboxItem) => string} getLinkPath The deep link to the screen that shows the item.
  * @property {object} schema Validates what a stored item has beyond the common fields.
  * @property {(item: OutboxItem) => string} getQueueId Items of one queue are sent in order. Discarding the item
  *   whose id is the queue's discards the queue.
@@ -20,6 +22,8 @@ import * as v from 'valibot';
 /** @type {Record<string, OutboxKind>} */
 export const OUTBOX_KINDS = {
   request: {
+    label: 'request',
+    getLinkPath: (item) => `requests/${item.id}`,
     schema: v.object({ fields: v.object({ title: v.string(), description: v.string() }) }),
     getQueueId: (item) => item.id,
     needsAttachment: () => false,
@@ -37,6 +41,8 @@ export const OUTBOX_KINDS = {
   },
 
   message: {
+    label: 'message',
+    getLinkPath: (item) => `requests/${item.requestId}`,
     schema: v.object({ requestId: v.string(), fields: v.object({ body: v.string() }) }),
     getQueueId: (item) => item.requestId,
     needsAttachment: (item) => !item.fields.body,

@@ -31,6 +31,7 @@ export function createOutboxStore({
 }) {
   const store = createStore(() => ({ ...readStoredItems(storage, kinds), deliveries: {}, uploads: {} }));
   const activeQueueIds = new Set();
+  const idleCallbacks = [];
   const retries = new Map();
   let isStarted = false;
 
@@ -87,7 +88,8 @@ export function createOutboxStore({
       throw new AppError('upload-failed', `Item ${id} has a failed upload`);
     }
     await kinds[item.kind].writeItem(item, { api, uid });
-    await removeItem(item);
+    // After `stop`, another store may own the storage. It finds the item on the server and removes it.
+    if (isStarted) await removeItem(item);
   }
 
   function getFailedDelivery(error) {
@@ -102,7 +104,7 @@ export function createOutboxStore({
     reportError(error);
     const delivery = getFailedDelivery(error);
     setEntry('deliveries', item.id, delivery);
-    if (delivery !== 'waiting') return;
+    if (delivery !== 'waiting' || !isStarted) return;
     const queueId = getQueueId(item);
     const failureCount = (retries.get(queueId)?.failureCount ?? 0) + 1;
     const timer = setTimeout(() => sendQueue(queueId), getBackoffDelayMs(failureCount));
@@ -125,6 +127,11 @@ export function createOutboxStore({
       }
     }
     activeQueueIds.delete(queueId);
+    if (activeQueueIds.size === 0) idleCallbacks.splice(0).forEach((callback) => callback());
+  }
+
+  async function waitUntilIdle() {
+    if (activeQueueIds.size > 0) await new Promise((resolve) => idleCallbacks.push(resolve));
   }
 
   function sendQueuedItems() {
@@ -151,6 +158,13 @@ export function createOutboxStore({
     sendQueuedItems,
     retryQueue: sendQueue,
     discardItem,
+
+    /** Resolves once every queue has had an attempt that began after this call, and no send is in flight. */
+    async flushQueues() {
+      await waitUntilIdle();
+      sendQueuedItems();
+      await waitUntilIdle();
+    },
 
     /** Resolves once the item is on disk, before any network call. Rejects with `storage-full` otherwise. */
     async enqueueItem(newItem) {

@@ -1,6 +1,7 @@
 import { installNetwork } from './network';
 import {
   addCacheFile as mockAddCacheFile,
+  getNetworkState as mockGetNetworkState,
   phone as mockPhone,
   subscribeToPhone as mockSubscribe,
   throwNativeError as mockThrowNativeError,
@@ -17,6 +18,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name, executor) => mockPhone.taskExecutors.set(name, executor),
+}));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.mock('expo-document-picker', () => require('./mocks/documentPicker'));
 jest.mock('expo-print', () => require('./mocks/print'));
@@ -27,8 +32,9 @@ jest.mock('expo-notifications', () => require('./mocks/notifications'));
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
+  refresh: async () => mockGetNetworkState(),
   addEventListener(listener) {
-    listener({ isConnected: mockPhone.isConnected });
+    listener(mockGetNetworkState());
     return mockSubscribe('connectivity', listener).remove;
   },
 }));

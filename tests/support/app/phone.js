@@ -12,6 +12,7 @@ export function resetPhone() {
   Object.assign(phone, {
     address: randomUUID(),
     isConnected: true,
+    networkType: 'wifi',
     /** Requests whose URL matches fail. `lostResponses` reach the server first, and `stalledRequests` never end. */
     blockedRequests: null,
     lostResponses: null,
@@ -42,12 +43,30 @@ export function resetPhone() {
     sharedFiles: [],
     calendarEvents: [],
     channels: [],
+    channelError: null,
+    /** Local notifications by identifier. `scheduledCount` includes those that were replaced or cancelled. */
+    scheduledNotifications: new Map(),
+    presentedNotifications: new Map(),
+    scheduledCount: 0,
+    isBackgroundRestricted: false,
+    taskExecutors: new Map(),
+    registeredTasks: new Set(),
   });
+}
+
+export const getNetworkState = () => ({
+  isConnected: phone.isConnected,
+  type: phone.isConnected ? phone.networkType : 'none',
+});
+
+export function setNetworkType(networkType) {
+  phone.networkType = networkType;
+  phone.emit('connectivity', getNetworkState());
 }
 
 export function setConnected(isConnected) {
   phone.isConnected = isConnected;
-  phone.emit('connectivity', { isConnected });
+  phone.emit('connectivity', getNetworkState());
 }
 
 /** Delays each request whose URL matches `pattern` until the returned function is called. */
@@ -57,7 +76,9 @@ export function holdRequests(pattern) {
   return releaseRequests;
 }
 
-export const createNotificationResponse = (data) => ({ notification: { request: { content: { data } } } });
+export const createNotificationResponse = (data) => ({
+  notification: { date: 0, request: { identifier: randomUUID(), content: { data } } },
+});
 
 export const tapNotification = (data) => phone.emit('notification-tap', createNotificationResponse(data));
 
