@@ -3,7 +3,10 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from './components/ui/SheetHost';
 import { ToastHost } from './components/ui/ToastHost';
 import { AppStoresContext, ServicesContext } from './context/AppContext';
 import { AppearanceProvider } from './context/AppearanceContext';
@@ -24,16 +27,22 @@ export default function App({ services, children }) {
   return (
     <ServicesContext value={services}>
       <AppStoresContext value={stores}>
-        <SafeAreaProvider>
-          <AppearanceProvider>
-            <StatusBar style="light" />
-            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={stores.reportError}>
-              <RootNavigator />
-              {children}
-            </ErrorBoundary>
-            <ToastHost />
-          </AppearanceProvider>
-        </SafeAreaProvider>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <StatusBar style="light" />
+                <ErrorBoundary FallbackComponent={RecoveryScreen} onError={stores.reportError}>
+                  <SheetHost>
+                    <RootNavigator />
+                    {children}
+                  </SheetHost>
+                </ErrorBoundary>
+                <ToastHost />
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
       </AppStoresContext>
     </ServicesContext>
   );

@@ -14,7 +14,7 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   const freeCount = Math.max(1, maxCount - useDraftAttachments(draftKey).length);
   const target = { key: draftKey, maxCount, route: { name, params } };
 
-  // The sheet stays open behind the picker, because iOS cannot present one while a modal is closing.
+  // The sheet stays open behind the picker, to show the progress and any error.
   const attachAction = useAction(
     async (addToDraft) => {
       await addToDraft();

@@ -1,8 +1,7 @@
-import { use, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStyles } from '../context/AppearanceContext';
 import { RADII, SPACING } from '../theme/tokens';
-import { RevealFieldContext, Row, Text } from './ui';
+import { Row, Text } from './ui';
 
 export const CODE_LENGTH = 6;
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (value, index) => index);
@@ -10,10 +9,8 @@ const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (value, index) => inde
 /** One input drawn as six boxes, so that paste and autofill fill them all. */
 export function CodeBoxes({ value, onChange }) {
   const styles = useStyles(buildStyles);
-  const revealField = use(RevealFieldContext);
-  const boxesRef = useRef(null);
   return (
-    <View ref={boxesRef} collapsable={false}>
+    <View>
       <Row aria-hidden gap="sm">
         {DIGIT_INDEXES.map((index) => (
           <View key={index} style={[styles.box, index === value.length && styles.activeBox]}>
@@ -29,8 +26,6 @@ export function CodeBoxes({ value, onChange }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         caretHidden
-        onFocus={() => revealField(boxesRef.current)}
-        onBlur={() => revealField(null)}
         style={styles.input}
       />
     </View>

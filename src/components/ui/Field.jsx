@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useColors, useStyles } from '../../context/AppearanceContext';
@@ -9,8 +9,8 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-/** A scrolling screen provides the function that keeps a focused field's view above the keyboard. */
-export const RevealFieldContext = createContext(() => {});
+/** The space between a focused input and the keyboard, which fits the field's error or hint. */
+export const FIELD_KEYBOARD_OFFSET = 56;
 
 /** Puts a label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children, ...props }) {
@@ -50,25 +50,17 @@ export function TextField({
 }) {
   const colors = useColors();
   const styles = useStyles(buildStyles);
-  const revealField = use(RevealFieldContext);
-  const fieldRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const boxStyle = useInputStyle({ isFocused, hasError: Boolean(error) });
 
-  function handleFocus() {
-    setIsFocused(true);
-    revealField(fieldRef.current);
-  }
-
   function handleBlur() {
     setIsFocused(false);
-    revealField(null);
     onBlur?.();
   }
 
   return (
-    <Field ref={fieldRef} collapsable={false} label={isLabelHidden ? null : label} hint={hint} error={error}>
+    <Field label={isLabelHidden ? null : label} hint={hint} error={error}>
       <View style={boxStyle}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
@@ -77,7 +69,7 @@ export function TextField({
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, multiline && styles.multilineInput, style]}
           {...(isSecret && { autoCapitalize: 'none', autoCorrect: false })}

@@ -1,17 +1,23 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { useFieldReveal } from '../../hooks/useFieldReveal';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/tokens';
-import { RevealFieldContext } from './Field';
+import { FIELD_KEYBOARD_OFFSET } from './Field';
 import { ScreenFrame, useBottomInset } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 
+/** A ScreenFrame whose body scrolls, and keeps the focused field above the keyboard and the footer. */
 export function Screen({ onRefresh, children, ...frameProps }) {
   const bottomInset = useBottomInset();
-  const [revealField, scrollProps] = useFieldReveal();
+  const [footerHeight, setFooterHeight] = useState(bottomInset);
   return (
-    <ScreenFrame {...frameProps}>
-      <ScrollView
-        {...scrollProps}
+    <ScreenFrame
+      {...frameProps}
+      isBodyKeyboardAware
+      onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={FIELD_KEYBOARD_OFFSET + (frameProps.footer ? footerHeight - bottomInset : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[
@@ -19,8 +25,8 @@ export function Screen({ onRefresh, children, ...frameProps }) {
           { paddingBottom: SPACING.xxl + (frameProps.footer ? 0 : bottomInset) },
         ]}
       >
-        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
-      </ScrollView>
+        {children}
+      </KeyboardAwareScrollView>
     </ScreenFrame>
   );
 }

@@ -1,71 +1,103 @@
-import { useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import BottomSheet, { createBottomSheetScrollableComponent, SCROLLABLE_TYPE } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles, useTransitionMs } from '../../context/AppearanceContext';
-import { RADII, SPACING } from '../../theme/tokens';
+import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
+import { RADII, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import { IconButton } from './Button';
-import { RevealFieldContext } from './Field';
+import { FadeIn } from './FadeIn';
+import { FIELD_KEYBOARD_OFFSET } from './Field';
 import { Row } from './Layout';
+import { SheetPortal } from './SheetHost';
 import { Text } from './Text';
 
-const SLIDE_DISTANCE = 320;
+const ANIMATION_CONFIG = { duration: TRANSITION_MS };
+const SCRIM_EXIT = FadeOut.duration(TRANSITION_MS);
+const SHEET_EXIT = SlideOutDown.duration(TRANSITION_MS);
 
-const ignoreField = () => {};
+const SheetScrollView = createBottomSheetScrollableComponent(
+  SCROLLABLE_TYPE.SCROLLVIEW,
+  Animated.createAnimatedComponent(KeyboardAwareScrollView),
+);
 
-/** A bottom sheet. Its children are mounted only while it is open or closing. */
-export function Sheet({ isOpen, title, onClose, children }) {
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles(buildStyles).background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles(buildStyles).handle} />;
+}
+
+function OpenSheet({ title, onClose, children }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const duration = useTransitionMs();
-  const [progress] = useState(() => new Animated.Value(0));
-  const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) setIsMounted(true);
+  const isMotionReduced = useIsMotionReduced();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
 
   useEffect(() => {
-    if (!isMounted) return undefined;
-    const animation = Animated.timing(progress, { toValue: isOpen ? 1 : 0, duration, useNativeDriver: true });
-    animation.start(({ finished }) => finished && !isOpen && setIsMounted(false));
-    return () => animation.stop();
-  }, [isOpen, isMounted, progress, duration]);
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
 
-  if (!isMounted) return null;
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Animated.View style={[styles.scrim, { opacity: progress }]}>
+    <SheetPortal>
+      <FadeIn exiting={SCRIM_EXIT} style={styles.scrim}>
         <Pressable accessible={false} aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
-      >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { opacity: progress, transform: [{ translateY }] }]}
+      </FadeIn>
+      <Animated.View exiting={SHEET_EXIT} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          // By default the content is one accessibility element, which hides the controls in it.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animateOnMount={!isMotionReduced}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enablePanDownToClose
+          topInset={insets.top + SPACING.lg}
+          onClose={onClose}
         >
-          <Row isSpread style={styles.header}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
+          <SheetScrollView
+            // In this mode the keyboard's height is part of the content, so the sheet grows above the keyboard.
+            mode="layout"
+            bottomOffset={FIELD_KEYBOARD_OFFSET}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
-            <RevealFieldContext value={ignoreField}>{children}</RevealFieldContext>
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            >
+              <Row isSpread style={styles.header}>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </Row>
+              {children}
+            </View>
+          </SheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </SheetPortal>
   );
+}
+
+/** A bottom sheet. Its children are mounted only while it is open, and `onClose` must close it. */
+export function Sheet({ isOpen, ...props }) {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
 
 const buildStyles = (colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  sheet: {
-    flexShrink: 1,
+  background: {
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,
@@ -73,6 +105,14 @@ const buildStyles = (colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.page,
   },
-  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  header: { marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
 });

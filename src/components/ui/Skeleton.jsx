@@ -1,11 +1,17 @@
-import { Fragment, useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useColors, useIsMotionReduced } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
-const PULSE_MS = 700;
+const PULSE_STYLE = {
+  animationName: { to: { opacity: 0.5 } },
+  animationDuration: 700,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 function PlaceholderBlock({ width, height = 12, borderRadius = 6 }) {
   return <View style={{ width, height, borderRadius, backgroundColor: useColors().border }} />;
@@ -32,19 +38,13 @@ const SHAPES = {
 /** `shapes` lists the screen's parts from top to bottom: `balance`, `heading`, `page`, `bubble` or `row`. */
 export function Skeleton({ shapes = ['row', 'row', 'row', 'row'] }) {
   const isMotionReduced = useIsMotionReduced();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const fadeTo = (toValue) =>
-      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: true });
-    const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
-    animation.start();
-    return () => animation.stop();
-  }, [opacity, isMotionReduced]);
-
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity, gap: SPACING.md }}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: SPACING.md }, !isMotionReduced && PULSE_STYLE]}
+    >
       {shapes.map((shape, index) => (
         <Fragment key={index}>{SHAPES[shape]}</Fragment>
       ))}

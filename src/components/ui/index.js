@@ -5,7 +5,7 @@ export { Card, GroupedRow, RowGroup, SectionHeading } from './Card';
 export { Chips } from './Chips';
 export { EmptyView } from './EmptyView';
 export { FadeIn } from './FadeIn';
-export { Field, FormField, RevealFieldContext, TextField, useInputStyle } from './Field';
+export { Field, FormField, TextField, useInputStyle } from './Field';
 export { HeaderButton } from './Header';
 export { Icon, IconTile } from './Icon';
 export { Column, Row } from './Layout';

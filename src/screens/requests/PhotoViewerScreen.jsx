@@ -1,27 +1,35 @@
-import { useRef, useState } from 'react';
-import { ActivityIndicator, FlatList, useWindowDimensions, View } from 'react-native';
+import { Portal, PortalHost } from '@gorhom/portal';
+import { useId, useRef, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
 import { Button, Column, HeaderButton, Row, ScreenFrame, Text } from '../../components/ui';
-import { ZoomableImage } from '../../components/ZoomableImage';
+import { FittedImage, MAX_ZOOM } from '../../components/ZoomableImage';
 import { useColors } from '../../context/AppearanceContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { SPACING } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { isBug } from '../../utils/errors';
 
-function PhotoPage({ photo, label, size, onZoomChange }) {
+const ERROR_STYLE = { position: 'absolute', alignSelf: 'center', alignItems: 'center', padding: SPACING.xxl };
+
+/** The gallery's gesture view covers its pages, so the Retry button renders in the host `errorHostName`. */
+function PhotoPage({ photo, label, bounds, isCurrent, errorHostName }) {
   const colors = useColors();
   const { value: uri, error, reload } = usePhotoUri(photo);
   return (
-    <View style={[size, { justifyContent: 'center' }]}>
-      {uri && <ZoomableImage uri={uri} label={label} onZoomChange={onZoomChange} />}
+    <View aria-hidden={!isCurrent}>
+      {uri && <FittedImage uri={uri} label={label} bounds={bounds} />}
       {!uri && !error && <ActivityIndicator aria-label="Loading" color={colors.onBrand} />}
-      {error && (
-        <Column style={{ alignItems: 'center', padding: SPACING.xxl }}>
-          <Text color="onBrand" isCentered>
-            This photo didn’t load. {isBug(error) ? getErrorMessage(error) : 'Check your connection.'}
-          </Text>
-          <Button label="Retry" variant="brandOutline" onPress={reload} />
-        </Column>
+      {error && isCurrent && (
+        <Portal hostName={errorHostName}>
+          <Column key={photo.fileUrl} style={ERROR_STYLE}>
+            <Text color="onBrand" isCentered>
+              This photo didn’t load. {isBug(error) ? getErrorMessage(error) : 'Check your connection.'}
+            </Text>
+            <Button label="Retry" variant="brandOutline" onPress={reload} />
+          </Column>
+        </Portal>
       )}
     </View>
   );
@@ -29,14 +37,14 @@ function PhotoPage({ photo, label, size, onZoomChange }) {
 
 export default function PhotoViewerScreen({ route }) {
   const { photos, index: initialIndex } = route.params;
-  const { width } = useWindowDimensions();
-  const listRef = useRef(null);
-  const [height, setHeight] = useState(0);
+  const colors = useColors();
+  const errorHostName = useId();
+  const galleryRef = useRef(null);
+  const [bounds, handleLayout] = useLayoutSize();
   const [index, setIndex] = useState(initialIndex);
-  const [isZoomed, setIsZoomed] = useState(false);
   const getLabel = (photoIndex) =>
     photos.length > 1 ? `Photo ${photoIndex + 1} of ${photos.length}` : 'Photo';
-  const showPhoto = (nextIndex) => listRef.current.scrollToIndex({ index: nextIndex });
+  const showPhoto = (nextIndex) => galleryRef.current.setIndex(nextIndex);
   const pageButtons = photos.length > 1 && (
     <Row gap="sm">
       <HeaderButton
@@ -56,32 +64,33 @@ export default function PhotoViewerScreen({ route }) {
 
   return (
     <ScreenFrame title={getLabel(index)} action={pageButtons}>
-      <FlatList
-        ref={listRef}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEnabled={!isZoomed}
-        data={photos}
-        keyExtractor={(photo) => photo.fileUrl}
-        initialScrollIndex={initialIndex}
-        getItemLayout={(data, photoIndex) => ({
-          length: width,
-          offset: width * photoIndex,
-          index: photoIndex,
-        })}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
-        renderItem={({ item, index: photoIndex }) => (
-          <PhotoPage
-            photo={item}
-            label={getLabel(photoIndex)}
-            size={{ width, height }}
-            onZoomChange={setIsZoomed}
+      <View
+        onLayout={handleLayout}
+        style={{ flex: 1, justifyContent: 'center', backgroundColor: colors.backdrop }}
+      >
+        <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
+          <Gallery
+            ref={galleryRef}
+            data={photos}
+            keyExtractor={(photo) => photo.fileUrl}
+            initialIndex={initialIndex}
+            windowSize={3}
+            maxScale={MAX_ZOOM}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            renderItem={(photo, photoIndex) => (
+              <PhotoPage
+                photo={photo}
+                label={getLabel(photoIndex)}
+                bounds={bounds}
+                isCurrent={photoIndex === index}
+                errorHostName={errorHostName}
+              />
+            )}
           />
-        )}
-        style={{ backgroundColor: useColors().backdrop }}
-      />
+        </View>
+        <PortalHost name={errorHostName} />
+      </View>
     </ScreenFrame>
   );
 }

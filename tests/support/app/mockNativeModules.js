@@ -22,6 +22,7 @@ jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
 jest.mock('expo-task-manager', () => ({
   defineTask: (name, executor) => mockPhone.taskExecutors.set(name, executor),
 }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.mock('expo-document-picker', () => require('./mocks/documentPicker'));
 jest.mock('expo-print', () => require('./mocks/print'));

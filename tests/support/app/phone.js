@@ -13,6 +13,7 @@ export function resetPhone() {
     address: randomUUID(),
     isConnected: true,
     networkType: 'wifi',
+    isMotionReduced: true,
     /** Requests whose URL matches fail. `lostResponses` reach the server first, and `stalledRequests` never end. */
     blockedRequests: null,
     lostResponses: null,
