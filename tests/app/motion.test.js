@@ -16,6 +16,9 @@ import {
 import { openHome, openThread, sendRequest } from '../support/app/flows';
 import { phone } from '../support/app/phone';
 
+// Metro bundles this entry. The CommonJS build's worklets capture all of react-native, which throws under Jest.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 const ANDROID_BITMAP_LIMIT_BYTES = 100 * 1024 * 1024;
 const BYTES_PER_PIXEL = 4;
 

@@ -23,6 +23,8 @@ jest.mock('expo-task-manager', () => ({
   defineTask: (name, executor) => mockPhone.taskExecutors.set(name, executor),
 }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+// The motion tests use the real sheet. Other files save its load time.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.mock('expo-document-picker', () => require('./mocks/documentPicker'));
 jest.mock('expo-print', () => require('./mocks/print'));
