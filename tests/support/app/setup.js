@@ -3,7 +3,6 @@ import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { quitApp } from './lifecycle';
 import { phone, resetPhone, subscribeToPhone } from './phone';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -20,4 +19,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(quitApp);
+// The app is not imported here, so that a test file's own `jest.mock` calls apply to it.
+afterEach(() => require('./lifecycle').quitApp());
