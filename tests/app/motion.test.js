@@ -14,7 +14,7 @@ import {
   waitUntil,
 } from '../support/app/controls';
 import { openHome, openThread, sendRequest } from '../support/app/flows';
-import { phone } from '../support/app/phone';
+import { phone, tapNotification } from '../support/app/phone';
 
 // Metro bundles this entry. The CommonJS build's worklets capture all of react-native, which throws under Jest.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
@@ -76,6 +76,15 @@ describe('a sheet', () => {
     await openSheet();
     showToast('Saved');
     await expectText('Saved', 'Take a photo');
+  });
+
+  test('closes when a notification opens another screen', async () => {
+    const { uid } = await openThread();
+    await pressControl('Attach a photo');
+    await findControl('Take a photo');
+    tapNotification({ tenantId: uid, path: 'insurance' });
+    await expectNoText('Take a photo');
+    await expectText('Renters insurance');
   });
 
   if (Platform.OS === 'android') {

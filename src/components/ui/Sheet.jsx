@@ -1,5 +1,6 @@
 import BottomSheet, { createBottomSheetScrollableComponent, SCROLLABLE_TYPE } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
@@ -34,10 +35,15 @@ function OpenSheet({ title, onClose, children }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
+  const navigation = use(NavigationContext);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
+  const handleBlur = useEffectEvent(() => onClose());
+
+  // SheetHost is above the navigator, so the sheet would cover a screen that a link or a notification opens.
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   useEffect(() => {
     Keyboard.dismiss();
