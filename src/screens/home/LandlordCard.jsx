@@ -3,7 +3,7 @@ import { Button, Card, Row, RowContent } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { findEmailAddress, findPhoneNumber } from '../../utils/contactLinks';
 
-const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' };
+const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%', maxWidth: '100%' };
 
 export const LandlordCard = memo(function LandlordCard({ contact }) {
   const { callPhone, sendEmail } = useOpenUrl();
