@@ -2,23 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail';
-import { Badge, Button, Row, Text, Touchable } from '../../components/ui';
-import { useTenantStores } from '../../context/AppContext';
+import { Badge, Row, Text, Touchable } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
 import { useHomeClock, useNow } from '../../hooks/useClock';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useDelivery } from '../../hooks/useOutbox';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dates';
-import { QueuedPhoto } from './QueuedPhoto';
-import { useUploadProblem } from './useUploadProblem';
-
-const DISCARD_PROMPT = {
-  title: 'Discard this message?',
-  message: 'Your manager hasn’t seen it.',
-  confirmLabel: 'Discard message',
-  cancelLabel: 'Keep it',
-};
+import { Bubble } from './Bubble';
+import { QueuedMessage } from './QueuedMessage';
 
 function DayDivider({ record }) {
   const styles = useStyles(buildStyles);
@@ -39,24 +29,6 @@ function SystemMessage({ record }) {
       label={`${useHomeClock().formatTime(record.createdAt)} · ${record.body}`}
       style={useStyles(buildStyles).system}
     />
-  );
-}
-
-function Bubble({ isOwn, body, photo, caption, children }) {
-  const styles = useStyles(buildStyles);
-  return (
-    <View style={[styles.message, isOwn && styles.ownMessage]}>
-      <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
-        {photo}
-        {body ? (
-          <Text selectable color={isOwn ? 'onBrand' : 'text'}>
-            {body}
-          </Text>
-        ) : null}
-      </View>
-      <Text variant="secondary">{caption}</Text>
-      {children}
-    </View>
   );
 }
 
@@ -84,46 +56,6 @@ function ConfirmedMessage({ record, hasReceipt }) {
   );
 }
 
-function QueuedMessage({ record }) {
-  const { outbox } = useTenantStores();
-  const askConfirmation = useConfirm();
-  const { isSending, detail } = useDelivery(record.id);
-  const uploadProblem = useUploadProblem(record.attachments);
-  const [attachment] = record.attachments;
-  return (
-    <Bubble
-      isOwn
-      body={record.fields.body}
-      caption={isSending ? 'Sending…' : `Not sent yet · ${uploadProblem ?? detail}`}
-    >
-      {attachment && (
-        <QueuedPhoto
-          itemId={record.id}
-          requestId={record.requestId}
-          attachment={attachment}
-          name="message photo"
-        />
-      )}
-      {!isSending && (
-        <Row gap="xl">
-          <Button
-            label="Retry"
-            aria-label="Retry message"
-            variant="plain"
-            onPress={() => outbox.retryQueue(record.requestId)}
-          />
-          <Button
-            label="Discard"
-            aria-label="Discard this message"
-            variant="plainDanger"
-            onPress={async () => (await askConfirmation(DISCARD_PROMPT)) && outbox.discardItem(record.id)}
-          />
-        </Row>
-      )}
-    </Bubble>
-  );
-}
-
 const ROW_COMPONENTS = {
   day: DayDivider,
   system: SystemMessage,
@@ -141,20 +73,4 @@ const buildStyles = (colors) => ({
   day: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
   system: { alignSelf: 'center', marginBottom: SPACING.md },
-  message: { alignItems: 'flex-start', gap: SPACING.xs, paddingBottom: SPACING.md },
-  ownMessage: { alignItems: 'flex-end' },
-  bubble: {
-    maxWidth: '84%',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: RADII.large,
-  },
-  ownBubble: { borderBottomRightRadius: SPACING.xs, backgroundColor: colors.brand },
-  otherBubble: {
-    borderBottomLeftRadius: SPACING.xs,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
 });
