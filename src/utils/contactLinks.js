@@ -5,7 +5,7 @@ const DEFAULT_COUNTRY = 'US';
 const LIST_SEPARATOR_PATTERN = /[,;](?=\s+\d)/g;
 // A field of nothing but digit groups, such as "911" or another country's "020 7946 0000".
 const DIGIT_GROUPS_PATTERN = /^\(?\d{2,}(?:[\s().-]+\d{2,})*$/;
-const EMAIL_ADDRESS_PATTERN = /[^\s<>()[\]",;:@]+@[^\s<>()[\]",;:@?]*[^\s<>()[\]",;:@?!.]/;
+const EMAIL_ADDRESS_PATTERN = /(?!')[^\s<>()[\]",;:@]+@[^\s<>()[\]"',;:@?]*[^\s<>()[\]"',;:@?!.]/;
 
 /** A valid number takes precedence over one that only has a possible length. */
 function findFirstMatch(text) {

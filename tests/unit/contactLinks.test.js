@@ -37,6 +37,7 @@ test('the office number replaces an emergency line that has no number', () => {
 
 test.each([
   ['Office <office@alder.example>', 'mailto:office@alder.example'],
+  ["'office@alder.example'", 'mailto:office@alder.example'],
   ['Write to office@alder.example.', 'mailto:office@alder.example'],
   ['office@alder.example, al@alder.example', 'mailto:office@alder.example'],
   ["o'neil+rent@alder.example", "mailto:o'neil%2Brent@alder.example"],
