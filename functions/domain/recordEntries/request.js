@@ -23,6 +23,8 @@ export const REQUEST_ENTRIES = {
     preferredTime: optionalText,
     isUrgent: flag,
     previousRequestId: optionalText,
+    isQuestion: flag,
+    chargeId: optionalText,
     photos: createListSchema(v.object({ id: text, fileUrl: text, width: integer, height: integer })),
     status: text,
     statusTimes: v.fallback(v.record(v.string(), requiredInstant), {}),
