@@ -42,8 +42,8 @@ service cloud.firestore {
       return isOwner(getTenancy(tenancyId).tenantId) && !hasOtherOwner(tenancyId);
     }
 
-    function ownsActiveTenancy(tenancyId) {
-      return ownsTenancy(tenancyId) && getTenancy(tenancyId).status == 'active';
+    function ownsTenancyWithStatus(tenancyId, statuses) {
+      return ownsTenancy(tenancyId) && getTenancy(tenancyId).status in statuses;
     }
 
     function getRequestTenancyId(requestId) {
@@ -100,19 +100,39 @@ service cloud.firestore {
         && (photos.size() < 6 || isPhoto(photos[5]));
     }
 
-    function isNewRequest(data, requestId) {
-      return hasExactKeys(data, ['tenancyId', 'clientDraftId', 'category', 'title', 'description', 'entryAllowed',
-          'preferredTime', 'isUrgent', 'previousRequestId', 'photos', 'status', 'scheduledFor', 'createdAt', 'updatedAt'])
+    function isNewRequest(data, requestId, extraKeys) {
+      return hasExactKeys(data, extraKeys.concat(['tenancyId', 'clientDraftId', 'category', 'title', 'description',
+          'entryAllowed', 'preferredTime', 'isUrgent', 'previousRequestId', 'photos', 'status', 'scheduledFor',
+          'createdAt', 'updatedAt']))
         && data.clientDraftId == requestId && requestId.matches('[A-Za-z0-9-]{1,64}')
-        && data.category in ['plumbing', 'electrical', 'appliance', 'heating_cooling', 'pest', 'other']
         && isText(data.title, '.{3,80}')
         && isText(data.description, '(.{10,1000}|.{1000}.{1,1000})')
-        && (data.preferredTime == null || isText(data.preferredTime, '.{1,200}'))
-        && data.entryAllowed is bool && data.isUrgent is bool
-        && (data.previousRequestId == null || getRequestTenancyId(data.previousRequestId) == data.tenancyId)
         && isPhotoList(data.photos)
         && data.status == 'reported' && data.scheduledFor == null
         && data.createdAt == request.time && data.updatedAt == request.time;
+    }
+
+    function isNewRepair(data, requestId) {
+      return ownsTenancyWithStatus(data.tenancyId, ['active']) && isNewRequest(data, requestId, [])
+        && data.category in ['plumbing', 'electrical', 'appliance', 'heating_cooling', 'pest', 'other']
+        && (data.preferredTime == null || isText(data.preferredTime, '.{1,200}'))
+        && data.entryAllowed is bool && data.isUrgent is bool
+        && (data.previousRequestId == null || getRequestTenancyId(data.previousRequestId) == data.tenancyId);
+    }
+
+    // The manager can delete a charge while a question about it is queued, so a missing charge is accepted.
+    function isOwnOrMissingCharge(chargeId, tenancyId) {
+      let chargePath = /databases/$(database)/documents/charges/$(chargeId);
+      return !exists(chargePath) || get(chargePath).data.tenancyId == tenancyId;
+    }
+
+    function isNewQuestion(data, requestId) {
+      return ownsTenancyWithStatus(data.tenancyId, ['active', 'ended'])
+        && isNewRequest(data, requestId, 'chargeId' in data ? ['isQuestion', 'chargeId'] : ['isQuestion'])
+        && [data.isQuestion, data.category, data.entryAllowed, data.isUrgent, data.preferredTime, data.previousRequestId]
+          == [true, 'other', false, false, null, null]
+        && (data.get('chargeId', null) == null
+          || (data.chargeId.matches('[^/]{1,1000}') && isOwnOrMissingCharge(data.chargeId, data.tenancyId)));
     }
 
     function isNewMessage(data, requestId, messageId) {
@@ -160,12 +180,13 @@ service cloud.firestore {
     match /maintenanceRequests/{requestId} {
       allow get: if isMissingDocument();
       allow read: if ownsTenancy(resource.data.tenancyId);
-      allow create: if ownsActiveTenancy(request.resource.data.tenancyId)
-        && isBelowDailyLimit('requests') && isNewRequest(request.resource.data, requestId);
+      allow create: if isBelowDailyLimit('requests') && ('isQuestion' in request.resource.data
+        ? isNewQuestion(request.resource.data, requestId)
+        : isNewRepair(request.resource.data, requestId));
 
       match /messages/{messageId} {
         allow read: if ownsTenancy(getRequestTenancyId(requestId));
-        allow create: if ownsActiveTenancy(getRequestTenancyId(requestId))
+        allow create: if ownsTenancyWithStatus(getRequestTenancyId(requestId), ['active', 'ended'])
           && isBelowDailyLimit('messages') && isNewMessage(request.resource.data, requestId, messageId);
       }
     }

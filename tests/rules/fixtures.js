@@ -4,6 +4,8 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 import { getWorkerProfile, LOOPBACK_HOST } from '../../dev/profiles';
 
+const TENANCY_STATUSES = { former: 'ended', invited: 'invited' };
+
 /** One document per readable collection, all belonging to the tenant `uid`. */
 export function getOwnedDocuments(uid) {
   const tenancyId = `${uid}-tenancy`;
@@ -15,7 +17,7 @@ export function getOwnedDocuments(uid) {
       twoFactorEnabled: false,
       notificationPreferences: {},
     },
-    [`tenancies/${tenancyId}`]: { tenantId: uid, status: uid === 'former' ? 'ended' : 'active' },
+    [`tenancies/${tenancyId}`]: { tenantId: uid, status: TENANCY_STATUSES[uid] ?? 'active' },
     [`units/${uid}-unit`]: { label: '4B' },
     [`properties/${uid}-property`]: { name: 'Alder Court' },
     [`landlordContacts/${uid}-property`]: { name: 'Alder' },
@@ -50,6 +52,7 @@ const ACCOUNTS = {
   owner: {},
   other: {},
   former: {},
+  invited: {},
   reassigned: {},
   requestsBlocked: { blockedUntil: { requests: new Date('2999-01-01') } },
   messagesBlocked: { blockedUntil: { messages: new Date('2999-01-01') } },

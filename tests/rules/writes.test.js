@@ -84,6 +84,7 @@ describe('creating a request', () => {
     ['a later status', { status: 'resolved' }],
     ['a visit time', { scheduledFor: new Date() }],
     ['a backdated time', { createdAt: new Date(0) }],
+    ['a charge', { chargeId: 'owner' }],
     ['an extra field', { lastMessage: 'Approved' }],
     ['a mistyped flag', { isUrgent: 'yes' }],
     ['another draft id', { clientDraftId: 'other' }],
@@ -100,12 +101,63 @@ describe('creating a request', () => {
     ['a link to another tenant’s request', { previousRequestId: 'other-request' }],
   ])('with %s is denied', async (name, fields) => expect(await createRequest(fields)).toBe('denied'));
 
-  test.each([...UNAUTHORIZED_WRITERS, { uid: 'former' }])('as %j is denied', async (writer) => {
-    expect(await createRequest({}, writer)).toBe('denied');
-  });
+  test.each([...UNAUTHORIZED_WRITERS, { uid: 'former' }, { uid: 'invited' }])(
+    'as %j is denied',
+    async (writer) => {
+      expect(await createRequest({}, writer)).toBe('denied');
+    },
+  );
 
   test('over an existing request is denied', async () => {
     expect(await createRequest({}, { id: 'owner-request' })).toBe('denied');
+  });
+});
+
+describe('creating a question', () => {
+  const createQuestion = (fields, writer) =>
+    createRequest({ isQuestion: true, category: 'other', entryAllowed: false, ...fields }, writer);
+
+  test.each([
+    ['no chargeId', {}],
+    ['a null chargeId', { chargeId: null }],
+    ['a charge of its tenancy and six photos', { chargeId: 'owner', photos: Array(6).fill(createPhoto()) }],
+    ['a deleted charge', { chargeId: 'deleted charge #1' }],
+  ])('with %s is allowed', async (name, fields) => expect(await createQuestion(fields)).toBe('allowed'));
+
+  test.each([
+    ['a charge of another tenancy', { chargeId: 'other' }],
+    ['a path as chargeId', { chargeId: 'owner/notes/first' }],
+    ['a numeric chargeId', { chargeId: 1 }],
+    ['an empty chargeId', { chargeId: '' }],
+    ['a 2-character title', { title: 'ab' }],
+    ['a later status', { status: 'resolved' }],
+    ['an extra field', { lastMessage: 'Approved' }],
+  ])('with %s is denied', async (name, fields) => expect(await createQuestion(fields)).toBe('denied'));
+
+  test.each([
+    ...UNAUTHORIZED_WRITERS,
+    { uid: 'invited' },
+    { uid: 'former', owner: 'owner' },
+    { uid: 'requestsBlocked' },
+  ])('as %j is denied', async (writer) => {
+    expect(await createQuestion({}, writer)).toBe('denied');
+  });
+
+  describe('after the tenancy has ended', () => {
+    test('is allowed', async () => {
+      expect(await createQuestion({ chargeId: 'former' }, { uid: 'former' })).toBe('allowed');
+    });
+
+    test.each([
+      { isQuestion: false },
+      { category: 'plumbing' },
+      { entryAllowed: true },
+      { isUrgent: true },
+      { preferredTime: 'Mornings' },
+      { previousRequestId: 'former-request' },
+    ])('with the repair field %j is denied', async (fields) => {
+      expect(await createQuestion(fields, { uid: 'former' })).toBe('denied');
+    });
   });
 });
 
@@ -125,12 +177,18 @@ describe('creating a message', () => {
     ['a photo on another host', { photoUrl: 'https://example.com/photo.jpg' }],
   ])('with %s is denied', async (name, fields) => expect(await createMessage(fields)).toBe('denied'));
 
-  test.each([...UNAUTHORIZED_WRITERS, { uid: 'former' }, { id: 'status-1' }])(
-    'as %j is denied',
-    async (writer) => {
-      expect(await createMessage({}, writer)).toBe('denied');
-    },
-  );
+  test('after the tenancy has ended is allowed', async () => {
+    expect(await createMessage({}, { uid: 'former' })).toBe('allowed');
+  });
+
+  test.each([
+    ...UNAUTHORIZED_WRITERS,
+    { uid: 'invited' },
+    { uid: 'former', owner: 'owner' },
+    { id: 'status-1' },
+  ])('as %j is denied', async (writer) => {
+    expect(await createMessage({}, writer)).toBe('denied');
+  });
 });
 
 describe('updating a profile', () => {
