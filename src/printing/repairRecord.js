@@ -1,11 +1,26 @@
 import { countDaysBetween, formatDayCount, formatFullDate } from '../../functions/domain/calendarDate';
 import { renderMarkup } from '../../functions/domain/printing/html';
-import { listPartyFacts, renderPage } from '../../functions/domain/printing/layout';
+import { listPartyFacts, renderFacts, renderPage } from '../../functions/domain/printing/layout';
 import { CLOSED_REQUEST_STATUSES, getRequestStatusLabel } from '../../functions/domain/requests';
+import { findMissingRequestId, getChainLabel } from '../utils/repairChain';
+import { describeCategory } from '../utils/requestPresentation';
+
+/**
+ * @typedef {object} RequestRecord
+ * @property {object[]} chain Requests, oldest first, each with its `messages`, oldest first.
+ * @property {Record<string, string>} photoDataUris By file URL. A photo that could not be retrieved has no entry.
+ * @property {number} missingPhotoCount
+ * @property {object} parties
+ * @property {object} clock
+ * @property {number} now
+ */
 
 const SENDER_LABELS = { tenant: 'Tenant', manager: 'Manager', system: 'Status' };
 
-function describeTimeOpen(request, now, clock) {
+const formatInstant = (instant, clock) =>
+  `${formatFullDate(clock.getDate(instant))} at ${clock.formatTimeWithZone(instant)}`;
+
+function describeTimeOpen(request, { now, clock }) {
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const endTime = isClosed ? (request.statusTimes[request.status] ?? request.updatedAt) : now;
   const dayCount = countDaysBetween(clock.getDate(request.createdAt), clock.getDate(endTime));
@@ -13,36 +28,94 @@ function describeTimeOpen(request, now, clock) {
   return dayCount === 0 ? 'Reported today, still open' : `${formatDayCount(dayCount)}, still open`;
 }
 
-/** `messages` are oldest first. `photoDataUris` maps each photo's file URL to a data URI, or to null if it is unavailable. */
-export function renderRepairRecord({ request, categoryLabel, messages, photoDataUris, parties, now, clock }) {
-  const formatInstant = (instant) =>
-    `${formatFullDate(clock.getDate(instant))} at ${clock.formatTimeWithZone(instant)}`;
+function describeOmissions({ chain, missingPhotoCount }) {
+  return [
+    findMissingRequestId(chain) &&
+      'An earlier request for this repair was removed and is not in this record.',
+    missingPhotoCount === 1 && '1 photo could not be retrieved.',
+    missingPhotoCount > 1 && `${missingPhotoCount} photos could not be retrieved.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function listRepairFacts(request, record) {
+  const categoryLabel = describeCategory(request.category).label;
+  return [
+    ['Category', request.isUrgent ? `${categoryLabel}, marked urgent` : categoryLabel],
+    ['Reported', formatInstant(request.createdAt, record.clock)],
+    ['Status', getRequestStatusLabel(request.status)],
+    ['Time open', describeTimeOpen(request, record)],
+    ['Permission to enter', request.entryAllowed ? 'Given' : 'Not given'],
+    ['Preferred time', request.preferredTime],
+    ['Request reference', request.id],
+  ];
+}
+
+/** Renders a request's description, photos and messages. `firstEntry` is the text of its creation. */
+function renderThread(request, firstEntry, { photoDataUris, clock }) {
   const renderPhoto = (fileUrl) =>
     photoDataUris[fileUrl]
       ? renderMarkup`<img src="${photoDataUris[fileUrl]}" alt="Attached photo">`
       : renderMarkup`<p class="secondary">A photo was attached but could not be retrieved.</p>`;
   const renderEntry = ({ createdAt, senderRole, body, photoUrl }) =>
-    renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
+    renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt, clock)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
 <td><p class="text" dir="auto">${senderRole === 'system' ? renderMarkup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoUrl)}</td></tr>`;
   const renderFigure = (photo, index) =>
     renderMarkup`<figure>${renderPhoto(photo.fileUrl)}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
-  const entries = [{ createdAt: request.createdAt, senderRole: 'system', body: 'Reported' }, ...messages];
-
-  return renderPage({
-    title: 'Repair record',
-    subtitle: `Prepared ${formatInstant(now)}`,
-    facts: [
-      ...listPartyFacts(parties),
-      ['Category', `${categoryLabel}${request.isUrgent ? ', marked urgent' : ''}`],
-      ['Reported', formatInstant(request.createdAt)],
-      ['Status', getRequestStatusLabel(request.status)],
-      ['Time open', describeTimeOpen(request, now, clock)],
-      ['Permission to enter', request.entryAllowed ? 'Given' : 'Not given'],
-      ['Preferred time', request.preferredTime],
-    ],
-    content: renderMarkup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
+  const entries = [
+    { createdAt: request.createdAt, senderRole: 'system', body: firstEntry },
+    ...request.messages,
+  ];
+  return renderMarkup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
 ${request.photos.length > 0 && renderMarkup`<h2>Photos</h2>${request.photos.map(renderFigure)}`}
-<h2>History</h2><table><thead><tr><th>Time</th><th>From</th><th>Entry</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`,
-    note: `Prepared from the tenant’s Porchlight account. Times were recorded by the server. Request reference: ${request.id}`,
+<h2>History</h2><table><thead><tr><th>Time</th><th>From</th><th>Entry</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`;
+}
+
+/** Renders a table of the chain's requests, followed by a section for each. */
+function renderChain(record) {
+  const { chain, clock } = record;
+  const renderRow = (request) =>
+    renderMarkup`<tr><td class="nowrap">${getChainLabel(chain, request)}</td><td>${formatFullDate(clock.getDate(request.createdAt))}</td>
+<td>${getRequestStatusLabel(request.status)}</td><td>${describeTimeOpen(request, record)}</td></tr>`;
+  const renderSection = (request) =>
+    renderMarkup`<h2 class="section">${getChainLabel(chain, request)}</h2>${renderFacts(listRepairFacts(request, record))}
+${renderThread(request, 'Reported', record)}`;
+  return renderMarkup`<table><thead><tr><th>Request</th><th>Reported</th><th>Status</th><th>Time open</th></tr></thead>
+<tbody>${chain.map(renderRow)}</tbody></table>${chain.map(renderSection)}`;
+}
+
+function renderRecordPage(record, { title, facts, content }) {
+  return renderPage({
+    title,
+    subtitle: `Prepared ${formatInstant(record.now, record.clock)}`,
+    warning: describeOmissions(record),
+    facts: [...listPartyFacts(record.parties), ...facts],
+    content,
+    note: 'Prepared from the tenant’s Porchlight account. Times were recorded by the server.',
+  });
+}
+
+/** @param {RequestRecord} record */
+export function renderRepairRecord(record) {
+  const [request] = record.chain;
+  const hasFollowUps = record.chain.length > 1;
+  return renderRecordPage(record, {
+    title: 'Repair record',
+    facts: hasFollowUps ? [] : listRepairFacts(request, record),
+    content: hasFollowUps ? renderChain(record) : renderThread(request, 'Reported', record),
+  });
+}
+
+/** @param {RequestRecord} record Its `chain` holds only the question. */
+export function renderQuestionRecord(record) {
+  const [question] = record.chain;
+  return renderRecordPage(record, {
+    title: 'Question record',
+    facts: [
+      ['Asked', formatInstant(question.createdAt, record.clock)],
+      ['Question reference', question.id],
+    ],
+    content: renderThread(question, 'Asked', record),
   });
 }

@@ -9,7 +9,7 @@ import { LIST_PAGE_SIZE, THREAD_PAGE_SIZE } from '../config/constants';
  * @property {string} collectionName
  * @property {string} [documentId] Set for a document, which has none of the properties below.
  * @property {string} [path] The collection's path.
- * @property {[string, '==' | 'in' | 'not-in' | 'array-contains', unknown][]} [filters] The cache evaluates these
+ * @property {[string, '==' | '!=' | 'in' | 'not-in' | 'array-contains', unknown][]} [filters] The cache evaluates these
  *   too, so each field, and that of `order`, must be in the record's schema.
  * @property {[string, 'asc' | 'desc']} [order]
  * @property {number} [limit]
@@ -69,6 +69,11 @@ export const getClosedRequestsQuery = (tenancyId) =>
     order: ['updatedAt', 'desc'],
     limit: LIST_PAGE_SIZE,
   });
+
+export const getFollowUpsQuery = (tenancyId) =>
+  createTenancyQuery('maintenanceRequests', tenancyId, { filters: [['previousRequestId', '!=', null]] });
+
+export const getAllRequestsQuery = (tenancyId) => createTenancyQuery('maintenanceRequests', tenancyId, {});
 
 export const getMessagesQuery = (requestId) =>
   createListQuery(`maintenanceRequests/${requestId}/messages`, {

@@ -1,42 +1,41 @@
-import { detectMimeType } from '../../functions/domain/media';
 import { renderRentStatement } from '../printing/rentStatement';
-import { renderRepairRecord } from '../printing/repairRecord';
-import { describeCategory } from '../utils/requestPresentation';
-import { getAllChargesQuery, getMessagesQuery, getPaymentsQuery } from './queries';
+import { renderQuestionRecord, renderRepairRecord } from '../printing/repairRecord';
+import { listRepairChain } from '../utils/repairChain';
+import { createPhotoEmbedder } from './printPhotos';
+import { getAllChargesQuery, getAllRequestsQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
-/** Builds the tenant's records from the full history on the server, and shares them as PDF. */
-export function createRecordExports({ readHistory, files, getCurrentTime }, userFiles, reportError) {
-  /** Resolves to null for a photo that cannot be retrieved; the record then says so in its place. */
-  async function readPhotoDataUri(fileUrl) {
-    try {
-      const uri = await userFiles.getLocalUri(fileUrl);
-      return `data:${detectMimeType((await files.inspect(uri)).header)};base64,${await files.readBase64(uri)}`;
-    } catch (error) {
-      reportError(error);
-      return null;
-    }
+const listPhotoUrls = ({ photos, messages }) => [
+  ...photos.map((photo) => photo.fileUrl),
+  ...messages.map((message) => message.photoUrl).filter(Boolean),
+];
+
+/**
+ * Builds the tenant's records from the full history on the server, and shares them as PDF. Nothing is shared
+ * after a call's `signal` has aborted.
+ */
+export function createRecordExports({ readHistory, getCurrentTime }, userFiles, reportError) {
+  const embedPhotos = createPhotoEmbedder(userFiles, reportError);
+
+  async function attachMessages(request) {
+    return { ...request, messages: (await readHistory(getMessagesQuery(request.id))).reverse() };
   }
 
   return {
-    async shareRepairRecord({ request, parties, clock }) {
-      const messages = (await readHistory(getMessagesQuery(request.id))).reverse();
-      const fileUrls = [
-        ...request.photos.map((photo) => photo.fileUrl),
-        ...messages.map((message) => message.photoUrl),
-      ];
-      const photoEntries = fileUrls
-        .filter(Boolean)
-        .map(async (fileUrl) => [fileUrl, await readPhotoDataUri(fileUrl)]);
-      const html = renderRepairRecord({
-        request,
-        categoryLabel: describeCategory(request.category).label,
-        messages,
-        photoDataUris: Object.fromEntries(await Promise.all(photoEntries)),
-        parties,
-        clock,
-        now: getCurrentTime(),
+    /** Resolves to `{ chain, photoDataUris, missingPhotoCount }`. Each request of `chain` has its `messages`. */
+    async readRequestRecord({ request, tenancyId, signal }) {
+      const requests = await readHistory(getAllRequestsQuery(tenancyId));
+      const chain = await Promise.all(listRepairChain(request, requests).map(attachMessages));
+      return { chain, ...(await embedPhotos(chain.flatMap(listPhotoUrls), { signal })) };
+    },
+
+    shareRequestRecord({ record, parties, clock, signal }) {
+      const [{ isQuestion, title }] = record.chain;
+      const renderRecord = isQuestion ? renderQuestionRecord : renderRepairRecord;
+      return userFiles.shareHtmlAsPdf({
+        html: renderRecord({ ...record, parties, clock, now: getCurrentTime() }),
+        title: isQuestion ? `Question record - ${title}` : `Repair record - ${title}`,
+        signal,
       });
-      await userFiles.shareHtmlAsPdf({ html, title: `Repair record - ${request.title}` });
     },
 
     async readRentHistory(tenancyId) {
@@ -47,9 +46,9 @@ export function createRecordExports({ readHistory, files, getCurrentTime }, user
       return { charges, payments };
     },
 
-    shareRentStatement(statement) {
+    shareRentStatement(statement, signal) {
       const title = `Rent statement - ${statement.periodOption.label.toLowerCase()}`;
-      return userFiles.shareHtmlAsPdf({ html: renderRentStatement(statement), title });
+      return userFiles.shareHtmlAsPdf({ html: renderRentStatement(statement), title, signal });
     },
   };
 }

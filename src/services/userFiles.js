@@ -33,11 +33,12 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
     return { id, fileName, ...fields };
   }
 
-  async function shareAs({ uri, title, mimeType, transferFile }) {
+  async function shareAs({ uri, title, mimeType, transferFile, signal }) {
     const fileName = toFileName(title, FILE_EXTENSIONS[mimeType]);
     const name = `${exportDirectory}/${fileName}`;
     await transferFile(uri, name);
-    await sharing.shareFile({ uri: await files.cache.getUri(name), mimeType, fileName });
+    const exportUri = await files.cache.getUri(name);
+    if (!signal?.aborted) await sharing.shareFile({ uri: exportUri, mimeType, fileName });
   }
 
   return {
@@ -82,14 +83,31 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
 
     getLocalUri: (fileUrl, onProgress) => downloads.getLocalUri(fileUrl, onProgress),
 
+    /** Resolves to a stored photo as a base64 JPEG. `options` are those of `pickers.encodePhoto`. */
+    async readScaledPhoto(fileUrl, options) {
+      const { uri } = await pickers
+        .encodePhoto(await downloads.getLocalUri(fileUrl), options)
+        .catch(rethrowAs('photo-unreadable'));
+      // The encoder writes outside the user's directory, where the file would outlast sign-out.
+      const name = `${exportDirectory}/${createId()}.jpg`;
+      await files.cache.move(uri, name);
+      try {
+        return await files.readBase64(await files.cache.getUri(name));
+      } finally {
+        await files.cache.remove(name);
+      }
+    },
+
     shareFile: (file) => shareAs({ ...file, transferFile: files.cache.copy }),
 
-    async shareHtmlAsPdf({ html, title }) {
+    /** Shares nothing if `signal` aborts while the page is printed. */
+    async shareHtmlAsPdf({ html, title, signal }) {
       await shareAs({
         uri: await sharing.printToPdf(html),
         title,
         mimeType: PDF_MIME_TYPE,
         transferFile: files.cache.move,
+        signal,
       });
     },
 

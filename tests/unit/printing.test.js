@@ -48,8 +48,7 @@ describe('repair record', () => {
   };
   const renderRecord = (fields) =>
     renderRepairRecord({
-      request: { ...request, ...fields },
-      messages: [],
+      chain: [{ ...request, messages: [], ...fields }],
       photoDataUris: {},
       parties,
       clock,

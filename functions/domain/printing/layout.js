@@ -9,6 +9,7 @@ const STYLESHEET = renderMarkup`
   header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; gap: 4px 16px; padding-bottom: 10px; border-bottom: 2px solid #e4b84a; }
   h1 { margin: 0; font-size: 1.8em; }
   h2 { margin: 26px 0 8px; font-size: 1.15em; break-after: avoid; }
+  .section { margin-top: 36px; padding-bottom: 6px; border-bottom: 2px solid #e4b84a; font-size: 1.4em; }
   dl { display: grid; grid-template-columns: 1fr 1fr; gap: 12px 24px; margin: 18px 0; break-inside: avoid; }
   dt, th { color: #526077; font-size: .8em; font-weight: 700; letter-spacing: .05em; text-transform: uppercase; }
   dd { margin: 2px 0 0; }
@@ -29,21 +30,26 @@ const STYLESHEET = renderMarkup`
   .note { margin: 0 0 20px; color: #526077; font-size: .85em; }
 `;
 
+/** `facts` is a list of `[term, value]` pairs. A pair without a value is omitted. */
+export function renderFacts(facts) {
+  const factItems = facts
+    .filter(([, value]) => value)
+    .map(([term, value]) => renderMarkup`<div><dt>${term}</dt><dd><bdi>${value}</bdi></dd></div>`);
+  return renderMarkup`<dl>${factItems}</dl>`;
+}
+
 /**
  * Renders a complete page that runs no script and loads nothing. `facts` is a list of `[term, value]` pairs.
  * `note` goes above the content, where it cannot be left alone on a last page.
  */
 export function renderPage({ title, subtitle, warning, facts, note, content }) {
-  const factItems = facts
-    .filter(([, value]) => value)
-    .map(([term, value]) => renderMarkup`<div><dt>${term}</dt><dd><bdi>${value}</bdi></dd></div>`);
   return renderMarkup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title><style>${STYLESHEET}</style></head><body>
 <header><h1>${title}</h1><span class="secondary">${subtitle}</span></header>
 ${warning && renderMarkup`<p class="warning">${warning}</p>`}
-<dl>${factItems}</dl><p class="note">${note}</p>${content}</body></html>`.source;
+${renderFacts(facts)}<p class="note">${note}</p>${content}</body></html>`.source;
 }
 
 export function listPartyFacts({ tenantName, landlordName, unitLabel, addressLine }) {

@@ -13,6 +13,7 @@ import {
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useHomeClock, useToday } from '../../hooks/useClock';
+import { useFocusSignal } from '../../hooks/useFocusSignal';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useParties } from '../../hooks/useParties';
 import { useLandlordContact } from '../../hooks/useProperty';
@@ -39,7 +40,10 @@ function ShareButton({ statement }) {
   const { recordExports } = useTenantStores();
   const parties = useParties();
   const contact = useLandlordContact().data;
-  const shareAction = useAction(() => recordExports.shareRentStatement({ ...statement, parties, contact }));
+  const getFocusSignal = useFocusSignal();
+  const shareAction = useAction(() =>
+    recordExports.shareRentStatement({ ...statement, parties, contact }, getFocusSignal()),
+  );
   return (
     <HeaderButton
       icon="share-outline"

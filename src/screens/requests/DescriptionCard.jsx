@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Thumbnail } from '../../components/Thumbnail';
-import { Badge, Banner, Card, Column, Row, Text, Touchable } from '../../components/ui';
+import { Badge, Card, Column, Row, Text, Touchable } from '../../components/ui';
 import { describeCategory } from '../../utils/requestPresentation';
 import { QueuedPhoto } from './QueuedPhoto';
 
 export function DescriptionCard({ request }) {
   const navigation = useNavigation();
-  const { id, photos, attachments = [], previousRequestId } = request;
+  const { id, photos, attachments = [] } = request;
   const facts = [
     describeCategory(request.category).label,
     request.entryAllowed ? 'OK to enter' : 'Only when I’m home',
@@ -44,13 +44,6 @@ export function DescriptionCard({ request }) {
         </Row>
       )}
       <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
-      {previousRequestId && (
-        <Banner
-          icon="link-outline"
-          actionLabel="See the original request"
-          onPress={() => navigation.push('RequestDetail', { requestId: previousRequestId })}
-        />
-      )}
     </Card>
   );
 }

@@ -23,6 +23,7 @@ import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 import { requestFormSchema } from '../../utils/formSchemas';
 import { CategoryField } from './CategoryField';
+import { OpenFollowUpBanner } from './OpenFollowUpBanner';
 import { PhotosField } from './PhotosField';
 
 const BLANK_FIELDS = {
@@ -134,6 +135,7 @@ export default function NewRequestScreen({ route }) {
         {previousRequest && (
           <Banner tone="info" icon="link-outline" message={`Linked to “${previousRequest.title}”`} />
         )}
+        {previousRequest && <OpenFollowUpBanner previousRequest={previousRequest} />}
         <CategoryField form={form} />
         <FormField
           form={form}

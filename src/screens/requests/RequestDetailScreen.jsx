@@ -1,32 +1,15 @@
 import { useState } from 'react';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { HeaderButton, ScreenFrame } from '../../components/ui';
-import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
-import { useHomeClock } from '../../hooks/useClock';
+import { ScreenFrame } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useOutboxItems } from '../../hooks/useOutbox';
-import { useParties } from '../../hooks/useParties';
 import { useMarkRead } from '../../hooks/useUnread';
 import { describeRequestStatus, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { RequestSummary } from './RequestSummary';
+import { ShareRecordButton } from './ShareRecordButton';
 import { Thread } from './Thread';
-
-function ShareRecordButton({ request }) {
-  const { recordExports } = useTenantStores();
-  const clock = useHomeClock();
-  const parties = useParties();
-  const shareAction = useAction(() => recordExports.shareRepairRecord({ request, parties, clock }));
-  return (
-    <HeaderButton
-      icon="share-outline"
-      label="Share repair record"
-      isBusy={shareAction.isPending}
-      onPress={shareAction.run}
-    />
-  );
-}
 
 /** Keeps the last queued version on screen between the outbox's removal of it and its first snapshot. */
 function useQueuedRequest(item, hasLoaded) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatHomeName } from '../../../functions/domain/homeName';
 import { Banner, Button, Card, Text } from '../../components/ui';
 import { useApi, useServices, useTenancy } from '../../context/AppContext';
@@ -45,7 +44,6 @@ function VisitBanner({ title, visitTime }) {
 }
 
 export function StatusCard({ request }) {
-  const navigation = useNavigation();
   const api = useApi();
   const askConfirmation = useConfirm();
   const isActive = useTenancy().status === 'active';
@@ -72,14 +70,6 @@ export function StatusCard({ request }) {
           isDisabled={isOffline}
           isBusy={cancelAction.isPending}
           onPress={cancelAction.run}
-        />
-      )}
-      {isActive && request.status === 'resolved' && (
-        <Button
-          label="Still not fixed"
-          icon="refresh"
-          variant="outline"
-          onPress={() => navigation.navigate('NewRequest', { previousRequest: request })}
         />
       )}
     </Card>

@@ -29,15 +29,15 @@ async function launchPhotoPicker(launchPicker, deniedCode) {
   }
 }
 
-function fitToMaxEdge({ width, height }) {
-  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(width, height));
+function fitToMaxEdge({ width, height }, maxEdgePixels) {
+  const scale = Math.min(1, maxEdgePixels / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-async function saveJpeg(context) {
+async function saveJpeg(context, quality) {
   const image = await context.renderAsync();
   try {
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   } finally {
     image.release();
   }
@@ -74,20 +74,17 @@ export const pickers = {
   },
 
   /** Decoding applies the EXIF orientation, and re-encoding drops every tag, location included. */
-  async encodePhoto(uri) {
+  async encodePhoto(uri, { maxEdgePixels = MAX_PHOTO_EDGE_PIXELS, quality = JPEG_QUALITY } = {}) {
     // expo-image scales while it decodes. ImageManipulator would hold all 200 MB of a 50-megapixel photo.
-    const source = await Image.loadAsync(uri, {
-      maxWidth: MAX_PHOTO_EDGE_PIXELS,
-      maxHeight: MAX_PHOTO_EDGE_PIXELS,
-    });
+    const source = await Image.loadAsync(uri, { maxWidth: maxEdgePixels, maxHeight: maxEdgePixels });
     let context;
     try {
-      const size = fitToMaxEdge(source);
+      const size = fitToMaxEdge(source, maxEdgePixels);
       context = ImageManipulator.manipulate(source);
       context.resize(size);
       // JPEG has no alpha channel. `extent` paints a background, and the library has it only on the web.
       context.extent?.({ ...size, backgroundColor: 'white' });
-      return await runFileWrite(() => saveJpeg(context));
+      return await runFileWrite(() => saveJpeg(context, quality));
     } finally {
       context?.release();
       source.release();
