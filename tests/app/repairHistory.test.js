@@ -41,7 +41,7 @@ async function openRequestWithPhotos() {
 
 describe('history', () => {
   test('the original and its follow-up link to each other', async () => {
-    await addFollowUp(await openThread({ status: 'resolved', createdAt: new Date('2024-03-05T18:00Z') }));
+    await addFollowUp(await openThread({ status: 'resolved', createdAt: Date.UTC(2024, 2, 5, 18) }));
     await pressControl(/^Follow-up, .*, Reported$/);
     await expectText('The new washer gave way.');
     await findControl('Original request, Mar 5, 2024, Resolved');
