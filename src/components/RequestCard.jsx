@@ -10,8 +10,8 @@ import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
 import {
   describeRequestActivity,
-  describeCategory,
-  describeRequestStatus,
+  describeRequestIcon,
+  describeRequestState,
 } from '../utils/requestPresentation';
 import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
 
@@ -44,14 +44,16 @@ export const RequestCard = memo(function RequestCard({ request }) {
   const unsentCount = useOutboxItems(
     (item) => item.kind === 'message' && item.requestId === request.id,
   ).length;
-  const { icon, tone } = describeCategory(request.category);
+  const { icon, tone } = describeRequestIcon(request);
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now, clock);
   const content = {
     title: request.title,
-    subtitle: request.isUrgent && !isClosed ? `Urgent · ${activity}` : activity,
+    subtitle: [request.isQuestion && 'Question', request.isUrgent && !isClosed && 'Urgent', activity]
+      .filter(Boolean)
+      .join(' · '),
     subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,
-    badge: request.isQueued ? { label: 'Not sent yet' } : describeRequestStatus(request.status),
+    badge: describeRequestState(request),
   };
   const preview =
     (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);
@@ -61,7 +63,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     >
       <RowContent icon={icon} tone={tone} {...content} />
-      {!request.isQueued && !isClosed && <StageBar status={request.status} />}
+      {!request.isQueued && !request.isQuestion && !isClosed && <StageBar status={request.status} />}
       {preview && (
         <Row isSpread>
           <Text variant="secondary" color="text" numberOfLines={1}>

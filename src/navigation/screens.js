@@ -24,6 +24,7 @@ import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
 import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
 import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
 import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
+import AskQuestionScreen from '../screens/requests/AskQuestionScreen';
 import NewRequestScreen from '../screens/requests/NewRequestScreen';
 import PhotoViewerScreen from '../screens/requests/PhotoViewerScreen';
 import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
@@ -53,6 +54,7 @@ export const NO_HOME_SCREENS = {
 export const HOME_SCREENS = {
   Emergency: () => EmergencyScreen,
   NewRequest: () => NewRequestScreen,
+  AskQuestion: () => AskQuestionScreen,
   RequestDetail: () => RequestDetailScreen,
   PhotoViewer: () => PhotoViewerScreen,
   PaymentMethods: () => PaymentMethodsScreen,

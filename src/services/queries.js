@@ -75,6 +75,9 @@ export const getFollowUpsQuery = (tenancyId) =>
 
 export const getAllRequestsQuery = (tenancyId) => createTenancyQuery('maintenanceRequests', tenancyId, {});
 
+export const getChargeQuestionsQuery = (tenancyId, chargeId) =>
+  createTenancyQuery('maintenanceRequests', tenancyId, { filters: [['chargeId', '==', chargeId]] });
+
 export const getMessagesQuery = (requestId) =>
   createListQuery(`maintenanceRequests/${requestId}/messages`, {
     order: NEWEST_FIRST,

@@ -32,18 +32,21 @@ export const profileSchema = v.object({
   ),
 });
 
+const createTitleSchema = (tooShortMessage) =>
+  createTextSchema({ minLength: 3, maxLength: LIMITS.titleLength, tooShortMessage });
+
+const createDescriptionSchema = (tooShortMessage) =>
+  createTextSchema({ minLength: 10, maxLength: LIMITS.descriptionLength, tooShortMessage });
+
+export const questionFormSchema = v.object({
+  title: createTitleSchema('Give it a subject of at least 3 characters.'),
+  description: createDescriptionSchema('Write a message of at least 10 characters.'),
+});
+
 export const requestFormSchema = v.object({
   category: v.picklist(REQUEST_CATEGORIES, 'Choose what needs fixing.'),
-  title: createTextSchema({
-    minLength: 3,
-    maxLength: LIMITS.titleLength,
-    tooShortMessage: 'Give it a title of at least 3 characters.',
-  }),
-  description: createTextSchema({
-    minLength: 10,
-    maxLength: LIMITS.descriptionLength,
-    tooShortMessage: 'Describe the problem in at least 10 characters.',
-  }),
+  title: createTitleSchema('Give it a title of at least 3 characters.'),
+  description: createDescriptionSchema('Describe the problem in at least 10 characters.'),
   preferredTime: createTextSchema({ maxLength: LIMITS.preferredTimeLength }),
   entryAllowed: v.boolean(),
   isUrgent: v.boolean(),

@@ -1,5 +1,9 @@
+import { formatMonthDay } from '../../functions/domain/calendarDate';
+import { isChargeValid } from '../../functions/domain/charges';
 import { isDailyLimitCode } from '../../functions/domain/dailyLimits';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
+import { LIMITS } from '../../functions/domain/schemas';
+import { truncateText } from '../../functions/domain/text';
 import { formatTimeAgo } from './dates';
 import { ERROR_MESSAGES } from './errorMessages';
 
@@ -26,6 +30,31 @@ const UNKNOWN_STATUS = {
   nextStep: 'Your manager updated this request. Message them for details.',
 };
 
+const QUESTION_ICON = { icon: 'chatbubble-ellipses', tone: 'accent' };
+
+const QUESTION_STATUS_PRESENTATIONS = {
+  reported: {
+    label: 'Asked',
+    tone: 'warning',
+    nextStep: 'Your manager has your question and will reply here.',
+  },
+  resolved: { label: 'Closed', tone: 'success', nextStep: 'Your manager closed this. You can still reply.' },
+  cancelled: {
+    label: 'Withdrawn',
+    tone: 'neutral',
+    nextStep: 'This question was withdrawn. You can still reply.',
+  },
+};
+
+// A console can move a question through any repair stage. To the tenant they all mean that it was seen.
+const SEEN_QUESTION_STATUS = {
+  label: 'Received',
+  tone: 'accent',
+  nextStep: 'Your manager has seen your question.',
+};
+
+const MAX_SUBJECT_LABEL_LENGTH = LIMITS.titleLength - 'Question about  (due Jan 31)'.length;
+
 export const describeCategory = (category) =>
   CATEGORY_PRESENTATIONS[category] ?? CATEGORY_PRESENTATIONS.other;
 
@@ -34,7 +63,27 @@ export const describeRequestStatus = (status) => ({
   ...(STATUS_PRESENTATIONS[status] ?? UNKNOWN_STATUS),
 });
 
-export const getVisitTime = (request) => (request.status === 'scheduled' ? request.scheduledFor : null);
+/** The `icon` and `tone` of a repair or a question. */
+export const describeRequestIcon = ({ isQuestion, category }) =>
+  isQuestion ? QUESTION_ICON : describeCategory(category);
+
+/** The `label` and `tone` of a repair or a question. One that the server has stored also has a `nextStep`. */
+export function describeRequestState({ isQueued, isQuestion, status }) {
+  if (isQueued) return { label: 'Not sent yet' };
+  if (isQuestion) return QUESTION_STATUS_PRESENTATIONS[status] ?? SEEN_QUESTION_STATUS;
+  return describeRequestStatus(status);
+}
+
+/** The stored `title` of a question about `charge`, which identifies it in a console that ignores `chargeId`. */
+export function formatChargeSubject(charge) {
+  const label = truncateText(charge.label, MAX_SUBJECT_LABEL_LENGTH);
+  return isChargeValid(charge)
+    ? `Question about ${label} (due ${formatMonthDay(charge.dueDate)})`
+    : `Question about ${label}`;
+}
+
+export const getVisitTime = ({ isQuestion, status, scheduledFor }) =>
+  !isQuestion && status === 'scheduled' ? scheduledFor : null;
 
 export function describeRequestActivity(request, now, clock) {
   const visitTime = getVisitTime(request);

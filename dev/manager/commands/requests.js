@@ -23,7 +23,7 @@ export function addRequestCommands({ manager, profile, addCommand }) {
 
   addCommand('requests <tenant>', 'list requests').action(async (tenantName) => {
     const requests = await listTenancyRecords(manager, 'maintenanceRequests', tenantName);
-    console.table(requests, ['id', 'title', 'status', 'isUrgent']);
+    console.table(requests, ['id', 'title', 'status', 'isUrgent', 'isQuestion', 'chargeId']);
   });
 
   addCommand('thread <id>', 'print a request’s photos and messages, and mark them as seen').action(

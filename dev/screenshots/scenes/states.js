@@ -72,7 +72,7 @@ function loadRules({ projectId, ports }, content) {
 export async function captureFilledStates(scene) {
   const { app, captureState } = scene;
   await signInToHome(app, TEST_LOGINS.maya);
-  await captureState('home-filled-end', { scrollToText: 'Get help now' });
+  await captureState('home-filled-end', { scrollToText: /Get help now$/ });
   await app.pressControl(/Get help now/);
   await captureState('emergency');
   await app.page.reload();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { formatCount } from '../../../functions/domain/text';
 import { AutopaySummary } from '../../components/AutopaySummary';
-import { EmergencyBanner } from '../../components/EmergencyBanner';
+import { EmergencyRow } from '../../components/EmergencyRow';
 import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
@@ -78,6 +78,14 @@ function OpenRequests({ requests, navigation }) {
           onPress={() => navigation.navigate('Requests')}
         />
       )}
+      <RowGroup>
+        <ListRow
+          icon="chatbubble-ellipses-outline"
+          title="Ask a question"
+          subtitle="Anything that isn’t a repair"
+          onPress={() => navigation.navigate('AskQuestion')}
+        />
+      </RowGroup>
     </>
   );
 }
@@ -114,7 +122,7 @@ export default function HomeTab({ navigation }) {
           {tenancy.status === 'ended' && (
             <Banner
               title="This tenancy has ended"
-              message="Your receipts, documents and repairs stay here for you."
+              message="Your receipts, documents and repairs stay here, and you can still message your manager."
               actionLabel="Switch or join a home"
               onPress={() => navigation.navigate('Homes')}
             />
@@ -130,7 +138,9 @@ export default function HomeTab({ navigation }) {
       ) : (
         <QueryPlaceholder results={results} shapes={['balance', 'heading', 'row', 'row', 'heading', 'row']} />
       )}
-      <EmergencyBanner />
+      <RowGroup>
+        <EmergencyRow />
+      </RowGroup>
       <Sheet isOpen={isSwitcherOpen} title="Your homes" onClose={closeSwitcher}>
         <HomeList onChoose={closeSwitcher} />
       </Sheet>

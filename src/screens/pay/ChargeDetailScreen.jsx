@@ -4,7 +4,7 @@ import { formatMoney } from '../../../functions/domain/money';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { Badge, Banner, Button, RowGroup, Screen, Text } from '../../components/ui';
+import { Badge, Banner, Button, RowGroup, Screen, SectionHeading, Text } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useBalance } from '../../hooks/useBalance';
 import { useHomeClock, useToday } from '../../hooks/useClock';
@@ -21,6 +21,7 @@ import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { isRefusal } from '../../utils/errors';
 import { LedgerRow } from '../statement/LedgerRow';
 import { ChargeExclusion } from './autopay/ChargeExclusion';
+import { ChargeQuestions } from './ChargeQuestions';
 import { AmountHeading } from './PaymentBreakdown';
 
 function ChargeRows({ charge }) {
@@ -135,6 +136,8 @@ export default function ChargeDetailScreen({ route }) {
       {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
       <ChargeHeading charge={charge} payment={payment} />
       <ChargeRows charge={charge} />
+      <SectionHeading title="Something wrong?" />
+      <ChargeQuestions charge={charge} />
       {payment && <ChargeExclusion chargeId={chargeId} />}
     </Screen>
   );

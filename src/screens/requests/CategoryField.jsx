@@ -1,11 +1,18 @@
 import { useController } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { REQUEST_CATEGORIES } from '../../../functions/domain/requests';
 import { Field, Icon, Row, Text, Touchable } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { describeCategory } from '../../utils/requestPresentation';
 
+// Below this window width at 100% text, the longest label does not fit a third of the row.
+const THREE_COLUMN_MIN_WIDTH = 360;
+
 export function CategoryField({ form }) {
+  const { width, fontScale } = useWindowDimensions();
+  // Each basis leaves room for the gaps, and flexGrow shares the remainder equally.
+  const flexBasis = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '30%' : '45%';
   const styles = useStyles(buildStyles);
   const {
     field: { value, onChange },
@@ -13,7 +20,7 @@ export function CategoryField({ form }) {
   } = useController({ control: form.control, name: 'category' });
   return (
     <Field label="What needs fixing?" error={fieldState.error?.message}>
-      <Row role="radiogroup" aria-label="What needs fixing?" gap="sm" isWrapping>
+      <Row role="radiogroup" aria-label="What needs fixing?" gap="sm" isWrapping style={styles.grid}>
         {REQUEST_CATEGORIES.map((category) => {
           const { label, icon } = describeCategory(category);
           const isSelected = category === value;
@@ -25,10 +32,10 @@ export function CategoryField({ form }) {
               label={label}
               aria-checked={isSelected}
               onPress={() => onChange(category)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={22} tone={tone} />
-              <Text variant="caption" tone={tone}>
+              <Text variant="caption" tone={tone} isCentered>
                 {label}
               </Text>
             </Touchable>
@@ -40,9 +47,9 @@ export function CategoryField({ form }) {
 }
 
 const buildStyles = (colors) => ({
+  grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '31.4%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

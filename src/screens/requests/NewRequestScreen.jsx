@@ -1,30 +1,15 @@
 import { useController } from 'react-hook-form';
-import { useStore } from 'zustand';
 import { LIMITS } from '../../../functions/domain/schemas';
 import { truncateText } from '../../../functions/domain/text';
-import { EmergencyBanner } from '../../components/EmergencyBanner';
-import {
-  Banner,
-  Button,
-  Column,
-  FormField,
-  HeaderButton,
-  RowGroup,
-  Screen,
-  SwitchRow,
-  Text,
-} from '../../components/ui';
-import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useDraftForm } from '../../hooks/useDraft';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useScreenNavigation } from '../../hooks/useScreenNavigation';
-import { showToast } from '../../services/toasts';
+import { EmergencyRow } from '../../components/EmergencyRow';
+import { Banner, FormField, RowGroup, SwitchRow } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
 import { requestFormSchema } from '../../utils/formSchemas';
 import { CategoryField } from './CategoryField';
 import { OpenFollowUpBanner } from './OpenFollowUpBanner';
 import { PhotosField } from './PhotosField';
+import { RequestFormFrame } from './RequestFormFrame';
+import { useRequestForm } from './useRequestForm';
 
 const BLANK_FIELDS = {
   category: '',
@@ -33,13 +18,6 @@ const BLANK_FIELDS = {
   preferredTime: '',
   entryAllowed: false,
   isUrgent: false,
-};
-
-const DISCARD_PROMPT = {
-  title: 'Discard this draft?',
-  message: 'What you wrote and its photos will be removed.',
-  confirmLabel: 'Discard draft',
-  cancelLabel: 'Keep editing',
 };
 
 function getFollowUpFields({ category, title, description, entryAllowed, preferredTime }) {
@@ -63,111 +41,75 @@ function SwitchField({ form, name, ...props }) {
   return <SwitchRow value={value} onChange={onChange} {...props} />;
 }
 
-export default function NewRequestScreen({ route }) {
+export default function NewRequestScreen({ route, navigation }) {
   const previousRequest = route.params?.previousRequest;
-  const { haptics } = useServices();
-  const { drafts, outbox } = useTenantStores();
-  const { closeScreen, replaceScreen } = useScreenNavigation();
   const tenancy = useTenancy();
-  const askConfirmation = useConfirm();
-  const isOffline = useIsOffline();
-  const draftKey = `request:${tenancy.id}:${previousRequest?.id ?? 'new'}`;
-  const hasDraft = useStore(drafts, (state) => Boolean(state.drafts[draftKey]));
-  const form = useDraftForm(
-    draftKey,
-    requestFormSchema,
-    previousRequest ? getFollowUpFields(previousRequest) : BLANK_FIELDS,
-  );
-
-  const sendAction = useAction(async (values) => {
-    const { id, attachments } = drafts.getDraft(draftKey);
-    const fields = {
+  const hasTenancyEnded = tenancy.status === 'ended';
+  const requestForm = useRequestForm({
+    draftKey: `request:${tenancy.id}:${previousRequest?.id ?? 'new'}`,
+    schema: requestFormSchema,
+    defaultValues: previousRequest ? getFollowUpFields(previousRequest) : BLANK_FIELDS,
+    toRequestFields: (values) => ({
       ...values,
       preferredTime: values.preferredTime || null,
       previousRequestId: previousRequest?.id ?? null,
-    };
-    await outbox.enqueueItem({
-      kind: 'request',
-      id,
-      tenancyId: tenancy.id,
-      fields,
-      attachments,
-    });
-    await drafts.releaseDraft(draftKey);
-    haptics.playTap();
-    replaceScreen('RequestDetail', { requestId: id });
+    }),
   });
-
-  // The first problem may be scrolled out of view.
-  const showFirstError = (errors) =>
-    showToast((errors.category ?? Object.values(errors)[0]).message, { isError: true });
-
-  async function discardDraft() {
-    if (!(await askConfirmation(DISCARD_PROMPT))) return;
-    await drafts.discardDraft(draftKey);
-    closeScreen();
-  }
+  const { form, draftKey } = requestForm;
 
   return (
-    <Screen
+    <RequestFormFrame
+      requestForm={requestForm}
       title={previousRequest ? 'Follow-up request' : 'New request'}
-      subtitle={hasDraft ? 'Draft saved on this phone' : 'Saves as you type'}
-      action={
-        hasDraft && <HeaderButton icon="trash-outline" label="Discard this draft" onPress={discardDraft} />
-      }
-      footer={
-        <>
-          <Button
-            label="Send request"
-            isBusy={sendAction.isPending}
-            onPress={form.handleSubmit(sendAction.run, showFirstError)}
-          />
-          {isOffline && (
-            <Text variant="secondary" isCentered>
-              You’re offline. It will send when you’re connected.
-            </Text>
-          )}
-        </>
-      }
+      sendLabel="Send request"
+      isSendDisabled={hasTenancyEnded}
     >
-      <Column gap="lg">
-        <EmergencyBanner />
-        {previousRequest && (
-          <Banner tone="info" icon="link-outline" message={`Linked to “${previousRequest.title}”`} />
-        )}
-        {previousRequest && <OpenFollowUpBanner previousRequest={previousRequest} />}
-        <CategoryField form={form} />
-        <FormField
-          form={form}
-          name="title"
-          nextName="description"
-          label="Title"
-          placeholder="A few words about the problem"
+      {hasTenancyEnded && (
+        <Banner
+          message="This tenancy has ended, so you can’t report repairs."
+          actionLabel="Ask a question instead"
+          onPress={() => navigation.navigate('AskQuestion')}
         />
-        <FormField
+      )}
+      {previousRequest && (
+        <Banner tone="info" icon="link-outline" message={`Linked to “${previousRequest.title}”`} />
+      )}
+      {previousRequest && <OpenFollowUpBanner previousRequest={previousRequest} />}
+      <CategoryField form={form} />
+      <RowGroup>
+        <SwitchField
           form={form}
-          name="description"
-          label="Description"
-          placeholder="Where is it, and when did it start?"
-          multiline
+          name="isUrgent"
+          icon="alarm-outline"
+          title="Urgent"
+          subtitle="No heat, no water, or damage that’s spreading"
         />
-        <PhotosField draftKey={draftKey} />
-        <RowGroup>
-          <SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
-          <SwitchField
-            form={form}
-            name="isUrgent"
-            title="Urgent"
-            subtitle="No heat, no water, or damage that’s spreading"
-          />
-        </RowGroup>
-        <FormField
-          form={form}
-          name="preferredTime"
-          label="Preferred time (optional)"
-          placeholder="For example, weekday mornings"
-        />
-      </Column>
-    </Screen>
+        <EmergencyRow />
+      </RowGroup>
+      <FormField
+        form={form}
+        name="title"
+        nextName="description"
+        label="Title"
+        placeholder="A few words about the problem"
+      />
+      <FormField
+        form={form}
+        name="description"
+        label="Description"
+        placeholder="Where is it, and when did it start?"
+        multiline
+      />
+      <PhotosField draftKey={draftKey} />
+      <RowGroup>
+        <SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
+      </RowGroup>
+      <FormField
+        form={form}
+        name="preferredTime"
+        label="Preferred time (optional)"
+        placeholder="For example, weekday mornings"
+      />
+    </RequestFormFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
-import { Banner, Button, Chips, EmptyView, FadeIn, ScreenFrame, ScreenList } from '../../components/ui';
+import { Banner, Button, Chips, EmptyView, FadeIn, Row, ScreenFrame, ScreenList } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { useUnit } from '../../hooks/useProperty';
@@ -14,16 +14,17 @@ const EMPTY_STATES = {
   open: {
     icon: 'construct-outline',
     title: 'No open requests',
-    message: 'If something breaks, send a request and follow it here until it’s fixed.',
+    message: 'Repairs and questions that you send stay here until they’re closed.',
   },
   closed: {
     icon: 'archive-outline',
     title: 'No closed requests',
-    message: 'Resolved and cancelled requests stay here for your records.',
+    message: 'Finished repairs and closed questions stay here for your records.',
   },
 };
 
 const CARD_STYLE = { marginBottom: SPACING.md };
+const FOOTER_BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: SPACING.md };
 
 const renderCard = ({ item }) => (
   <FadeIn style={CARD_STYLE}>
@@ -53,6 +54,7 @@ function UnreadableItemsBanner() {
 export default function RequestsTab({ navigation }) {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
+  const isActive = tenancy.status === 'active';
   const unit = useUnit().data;
   const [filter, setFilter] = useState('open');
   const results = { open: useOpenRequests(), closed: usePagedQuery(getClosedRequestsQuery(tenancy.id)) };
@@ -65,11 +67,23 @@ export default function RequestsTab({ navigation }) {
   return (
     <ScreenFrame
       title="Requests"
-      subtitle={`Repairs at ${unit?.label ?? 'your home'}`}
+      subtitle={`Repairs and questions at ${unit?.label ?? 'your home'}`}
       footer={
-        tenancy.status === 'active' && (
-          <Button label="New request" icon="add" onPress={() => navigation.navigate('NewRequest')} />
-        )
+        <Row gap="sm" isWrapping>
+          <Button
+            label="Ask a question"
+            variant={isActive ? 'outline' : 'primary'}
+            onPress={() => navigation.navigate('AskQuestion')}
+            style={FOOTER_BUTTON_STYLE}
+          />
+          {isActive && (
+            <Button
+              label="New request"
+              onPress={() => navigation.navigate('NewRequest')}
+              style={FOOTER_BUTTON_STYLE}
+            />
+          )}
+        </Row>
       }
     >
       <ScreenList
@@ -82,7 +96,7 @@ export default function RequestsTab({ navigation }) {
             <StaleBanner result={result} />
             <UnreadableItemsBanner />
             {tenancy.status === 'ended' && (
-              <Banner message="This tenancy has ended, so its requests are read-only." />
+              <Banner message="This tenancy has ended. You can still reply and ask questions, but not report repairs." />
             )}
             <Chips label="Show requests" options={options} value={filter} onChange={setFilter} />
           </>

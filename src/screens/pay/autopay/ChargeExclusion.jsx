@@ -1,5 +1,5 @@
 import { LIMITS } from '../../../../functions/domain/schemas';
-import { Banner, ErrorBanner, RowGroup, SectionHeading, SwitchRow } from '../../../components/ui';
+import { Banner, ErrorBanner, RowGroup, SwitchRow } from '../../../components/ui';
 import { useApi, useTenancy } from '../../../context/AppContext';
 import { useAutopayChange } from '../../../hooks/useAutopayChange';
 import { useAutopayState } from '../../../hooks/useAutopayState';
@@ -26,7 +26,6 @@ export function ChargeExclusion({ chargeId }) {
   if (!autopay?.enabled) return null;
   return (
     <>
-      <SectionHeading title="Something wrong?" />
       <RowGroup>
         <SwitchRow
           icon="repeat"

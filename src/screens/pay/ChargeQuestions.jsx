@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { CLOSED_REQUEST_STATUSES } from '../../../functions/domain/requests';
+import { ListRow, RowGroup } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
+import { useHomeClock, useNow } from '../../hooks/useClock';
+import { useOpenRequests } from '../../hooks/useOpenRequests';
+import { useQuery } from '../../hooks/useQuery';
+import { getChargeQuestionsQuery } from '../../services/queries';
+import {
+  describeRequestActivity,
+  describeRequestIcon,
+  describeRequestState,
+  formatChargeSubject,
+} from '../../utils/requestPresentation';
+
+/** Lists the open questions about `chargeId`, queued ones included, and the closed ones newest first. */
+function useChargeQuestions(chargeId) {
+  const query = getChargeQuestionsQuery(useTenancy().id, chargeId);
+  const storedQuestions = useQuery(query, { allowsPartial: true }).data ?? [];
+  const openRequests = useOpenRequests().data ?? [];
+  return {
+    openQuestions: openRequests.filter((request) => request.chargeId === chargeId),
+    closedQuestions: storedQuestions
+      .filter(({ status }) => CLOSED_REQUEST_STATUSES.includes(status))
+      .sort((left, right) => right.updatedAt - left.updatedAt),
+  };
+}
+
+/** The first row opens the charge's open question if it has one, so that the tenant creates no duplicate. */
+export function ChargeQuestions({ charge }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const clock = useHomeClock();
+  const { openQuestions, closedQuestions } = useChargeQuestions(charge.id);
+  const [openQuestion, ...otherOpenQuestions] = openQuestions;
+  const openThread = ({ id }) => navigation.navigate('RequestDetail', { requestId: id }, { pop: true });
+  const openForm = () =>
+    navigation.navigate('AskQuestion', { chargeId: charge.id, chargeSubject: formatChargeSubject(charge) });
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="chatbubble-ellipses-outline"
+        title="Ask about this charge"
+        subtitle={openQuestion ? 'Continue your open question' : 'Send your manager a question'}
+        badge={openQuestion && describeRequestState(openQuestion)}
+        onPress={() => (openQuestion ? openThread(openQuestion) : openForm())}
+      />
+      {[...otherOpenQuestions, ...closedQuestions].map((question) => (
+        <ListRow
+          key={question.id}
+          {...describeRequestIcon(question)}
+          title="Your earlier question"
+          subtitle={describeRequestActivity(question, now, clock)}
+          badge={describeRequestState(question)}
+          onPress={() => openThread(question)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner, ListRow, RowGroup } from '../../components/ui';
+import { useLinkedCharge } from './useLinkedCharge';
+
+export function ChargeLink({ chargeId }) {
+  const navigation = useNavigation();
+  const { charge, isRemoved } = useLinkedCharge(chargeId);
+  if (isRemoved) return <Banner message="Your landlord has removed this charge." />;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="receipt-outline"
+        title="See the charge"
+        subtitle={charge?.label}
+        onPress={() => navigation.navigate('ChargeDetail', { chargeId }, { pop: true })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,68 @@
+import { useStore } from 'zustand';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDraftForm } from '../../hooks/useDraft';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
+import { showToast } from '../../services/toasts';
+
+const DISCARD_PROMPT = {
+  title: 'Discard this draft?',
+  message: 'What you wrote and its photos will be removed.',
+  confirmLabel: 'Discard draft',
+  cancelLabel: 'Keep editing',
+};
+
+/**
+ * The draft-backed form of a repair or a question. Submitting queues the request and opens its thread.
+ *
+ * @param {object} options
+ * @param {string} options.draftKey
+ * @param {object} options.schema Its entries are in the order of the fields on screen.
+ * @param {object} options.defaultValues
+ * @param {(values: object) => object} options.toRequestFields Maps the validated values to the stored fields.
+ */
+export function useRequestForm({ draftKey, schema, defaultValues, toRequestFields }) {
+  const { haptics } = useServices();
+  const { drafts, outbox } = useTenantStores();
+  const { closeScreen, replaceScreen } = useScreenNavigation();
+  const tenancy = useTenancy();
+  const askConfirmation = useConfirm();
+  const hasDraft = useStore(drafts, (state) => Boolean(state.drafts[draftKey]));
+  const form = useDraftForm(draftKey, schema, defaultValues);
+
+  const sendAction = useAction(async (values) => {
+    const { id, attachments } = drafts.getDraft(draftKey);
+    await outbox.enqueueItem({
+      kind: 'request',
+      id,
+      tenancyId: tenancy.id,
+      fields: toRequestFields(values),
+      attachments,
+    });
+    await drafts.releaseDraft(draftKey);
+    haptics.playTap();
+    replaceScreen('RequestDetail', { requestId: id });
+  });
+
+  // The first invalid field may be scrolled out of view.
+  function showFirstError(errors) {
+    const fieldName = Object.keys(schema.entries).find((name) => errors[name]);
+    showToast(errors[fieldName].message, { isError: true });
+  }
+
+  async function discardDraft() {
+    if (!(await askConfirmation(DISCARD_PROMPT))) return;
+    await drafts.discardDraft(draftKey);
+    closeScreen();
+  }
+
+  return {
+    form,
+    draftKey,
+    hasDraft,
+    discardDraft,
+    isSending: sendAction.isPending,
+    submitForm: form.handleSubmit(sendAction.run, showFirstError),
+  };
+}
