@@ -18,6 +18,7 @@ import * as checkoutScenes from './scenes/checkout.js';
 import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
 import * as paymentScenes from './scenes/payments.js';
+import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
 import * as repairScenes from './scenes/repairs.js';
 import * as statementScenes from './scenes/statement.js';
@@ -31,6 +32,7 @@ const SCENES = {
   ...documentScenes,
   ...statementScenes,
   ...repairScenes,
+  ...questionScenes,
   ...repairHistoryScenes,
   ...paymentScenes,
   ...checkoutScenes,

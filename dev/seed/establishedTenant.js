@@ -13,7 +13,13 @@ import { TEST_BANK_ACCOUNT, TEST_CREDIT_CARD } from '../fakes/testCards.js';
 import { createLeasePdf, createNoticePdf } from './pdfs.js';
 import { seedPolicy } from './policy.js';
 import { formatRentLabel, seedPayment, seedRentHistory } from './rentHistory.js';
-import { CLOSED_REPAIRS, OPEN_REPAIRS, seedRepair } from './repairHistory.js';
+import {
+  CLOSED_REPAIRS,
+  createChargeQuestion,
+  OPEN_REPAIRS,
+  PET_QUESTION,
+  seedRepair,
+} from './repairHistory.js';
 
 async function seedPartPaymentAndCredit(manager, tenant, cardId) {
   const now = manager.getCurrentTime();
@@ -26,7 +32,13 @@ async function seedPartPaymentAndCredit(manager, tenant, cardId) {
       createdAt,
     });
   const paidAt = addDays(now, -12);
-  const chargeId = await addCharge('Lock replacement', 18_000, paidAt);
+  const label = 'Lock replacement';
+  const chargeId = await addCharge(label, 18_000, paidAt);
+  await seedRepair(
+    manager,
+    tenant,
+    createChargeQuestion({ id: chargeId, label, dueDate: toCalendarDate(paidAt) }),
+  );
   await seedPayment(manager, tenant, { chargeId, methodId: cardId, paidAt, partCents: 6000 });
   await addCharge('Repair credit', -10_000, addDays(now, -4));
 }
@@ -121,7 +133,9 @@ export async function seedEstablishedTenant(
   ).flat();
   const [methodIds, [sinkId], noticeId] = await Promise.all([
     seedCharges(manager, tenant, { monthCount, nextDueDate }),
-    Promise.all([...openRepairs, ...closedRepairs].map((repair) => seedRepair(manager, tenant, repair))),
+    Promise.all(
+      [...openRepairs, ...closedRepairs, PET_QUESTION].map((repair) => seedRepair(manager, tenant, repair)),
+    ),
     manager.shareDocument(tenant, {
       title: 'Boiler inspection notice',
       bytes: await createNoticePdf(),

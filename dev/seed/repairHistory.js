@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { set } from 'date-fns/set';
-import { formatVisitTime } from '../../functions/domain/calendarDate.js';
+import { formatMonthDay, formatVisitTime } from '../../functions/domain/calendarDate.js';
 import { getMediaPrefix } from '../../functions/domain/media.js';
 import { getRequestStatusLabel } from '../../functions/domain/requests.js';
 import { drawPhoto, PHOTO_SIZE } from './photos.js';
@@ -77,6 +77,25 @@ export const CLOSED_REPAIRS = [
     events: RESOLUTION_EVENTS,
   },
 ];
+
+const QUESTION_FIELDS = { isQuestion: true, category: 'other', entryAllowed: false };
+
+export const PET_QUESTION = {
+  ...QUESTION_FIELDS,
+  daysAgo: 20,
+  title: 'Can I get a cat?',
+  description: 'I’d like to adopt an indoor cat. Is there a pet deposit?',
+  events: [['manager', 'One cat is fine, and there’s no deposit.'], ['resolved']],
+};
+
+export const createChargeQuestion = ({ id, label, dueDate }) => ({
+  ...QUESTION_FIELDS,
+  daysAgo: 9,
+  chargeId: id,
+  title: `Question about ${label} (due ${formatMonthDay(dueDate)})`,
+  description: 'The old lock was already sticking when I moved in. Do I owe all of this?',
+  events: [['acknowledged'], ['manager', 'I’ll check the move-in report and get back to you.']],
+});
 
 async function uploadPhoto({ mediaStore }, tenant, name) {
   const id = randomUUID();

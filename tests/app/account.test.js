@@ -110,14 +110,14 @@ describe('signing out', () => {
 });
 
 describe('moving', () => {
-  test('an ended tenancy says so and keeps its repairs read-only', async () => {
+  test('an ended tenancy says so and keeps its repairs readable', async () => {
     const tenant = await openHome();
     await manager.addRequest(tenant);
     await manager.updateRecord(`tenancies/${tenant.tenancyId}`, { status: 'ended' });
     await expectText('This tenancy has ended');
     await pressControl('Kitchen sink is leaking');
     await expectText(/^Drips from the pipe/);
-    expect(queryControl('Message your manager')).toBeNull();
+    expect(queryControl('Cancel request')).toBeNull();
   });
 
   test('a tenant joins a second home and switches back', async () => {

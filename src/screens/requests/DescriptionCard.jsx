@@ -43,7 +43,7 @@ export function DescriptionCard({ request }) {
           ))}
         </Row>
       )}
-      <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      {!request.isQuestion && <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>}
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScreenFrame } from '../../components/ui';
-import { useTenancy } from '../../context/AppContext';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useMarkRead } from '../../hooks/useUnread';
-import { describeRequestStatus, toQueuedRequest } from '../../utils/requestPresentation';
+import { describeRequestState, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { RequestSummary } from './RequestSummary';
 import { ShareRecordButton } from './ShareRecordButton';
@@ -21,7 +20,6 @@ function useQueuedRequest(item, hasLoaded) {
 
 export default function RequestDetailScreen({ route }) {
   const { requestId } = route.params;
-  const isActive = useTenancy().status === 'active';
   const [outboxItem] = useOutboxItems(({ id }) => id === requestId);
   const result = useHomeRecord('maintenanceRequests', requestId, { isWatched: !outboxItem });
   const queuedRequest = useQueuedRequest(outboxItem, Boolean(result.data));
@@ -42,9 +40,9 @@ export default function RequestDetailScreen({ route }) {
   return (
     <ScreenFrame
       title={request.title}
-      subtitle={request.isQueued ? 'Waiting to send' : describeRequestStatus(request.status).label}
+      subtitle={request.isQueued ? 'Waiting to send' : describeRequestState(request).label}
       action={!request.isQueued && <ShareRecordButton request={request} />}
-      footer={isActive && <Composer requestId={requestId} />}
+      footer={<Composer requestId={requestId} />}
     >
       <Thread request={request} summary={<RequestSummary request={request} result={result} />} />
     </ScreenFrame>
