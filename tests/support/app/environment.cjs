@@ -1,3 +1,5 @@
+const { once } = require('node:events');
+const { request } = require('node:http');
 const { setTimeout } = require('node:timers/promises');
 const { TestEnvironment } = require('jest-environment-node');
 
@@ -6,7 +8,9 @@ const POLL_INTERVAL_MS = 50;
 /** Resolves once the triggers of the deletions, and of any earlier test, have been dispatched. */
 async function clearFirestore({ firestore, profile: { projectId, ports } }) {
   const url = `http://127.0.0.1:${ports.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  await fetch(url, { method: 'DELETE' });
+  // A new connection, because fetch's pool outlives a test file and can hold one that the emulator has closed.
+  const [response] = await once(request(url, { method: 'DELETE', agent: false }).end(), 'response');
+  await once(response.resume(), 'end');
   // Triggers are dispatched in order, and the one for a new charge writes to it.
   const marker = await firestore.collection('charges').add({});
   while (!(await marker.get()).get('isUnreconciled')) await setTimeout(POLL_INTERVAL_MS);
