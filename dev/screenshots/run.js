@@ -17,6 +17,7 @@ import * as autopayScenes from './scenes/autopay.js';
 import * as checkoutScenes from './scenes/checkout.js';
 import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
+import * as outboxScenes from './scenes/outbox.js';
 import * as paymentScenes from './scenes/payments.js';
 import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
@@ -34,6 +35,7 @@ const SCENES = {
   ...repairScenes,
   ...questionScenes,
   ...repairHistoryScenes,
+  ...outboxScenes,
   ...paymentScenes,
   ...checkoutScenes,
   ...autopayScenes,

@@ -1,7 +1,9 @@
 import { useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useServices, useTenantStores } from '../context/AppContext';
 import { useAction } from '../hooks/useAction';
-import { useDraftAttachments } from '../hooks/useDraft';
+import { useDraftAttachments, useIsImportingPhotos } from '../hooks/useDraft';
+import { showToast } from '../services/toasts';
 import { ErrorBanner, ListRow, RowGroup, Sheet, Skeleton } from './ui';
 
 const PERMISSION_ERROR_CODES = ['camera-denied', 'library-denied'];
@@ -12,6 +14,7 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   const { drafts, userFiles } = useTenantStores();
   const { name, params } = useRoute();
   const freeCount = Math.max(1, maxCount - useDraftAttachments(draftKey).length);
+  const isImporting = useIsImportingPhotos(draftKey);
   const target = { key: draftKey, maxCount, route: { name, params } };
 
   // The sheet stays open behind the picker, to show the progress and any error.
@@ -23,6 +26,14 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
     { isErrorInline: true },
   );
 
+  // An import continues after the sheet is dismissed, where its error would be out of view.
+  const { errorMessage, clearError } = attachAction;
+  useEffect(() => {
+    if (isOpen || !errorMessage) return;
+    showToast(errorMessage, { isError: true });
+    clearError();
+  }, [isOpen, errorMessage, clearError]);
+
   const takePhoto = () => drafts.pickPhotos(target, pickers.takePhoto);
   const choosePhotos = () =>
     drafts.pickPhotos(target, async () => (await pickers.choosePhotos(freeCount)).slice(0, freeCount));
@@ -32,7 +43,7 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   }
 
   function handleClose() {
-    attachAction.clearError();
+    clearError();
     onClose();
   }
 
@@ -42,8 +53,8 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
   };
   return (
     <Sheet isOpen={isOpen} title={title} onClose={handleClose}>
-      <ErrorBanner message={attachAction.errorMessage} {...settingsAction} />
-      {attachAction.isPending ? (
+      <ErrorBanner message={errorMessage} {...settingsAction} />
+      {attachAction.isPending || isImporting ? (
         <Skeleton shapes={['row', 'row']} />
       ) : (
         <RowGroup>

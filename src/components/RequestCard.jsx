@@ -53,7 +53,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
       .filter(Boolean)
       .join(' · '),
     subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,
-    badge: describeRequestState(request),
+    badge: request.isQueued ? { label: delivery.label } : describeRequestState(request),
   };
   const preview =
     (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useTenantStores } from '../context/AppContext';
-import { describeDelivery } from '../utils/requestPresentation';
+import { selectDeliveryStatus } from '../stores/outbox/outboxSelectors';
+import { describeDelivery } from '../utils/deliveryPresentation';
 import { useIsOffline } from './useIsOffline';
 
 export function useOutboxItems(predicate) {
@@ -12,7 +13,9 @@ export function useOutboxItems(predicate) {
 }
 
 export function useDelivery(itemId) {
-  const delivery = useStore(useTenantStores().outbox, ({ deliveries }) => deliveries[itemId]);
   const isOffline = useIsOffline();
-  return { isSending: delivery === 'sending' && !isOffline, ...describeDelivery(delivery, isOffline) };
+  const status = useStore(useTenantStores().outbox, (state) =>
+    selectDeliveryStatus(state, itemId, isOffline),
+  );
+  return { isSending: status === 'sending', ...describeDelivery(status) };
 }

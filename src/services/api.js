@@ -1,3 +1,5 @@
+import { AppError } from '../../functions/domain/errors';
+
 /** @typedef {ReturnType<typeof createApi>} Api */
 
 /**
@@ -16,13 +18,29 @@ export function createApi({ callFunction, database }, onError) {
   }
   const callServer = (name, input) => observeFailure(callFunction(name, input));
 
-  /** The rules deny a write without a reason. If a daily limit is the reason, this rejects with its typed code. */
-  async function observeLimitedWrite(kind, write) {
+  /** The rules deny without a reason. After a denial, each of `checks` rejects with its typed code if it applies. */
+  async function explainDenial(operation, checks) {
     try {
-      await observeFailure(write);
+      return await observeFailure(operation);
     } catch (error) {
-      if (error.code === 'permission-denied') await callServer('checkDailyLimit', { kind });
+      if (error.code === 'permission-denied') {
+        for (const runCheck of checks) await runCheck();
+      }
       throw error;
+    }
+  }
+
+  const checkDailyLimit = (kind) => callServer('checkDailyLimit', { kind });
+
+  async function checkRequestExists(requestId) {
+    if (!(await database.hasRequest(requestId))) {
+      throw new AppError('request-deleted', `Request ${requestId} does not exist`);
+    }
+  }
+
+  async function checkTenancyAllowsRequest({ tenancyId, isQuestion }) {
+    if (!isQuestion && (await database.hasTenancyEnded(tenancyId))) {
+      throw new AppError('tenancy-ended', `Tenancy ${tenancyId} has ended`);
     }
   }
 
@@ -69,8 +87,19 @@ export function createApi({ callFunction, database }, onError) {
 
     // Requests. Screens queue the first two in the outbox, which repeats them until the server confirms.
 
-    createRequest: (id, fields) => observeLimitedWrite('requests', database.createRequest(id, fields)),
-    createMessage: (id, fields) => observeLimitedWrite('messages', database.createMessage(id, fields)),
+    createRequest: (id, fields) =>
+      explainDenial(database.createRequest(id, fields), [
+        () => checkTenancyAllowsRequest(fields),
+        () => checkDailyLimit('requests'),
+      ]),
+    createMessage: (id, fields) =>
+      explainDenial(database.createMessage(id, fields), [
+        () => checkRequestExists(fields.requestId),
+        () => checkDailyLimit('messages'),
+      ]),
+    hasRequest: (id) => observeFailure(database.hasRequest(id)),
+    hasMessage: (requestId, id) =>
+      explainDenial(database.hasMessage(requestId, id), [() => checkRequestExists(requestId)]),
     cancelRequest: (requestId) => callServer('updateRequestStatus', { requestId, status: 'cancelled' }),
     markThreadRead: (requestId) => callServer('markThreadRead', { requestId }),
 

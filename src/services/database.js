@@ -25,19 +25,23 @@ export function createDatabase(firestore, firestoreLite) {
     return buildListQuery(sdk, firestore, query);
   }
 
-  const isOnServer = async (reference) => isConfirmed(await applyTimeout(sdk.getDocFromServer(reference)));
+  const readFromServer = (path) => applyTimeout(sdk.getDocFromServer(sdk.doc(firestore, path)));
+
+  /** A write that timed out is still in the SDK's queue, so this waits for its outcome before it answers. */
+  async function isOnServer(path) {
+    const snapshot = await readFromServer(path);
+    if (!snapshot.metadata.hasPendingWrites) return snapshot.exists();
+    await applyTimeout(sdk.waitForPendingWrites(firestore));
+    return isConfirmed(await readFromServer(path));
+  }
 
   /** Creates the document unless an earlier attempt did. Resolves only after the server has it. */
   async function createOnce(path, data) {
-    const reference = sdk.doc(firestore, path);
-    // This read fails fast when the server is unreachable. A write would wait in the SDK's queue instead,
-    // where discarding the outbox item could not stop it.
-    if (await isOnServer(reference)) return;
     try {
-      await applyTimeout(sdk.setDoc(reference, { ...data, createdAt: sdk.serverTimestamp() }));
+      await applyTimeout(sdk.setDoc(sdk.doc(firestore, path), { ...data, createdAt: sdk.serverTimestamp() }));
     } catch (error) {
       // The rules deny a second create, so a denial can mean that an earlier attempt has just arrived.
-      if (error.code !== 'permission-denied' || !(await isOnServer(reference))) throw error;
+      if (error.code !== 'permission-denied' || !(await isOnServer(path))) throw error;
     }
   }
 
@@ -60,6 +64,10 @@ export function createDatabase(firestore, firestoreLite) {
           snapshot.metadata.fromCache ? onUnreachable() : onData(toResult(query, snapshot), snapshot.size),
         onError,
       ),
+
+    hasRequest: (id) => isOnServer(`maintenanceRequests/${id}`),
+    hasMessage: (requestId, id) => isOnServer(`maintenanceRequests/${requestId}/messages/${id}`),
+    hasTenancyEnded: async (id) => (await readFromServer(`tenancies/${id}`)).get('status') === 'ended',
 
     createRequest: (id, fields) =>
       createOnce(`maintenanceRequests/${id}`, {

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../functions/domain/errors';
 import { attachmentSchema } from './outbox/outboxItems';
 
 const PICKER_TARGET_KEY = 'picker-target';
+const UNUSABLE_PHOTO_CODES = ['photo-unreadable', 'photo-too-large'];
 
 const draftSchema = v.object({
   id: v.string(),
@@ -23,6 +25,8 @@ export function createDraftStore({ services, storage, userFiles, queuedIds }) {
   storedEntries.filter(isSent).forEach(([key]) => storage.remove(key));
   const store = createStore(() => ({
     drafts: Object.fromEntries(storedEntries.filter((entry) => !isSent(entry))),
+    // The promise of each draft's photo import in flight. It resolves to whether every photo was attached.
+    imports: {},
   }));
 
   const getDraft = (key) =>
@@ -42,14 +46,49 @@ export function createDraftStore({ services, storage, userFiles, queuedIds }) {
     await Promise.all(attachments.slice(0, -maxCount).map(userFiles.removeAttachment));
   }
 
+  /** Attaches every usable photo, then rejects with `photos-skipped` and the 1-based `photoNumbers` of the others. */
   async function addPhotos(target, uris) {
-    for (const uri of uris) await addAttachment(target, await userFiles.importPhoto(uri));
+    const photoNumbers = [];
+    for (const [index, uri] of uris.entries()) {
+      try {
+        await addAttachment(target, await userFiles.importPhoto(uri));
+      } catch (error) {
+        if (uris.length === 1 || !UNUSABLE_PHOTO_CODES.includes(error.code)) throw error;
+        photoNumbers.push(index + 1);
+      }
+    }
+    if (photoNumbers.length > 0) {
+      const error = new AppError('photos-skipped', `Photos ${photoNumbers} of ${uris.length} are unusable`);
+      throw Object.assign(error, { photoNumbers, photoCount: uris.length });
+    }
   }
+
+  const setImport = (key, promise) =>
+    store.setState(({ imports }) => ({ imports: { ...imports, [key]: promise } }));
+
+  /** The import starts with `getUris`, because a picker can return long after it has left the screen. */
+  function importPhotos(target, getUris) {
+    const promise = getUris()
+      .then((uris) => addPhotos(target, uris))
+      .finally(() => setImport(target.key, undefined));
+    setImport(
+      target.key,
+      promise.then(
+        () => true,
+        () => false,
+      ),
+    );
+    return promise;
+  }
+
+  /** Resolves once the draft has no import in flight: to false if that import failed, otherwise to true. */
+  const waitForImport = async (key) => store.getState().imports[key] ?? true;
 
   return {
     ...store,
     getDraft,
     addAttachment,
+    waitForImport,
     countDrafts: () => Object.values(store.getState().drafts).filter(hasContent).length,
     saveFields: (key, fields) => updateDraft(key, { fields }),
 
@@ -57,6 +96,7 @@ export function createDraftStore({ services, storage, userFiles, queuedIds }) {
     releaseDraft: (key) => setDraft(key, undefined),
 
     async discardDraft(key) {
+      await waitForImport(key);
       const { attachments } = getDraft(key);
       await setDraft(key, undefined);
       await Promise.all(attachments.map(userFiles.removeAttachment));
@@ -70,18 +110,18 @@ export function createDraftStore({ services, storage, userFiles, queuedIds }) {
     },
 
     /** Android can kill the app behind a picker, so `target` is stored before the picker opens. */
-    async pickPhotos(target, openPicker) {
-      await storage.setDurably(PICKER_TARGET_KEY, target);
-      const uris = await openPicker().finally(() => storage.remove(PICKER_TARGET_KEY));
-      await addPhotos(target, uris);
-    },
+    pickPhotos: (target, openPicker) =>
+      importPhotos(target, async () => {
+        await storage.setDurably(PICKER_TARGET_KEY, target);
+        return openPicker().finally(() => storage.remove(PICKER_TARGET_KEY));
+      }),
 
     /** Attaches photos that were picked while the app was killed. Resolves to their form's route, or null. */
     async recoverPickedPhotos() {
       const [, target] = storage.list().find(([key]) => key === PICKER_TARGET_KEY) ?? [];
       if (!target) return null;
       await storage.remove(PICKER_TARGET_KEY);
-      await addPhotos(target, await services.pickers.getPendingPhotos());
+      await importPhotos(target, services.pickers.getPendingPhotos);
       return target.route;
     },
   };

@@ -8,6 +8,13 @@ const BUG_MESSAGE = 'Something went wrong on our side. We’ve been told about i
 const describeDailyLimit = (kind, noun) =>
   `You’ve reached the limit of ${DAILY_LIMITS[kind].maxCount} ${noun} in 24 hours`;
 
+function describeSkippedPhotos({ photoNumbers, photoCount }) {
+  if (photoNumbers.length === photoCount) return 'None of those photos could be read. Try other ones.';
+  return photoNumbers.length === 1
+    ? `Photo ${photoNumbers[0]} of the ${photoCount} you chose couldn’t be read. The rest were added.`
+    : `Photos ${photoNumbers.join(', ')} of the ${photoCount} you chose couldn’t be read. The rest were added.`;
+}
+
 export const ERROR_MESSAGES = {
   offline: "You're offline",
   timeout: TIMEOUT_MESSAGE,
@@ -86,5 +93,6 @@ export const ERROR_MESSAGES = {
 /** Returns the tenant's words for an error. `overrides` rewords codes for one screen. */
 export function getErrorMessage(error, overrides = {}) {
   if (isBug(error)) return BUG_MESSAGE;
+  if (error.code === 'photos-skipped') return describeSkippedPhotos(error);
   return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? 'That didn’t work. Please try again.';
 }

@@ -1,11 +1,9 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { isChargeValid } from '../../functions/domain/charges';
-import { isDailyLimitCode } from '../../functions/domain/dailyLimits';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
 import { LIMITS } from '../../functions/domain/schemas';
 import { truncateText } from '../../functions/domain/text';
 import { formatTimeAgo } from './dates';
-import { ERROR_MESSAGES } from './errorMessages';
 
 const CATEGORY_PRESENTATIONS = {
   plumbing: { label: 'Plumbing', icon: 'water', tone: 'info' },
@@ -90,16 +88,6 @@ export function describeRequestActivity(request, now, clock) {
   return visitTime
     ? `Visit ${clock.formatVisitTime(visitTime)}`
     : `Updated ${formatTimeAgo(request.updatedAt, now, clock)}`;
-}
-
-/** Describes an outbox item from its delivery state. */
-export function describeDelivery(delivery, isOffline) {
-  if (isDailyLimitCode(delivery)) return { detail: ERROR_MESSAGES[delivery], needsAttention: true };
-  if (delivery === 'refused') return { detail: 'Porchlight couldn’t accept this', needsAttention: true };
-  if (delivery === 'failed') return { detail: 'Something went wrong on our side', needsAttention: true };
-  if (isOffline) return { detail: 'Sends when you’re online', needsAttention: false };
-  if (delivery === 'upload-failed') return { detail: 'A photo didn’t upload', needsAttention: true };
-  return { detail: delivery === 'waiting' ? 'We’ll keep trying' : 'Sending now', needsAttention: false };
 }
 
 /** Gives a queued request the shape of a stored one, so that it appears in place. */

@@ -57,6 +57,7 @@ export function createBackend({ now = '2027-02-20T15:00:00Z', wrapProviders, pro
   return {
     ...manager,
     ...triggers,
+    profile,
     setTime,
     createTenant,
     startPayment,

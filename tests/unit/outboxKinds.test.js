@@ -12,7 +12,9 @@ async function createOutboxWithNote(writeItem) {
     storage: createUserStorage(createLocalStore(createMemoryStorage()), 'uid', 'outbox'),
     isOnline: () => true,
     reportError() {},
-    kinds: { note: { schema: v.object({}), getQueueId: ({ id }) => id, writeItem } },
+    kinds: {
+      note: { schema: v.object({}), getQueueId: ({ id }) => id, isOnServer: async () => false, writeItem },
+    },
   });
   await outbox.enqueueItem(NOTE);
   return outbox;

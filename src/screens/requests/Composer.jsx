@@ -6,12 +6,17 @@ import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors, useStyles } from '../../context/AppearanceContext';
-import { useAction } from '../../hooks/useAction';
-import { useDraftAttachments } from '../../hooks/useDraft';
+import { useDraftAttachments, useIsImportingPhotos, useSendDraft } from '../../hooks/useDraft';
 import { showErrorToast } from '../../services/toasts';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { messageBodySchema } from '../../utils/formSchemas';
 import { DraftPhoto } from './DraftPhoto';
+import { ImportIndicator } from './ImportIndicator';
+
+function parseDraft(text, hasPhoto) {
+  const { output: body, issues } = v.safeParse(messageBodySchema, text);
+  return { body, errorMessage: issues?.[0].message, isSendable: !issues && (Boolean(body) || hasPhoto) };
+}
 
 export const Composer = memo(function Composer({ requestId }) {
   const colors = useColors();
@@ -23,24 +28,27 @@ export const Composer = memo(function Composer({ requestId }) {
   const text = useStore(drafts, (state) => state.drafts[draftKey]?.fields.body ?? '');
   const attachments = useDraftAttachments(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { output: body, issues } = v.safeParse(messageBodySchema, text);
+  const isImporting = useIsImportingPhotos(draftKey);
+  const { errorMessage, isSendable } = parseDraft(text, attachments.length > 0 || isImporting);
 
-  const sendAction = useAction(async () => {
-    const { id } = drafts.getDraft(draftKey);
+  const sendAction = useSendDraft(draftKey, async () => {
+    const draft = drafts.getDraft(draftKey);
+    const message = parseDraft(draft.fields.body ?? '', draft.attachments.length > 0);
+    if (!message.isSendable) return;
     await outbox.enqueueItem({
       kind: 'message',
-      id,
+      id: draft.id,
       requestId,
       tenancyId: tenancy.id,
-      fields: { body },
-      attachments,
+      fields: { body: message.body },
+      attachments: draft.attachments,
     });
     await drafts.releaseDraft(draftKey);
     haptics.playTap();
   });
 
   return (
-    <Field error={issues?.[0].message}>
+    <Field error={errorMessage}>
       {attachments.map((attachment) => (
         <DraftPhoto
           key={attachment.id}
@@ -49,6 +57,7 @@ export const Composer = memo(function Composer({ requestId }) {
           removeLabel="Remove photo"
         />
       ))}
+      {isImporting && <ImportIndicator />}
       <Row gap="sm" style={styles.row}>
         <IconButton
           icon="camera-outline"
@@ -72,7 +81,7 @@ export const Composer = memo(function Composer({ requestId }) {
           label="Send message"
           color="onAccent"
           size={22}
-          isDisabled={Boolean(issues) || (!body && attachments.length === 0)}
+          isDisabled={!isSendable || (isImporting && sendAction.isPending)}
           onPress={sendAction.run}
           style={styles.sendButton}
         />

@@ -3,13 +3,15 @@ import { LIMITS } from '../../../functions/domain/schemas';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
-import { useDraftAttachments } from '../../hooks/useDraft';
+import { useDraftAttachments, useIsImportingPhotos } from '../../hooks/useDraft';
 import { RADII, SIZES } from '../../theme/tokens';
 import { DraftPhoto } from './DraftPhoto';
+import { ImportIndicator } from './ImportIndicator';
 
 export function PhotosField({ draftKey }) {
   const styles = useStyles(buildStyles);
   const attachments = useDraftAttachments(draftKey);
+  const isImporting = useIsImportingPhotos(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Field label={`Photos · ${attachments.length} of ${LIMITS.photoCount}`}>
@@ -31,6 +33,7 @@ export function PhotosField({ draftKey }) {
           />
         )}
       </Row>
+      {isImporting && <ImportIndicator />}
       <AttachmentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -1,30 +1,21 @@
 import { Button, Row } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardItem } from '../../hooks/useDiscardItem';
 import { useDelivery } from '../../hooks/useOutbox';
 import { Bubble } from './Bubble';
 import { QueuedPhoto } from './QueuedPhoto';
-import { useUploadProblem } from './useUploadProblem';
 
-const DISCARD_PROMPT = {
-  title: 'Discard this message?',
-  message: 'Your manager hasn’t seen it.',
-  confirmLabel: 'Discard message',
-  cancelLabel: 'Keep it',
-};
+const DISCARD_PROMPT = { title: 'Discard this message?', confirmLabel: 'Discard message' };
 
 export function QueuedMessage({ record }) {
   const { outbox } = useTenantStores();
-  const askConfirmation = useConfirm();
-  const { isSending, detail } = useDelivery(record.id);
-  const uploadProblem = useUploadProblem(record.attachments);
+  const { isSending, label, detail } = useDelivery(record.id);
+  const discardAction = useDiscardItem(record.id, { prompt: DISCARD_PROMPT });
   const [attachment] = record.attachments;
+  // A write normally ends within a second, but an upload can take minutes.
+  const hasActions = !isSending || Boolean(attachment) || discardAction.isPending;
   return (
-    <Bubble
-      isOwn
-      body={record.fields.body}
-      caption={isSending ? 'Sending…' : `Not sent yet · ${uploadProblem ?? detail}`}
-    >
+    <Bubble isOwn body={record.fields.body} caption={isSending ? 'Sending…' : `${label} · ${detail}`}>
       {attachment && (
         <QueuedPhoto
           itemId={record.id}
@@ -33,19 +24,22 @@ export function QueuedMessage({ record }) {
           name="message photo"
         />
       )}
-      {!isSending && (
+      {hasActions && (
         <Row gap="xl">
-          <Button
-            label="Retry"
-            aria-label="Retry message"
-            variant="plain"
-            onPress={() => outbox.retryQueue(record.requestId)}
-          />
+          {!isSending && (
+            <Button
+              label="Retry"
+              aria-label="Retry message"
+              variant="plain"
+              onPress={() => outbox.retryQueue(record.requestId)}
+            />
+          )}
           <Button
             label="Discard"
             aria-label="Discard this message"
             variant="plainDanger"
-            onPress={async () => (await askConfirmation(DISCARD_PROMPT)) && outbox.discardItem(record.id)}
+            isBusy={discardAction.isPending}
+            onPress={discardAction.run}
           />
         </Row>
       )}

@@ -1,20 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, Button, Card, Row, RowContent } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardItem } from '../../hooks/useDiscardItem';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDelivery } from '../../hooks/useOutbox';
 import { useLandlordContact } from '../../hooks/useProperty';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { findEmergencyPhoneNumber } from '../../utils/contactLinks';
-import { useUploadProblem } from './useUploadProblem';
 
-const DISCARD_PROMPT = {
-  title: 'Discard this request?',
-  message: 'Your manager hasn’t seen it. It will be removed from this phone.',
-  confirmLabel: 'Discard request',
-  cancelLabel: 'Keep it',
-};
+const REQUEST_PROMPT = { title: 'Discard this request?', confirmLabel: 'Discard request' };
+const QUESTION_PROMPT = { title: 'Discard this question?', confirmLabel: 'Discard question' };
 
 function UrgentCallBanner() {
   const navigation = useNavigation();
@@ -34,23 +29,19 @@ function UrgentCallBanner() {
 export function QueuedRequestCard({ request }) {
   const { closeScreen } = useScreenNavigation();
   const { outbox } = useTenantStores();
-  const askConfirmation = useConfirm();
-  const { detail, needsAttention, isSending } = useDelivery(request.id);
-  const uploadProblem = useUploadProblem(request.attachments);
-
-  async function discardRequest() {
-    if (!(await askConfirmation(DISCARD_PROMPT))) return;
-    closeScreen();
-    await outbox.discardItem(request.id);
-  }
+  const { label, detail, needsAttention, isSending } = useDelivery(request.id);
+  const discardAction = useDiscardItem(request.id, {
+    prompt: request.isQuestion ? QUESTION_PROMPT : REQUEST_PROMPT,
+    onRemoved: closeScreen,
+  });
 
   return (
     <Card>
       <RowContent
         icon="cloud-upload-outline"
         tone={needsAttention ? 'danger' : 'neutral'}
-        title="Not sent yet"
-        subtitle={`${uploadProblem ?? detail}. It’s saved on this phone.`}
+        title={label}
+        subtitle={`${detail}. It’s saved on this phone.`}
       />
       {request.isUrgent && <UrgentCallBanner />}
       <Row isWrapping>
@@ -61,7 +52,13 @@ export function QueuedRequestCard({ request }) {
           onPress={() => outbox.retryQueue(request.id)}
           style={{ flexGrow: 1 }}
         />
-        <Button label="Discard" variant="outline" onPress={discardRequest} style={{ flexGrow: 1 }} />
+        <Button
+          label="Discard"
+          variant="outline"
+          isBusy={discardAction.isPending}
+          onPress={discardAction.run}
+          style={{ flexGrow: 1 }}
+        />
       </Row>
     </Card>
   );

@@ -9,6 +9,7 @@ import { useUnit } from '../../hooks/useProperty';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { getClosedRequestsQuery } from '../../services/queries';
 import { SPACING } from '../../theme/tokens';
+import { RefusedItems } from './RefusedItems';
 
 const EMPTY_STATES = {
   open: {
@@ -95,6 +96,7 @@ export default function RequestsTab({ navigation }) {
           <>
             <StaleBanner result={result} />
             <UnreadableItemsBanner />
+            <RefusedItems />
             {tenancy.status === 'ended' && (
               <Banner message="This tenancy has ended. You can still reply and ask questions, but not report repairs." />
             )}

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useDraftForm } from '../../hooks/useDraft';
+import { useDraftForm, useSendDraft } from '../../hooks/useDraft';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 
@@ -31,7 +30,7 @@ export function useRequestForm({ draftKey, schema, defaultValues, toRequestField
   const hasDraft = useStore(drafts, (state) => Boolean(state.drafts[draftKey]));
   const form = useDraftForm(draftKey, schema, defaultValues);
 
-  const sendAction = useAction(async (values) => {
+  async function queueRequest(values) {
     const { id, attachments } = drafts.getDraft(draftKey);
     await outbox.enqueueItem({
       kind: 'request',
@@ -43,13 +42,15 @@ export function useRequestForm({ draftKey, schema, defaultValues, toRequestField
     await drafts.releaseDraft(draftKey);
     haptics.playTap();
     replaceScreen('RequestDetail', { requestId: id });
-  });
+  }
 
   // The first invalid field may be scrolled out of view.
   function showFirstError(errors) {
     const fieldName = Object.keys(schema.entries).find((name) => errors[name]);
     showToast(errors[fieldName].message, { isError: true });
   }
+
+  const sendAction = useSendDraft(draftKey, form.handleSubmit(queueRequest, showFirstError));
 
   async function discardDraft() {
     if (!(await askConfirmation(DISCARD_PROMPT))) return;
@@ -63,6 +64,6 @@ export function useRequestForm({ draftKey, schema, defaultValues, toRequestField
     hasDraft,
     discardDraft,
     isSending: sendAction.isPending,
-    submitForm: form.handleSubmit(sendAction.run, showFirstError),
+    submitForm: sendAction.run,
   };
 }

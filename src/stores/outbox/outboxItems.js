@@ -23,3 +23,8 @@ export function readStoredItems(storage, kinds) {
     unreadableIds: entries.filter((entry) => !isReadable(entry)).map(([id]) => id),
   };
 }
+
+export const isUploaded = (attachment) => Boolean(attachment.fileUrl);
+
+/** An item stored by release 1.0.1 has no `isWriteAttempted`. Its write could start once its uploads had finished. */
+export const mayBeOnServer = (item) => item.isWriteAttempted ?? item.attachments.every(isUploaded);

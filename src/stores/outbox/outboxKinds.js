@@ -7,14 +7,18 @@ import * as v from 'valibot';
  * @property {string} tenancyId
  * @property {object} fields
  * @property {{id: string, fileName: string, mimeType: string, fileUrl?: string}[]} attachments
+ * @property {boolean} [isWriteAttempted] Whether a write has started that the server has not refused.
+ * @property {string} [refusalCode] One of `REFUSAL_CODES`.
  *
  * @typedef {object} OutboxKind
  * @property {string} label The tenant's word for an item.
  * @property {(item: OutboxItem) => string} getLinkPath The deep link to the screen that shows the item.
+ * @property {(item: OutboxItem) => string} getText What the tenant wrote, to show and copy after a refusal.
  * @property {object} schema Validates what a stored item has beyond the common fields.
  * @property {(item: OutboxItem) => string} getQueueId Items of one queue are sent in order. Discarding the item
  *   whose id is the queue's discards the queue.
  * @property {(item: OutboxItem) => boolean} needsAttachment Whether the item is empty without its attachments.
+ * @property {(item: OutboxItem, context: {api: import('../../services/api').Api}) => Promise<boolean>} isOnServer
  * @property {(item: OutboxItem, context: {api: import('../../services/api').Api, uid: string}) => Promise<void>} writeItem
  *   Idempotent. Runs once every attachment has its `fileUrl`.
  */
@@ -27,6 +31,8 @@ export const OUTBOX_KINDS = {
     schema: v.object({ fields: v.object({ title: v.string(), description: v.string() }) }),
     getQueueId: (item) => item.id,
     needsAttachment: () => false,
+    getText: ({ fields }) => `${fields.title}\n${fields.description}`,
+    isOnServer: ({ id }, { api }) => api.hasRequest(id),
     writeItem: ({ id, tenancyId, fields, attachments }, { api }) =>
       api.createRequest(id, {
         ...fields,
@@ -46,6 +52,8 @@ export const OUTBOX_KINDS = {
     schema: v.object({ requestId: v.string(), fields: v.object({ body: v.string() }) }),
     getQueueId: (item) => item.requestId,
     needsAttachment: (item) => !item.fields.body,
+    getText: ({ fields }) => fields.body,
+    isOnServer: ({ id, requestId }, { api }) => api.hasMessage(requestId, id),
     writeItem: ({ id, requestId, fields, attachments }, { api, uid }) =>
       api.createMessage(id, {
         ...fields,

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { createFailureReminder, getOutboxReminder } from './outboxReminder';
+import { REFUSAL_CODES } from './outboxSelectors';
 
 // Persisted, so that a headless run does not repeat a notification that an earlier process posted.
 const REMINDER_KEY = 'outbox-reminder';
@@ -50,7 +51,7 @@ export function createOutboxScheduler({ services, localStore, reportError }) {
       }
       return enqueueUpdate(
         getReminder,
-        deliveries.some((delivery) => delivery !== 'refused'),
+        deliveries.some((delivery) => !REFUSAL_CODES.includes(delivery)),
       );
     },
 

@@ -1,0 +1,34 @@
+import { useTenantStores } from '../context/AppContext';
+import { showToast } from '../services/toasts';
+import { useAction } from './useAction';
+import { useConfirm } from './useConfirm';
+
+// The outbox keeps sending behind the dialog, so this must stay true if the item arrives meanwhile.
+const DISCARD_MESSAGE = 'If it hasn’t reached your manager yet, it will be removed and never sent.';
+
+const UNKNOWN_OUTCOME_PROMPT = {
+  title: 'It may already have been sent',
+  message:
+    'We can’t check until you’re back online. If you remove it from this phone, your manager may still get it.',
+  confirmLabel: 'Remove anyway',
+  cancelLabel: 'Keep it',
+};
+
+/**
+ * Returns the action that confirms, discards an outbox item and reports the outcome. `prompt` has the dialog's
+ * `title` and `confirmLabel`. `onRemoved` runs unless the item was sent or kept.
+ */
+export function useDiscardItem(itemId, { prompt, includesQueue, onRemoved }) {
+  const { outbox } = useTenantStores();
+  const askConfirmation = useConfirm();
+  return useAction(async () => {
+    if (!(await askConfirmation({ ...prompt, message: DISCARD_MESSAGE, cancelLabel: 'Keep it' }))) return;
+    let outcome = await outbox.discardItem(itemId, { includesQueue });
+    if (outcome === 'unknown') {
+      if (!(await askConfirmation(UNKNOWN_OUTCOME_PROMPT))) return;
+      outcome = await outbox.discardItem(itemId, { includesQueue, removesUnknown: true });
+    }
+    if (outcome === 'sent') showToast('It had already reached your manager, so it wasn’t discarded.');
+    else onRemoved?.();
+  });
+}

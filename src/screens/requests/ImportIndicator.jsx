@@ -1,0 +1,12 @@
+import { ActivityIndicator } from 'react-native';
+import { Row, Text } from '../../components/ui';
+import { useColors } from '../../context/AppearanceContext';
+
+export function ImportIndicator() {
+  return (
+    <Row gap="sm">
+      <ActivityIndicator color={useColors().textSecondary} />
+      <Text variant="secondary">Preparing photos…</Text>
+    </Row>
+  );
+}
