@@ -22,6 +22,7 @@ import * as paymentScenes from './scenes/payments.js';
 import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
 import * as repairScenes from './scenes/repairs.js';
+import * as requestChangeScenes from './scenes/requestChanges.js';
 import * as statementScenes from './scenes/statement.js';
 import * as stateScenes from './scenes/states.js';
 
@@ -36,6 +37,7 @@ const SCENES = {
   ...questionScenes,
   ...repairHistoryScenes,
   ...outboxScenes,
+  ...requestChangeScenes,
   ...paymentScenes,
   ...checkoutScenes,
   ...autopayScenes,

@@ -21,6 +21,8 @@ export const ERROR_STATUSES = {
   'payment-limit-reached': 'resource-exhausted',
 
   'invalid-transition': 'failed-precondition',
+  'request-closed': 'failed-precondition',
+  'visit-changed': 'failed-precondition',
 
   'online-payments-off': 'failed-precondition',
   'part-payments-off': 'failed-precondition',

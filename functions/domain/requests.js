@@ -15,3 +15,10 @@ export const REQUEST_STATUS_LABELS = {
 };
 
 export const getRequestStatusLabel = (status) => REQUEST_STATUS_LABELS[status] ?? 'Updated';
+
+export const getVisitTime = ({ isQuestion, status, scheduledFor }) =>
+  !isQuestion && status === 'scheduled' ? scheduledFor : null;
+
+/** True if the tenant has declined the request's current visit time. */
+export const isVisitDeclined = (request) =>
+  Boolean(request.declinedVisit) && request.declinedVisit.scheduledFor === getVisitTime(request);

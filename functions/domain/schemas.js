@@ -35,6 +35,22 @@ export const fullNameSchema = createTextSchema({
   tooShortMessage: 'Enter your name.',
 });
 
+/** The fields that a tenant can change on an open repair. An empty `preferredTime` becomes null. */
+export const REQUEST_CHANGE_ENTRIES = {
+  entryAllowed: v.boolean(),
+  isUrgent: v.boolean(),
+  preferredTime: v.pipe(
+    v.nullable(createTextSchema({ maxLength: LIMITS.preferredTimeLength })),
+    v.transform((text) => text || null),
+  ),
+};
+
+export const availableTimesSchema = createTextSchema({
+  minLength: 1,
+  maxLength: LIMITS.preferredTimeLength,
+  tooShortMessage: 'Tell your manager which times suit you.',
+});
+
 export function createPolicySchema(extraEntries = {}) {
   return v.pipe(
     v.object({

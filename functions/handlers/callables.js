@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
-import { createDateSchema, createPolicySchema, fullNameSchema, LIMITS } from '../domain/schemas.js';
+import { availableTimesSchema, createDateSchema, createPolicySchema, fullNameSchema, LIMITS, REQUEST_CHANGE_ENTRIES } from '../domain/schemas.js';
 import { getAccessState, getSignOutReason } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { checkDailyLimit } from '../services/accounts/dailyLimits.js';
@@ -37,6 +37,7 @@ import {
   setDefaultPaymentMethod,
 } from '../services/payments/paymentMethods.js';
 import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
+import { changeRequest, declineVisit } from '../services/requests/requestChanges.js';
 import { markThreadRead, updateRequestStatus } from '../services/requests/requests.js';
 import { isKnownTimeZone } from '../services/timeZone.js';
 import { createCallable } from './createCallable.js';
@@ -135,6 +136,17 @@ const CALLABLES = {
     }),
     runService: updateRequestStatus,
   },
+  changeRequest: defineTenantCallable(changeRequest, {
+    requestId: requiredId,
+    changeId: clientIdSchema,
+    changes: v.pipe(v.partial(v.strictObject(REQUEST_CHANGE_ENTRIES)), v.minEntries(1)),
+  }),
+  declineVisit: defineTenantCallable(declineVisit, {
+    requestId: requiredId,
+    changeId: clientIdSchema,
+    scheduledFor: createIntegerSchema(1, MAX_EPOCH_MILLISECONDS),
+    availableTimes: availableTimesSchema,
+  }),
   markThreadRead: {
     authorizeCaller: allowTenantOrManager,
     schema: v.object({ requestId: requiredId }),

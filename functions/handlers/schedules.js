@@ -8,6 +8,7 @@ import { sendInsuranceReminders } from '../services/documents/insuranceReminders
 import { migrateTenancyOwners } from '../services/homes/tenancyOwners.js';
 import { retryMethodDetachments } from '../services/payments/methodDetachments.js';
 import { reconcilePayments } from '../services/payments/paymentSettlement.js';
+import { sendVisitReminders } from '../services/requests/visitReminders.js';
 import { SCHEDULE_OPTIONS } from './options.js';
 
 // Every UTC offset is a multiple of 15 minutes, so this schedule meets 06:00 in every time zone.
@@ -19,6 +20,7 @@ export const JOBS = {
   sendAutopayNotices,
   sendRentReminders,
   sendInsuranceReminders,
+  sendVisitReminders,
   finishAccountDeletions,
   retryMethodDetachments,
   migrateCharges,

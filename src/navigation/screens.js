@@ -25,6 +25,8 @@ import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
 import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
 import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
 import AskQuestionScreen from '../screens/requests/AskQuestionScreen';
+import DeclineVisitScreen from '../screens/requests/DeclineVisitScreen';
+import EditRequestScreen from '../screens/requests/EditRequestScreen';
 import NewRequestScreen from '../screens/requests/NewRequestScreen';
 import PhotoViewerScreen from '../screens/requests/PhotoViewerScreen';
 import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
@@ -56,6 +58,8 @@ export const HOME_SCREENS = {
   NewRequest: () => NewRequestScreen,
   AskQuestion: () => AskQuestionScreen,
   RequestDetail: () => RequestDetailScreen,
+  EditRequest: () => EditRequestScreen,
+  DeclineVisit: () => DeclineVisitScreen,
   PhotoViewer: () => PhotoViewerScreen,
   PaymentMethods: () => PaymentMethodsScreen,
   ReviewPayment: () => ReviewPaymentScreen,

@@ -101,6 +101,10 @@ export function createApi({ callFunction, database }, onError) {
     hasMessage: (requestId, id) =>
       explainDenial(database.hasMessage(requestId, id), [() => checkRequestExists(requestId)]),
     cancelRequest: (requestId) => callServer('updateRequestStatus', { requestId, status: 'cancelled' }),
+    /** @param {{requestId: string, changeId: string, changes: {entryAllowed?: boolean, isUrgent?: boolean, preferredTime?: ?string}}} input */
+    changeRequest: (input) => callServer('changeRequest', input),
+    /** @param {{requestId: string, changeId: string, scheduledFor: number, availableTimes: string}} input */
+    declineVisit: (input) => callServer('declineVisit', input),
     markThreadRead: (requestId) => callServer('markThreadRead', { requestId }),
 
     // Payments. Screens pay through the checkout store, which calls the last two.

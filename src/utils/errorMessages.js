@@ -56,6 +56,8 @@ export const ERROR_MESSAGES = {
 
   'invalid-transition':
     'Your manager has just picked this up, so it wasn’t cancelled. Send them a message instead.',
+  'request-closed': 'This request has been closed, so it can’t be changed. Send a message instead.',
+  'visit-changed': 'Your manager has just changed this visit, so this wasn’t sent. Check the request first.',
   'camera-denied': 'Porchlight can’t use your camera. Allow it in Settings.',
   'library-denied': 'Porchlight can’t open your photos. Allow it in Settings.',
   'calendar-denied': 'Porchlight can’t open your calendar. Allow it in Settings.',

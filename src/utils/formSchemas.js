@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { REQUEST_CATEGORIES } from '../../functions/domain/requests';
-import { createTextSchema, fullNameSchema, LIMITS } from '../../functions/domain/schemas';
+import { availableTimesSchema, createTextSchema, fullNameSchema, LIMITS, REQUEST_CHANGE_ENTRIES } from '../../functions/domain/schemas';
 
 // The rules of forms that no callable receives. firestore.rules repeats the limits of direct writes.
 
@@ -51,5 +51,9 @@ export const requestFormSchema = v.object({
   entryAllowed: v.boolean(),
   isUrgent: v.boolean(),
 });
+
+export const requestChangeFormSchema = v.object(REQUEST_CHANGE_ENTRIES);
+
+export const declineVisitFormSchema = v.object({ availableTimes: availableTimesSchema });
 
 export const messageBodySchema = createTextSchema({ maxLength: LIMITS.messageLength });

@@ -1,6 +1,6 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { isChargeValid } from '../../functions/domain/charges';
-import { getRequestStatusLabel } from '../../functions/domain/requests';
+import { getRequestStatusLabel, getVisitTime, isVisitDeclined } from '../../functions/domain/requests';
 import { LIMITS } from '../../functions/domain/schemas';
 import { truncateText } from '../../functions/domain/text';
 import { formatTimeAgo } from './dates';
@@ -80,10 +80,8 @@ export function formatChargeSubject(charge) {
     : `Question about ${label}`;
 }
 
-export const getVisitTime = ({ isQuestion, status, scheduledFor }) =>
-  !isQuestion && status === 'scheduled' ? scheduledFor : null;
-
 export function describeRequestActivity(request, now, clock) {
+  if (isVisitDeclined(request)) return 'You asked for a new time';
   const visitTime = getVisitTime(request);
   return visitTime
     ? `Visit ${clock.formatVisitTime(visitTime)}`

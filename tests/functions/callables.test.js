@@ -34,6 +34,8 @@ beforeEach(async () => {
     getUtcOffsets: { timeZone: 'America/New_York' },
     checkDailyLimit: { kind: 'requests' },
     updateRequestStatus: { requestId, status: 'cancelled' },
+    changeRequest: { requestId, changeId: randomUUID(), changes: { isUrgent: true } },
+    declineVisit: { requestId, changeId: randomUUID(), scheduledFor: 1, availableTimes: 'Friday' },
     markThreadRead: { requestId },
     addPaymentMethod: { providerRef },
     setDefaultPaymentMethod: { methodId },

@@ -2,12 +2,18 @@ import { indexes } from '../../firestore.indexes.json';
 import * as queries from '../../src/services/queries';
 
 // The emulator runs any query without an index, so this compares each of the app's queries with the file.
-// The server's composite query reads a tenancy's unpaid charges by due date, as the app does.
+// The server also reads a tenancy's unpaid charges by due date, as the app does, and the upcoming visits.
 
 const DIRECTIONS = { asc: 'ASCENDING', desc: 'DESCENDING' };
 
 const { getDocumentQuery, ...listQueryBuilders } = queries;
+const UPCOMING_VISITS_QUERY = {
+  collectionName: 'maintenanceRequests',
+  filters: [['status', '==', 'scheduled']],
+  order: ['scheduledFor', 'asc'],
+};
 const listQueries = [
+  UPCOMING_VISITS_QUERY,
   ...Object.values(listQueryBuilders).map((getQuery) => getQuery('id')),
   queries.getDocumentsQuery('id', 'receipt'),
 ];

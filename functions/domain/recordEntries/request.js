@@ -29,6 +29,8 @@ export const REQUEST_ENTRIES = {
     status: text,
     statusTimes: v.fallback(v.record(v.string(), requiredInstant), {}),
     scheduledFor: optionalInstant,
+    declinedVisit: createOptionalSchema({ scheduledFor: requiredInstant, availableTimes: text }),
+    isCancelledByTenant: flag,
     lastMessage: createOptionalSchema({ senderRole: text, body: text, createdAt: instant }),
     createdAt: instant,
     updatedAt: instant,

@@ -50,11 +50,11 @@ async function sendPush(context, id, row) {
 
 /**
  * Writes the inbox row and sends its push, once per `id`. A repeated call sends again only if the push
- * provider failed. `path` is an entry of the app's deep link table.
+ * provider failed. `path` is an entry of the app's deep link table. A row with `readAt` adds no unread badge.
  */
 export async function notifyTenant(
   context,
-  { id, tenantId, tenancyId = null, kind, title, body, path, createdAt },
+  { id, tenantId, tenancyId = null, kind, title, body, path, createdAt, readAt = null },
 ) {
   if (!tenantId) return;
   const { firestore } = context;
@@ -69,7 +69,7 @@ export async function notifyTenant(
       transaction.create(reference, {
         ...row,
         createdAt: createdAt ?? context.getCurrentTime(),
-        readAt: null,
+        readAt,
       });
     }
     return true;

@@ -6,12 +6,27 @@ import { requireRecord } from '../invalidRecords.js';
 import { notifyTenancy, truncatePreview } from '../notifications/notifications.js';
 import { formatZonedVisitTime } from '../timeZone.js';
 
-const STATUS_SENTENCES = {
+const REPAIR_SENTENCES = {
   acknowledged: 'Your manager has received your request.',
   in_progress: 'Work has started.',
   resolved: 'Your manager marked this as fixed.',
   cancelled: 'This request was cancelled.',
 };
+
+const QUESTION_LABELS = { resolved: 'Closed', cancelled: 'Withdrawn' };
+
+const QUESTION_SENTENCES = {
+  acknowledged: 'Your manager has received your question.',
+  in_progress: 'Your manager is looking into your question.',
+  resolved: 'Your manager closed your question. You can still reply.',
+  cancelled: 'This question was withdrawn.',
+};
+
+const getStatusLabel = ({ isQuestion, status }) =>
+  (isQuestion && QUESTION_LABELS[status]) || getRequestStatusLabel(status);
+
+/** Returns a message's id in the daily limit's log. `messageId` is unique only within its request. */
+export const getMessageCreationId = (requestId, messageId) => `${requestId}/${messageId}`;
 
 /** Returns the field that moves `updatedAt` to `time`, unless a later event has already been handled. */
 const createUpdateTimeField = (request, time) => time.toMillis() > request.updatedAt && { updatedAt: time };
@@ -31,7 +46,7 @@ export async function handleRequestChange(context, { before, after, id, time }) 
   const { firestore } = context;
   const { tenancy, property } = await findHome(context, after.tenancyId);
   requireRecord(tenancy, `tenancies/${after.tenancyId}`);
-  const label = hasStatusChanged ? getRequestStatusLabel(after.status) : 'Rescheduled';
+  const label = hasStatusChanged ? getStatusLabel(after) : 'Rescheduled';
   const timeZone = property?.timeZone;
   const body =
     visitMillis && timeZone ? `${label} for ${formatZonedVisitTime(visitMillis, timeZone)}` : label;
@@ -57,9 +72,10 @@ export async function handleRequestChange(context, { before, after, id, time }) 
     id: `status-${after.id}-${id}`,
     kind: 'repairs',
     title: after.title,
-    body: STATUS_SENTENCES[after.status] ?? `${body}.`,
+    body: (after.isQuestion ? QUESTION_SENTENCES : REPAIR_SENTENCES)[after.status] ?? `${body}.`,
     path: `requests/${after.id}`,
     createdAt: time,
+    readAt: after.status === 'cancelled' && after.isCancelledByTenant ? time : null,
   });
 }
 
@@ -81,8 +97,7 @@ export async function handleMessageChange(context, { before, after, params, time
   });
   const tenancy = await readTenancy(context, request.tenancyId);
   if (after.senderRole === 'tenant') {
-    // A message id is unique only within its request.
-    const message = { id: `${request.id}/${after.id}`, createdAt: after.createdAt };
+    const message = { id: getMessageCreationId(request.id, after.id), createdAt: after.createdAt };
     return countCreation(context, tenancy.tenantId, 'messages', message);
   }
   await notifyTenancy(context, tenancy, {

@@ -39,7 +39,12 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
       const message = `A ${roles.join(' and ')} cannot move a request from ${request.status} to ${status}`;
       throw new AppError('invalid-transition', message, { status: request.status });
     }
-    transaction.update(reference, { status, ...(isScheduling && { scheduledFor: new Date(scheduledFor) }) });
+    const isNewVisit = isScheduling && scheduledFor !== request.scheduledFor;
+    transaction.update(reference, {
+      status,
+      ...(isNewVisit && { scheduledFor: new Date(scheduledFor), declinedVisit: null }),
+      ...(status === 'cancelled' && { isCancelledByTenant: true }),
+    });
   });
 }
 

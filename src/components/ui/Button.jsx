@@ -19,14 +19,14 @@ const getVariants = (colors) => ({
   plainDanger: { surface: styles.plain, content: { tone: 'danger' } },
 });
 
-export function Button({ label, icon, variant = 'primary', isBusy, style, ...props }) {
+export function Button({ label, icon, variant = 'primary', isCompact, isBusy, style, ...props }) {
   const colors = useColors();
   const { surface, content } = getVariants(colors)[variant];
   const spinnerColor = content.tone ? colors.tones[content.tone].text : colors[content.color];
   return (
-    <Touchable label={label} isBusy={isBusy} style={[styles.button, surface, style]} {...props}>
+    <Touchable label={label} isBusy={isBusy} style={[styles.button, surface, isCompact && styles.compact, style]} {...props}>
       {isBusy ? <ActivityIndicator color={spinnerColor} /> : icon && <Icon name={icon} {...content} />}
-      <Text variant={surface === styles.plain ? 'strong' : 'button'} isCentered {...content}>
+      <Text variant={isCompact || surface === styles.plain ? 'strong' : 'button'} isCentered {...content}>
         {label}
       </Text>
     </Touchable>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm, gap: SPACING.xs },
   plain: { minHeight: SIZES.touchTarget, paddingHorizontal: 0, paddingVertical: 0, gap: SPACING.xs },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.card },
 });

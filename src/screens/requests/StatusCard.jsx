@@ -1,77 +1,51 @@
-import { formatHomeName } from '../../../functions/domain/homeName';
-import { Banner, Button, Card, Text } from '../../components/ui';
-import { useApi, useServices, useTenancy } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
+import { useNavigation } from '@react-navigation/native';
+import { CLOSED_REQUEST_STATUSES, getVisitTime } from '../../../functions/domain/requests';
+import { Badge, Button, Card, Column, Row, Text } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHomeClock } from '../../hooks/useClock';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useUnit } from '../../hooks/useProperty';
-import { showToast } from '../../services/toasts';
-import { describeRequestStatus, getVisitTime } from '../../utils/requestPresentation';
+import { describeRequestStatus } from '../../utils/requestPresentation';
+import { CancelRequestButton } from './CancelRequestButton';
 import { StatusTimeline } from './StatusTimeline';
+import { VisitActions } from './VisitActions';
 
-const VISIT_DURATION_MS = 60 * 60 * 1000;
-
-const CANCEL_PROMPT = {
-  title: 'Cancel this request?',
-  message: 'Your manager will see that it’s no longer needed.',
-  confirmLabel: 'Yes, cancel it',
-  cancelLabel: 'Keep it',
-};
-
-function VisitBanner({ title, visitTime }) {
-  const { calendar } = useServices();
-  const clock = useHomeClock();
-  const unit = useUnit().data;
-  const addToCalendarAction = useAction(() =>
-    calendar.addEvent({
-      title: `Repair visit: ${title}`,
-      location: unit ? formatHomeName(unit) : '',
-      startDate: new Date(visitTime),
-      endDate: new Date(visitTime + VISIT_DURATION_MS),
-    }),
-  );
-  return (
-    <Banner
-      tone="info"
-      icon="calendar-outline"
-      title={clock.formatVisitTime(visitTime)}
-      actionLabel="Add to calendar"
-      onPress={addToCalendarAction.run}
-    />
-  );
+function formatEntryDetails({ entryAllowed, preferredTime }) {
+  return [entryAllowed ? 'OK to enter' : 'Only when I’m home', preferredTime].filter(Boolean).join(' · ');
 }
 
 export function StatusCard({ request }) {
-  const api = useApi();
-  const askConfirmation = useConfirm();
+  const navigation = useNavigation();
+  const clock = useHomeClock();
   const isActive = useTenancy().status === 'active';
-  const isOffline = useIsOffline();
+  const isOpen = !CLOSED_REQUEST_STATUSES.includes(request.status);
   const status = describeRequestStatus(request.status);
   const visitTime = getVisitTime(request);
   useAnnouncement(`Status: ${status.label}`);
 
-  const cancelAction = useAction(async () => {
-    if (!(await askConfirmation(CANCEL_PROMPT))) return;
-    await api.cancelRequest(request.id);
-    showToast('Request cancelled');
-  });
-
   return (
     <Card>
       <StatusTimeline request={request} />
-      {visitTime && <VisitBanner title={request.title} visitTime={visitTime} />}
-      <Text color="textSecondary">{status.nextStep}</Text>
-      {isActive && request.status === 'reported' && (
-        <Button
-          label={isOffline ? 'Connect to cancel' : 'Cancel request'}
-          variant="outline"
-          isDisabled={isOffline}
-          isBusy={cancelAction.isPending}
-          onPress={cancelAction.run}
-        />
-      )}
+      <Row>
+        <Column gap="xs" isFlexible>
+          <Text variant={visitTime ? 'strong' : 'body'}>
+            {visitTime ? `Visit ${clock.formatVisitTime(visitTime)}` : status.nextStep}
+          </Text>
+          <Row gap="sm" isWrapping>
+            {request.isUrgent && <Badge label="Urgent" tone="danger" />}
+            <Text variant="secondary">{formatEntryDetails(request)}</Text>
+          </Row>
+        </Column>
+        {isActive && isOpen && (
+          <Button
+            label="Edit"
+            aria-label="Edit request"
+            variant="plain"
+            onPress={() => navigation.navigate('EditRequest', { requestId: request.id })}
+          />
+        )}
+      </Row>
+      {visitTime && <VisitActions request={request} />}
+      <CancelRequestButton request={request} />
     </Card>
   );
 }

@@ -3,77 +3,98 @@ import { View } from 'react-native';
 import { getRequestStatusLabel, REQUEST_STAGES } from '../../../functions/domain/requests';
 import { Icon, Text } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
-import { useHomeClock, useNow } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/tokens';
-import { formatDay } from '../../utils/dates';
 
-const DOT_SIZE = 26;
+const DOT_SIZE = 24;
+const LABEL_GAP = 6;
 const CURRENT_STAGE_ICONS = { scheduled: 'calendar', in_progress: 'construct', cancelled: 'close' };
+const STATE_LABELS = { done: 'done', skipped: 'skipped', current: 'current stage', pending: 'not yet' };
 
-function listStages(request, now, clock) {
-  const statuses = request.status === 'cancelled' ? ['reported', 'cancelled'] : REQUEST_STAGES;
-  const currentIndex = Math.max(0, statuses.indexOf(request.status));
-  const times = { ...request.statusTimes, reported: request.createdAt };
+/** An earlier stage was skipped if `statusTimes` has no entry for it. Every request starts as reported. */
+function listStages({ status: currentStatus, statusTimes }) {
+  const statuses = currentStatus === 'cancelled' ? ['reported', 'cancelled'] : REQUEST_STAGES;
+  const currentIndex = Math.max(0, statuses.indexOf(currentStatus));
+  function getState(status, index) {
+    if (index > currentIndex) return 'pending';
+    if (index === currentIndex) return 'current';
+    return index === 0 || statusTimes[status] ? 'done' : 'skipped';
+  }
   return statuses.map((status, index) => ({
+    status,
     label: getRequestStatusLabel(status),
-    date: index <= currentIndex && times[status] ? formatDay(times[status], now, clock) : '',
-    icon: (index === currentIndex && CURRENT_STAGE_ICONS[status]) || 'checkmark',
-    isReached: index <= currentIndex,
-    isPassed: index < currentIndex,
+    state: getState(status, index),
+    isFirst: index === 0,
     isLast: index === statuses.length - 1,
   }));
 }
 
-function Stage({ label, date, icon, isReached, isPassed, isLast, isVertical }) {
+function StageDot({ status, state }) {
   const styles = useStyles(buildStyles);
-  return (
-    <View
-      accessible
-      aria-label={`${label}, ${isReached ? date || 'done' : 'not yet'}`}
-      style={isVertical ? styles.verticalStage : styles.horizontalStage}
-    >
-      {!isLast && (
-        <View
-          style={[isVertical ? styles.verticalLine : styles.horizontalLine, isPassed && styles.reached]}
-        />
-      )}
-      <View style={[styles.dot, isReached && styles.reached]}>
-        {isReached && <Icon name={icon} size={15} color="onAccent" />}
+  if (state === 'pending') return <View style={styles.dot} />;
+  if (state === 'skipped') {
+    return (
+      <View style={[styles.dot, styles.skippedDot]}>
+        <Icon name="remove" size={14} color="textSecondary" />
       </View>
-      <Text
-        variant="caption"
-        color={isReached ? 'text' : 'textSecondary'}
-        style={isVertical && styles.verticalLabel}
-      >
-        {label}
-      </Text>
-      <Text variant="caption" color="textSecondary" style={styles.date}>
-        {date}
-      </Text>
+    );
+  }
+  const icon = (state === 'current' && CURRENT_STAGE_ICONS[status]) || 'checkmark';
+  return (
+    <View style={[styles.dot, styles.reached]}>
+      <Icon name={icon} size={14} color="onAccent" />
     </View>
   );
 }
 
-/** Runs across the card, and turns vertical when its widest label does not fit a fifth of the width. */
+function Stage({ status, label, state, isFirst, isLast, isVertical }) {
+  const styles = useStyles(buildStyles);
+  const lineStyle = isVertical ? styles.verticalLine : styles.horizontalLine;
+  const isPassed = state === 'done' || state === 'skipped';
+  const isReached = state === 'done' || state === 'current';
+  return (
+    <View
+      accessible
+      aria-label={`${label}, ${STATE_LABELS[state]}`}
+      style={isVertical ? styles.verticalStage : styles.horizontalStage}
+    >
+      <View style={isVertical ? styles.verticalTrack : styles.horizontalTrack}>
+        <View style={[lineStyle, state !== 'pending' && styles.reached, isFirst && styles.invisible]} />
+        <StageDot status={status} state={state} />
+        <View style={[lineStyle, isPassed && styles.reached, isLast && styles.invisible]} />
+      </View>
+      <Text variant="caption" color={isReached ? 'text' : 'textSecondary'} style={styles.label}>
+        {label}
+      </Text>
+      {state === 'skipped' && (
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Skipped
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Runs across the card, and turns vertical when the labels and their gaps do not fit its width. */
 export function StatusTimeline({ request }) {
   const styles = useStyles(buildStyles);
-  const stages = listStages(request, useNow(), useHomeClock());
+  const stages = listStages(request);
   const [width, setWidth] = useState(Infinity);
-  const [labelWidth, setLabelWidth] = useState(0);
-  const isVertical = labelWidth > width / stages.length;
+  const [labelsWidth, setLabelsWidth] = useState(0);
+  const isVertical = labelsWidth + stages.length * LABEL_GAP > width;
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.timeline}>
       <Text
         aria-hidden
         variant="caption"
-        onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}
-        style={styles.measuredLabel}
+        numberOfLines={1}
+        onLayout={({ nativeEvent }) => setLabelsWidth(nativeEvent.layout.width)}
+        style={styles.measuredLabels}
       >
-        {getRequestStatusLabel('in_progress')}
+        {stages.map(({ label }) => label).join('')}
       </Text>
       <View style={isVertical ? styles.verticalStages : styles.horizontalStages}>
         {stages.map((stage) => (
-          <Stage key={stage.label} {...stage} isVertical={isVertical} />
+          <Stage key={stage.status} {...stage} isVertical={isVertical} />
         ))}
       </View>
     </View>
@@ -82,28 +103,16 @@ export function StatusTimeline({ request }) {
 
 const buildStyles = (colors) => ({
   timeline: { marginHorizontal: -SPACING.sm },
-  measuredLabel: { position: 'absolute', opacity: 0 },
+  measuredLabels: { position: 'absolute', opacity: 0 },
   horizontalStages: { flexDirection: 'row' },
-  verticalStages: { marginHorizontal: SPACING.sm, gap: SPACING.sm },
-  horizontalStage: { flex: 1, alignItems: 'center', gap: 3 },
-  verticalStage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  horizontalLine: {
-    position: 'absolute',
-    top: DOT_SIZE / 2 - 1,
-    left: '50%',
-    width: '100%',
-    height: 2,
-    backgroundColor: colors.border,
-  },
-  verticalLine: {
-    position: 'absolute',
-    top: '50%',
-    left: DOT_SIZE / 2 - 1,
-    width: 2,
-    height: '130%',
-    backgroundColor: colors.border,
-  },
-  verticalLabel: { flexGrow: 1 },
+  verticalStages: { marginHorizontal: SPACING.sm },
+  horizontalStage: { flexGrow: 1, alignItems: 'center' },
+  verticalStage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  horizontalTrack: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  verticalTrack: { alignSelf: 'stretch', alignItems: 'center' },
+  horizontalLine: { flex: 1, height: 2, backgroundColor: colors.border },
+  verticalLine: { flexGrow: 1, width: 2, minHeight: 2, backgroundColor: colors.border },
+  invisible: { opacity: 0 },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
@@ -112,6 +121,8 @@ const buildStyles = (colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.border,
   },
+  skippedDot: { borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: colors.card },
   reached: { backgroundColor: colors.accent },
-  date: { paddingHorizontal: SPACING.xs, fontWeight: '400', textAlign: 'center' },
+  label: { paddingHorizontal: LABEL_GAP / 2 },
+  note: { fontWeight: '400' },
 });
