@@ -36,7 +36,8 @@ export const OPEN_REPAIRS = [
     title: 'Bedroom radiator is cold',
     description: 'It stays cold with the valve fully open. The other rooms are warm.',
     entryAllowed: false,
-    events: [],
+    preferredTime: 'After 3 on weekdays',
+    events: [['tenant', 'My preferred time is now: After 3 on weekdays']],
   },
 ];
 

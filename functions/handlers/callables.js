@@ -3,7 +3,14 @@ import * as v from 'valibot';
 import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
 import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
-import { availableTimesSchema, createDateSchema, createPolicySchema, fullNameSchema, LIMITS, REQUEST_CHANGE_ENTRIES } from '../domain/schemas.js';
+import {
+  availableTimesSchema,
+  createDateSchema,
+  createPolicySchema,
+  fullNameSchema,
+  LIMITS,
+  REQUEST_CHANGE_ENTRIES,
+} from '../domain/schemas.js';
 import { getAccessState, getSignOutReason } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { checkDailyLimit } from '../services/accounts/dailyLimits.js';

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { REQUEST_CATEGORIES } from '../../functions/domain/requests';
-import { availableTimesSchema, createTextSchema, fullNameSchema, LIMITS, REQUEST_CHANGE_ENTRIES } from '../../functions/domain/schemas';
+import {
+  availableTimesSchema,
+  createTextSchema,
+  fullNameSchema,
+  LIMITS,
+  REQUEST_CHANGE_ENTRIES,
+} from '../../functions/domain/schemas';
 
 // The rules of forms that no callable receives. firestore.rules repeats the limits of direct writes.
 

@@ -43,7 +43,10 @@ describe('a change', () => {
   test('becomes the request’s last message', async () => {
     await changeRequest({ isUrgent: true });
     await backend.deliverTriggers();
-    expect((await readRequest()).lastMessage).toMatchObject({ senderRole: 'tenant', body: 'This is now urgent.' });
+    expect((await readRequest()).lastMessage).toMatchObject({
+      senderRole: 'tenant',
+      body: 'This is now urgent.',
+    });
   });
 
   test('that is repeated does not undo a later change', async () => {
@@ -67,7 +70,9 @@ describe('a change', () => {
   });
 
   test('is refused at the daily message limit', async () => {
-    await backend.firestore.doc(`accounts/${tenant.uid}`).update({ 'blockedUntil.messages': new Date(VISIT_TIME) });
+    await backend.firestore
+      .doc(`accounts/${tenant.uid}`)
+      .update({ 'blockedUntil.messages': new Date(VISIT_TIME) });
     expect(await changeRequest({ isUrgent: true })).toBe('message-limit-reached');
   });
 
@@ -140,7 +145,9 @@ describe('the visit reminder', () => {
     ['2027-02-25T04:45Z', 'tomorrow'],
     ['2027-02-25T05:00Z', 'today'],
   ])('that is delayed until %s says %s', async (time, expectedDay) => {
-    expect(await listRemindersAfter(time)).toEqual([expect.stringContaining(`Your visit is ${expectedDay}.`)]);
+    expect(await listRemindersAfter(time)).toEqual([
+      expect.stringContaining(`Your visit is ${expectedDay}.`),
+    ]);
   });
 
   test('is not sent after the visit', async () => {

@@ -1,9 +1,28 @@
 import { Argument } from 'commander';
 import { toMediaPath } from '../../../functions/domain/media.js';
-import { REQUEST_STAGES } from '../../../functions/domain/requests.js';
+import { parseRecord } from '../../../functions/domain/records.js';
+import { getVisitTime, isVisitDeclined, REQUEST_STAGES } from '../../../functions/domain/requests.js';
 import { getFunctionUrl } from '../../profiles.js';
 import { parseCount, parseTime } from '../arguments.js';
 import { findId, listTenancyRecords, sortByCreation } from '../lookups.js';
+
+function toRequestRow(data) {
+  const request = parseRecord('maintenanceRequests', data);
+  const { id, title, status, isQuestion, chargeId, isUrgent, entryAllowed, preferredTime } = request;
+  const visitTime = getVisitTime(request);
+  return {
+    id,
+    title,
+    status,
+    isQuestion,
+    chargeId,
+    isUrgent,
+    entryAllowed,
+    preferredTime,
+    visit: visitTime && new Date(visitTime).toLocaleString(),
+    requestedTimes: isVisitDeclined(request) ? request.declinedVisit.availableTimes : null,
+  };
+}
 
 export function addRequestCommands({ manager, profile, addCommand }) {
   const findRequestId = (idPrefix) => findId(manager, 'maintenanceRequests', idPrefix);
@@ -23,7 +42,7 @@ export function addRequestCommands({ manager, profile, addCommand }) {
 
   addCommand('requests <tenant>', 'list requests').action(async (tenantName) => {
     const requests = await listTenancyRecords(manager, 'maintenanceRequests', tenantName);
-    console.table(requests, ['id', 'title', 'status', 'isUrgent', 'isQuestion', 'chargeId']);
+    console.table(requests.map(toRequestRow));
   });
 
   addCommand('thread <id>', 'print a request’s photos and messages, and mark them as seen').action(
@@ -35,6 +54,12 @@ export function addRequestCommands({ manager, profile, addCommand }) {
     .option('--at <time>', 'visit time, required for scheduled', parseTime)
     .action(async (idPrefix, status, { at }) => {
       await manager.advanceRequest(await findRequestId(idPrefix), status, at?.getTime());
+    });
+
+  addCommand('reschedule <id>', 'move a request’s visit')
+    .argument('<time>', 'new visit time', parseTime)
+    .action(async (idPrefix, time) => {
+      await manager.advanceRequest(await findRequestId(idPrefix), 'scheduled', time.getTime());
     });
 
   addCommand('message <id> <text...>', 'send a message in a request’s thread').action(

@@ -11,7 +11,8 @@ const CHANGE_FORMATTERS = {
   isUrgent: (isUrgent) => (isUrgent ? 'This is now urgent.' : 'This is no longer urgent.'),
   entryAllowed: (isAllowed) =>
     isAllowed ? 'It’s now OK to enter if I’m out.' : 'Please enter only when I’m home.',
-  preferredTime: (time) => (time ? `My preferred time is now: ${time}` : 'I no longer have a preferred time.'),
+  preferredTime: (time) =>
+    time ? `My preferred time is now: ${time}` : 'I no longer have a preferred time.',
 };
 
 /**

@@ -24,7 +24,12 @@ export function Button({ label, icon, variant = 'primary', isCompact, isBusy, st
   const { surface, content } = getVariants(colors)[variant];
   const spinnerColor = content.tone ? colors.tones[content.tone].text : colors[content.color];
   return (
-    <Touchable label={label} isBusy={isBusy} style={[styles.button, surface, isCompact && styles.compact, style]} {...props}>
+    <Touchable
+      label={label}
+      isBusy={isBusy}
+      style={[styles.button, surface, isCompact && styles.compact, style]}
+      {...props}
+    >
       {isBusy ? <ActivityIndicator color={spinnerColor} /> : icon && <Icon name={icon} {...content} />}
       <Text variant={isCompact || surface === styles.plain ? 'strong' : 'button'} isCentered {...content}>
         {label}

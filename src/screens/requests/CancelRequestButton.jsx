@@ -29,7 +29,8 @@ const QUESTION_TEXTS = {
     cancelLabel: 'Keep it',
   },
   errorMessages: {
-    'invalid-transition': 'Your manager has just picked this up, so it wasn’t withdrawn. Send them a message instead.',
+    'invalid-transition':
+      'Your manager has just picked this up, so it wasn’t withdrawn. Send them a message instead.',
   },
 };
 
@@ -44,7 +45,7 @@ export function CancelRequestButton({ request }) {
     sendChange: () => api.cancelRequest(request.id),
     isApplied: ({ status }) => status === 'cancelled',
     onApplied: () => showToast(texts.result),
- messages: texts.errorMessages,
+    messages: texts.errorMessages,
   });
 
   async function confirmCancellation() {

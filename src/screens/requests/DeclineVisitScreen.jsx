@@ -77,6 +77,12 @@ export default function DeclineVisitScreen({ route }) {
   const result = useHomeRecord('maintenanceRequests', requestId);
   if (result.data) return <DeclineVisitForm request={result.data} initialVisitTime={scheduledFor} />;
   return (
-    <RecordPlaceholder result={result} title={TITLE} recordName="request" tabName="Requests" shapes={['row', 'row']} />
+    <RecordPlaceholder
+      result={result}
+      title={TITLE}
+      recordName="request"
+      tabName="Requests"
+      shapes={['row', 'row']}
+    />
   );
 }

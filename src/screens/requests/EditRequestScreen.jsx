@@ -47,14 +47,26 @@ function EditRequestForm({ request }) {
     <Screen
       title={TITLE}
       subtitle={request.title}
-      footer={<ChangeFooter label="Save changes" action={saveAction} onSubmit={form.handleSubmit(saveChanges)} />}
+      footer={
+        <ChangeFooter label="Save changes" action={saveAction} onSubmit={form.handleSubmit(saveChanges)} />
+      }
     >
       <Column gap="lg">
         <RowGroup>
-<SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
-<SwitchField form={form} name="isUrgent" title="Urgent" subtitle="No heat, no water, or damage that’s spreading" />
-</RowGroup>
-<FormField form={form} name="preferredTime" label="Preferred time (optional)" placeholder="For example, weekday mornings" />
+          <SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
+          <SwitchField
+            form={form}
+            name="isUrgent"
+            title="Urgent"
+            subtitle="No heat, no water, or damage that’s spreading"
+          />
+        </RowGroup>
+        <FormField
+          form={form}
+          name="preferredTime"
+          label="Preferred time (optional)"
+          placeholder="For example, weekday mornings"
+        />
         <Text variant="secondary">Your manager sees what you change as a message from you.</Text>
       </Column>
     </Screen>
@@ -65,6 +77,12 @@ export default function EditRequestScreen({ route }) {
   const result = useHomeRecord('maintenanceRequests', route.params.requestId);
   if (result.data) return <EditRequestForm request={result.data} />;
   return (
-    <RecordPlaceholder result={result} title={TITLE} recordName="request" tabName="Requests" shapes={['row', 'row']} />
+    <RecordPlaceholder
+      result={result}
+      title={TITLE}
+      recordName="request"
+      tabName="Requests"
+      shapes={['row', 'row']}
+    />
   );
 }

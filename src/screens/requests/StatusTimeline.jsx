@@ -108,7 +108,12 @@ const buildStyles = (colors) => ({
   verticalStages: { marginHorizontal: SPACING.sm },
   horizontalStage: { flexGrow: 1, alignItems: 'center' },
   verticalStage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  horizontalTrack: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  horizontalTrack: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.xs,
+  },
   verticalTrack: { alignSelf: 'stretch', alignItems: 'center' },
   horizontalLine: { flex: 1, height: 2, backgroundColor: colors.border },
   verticalLine: { flexGrow: 1, width: 2, minHeight: 2, backgroundColor: colors.border },
