@@ -1,14 +1,14 @@
-import { useController } from 'react-hook-form';
 import { LIMITS } from '../../../functions/domain/schemas';
 import { truncateText } from '../../../functions/domain/text';
 import { EmergencyRow } from '../../components/EmergencyRow';
-import { Banner, FormField, RowGroup, SwitchRow } from '../../components/ui';
+import { Banner, FormField, RowGroup } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { requestFormSchema } from '../../utils/formSchemas';
 import { CategoryField } from './CategoryField';
 import { OpenFollowUpBanner } from './OpenFollowUpBanner';
 import { PhotosField } from './PhotosField';
 import { RequestFormFrame } from './RequestFormFrame';
+import { SwitchField } from './SwitchField';
 import { useRequestForm } from './useRequestForm';
 
 const BLANK_FIELDS = {
@@ -32,13 +32,6 @@ function getFollowUpFields({ category, title, description, entryAllowed, preferr
     ),
     preferredTime: preferredTime ?? '',
   };
-}
-
-function SwitchField({ form, name, ...props }) {
-  const {
-    field: { value, onChange },
-  } = useController({ control: form.control, name });
-  return <SwitchRow value={value} onChange={onChange} {...props} />;
 }
 
 export default function NewRequestScreen({ route, navigation }) {
