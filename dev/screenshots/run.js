@@ -25,6 +25,7 @@ import * as repairScenes from './scenes/repairs.js';
 import * as requestChangeScenes from './scenes/requestChanges.js';
 import * as statementScenes from './scenes/statement.js';
 import * as stateScenes from './scenes/states.js';
+import * as unreadMessageScenes from './scenes/unreadMessages.js';
 
 // Usage: npm run screenshots [-- <pattern>], where the pattern selects scenes by name.
 // Scenes share the seeded building, so the read-only modules run before those that change it.
@@ -32,6 +33,7 @@ const SCENES = {
   ...joiningScenes,
   ...stateScenes,
   ...documentScenes,
+  ...unreadMessageScenes,
   ...statementScenes,
   ...repairScenes,
   ...questionScenes,

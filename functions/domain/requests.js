@@ -3,6 +3,9 @@ export const REQUEST_CATEGORIES = ['plumbing', 'electrical', 'appliance', 'heati
 /** The statuses that a manager moves through, in order. */
 export const REQUEST_STAGES = ['reported', 'acknowledged', 'scheduled', 'in_progress', 'resolved'];
 
+/** The most `messageIds` that one `markThreadRead` call takes. */
+export const MAX_READ_MESSAGE_IDS = 100;
+
 export const CLOSED_REQUEST_STATUSES = ['resolved', 'cancelled'];
 
 export const REQUEST_STATUS_LABELS = {

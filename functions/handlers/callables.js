@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
-import { REQUEST_STATUS_LABELS } from '../domain/requests.js';
+import { MAX_READ_MESSAGE_IDS, REQUEST_STATUS_LABELS } from '../domain/requests.js';
 import {
   availableTimesSchema,
   createDateSchema,
@@ -44,8 +44,9 @@ import {
   setDefaultPaymentMethod,
 } from '../services/payments/paymentMethods.js';
 import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
+import { markThreadRead } from '../services/requests/readReceipts.js';
 import { changeRequest, declineVisit } from '../services/requests/requestChanges.js';
-import { markThreadRead, updateRequestStatus } from '../services/requests/requests.js';
+import { updateRequestStatus } from '../services/requests/requests.js';
 import { isKnownTimeZone } from '../services/timeZone.js';
 import { createCallable } from './createCallable.js';
 import {
@@ -156,7 +157,10 @@ const CALLABLES = {
   }),
   markThreadRead: {
     authorizeCaller: allowTenantOrManager,
-    schema: v.object({ requestId: requiredId }),
+    schema: v.object({
+      requestId: requiredId,
+      messageIds: v.nullish(v.pipe(v.array(requiredId), v.maxLength(MAX_READ_MESSAGE_IDS))),
+    }),
     runService: markThreadRead,
   },
 

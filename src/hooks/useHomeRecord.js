@@ -2,14 +2,14 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppStores, useTenancy } from '../context/AppContext';
 import { getDocumentQuery } from '../services/queries';
-import { useQuery } from './useQuery';
+import { useDocument } from './useQuery';
 
 /** Watches the record that a screen shows. A URL names no home, so another home's record reopens the screen there. */
 export function useHomeRecord(collectionName, documentId, options) {
   const { openLink } = useAppStores();
   const { name, params } = useRoute();
   const screenTenancyId = useTenancy().id;
-  const result = useQuery(getDocumentQuery(collectionName, documentId), options);
+  const result = useDocument(getDocumentQuery(collectionName, documentId), options);
   const tenancyId = result.data?.tenancyId ?? screenTenancyId;
   const isInOtherHome = tenancyId !== screenTenancyId;
 

@@ -3,12 +3,12 @@ import { useTenancy } from '../context/AppContext';
 import { getOpenRequestsQuery } from '../services/queries';
 import { toQueuedRequest } from '../utils/requestPresentation';
 import { useOutboxItems } from './useOutbox';
-import { useQuery } from './useQuery';
+import { useFocusedQuery } from './useQuery';
 
 /** Lists queued requests first, then open ones by their latest activity. */
 export function useOpenRequests() {
   const tenancy = useTenancy();
-  const result = useQuery(getOpenRequestsQuery(tenancy.id));
+  const result = useFocusedQuery(getOpenRequestsQuery(tenancy.id));
   const queuedItems = useOutboxItems((item) => item.kind === 'request' && item.tenancyId === tenancy.id);
   const data = useMemo(() => {
     if (!result.data && queuedItems.length === 0) return undefined;

@@ -81,7 +81,10 @@ export function createApi({ callFunction, database }, onError) {
     /** @returns {Promise<{periods: import('../utils/homeClock').OffsetPeriod[]}>} */
     getUtcOffsets: (timeZone) => callServer('getUtcOffsets', { timeZone }),
     /** Offline, the write waits in the Firestore SDK's queue. */
-    markNotificationsRead: (ids) => observeFailure(database.markNotificationsRead(ids)),
+    markNotificationRead: (id) => observeFailure(database.markNotificationRead(id)),
+    /** Marks every row created at or before `time`. */
+    markNotificationsReadThrough: (uid, time) =>
+      observeFailure(database.markNotificationsReadThrough(uid, time)),
     registerDeviceToken: ({ token, platform }) => callServer('registerDeviceToken', { token, platform }),
     unregisterDeviceToken: (token) => callServer('unregisterDeviceToken', { token }),
 
@@ -105,7 +108,7 @@ export function createApi({ callFunction, database }, onError) {
     changeRequest: (input) => callServer('changeRequest', input),
     /** @param {{requestId: string, changeId: string, scheduledFor: number, availableTimes: string}} input */
     declineVisit: (input) => callServer('declineVisit', input),
-    markThreadRead: (requestId) => callServer('markThreadRead', { requestId }),
+    markThreadRead: (requestId, messageIds) => callServer('markThreadRead', { requestId, messageIds }),
 
     // Payments. Screens pay through the checkout store, which calls the last two.
 

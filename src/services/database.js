@@ -3,6 +3,7 @@ import * as liteSdk from 'firebase/firestore/lite';
 import { parseRecord } from '../../functions/domain/records';
 import { buildListQuery } from './listQuery';
 import { runLiteRequest } from './liteRequest';
+import { getUnreadNotificationsThroughQuery } from './queries';
 import { applyTimeout } from './timeout';
 
 function toRecord(collectionName, snapshot) {
@@ -95,12 +96,18 @@ export function createDatabase(firestore, firestoreLite) {
         sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), { [`notificationPreferences.${kind}`]: isEnabled }),
       ),
 
-    markNotificationsRead(ids) {
-      const batch = sdk.writeBatch(firestore);
-      for (const id of ids) {
-        batch.update(sdk.doc(firestore, 'notifications', id), { readAt: sdk.serverTimestamp() });
-      }
-      return batch.commit();
+    markNotificationRead: (id) =>
+      sdk.updateDoc(sdk.doc(firestore, 'notifications', id), { readAt: sdk.serverTimestamp() }),
+
+    async markNotificationsReadThrough(uid, time) {
+      const query = buildListQuery(liteSdk, firestoreLite, getUnreadNotificationsThroughQuery(uid, time));
+      let page;
+      do {
+        page = await runLiteRequest(liteSdk.getDocs(query));
+        const batch = liteSdk.writeBatch(firestoreLite);
+        page.forEach(({ ref }) => batch.update(ref, { readAt: liteSdk.serverTimestamp() }));
+        await runLiteRequest(batch.commit());
+      } while (!page.empty);
     },
   };
 }

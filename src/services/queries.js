@@ -9,13 +9,16 @@ import { LIST_PAGE_SIZE, THREAD_PAGE_SIZE } from '../config/constants';
  * @property {string} collectionName
  * @property {string} [documentId] Set for a document, which has none of the properties below.
  * @property {string} [path] The collection's path.
- * @property {[string, '==' | '!=' | 'in' | 'not-in' | 'array-contains', unknown][]} [filters] The cache evaluates these
- *   too, so each field, and that of `order`, must be in the record's schema.
+ * @property {[string, '==' | '!=' | '<' | '>=' | 'in' | 'not-in' | 'array-contains', unknown][]} [filters] The cache evaluates these
+ *   too, so each field, and that of `order`, must be in the record's schema. A range's operand is an
+ *   instant in whole epoch milliseconds.
  * @property {[string, 'asc' | 'desc']} [order]
  * @property {number} [limit]
  */
 
 const MAX_UNREAD_NOTIFICATIONS = 50;
+const MAX_BATCH_SIZE = 400;
+const OLDEST_FIRST = ['createdAt', 'asc'];
 const NEWEST_FIRST = ['createdAt', 'desc'];
 
 export function getDocumentQuery(collectionName, documentId) {
@@ -57,6 +60,13 @@ export const getUnreadNotificationsQuery = (uid) =>
     limit: MAX_UNREAD_NOTIFICATIONS,
   });
 
+export const getUnreadNotificationsThroughQuery = (uid, time) =>
+  createListQuery('notifications', {
+    filters: [...getUnreadNotificationsQuery(uid).filters, ['createdAt', '<', Math.floor(time) + 1]],
+    order: NEWEST_FIRST,
+    limit: MAX_BATCH_SIZE,
+  });
+
 // `not-in` keeps a request visible when its status is one that this release does not know.
 export const getOpenRequestsQuery = (tenancyId) =>
   createTenancyQuery('maintenanceRequests', tenancyId, {
@@ -78,11 +88,22 @@ export const getAllRequestsQuery = (tenancyId) => createTenancyQuery('maintenanc
 export const getChargeQuestionsQuery = (tenancyId, chargeId) =>
   createTenancyQuery('maintenanceRequests', tenancyId, { filters: [['chargeId', '==', chargeId]] });
 
-export const getMessagesQuery = (requestId) =>
-  createListQuery(`maintenanceRequests/${requestId}/messages`, {
-    order: NEWEST_FIRST,
-    limit: THREAD_PAGE_SIZE,
-  });
+const createMessagesQuery = (requestId, order, filters) =>
+  createListQuery(`maintenanceRequests/${requestId}/messages`, { filters, order, limit: THREAD_PAGE_SIZE });
+
+export const getMessagesQuery = (requestId) => createMessagesQuery(requestId, NEWEST_FIRST);
+
+export const getMessagesFromQuery = (requestId, time) =>
+  createMessagesQuery(requestId, OLDEST_FIRST, [['createdAt', '>=', time]]);
+
+export const getMessagesBeforeQuery = (requestId, time) =>
+  createMessagesQuery(requestId, NEWEST_FIRST, [['createdAt', '<', time]]);
+
+export const getUnreadMessagesQuery = (requestId) =>
+  createMessagesQuery(requestId, OLDEST_FIRST, [
+    ['senderRole', '==', 'manager'],
+    ['readAt', '==', null],
+  ]);
 
 export const getUnpaidChargesQuery = (tenancyId) =>
   createTenancyQuery('charges', tenancyId, {

@@ -3,6 +3,7 @@ import { createRecordExports } from '../services/recordExports';
 import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
+import { createInboxStore } from './inboxStore';
 import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
 import { createQueryStore } from './queries/queryStore';
@@ -56,6 +57,7 @@ export function createTenantStores({
   const drafts = createDraftStore({ services, storage: getStorage('drafts'), userFiles, queuedIds });
   const checkout = createCheckoutStore({ services, api, reportError, storage: getStorage('payments') });
   const timeZones = createTimeZoneStore({ api, getCurrentTime, storage: getStorage('time-zones') });
+  const inbox = createInboxStore({ uid, api, queries, reportError, storage: getStorage('inbox') });
   const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
@@ -65,6 +67,7 @@ export function createTenantStores({
     await Promise.all([
       outbox.sendQueuedItems(),
       checkout.checkUnknownPayments(),
+      inbox.sendReadThrough(),
       push.refreshPermission(),
       timeZones.refreshOffsets(),
     ]);
@@ -86,6 +89,7 @@ export function createTenantStores({
     outbox,
     drafts,
     checkout,
+    inbox,
     push,
 
     start() {
@@ -93,6 +97,7 @@ export function createTenantStores({
       queries.start();
       outbox.start();
       checkout.start();
+      inbox.start();
       push.start();
       timeZones.start();
     },

@@ -1,16 +1,19 @@
 import { renderHook } from '@testing-library/react-native';
-import { useFollowNewestRow } from '../../src/screens/requests/useFollowNewestRow';
+import { useThreadScroll } from '../../src/screens/requests/useThreadScroll';
 
 const createUnreadRow = (id) => ({ id, type: 'manager', record: { readAt: null } });
 
 let hook;
 let scrollToEnd;
 
-// The thread has opened on an unread message, so its automatic scroll to the end is in progress.
+// The tenant has just sent a message, so an automatic scroll to the end is in progress.
 beforeEach(() => {
-  hook = renderHook(useFollowNewestRow, { initialProps: createUnreadRow('first') });
+  const listRef = { current: null };
+  hook = renderHook((row) => useThreadScroll(listRef, [row], false), {
+    initialProps: { id: 'first', type: 'queued' },
+  });
   scrollToEnd = jest.fn();
-  hook.result.current.ref.current = { scrollToEnd };
+  listRef.current = { scrollToEnd };
 });
 
 function reportScroll(distanceToEnd) {

@@ -118,6 +118,16 @@ describe('messages', () => {
     expect(await backend.readInbox(tenant)).toEqual([]);
   });
 
+  test('reading by id marks only the other party’s messages among those ids', async () => {
+    await backend.sendMessage(requestId, 'From the tenant', { senderRole: 'tenant' });
+    await backend.sendMessage(requestId, 'On screen');
+    await backend.sendMessage(requestId, 'Out of view');
+    const [ownMessage, seenMessage] = await listMessages();
+    const messageIds = [ownMessage.id, seenMessage.id, 'deleted'];
+    await backend.callFunction(tenant, 'markThreadRead', { requestId, messageIds });
+    expect((await listMessages()).map(({ readAt }) => readAt !== null)).toEqual([false, true, false]);
+  });
+
   test('reading a thread marks only the other party’s messages', async () => {
     await backend.sendMessage(requestId, 'From the tenant', { senderRole: 'tenant' });
     await backend.sendMessage(requestId, 'From the manager');

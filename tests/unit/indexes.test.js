@@ -31,6 +31,14 @@ const toIndex = ({ collectionName, filters, order }) => ({
   ),
 });
 
+/** A range filter on the ordered field uses that field's entry in the index. */
+const omitOrderFilters = (query) => ({
+  ...query,
+  filters: query.filters.filter(([field]) => field !== query.order?.[0]),
+});
+
 test('firestore.indexes.json holds exactly the composite indexes that the queries need', () => {
-  expect(new Set(indexes)).toEqual(new Set(listQueries.filter(needsCompositeIndex).map(toIndex)));
+  const requiredIndexes = listQueries.map(omitOrderFilters).filter(needsCompositeIndex).map(toIndex);
+  const serializeIndexes = (list) => new Set(list.map((index) => JSON.stringify(index)));
+  expect(serializeIndexes(indexes)).toEqual(serializeIndexes(requiredIndexes));
 });

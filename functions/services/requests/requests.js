@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/errors.js';
 import { REQUEST_STAGES } from '../../domain/requests.js';
-import { readDocument, updateResults } from '../firestore.js';
+import { readDocument } from '../firestore.js';
 import { findHome } from '../homes/homes.js';
 
 /** A tenant may only cancel from `reported`. A manager may move to any later stage, or reschedule a visit. */
@@ -12,7 +12,7 @@ function isTransitionAllowed({ role, fromStatus, toStatus }) {
 }
 
 /** Returns the request's reference and the caller's `roles` for it: `tenant`, `manager` or both, in that order. */
-async function authorizeRequest(context, caller, requestId) {
+export async function authorizeRequest(context, caller, requestId) {
   const reference = context.firestore.doc(`maintenanceRequests/${requestId}`);
   const request = await readDocument(reference);
   const { tenancy, unit } = await findHome(context, request?.tenancyId);
@@ -46,13 +46,4 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
       ...(status === 'cancelled' && { isCancelledByTenant: true }),
     });
   });
-}
-
-/** Sets `readAt` on the other party's unread messages. */
-export async function markThreadRead(context, caller, { requestId }) {
-  const { reference, roles } = await authorizeRequest(context, caller, requestId);
-  const messages = reference.collection('messages');
-  const senderRole = roles.includes('tenant') ? 'manager' : 'tenant';
-  const unreadMessages = messages.where('senderRole', '==', senderRole).where('readAt', '==', null);
-  await updateResults(unreadMessages, { readAt: context.getCurrentTime() });
 }

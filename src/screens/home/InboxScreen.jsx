@@ -1,14 +1,17 @@
 import { memo } from 'react';
+import { useStore } from 'zustand';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
-import { useApi, useAppStores, useTenantStores } from '../../context/AppContext';
+import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
 import { useHomeName, useTenancies } from '../../hooks/useHomes';
-import { usePagedQuery, useQuery } from '../../hooks/useQuery';
-import { getNotificationsQuery, getUnreadNotificationsQuery } from '../../services/queries';
+import { usePagedQuery } from '../../hooks/useQuery';
+import { useTotalUnreadCount } from '../../hooks/useUnread';
+import { getNotificationsQuery } from '../../services/queries';
 import { showErrorToast, showToast } from '../../services/toasts';
-import { formatDay } from '../../utils/dates';
+import { isNotificationRead } from '../../stores/inboxStore';
+import { formatDay, formatTimeOfDay } from '../../utils/dates';
 import { groupRows } from '../../utils/groupedRows';
 
 const KIND_ICONS = {
@@ -22,13 +25,15 @@ const KIND_ICONS = {
 };
 
 const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLastInGroup }) {
-  const api = useApi();
+  const { inbox } = useTenantStores();
+  const isRead = useStore(inbox, (state) => isNotificationRead(state, record));
   const { openLink } = useAppStores();
   const homeName = useHomeName(record.tenancyId);
   const isHomeRemoved = useTenancies().data.every(({ id }) => record.tenancyId && id !== record.tenancyId);
+  const details = [formatTimeOfDay(record.createdAt), isHomeRemoved ? 'Former home' : homeName];
 
   function openNotification() {
-    if (!record.readAt) api.markNotificationsRead([record.id]).catch(showErrorToast);
+    inbox.markRead([record]);
     if (isHomeRemoved) showToast('That home is no longer on your account.', { isError: true });
     else openLink(record);
   }
@@ -38,8 +43,8 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
       <ListRow
         {...(KIND_ICONS[record.kind] ?? KIND_ICONS.contact)}
         title={record.title}
-        subtitle={[record.body, isHomeRemoved ? 'Former home' : homeName].filter(Boolean).join('\n')}
-        badge={record.readAt ? undefined : { label: 'New', tone: 'gold' }}
+        subtitle={[record.body, details.filter(Boolean).join(' · ')].filter(Boolean).join('\n')}
+        badge={isRead ? undefined : { label: 'New', tone: 'gold' }}
         onPress={openNotification}
       />
     </GroupedRow>
@@ -49,16 +54,14 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
 const renderRow = ({ item }) => <NotificationRow {...item} />;
 
 export default function InboxScreen() {
-  const api = useApi();
-  const { uid, retryPendingOperations } = useTenantStores();
+  const { uid, inbox, retryPendingOperations } = useTenantStores();
   const now = useNow();
   const notifications = usePagedQuery(getNotificationsQuery(uid));
-  const unreadIds = useQuery(getUnreadNotificationsQuery(uid)).data?.map(({ id }) => id) ?? [];
-  const markAllButton = unreadIds.length > 0 && (
+  const markAllButton = useTotalUnreadCount() > 0 && (
     <HeaderButton
       icon="checkmark-done"
       label="Mark all as read"
-      onPress={() => api.markNotificationsRead(unreadIds).catch(showErrorToast)}
+      onPress={() => inbox.markAllRead().catch(showErrorToast)}
     />
   );
   return (

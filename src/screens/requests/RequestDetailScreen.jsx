@@ -4,11 +4,15 @@ import { ScreenFrame } from '../../components/ui';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useMarkRead } from '../../hooks/useUnread';
+import { isRefusal } from '../../utils/errors';
 import { describeRequestState, toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { RequestSummary } from './RequestSummary';
 import { ShareRecordButton } from './ShareRecordButton';
 import { Thread } from './Thread';
+
+// Each message changes these, and the screen shows neither.
+const ACTIVITY_FIELDS = ['lastMessage', 'updatedAt'];
 
 /** Keeps the last queued version on screen between the outbox's removal of it and its first snapshot. */
 function useQueuedRequest(item, hasLoaded) {
@@ -21,10 +25,16 @@ function useQueuedRequest(item, hasLoaded) {
 export default function RequestDetailScreen({ route }) {
   const { requestId } = route.params;
   const [outboxItem] = useOutboxItems(({ id }) => id === requestId);
-  const result = useHomeRecord('maintenanceRequests', requestId, { isWatched: !outboxItem });
+  const result = useHomeRecord('maintenanceRequests', requestId, {
+    isWatched: !outboxItem,
+    ignoredFields: ACTIVITY_FIELDS,
+  });
   const queuedRequest = useQueuedRequest(outboxItem, Boolean(result.data));
   const request = result.data ?? queuedRequest;
-  useMarkRead(({ path }) => path === `requests/${requestId}`);
+  // A deleted request has no thread that could mark its rows.
+  useMarkRead(({ path }) => path === `requests/${requestId}`, {
+    isEnabled: result.data === null || isRefusal(result.error),
+  });
 
   if (!request) {
     return (

@@ -1,7 +1,6 @@
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { StaleBanner } from '../../components/QueryStates';
 import { ChargeLink } from './ChargeLink';
-import { DescriptionCard } from './DescriptionCard';
 import { QuestionCard } from './QuestionCard';
 import { QueuedRequestCard } from './QueuedRequestCard';
 import { RepairHistory } from './RepairHistory';
@@ -16,7 +15,6 @@ export function RequestSummary({ request, result }) {
       {request.isQueued ? <QueuedRequestCard request={request} /> : <StoredRequestCard request={request} />}
       {request.chargeId && <ChargeLink chargeId={request.chargeId} />}
       {!request.isQuestion && <RepairHistory request={request} />}
-      <DescriptionCard request={request} />
       {request.status === 'reported' && (
         <NotificationBanner
           reason={

@@ -1,29 +1,84 @@
-import { useMemo } from 'react';
+import { createContext, use, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOutboxItems } from '../../hooks/useOutbox';
-import { usePagedQuery } from '../../hooks/useQuery';
-import { getMessagesQuery } from '../../services/queries';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { buildThreadRows } from '../../utils/threadRows';
+import { ReportBubble } from './ReportBubble';
+import { DayDivider } from './ThreadDividers';
 import { ThreadRow } from './ThreadRow';
-import { useFollowNewestRow } from './useFollowNewestRow';
 import { useReadReceipts } from './useReadReceipts';
+import { useThreadMessages } from './useThreadMessages';
+import { useThreadScroll } from './useThreadScroll';
 
-const NO_MESSAGES = [];
 const KEEP_POSITION = {};
 
-const renderRow = ({ item }) => (
-  <ThreadRow type={item.type} record={item.record} hasReceipt={item.hasReceipt} />
-);
+// A context, so that a change of the paged result does not replace `renderRow` and render every row.
+const LaterPageContext = createContext(null);
+
+function PageButton({ label, result, onPress = result.loadMore }) {
+  const isOffline = useIsOffline();
+  return (
+    <Button
+      label={label}
+      variant="plain"
+      isBusy={result.isLoadingMore && !isOffline}
+      isDisabled={isOffline}
+      onPress={onPress}
+      style={styles.pageControl}
+    />
+  );
+}
+
+const GapRow = () => <PageButton label="Show later messages" result={use(LaterPageContext)} />;
+
+const renderRow = ({ item }) =>
+  item.type === 'gap' ? (
+    <GapRow />
+  ) : (
+    <ThreadRow type={item.type} record={item.record} hasReceipt={item.hasReceipt} />
+  );
 const getRowType = (row) => row.type;
 
-function ThreadPlaceholder({ result }) {
+/** The report, and what lies between it and the first row. Loading earlier messages does not change its height. */
+function ThreadStart({ request, earlier, firstMessage }) {
+  const clock = useHomeClock();
+  const [hasPaged, setHasPaged] = useState(false);
+  const isPaged = earlier.hasMore || hasPaged;
+  const hasDayDivider =
+    firstMessage && (isPaged || clock.getDate(firstMessage.createdAt) !== clock.getDate(request.createdAt));
+
+  function showEarlierMessages() {
+    setHasPaged(true);
+    earlier.loadMore();
+  }
+
+  return (
+    <View style={styles.start}>
+      <DayDivider record={request} />
+      <ReportBubble request={request} />
+      {earlier.hasMore && (
+        <PageButton label="Show earlier messages" result={earlier} onPress={showEarlierMessages} />
+      )}
+      {!earlier.hasMore && hasPaged && (
+        <View style={styles.pageControl}>
+          <Text variant="secondary" isCentered>
+            No earlier messages
+          </Text>
+        </View>
+      )}
+      {hasDayDivider && <DayDivider record={firstMessage} />}
+    </View>
+  );
+}
+
+function ThreadPlaceholder({ isLoading, hasFailed }) {
   const { retryPendingOperations } = useTenantStores();
   const isOffline = useIsOffline();
-  const isLoading = !result.data;
-  if (isLoading && result.hasFailed) {
+  if (isLoading && hasFailed) {
     return (
       <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={retryPendingOperations} />
     );
@@ -40,38 +95,71 @@ function ThreadPlaceholder({ result }) {
 
 /** `summary` scrolls above the messages. It is an element, so a new message does not render it again. */
 export function Thread({ request, summary }) {
-  const isOffline = useIsOffline();
-  // The rules read the parent request, so its messages cannot be watched until it is on the server.
-  const result = usePagedQuery(getMessagesQuery(request.id), { isWatched: !request.isQueued });
-  const messages = result.data ?? NO_MESSAGES;
-  const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
+  const listRef = useRef(null);
   const clock = useHomeClock();
-  const rows = useMemo(() => buildThreadRows(messages, queuedItems, clock), [messages, queuedItems, clock]);
-  const followProps = useFollowNewestRow(rows.at(-1));
-  useReadReceipts(request.id, messages);
+  const { messages, opening, latest, earlier, later, gapBeforeId } = useThreadMessages(request);
+  const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
+  const rows = useMemo(
+    () => buildThreadRows(messages, queuedItems, clock, { unread: opening?.unread, gapBeforeId }),
+    [messages, queuedItems, clock, opening, gapBeforeId],
+  );
+  const { isPositioned, ...scrollProps } = useThreadScroll(listRef, rows, Boolean(opening));
+  const receipts = useReadReceipts({ requestId: request.id, listRef, messages, opening, isPositioned });
+  const { unseenCount } = receipts;
+
+  function scrollToUnseenMessage() {
+    const unseenId = receipts.getFirstUnseenId();
+    listRef.current.scrollToIndex({ index: rows.findIndex(({ id }) => id === unseenId), animated: false });
+  }
 
   return (
-    <ScreenList
-      {...followProps}
-      data={rows}
-      renderItem={renderRow}
-      getItemType={getRowType}
-      maintainVisibleContentPosition={KEEP_POSITION}
-      header={
-        <>
-          {summary}
-          {result.hasMore && (
-            <Button
-              label="Show earlier messages"
-              variant="plain"
-              isBusy={result.isLoadingMore && !isOffline}
-              isDisabled={isOffline}
-              onPress={result.loadMore}
-            />
-          )}
-        </>
-      }
-      ListEmptyComponent={request.isQueued ? null : <ThreadPlaceholder result={result} />}
-    />
+    <LaterPageContext value={later}>
+      <ScreenList
+        {...scrollProps}
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        viewabilityConfigCallbackPairs={receipts.viewabilityConfigCallbackPairs}
+        onScroll={(event) => {
+          scrollProps.onScroll(event);
+          receipts.onScroll();
+        }}
+        header={
+          <>
+            {summary}
+            <ThreadStart request={request} earlier={earlier} firstMessage={messages[0] ?? queuedItems[0]} />
+          </>
+        }
+        ListEmptyComponent={
+          request.isQueued ? null : (
+            <ThreadPlaceholder isLoading={!latest.data} hasFailed={latest.hasFailed} />
+          )
+        }
+      />
+      {unseenCount > 0 && (
+        <Button
+          label={unseenCount === 1 ? '1 new message' : `${unseenCount} new messages`}
+          icon="chatbubble-outline"
+          variant="accent"
+          onPress={scrollToUnseenMessage}
+          style={styles.unseenButton}
+        />
+      )}
+    </LaterPageContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // The last bubble or divider already has the padding that the list's header adds.
+  start: { marginBottom: -SPACING.md },
+  pageControl: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginBottom: SPACING.sm },
+  unseenButton: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    alignSelf: 'center',
+    minHeight: SIZES.touchTarget,
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,34 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail';
-import { Badge, Row, Text, Touchable } from '../../components/ui';
-import { useStyles } from '../../context/AppearanceContext';
-import { useHomeClock, useNow } from '../../hooks/useClock';
+import { Text, Touchable } from '../../components/ui';
+import { useHomeClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/tokens';
-import { formatDay } from '../../utils/dates';
 import { Bubble } from './Bubble';
 import { QueuedMessage } from './QueuedMessage';
-
-function DayDivider({ record }) {
-  const styles = useStyles(buildStyles);
-  return (
-    <Row style={styles.day}>
-      <View style={styles.rule} />
-      <Text variant="caption" color="textSecondary">
-        {formatDay(record.createdAt, useNow(), useHomeClock())}
-      </Text>
-      <View style={styles.rule} />
-    </Row>
-  );
-}
+import { DayDivider, UnreadDivider } from './ThreadDividers';
 
 function SystemMessage({ record }) {
   return (
-    <Badge
-      label={`${useHomeClock().formatTime(record.createdAt)} · ${record.body}`}
-      style={useStyles(buildStyles).system}
-    />
+    <Text variant="secondary" isCentered style={styles.system}>
+      {`${useHomeClock().formatTime(record.createdAt)} · ${record.body}`}
+    </Text>
   );
 }
 
@@ -58,6 +43,7 @@ function ConfirmedMessage({ record, hasReceipt }) {
 
 const ROW_COMPONENTS = {
   day: DayDivider,
+  unread: UnreadDivider,
   system: SystemMessage,
   tenant: ConfirmedMessage,
   manager: ConfirmedMessage,
@@ -69,8 +55,4 @@ export const ThreadRow = memo(function ThreadRow({ type, record, hasReceipt }) {
   return <RowComponent record={record} hasReceipt={hasReceipt} />;
 });
 
-const buildStyles = (colors) => ({
-  day: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  rule: { flex: 1, height: 1, backgroundColor: colors.border },
-  system: { alignSelf: 'center', marginBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ system: { paddingBottom: SPACING.md } });

@@ -1,19 +1,100 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useApi, useDevice } from '../../context/AppContext';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { MAX_READ_MESSAGE_IDS } from '../../../functions/domain/requests';
+import { useApi, useTenantStores } from '../../context/AppContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { listUnreadNotifications, useIsScreenVisible, useMarkRead } from '../../hooks/useUnread';
+import { isUnreadMessage } from '../../utils/threadRows';
 
-/** Tells the manager that their messages were seen, while the thread is focused and the app is in the foreground. */
-export function useReadReceipts(requestId, messages) {
+// A message is viewable when nearly all of it shows, or when it is so tall that it fills half of the list.
+const VIEWABILITY_CONFIGS = [
+  { itemVisiblePercentThreshold: 85, minimumViewTime: 250 },
+  { viewAreaCoveragePercentThreshold: 50, minimumViewTime: 250 },
+];
+const MAX_STATUS_CARD_OFFSET = 48;
+// Longer than the scroll to a new message plus `minimumViewTime`, so a followed message is never counted.
+const UNSEEN_COUNT_DELAY_MS = 700;
+
+/**
+ * Marks a message and its inbox row as read once it has been viewable on a visible screen. Other rows of the
+ * request are read with the status card or their system message. Nothing is marked until `isPositioned`.
+ */
+export function useReadReceipts({ requestId, listRef, messages, opening, isPositioned }) {
   const api = useApi();
-  const isFocused = useIsFocused();
-  const isForeground = useDevice((state) => state.isForeground);
+  const stores = useTenantStores();
   const isOffline = useIsOffline();
-  const unreadId = messages.find((message) => message.senderRole === 'manager' && !message.readAt)?.id;
-  useEffect(() => {
-    // A failed call leaves the messages unread, and the next visit marks them.
-    if (unreadId && isFocused && isForeground && !isOffline) {
-      api.markThreadRead(requestId).catch(() => {});
+  const isActive = useIsScreenVisible() && isPositioned;
+  // Mutated in place, because seeing a message changes nothing on screen.
+  const [seenIds] = useState(() => new Set());
+  const [reportedIds] = useState(() => new Set());
+  const [unseenCount, setUnseenCount] = useState(0);
+
+  const listUnseenMessages = () =>
+    messages.filter((message) => isUnreadMessage(message) && !seenIds.has(message.id));
+
+  function isNotificationSeen({ id, path }) {
+    if (path !== `requests/${requestId}`) return false;
+    const messagePrefix = `message-${requestId}-`;
+    if (id.startsWith(messagePrefix)) {
+      const messageId = id.slice(messagePrefix.length);
+      const isReadElsewhere = messages.some((message) => message.id === messageId && message.readAt);
+      return seenIds.has(messageId) || isReadElsewhere || opening.staleNotificationIds.includes(id);
     }
-  }, [api, requestId, unreadId, isFocused, isForeground, isOffline]);
+    const isStatusCardVisible = listRef.current?.getAbsoluteLastScrollOffset() <= MAX_STATUS_CARD_OFFSET;
+    return isStatusCardVisible || seenIds.has(id.replace(`status-${requestId}-`, 'status-'));
+  }
+  useMarkRead(isNotificationSeen, { isEnabled: isPositioned });
+
+  function markNotifications() {
+    if (isActive) stores.inbox.markRead(listUnreadNotifications(stores).filter(isNotificationSeen));
+  }
+
+  function reportSeenMessages() {
+    if (isOffline) return;
+    const pendingIds = messages
+      .filter(
+        (message) => isUnreadMessage(message) && seenIds.has(message.id) && !reportedIds.has(message.id),
+      )
+      .map(({ id }) => id);
+    while (pendingIds.length > 0) {
+      const messageIds = pendingIds.splice(0, MAX_READ_MESSAGE_IDS);
+      messageIds.forEach((id) => reportedIds.add(id));
+      // After a failure, the next scroll, message or reconnection reports the ids again.
+      api
+        .markThreadRead(requestId, messageIds)
+        .catch(() => messageIds.forEach((id) => reportedIds.delete(id)));
+    }
+  }
+
+  function onViewableItemsChanged({ viewableItems }) {
+    if (!isActive) return;
+    viewableItems.forEach(({ key }) => seenIds.add(key));
+    markNotifications();
+    reportSeenMessages();
+    setUnseenCount(Math.min(unseenCount, listUnseenMessages().length));
+  }
+
+  const updateUnseenCount = useEffectEvent(() => setUnseenCount(listUnseenMessages().length));
+  const reportOnReconnection = useEffectEvent(reportSeenMessages);
+  useEffect(() => reportOnReconnection(), [isOffline]);
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    // The list compares indexes, so it does not report a row that replaces another, or one that it has reported.
+    const frameId = requestAnimationFrame(() => listRef.current?.recomputeViewableItems());
+    const timerId = setTimeout(() => updateUnseenCount(), UNSEEN_COUNT_DELAY_MS);
+    return () => {
+      cancelAnimationFrame(frameId);
+      clearTimeout(timerId);
+    };
+  }, [listRef, isActive, messages]);
+
+  return {
+    unseenCount,
+    getFirstUnseenId: () => listUnseenMessages()[0]?.id,
+    onScroll: markNotifications,
+    viewabilityConfigCallbackPairs: VIEWABILITY_CONFIGS.map((viewabilityConfig) => ({
+      viewabilityConfig,
+      onViewableItemsChanged,
+    })),
+  };
 }

@@ -17,6 +17,8 @@ import { dequal } from 'dequal/lite';
 const FILTER_OPERATORS = {
   '==': (value, operand) => value === operand,
   '!=': (value, operand) => value !== operand,
+  '<': (value, operand) => value < operand,
+  '>=': (value, operand) => value >= operand,
   in: (value, operand) => operand.includes(value),
   'not-in': (value, operand) => !operand.includes(value),
   'array-contains': (value, operand) => value.includes(operand),

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Row, Touchable } from '../../components/ui';
+import { useHomeClock } from '../../hooks/useClock';
+import { describeCategory } from '../../utils/requestPresentation';
+import { Bubble } from './Bubble';
+import { QueuedPhoto } from './QueuedPhoto';
+
+/** The request's own text and photos, as the first message of its thread. */
+export const ReportBubble = memo(function ReportBubble({ request }) {
+  const navigation = useNavigation();
+  const time = useHomeClock().formatTime(request.createdAt);
+  const { id, photos, attachments = [] } = request;
+  const photoButtons = photos.length > 0 && (
+    <Row gap="sm" isWrapping style={styles.photos}>
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.fileUrl}
+          label={`Open photo ${index + 1} of ${photos.length}`}
+          onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
+        >
+          <Thumbnail photo={photo} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+  return (
+    <Bubble
+      isOwn
+      body={request.description || request.title}
+      photo={photoButtons}
+      caption={request.isQuestion ? time : `${describeCategory(request.category).label} · ${time}`}
+    >
+      {attachments.length > 0 && (
+        <Row gap="sm" isWrapping style={[styles.photos, styles.queuedPhotos]}>
+          {attachments.map((attachment, index) => (
+            <QueuedPhoto
+              key={attachment.id}
+              itemId={id}
+              requestId={id}
+              attachment={attachment}
+              name={`photo ${index + 1}`}
+            />
+          ))}
+        </Row>
+      )}
+    </Bubble>
+  );
+});
+
+const styles = StyleSheet.create({
+  photos: { alignItems: 'flex-start' },
+  queuedPhotos: { justifyContent: 'flex-end' },
+});
