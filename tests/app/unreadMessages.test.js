@@ -26,7 +26,7 @@ async function createThread(messageCount, unreadIndexes = []) {
     batch.create(manager.firestore.doc(`${getMessagesPath(thread)}/m${index}`), {
       senderRole: unreadIndexes.includes(index) ? 'manager' : 'system',
       body: `Update ${index}`,
-      createdAt: new Date(START_TIME + index * 1000),
+      createdAt: manager.createDate(START_TIME + index * 1000),
       readAt: null,
     });
   }
@@ -157,7 +157,7 @@ describe('Mark all as read', () => {
         tenantId: uid,
         title: `Notice ${index}`,
         readAt: null,
-        createdAt: new Date(START_TIME + index * 1000),
+        createdAt: manager.createDate(START_TIME + index * 1000),
       });
     }
     await batch.commit();

@@ -97,7 +97,7 @@ function ThreadPlaceholder({ isLoading, hasFailed }) {
 export function Thread({ request, summary }) {
   const listRef = useRef(null);
   const clock = useHomeClock();
-  const { messages, opening, latest, earlier, later, gapBeforeId } = useThreadMessages(request);
+  const { messages, opening, isLoading, hasFailed, earlier, later, gapBeforeId } = useThreadMessages(request);
   const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
   const rows = useMemo(
     () => buildThreadRows(messages, queuedItems, clock, { unread: opening?.unread, gapBeforeId }),
@@ -133,9 +133,7 @@ export function Thread({ request, summary }) {
           </>
         }
         ListEmptyComponent={
-          request.isQueued ? null : (
-            <ThreadPlaceholder isLoading={!latest.data} hasFailed={latest.hasFailed} />
-          )
+          request.isQueued ? null : <ThreadPlaceholder isLoading={isLoading} hasFailed={hasFailed} />
         }
       />
       {unseenCount > 0 && (

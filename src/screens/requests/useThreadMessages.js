@@ -75,6 +75,10 @@ export function useThreadMessages(request) {
   const latestMessages = useRetainedPage(latest.data, isLatestLive);
   const opening = useOpening(request, latest, isLatestLive);
 
+  // An uncached thread waits for its opening, so that it does not render a page that it then scrolls away from.
+  const [wasCached] = useState(Boolean(latest.data));
+  const isLoading = !wasCached && !opening;
+
   const anchorTime = opening?.anchorTime ?? null;
   const isAnchored = anchorTime !== null;
   const [isEarlierWatched, setIsEarlierWatched] = useState(false);
@@ -91,8 +95,8 @@ export function useThreadMessages(request) {
   const isBeforeAnchorLoaded = useStore(queries, ({ results }) => results.has(beforeAnchor.key));
 
   const messages = useMemo(
-    () => mergeMessages(latestMessages, later.data, beforeAnchor.data),
-    [latestMessages, later.data, beforeAnchor.data],
+    () => (isLoading ? [] : mergeMessages(latestMessages, later.data, beforeAnchor.data)),
+    [isLoading, latestMessages, later.data, beforeAnchor.data],
   );
   const unloadedPage = {
     hasMore: true,
@@ -104,7 +108,8 @@ export function useThreadMessages(request) {
   return {
     messages,
     opening,
-    latest,
+    isLoading,
+    hasFailed: latest.hasFailed,
     later,
     earlier: isAnchored ? anchoredEarlier : latest,
     gapBeforeId: hasGap ? oldestLatestId : undefined,

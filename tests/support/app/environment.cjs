@@ -30,7 +30,9 @@ module.exports = class AppEnvironment extends TestEnvironment {
     const { createManagerConsole } = require('../../../dev/manager/console.js');
     const { getWorkerProfile } = require('../../../dev/profiles.js');
     const profile = getWorkerProfile(process.env.JEST_WORKER_ID);
-    this.global.managerConsole = { ...createManagerConsole(profile), profile };
+    // The Admin SDK rejects a Date that the sandbox constructed.
+    const createDate = (milliseconds) => new Date(milliseconds);
+    this.global.managerConsole = { ...createManagerConsole(profile), profile, createDate };
     await clearFirestore(this.global.managerConsole);
   }
 
