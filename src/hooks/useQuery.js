@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useTenantStores } from '../context/AppContext';
@@ -63,9 +63,9 @@ export function usePagedQuery(query, { isWatched, isExhaustive = false } = {}) {
   const isLoadingMore = hasMore && limit > loadedLimit;
 
   // A list reports its end again after each render, so a page that is already requested must not set state.
-  function loadMore() {
+  const loadMore = useCallback(() => {
     if (hasMore && !isLoadingMore) setLimits({ ...limits, [key]: limit * 2 });
-  }
+  }, [hasMore, isLoadingMore, limits, key, limit]);
 
   return { ...result, hasMore, isLoadingMore, loadMore };
 }

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useRef, useState } from 'react';
+import { createContext, memo, use, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
@@ -19,13 +19,13 @@ const KEEP_POSITION = {};
 // A context, so that a change of the paged result does not replace `renderRow` and render every row.
 const LaterPageContext = createContext(null);
 
-function PageButton({ label, result, onPress = result.loadMore }) {
+function PageButton({ label, isLoading, onPress }) {
   const isOffline = useIsOffline();
   return (
     <Button
       label={label}
       variant="plain"
-      isBusy={result.isLoadingMore && !isOffline}
+      isBusy={isLoading && !isOffline}
       isDisabled={isOffline}
       onPress={onPress}
       style={styles.pageControl}
@@ -33,7 +33,10 @@ function PageButton({ label, result, onPress = result.loadMore }) {
   );
 }
 
-const GapRow = () => <PageButton label="Show later messages" result={use(LaterPageContext)} />;
+function GapRow() {
+  const { isLoadingMore, loadMore } = use(LaterPageContext);
+  return <PageButton label="Show later messages" isLoading={isLoadingMore} onPress={loadMore} />;
+}
 
 const renderRow = ({ item }) =>
   item.type === 'gap' ? (
@@ -44,26 +47,26 @@ const renderRow = ({ item }) =>
 const getRowType = (row) => row.type;
 
 /** The report, and what lies between it and the first row. Loading earlier messages does not change its height. */
-function ThreadStart({ request, earlier, firstMessage }) {
+const ThreadStart = memo(function ThreadStart({ request, firstMessage, hasMore, isLoadingMore, loadMore }) {
   const clock = useHomeClock();
   const [hasPaged, setHasPaged] = useState(false);
-  const isPaged = earlier.hasMore || hasPaged;
+  const isPaged = hasMore || hasPaged;
   const hasDayDivider =
     firstMessage && (isPaged || clock.getDate(firstMessage.createdAt) !== clock.getDate(request.createdAt));
 
   function showEarlierMessages() {
     setHasPaged(true);
-    earlier.loadMore();
+    loadMore();
   }
 
   return (
     <View style={styles.start}>
       <DayDivider record={request} />
       <ReportBubble request={request} />
-      {earlier.hasMore && (
-        <PageButton label="Show earlier messages" result={earlier} onPress={showEarlierMessages} />
+      {hasMore && (
+        <PageButton label="Show earlier messages" isLoading={isLoadingMore} onPress={showEarlierMessages} />
       )}
-      {!earlier.hasMore && hasPaged && (
+      {!hasMore && hasPaged && (
         <View style={styles.pageControl}>
           <Text variant="secondary" isCentered>
             No earlier messages
@@ -73,7 +76,7 @@ function ThreadStart({ request, earlier, firstMessage }) {
       {hasDayDivider && <DayDivider record={firstMessage} />}
     </View>
   );
-}
+});
 
 function ThreadPlaceholder({ isLoading, hasFailed }) {
   const { retryPendingOperations } = useTenantStores();
@@ -129,7 +132,13 @@ export function Thread({ request, summary }) {
         header={
           <>
             {summary}
-            <ThreadStart request={request} earlier={earlier} firstMessage={messages[0] ?? queuedItems[0]} />
+            <ThreadStart
+              request={request}
+              hasMore={earlier.hasMore}
+              isLoadingMore={earlier.isLoadingMore}
+              loadMore={earlier.loadMore}
+              firstMessage={messages[0] ?? queuedItems[0]}
+            />
           </>
         }
         ListEmptyComponent={

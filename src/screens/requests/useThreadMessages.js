@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useTenantStores } from '../../context/AppContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -98,10 +98,11 @@ export function useThreadMessages(request) {
     () => (isLoading ? [] : mergeMessages(latestMessages, later.data, beforeAnchor.data)),
     [isLoading, latestMessages, later.data, beforeAnchor.data],
   );
+  const watchEarlier = useCallback(() => setIsEarlierWatched(true), []);
   const unloadedPage = {
     hasMore: true,
     isLoadingMore: isEarlierWatched,
-    loadMore: () => setIsEarlierWatched(true),
+    loadMore: watchEarlier,
   };
   const anchoredEarlier = isBeforeAnchorLoaded ? beforeAnchor : unloadedPage;
 
