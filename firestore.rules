@@ -120,19 +120,14 @@ service cloud.firestore {
         && (data.previousRequestId == null || getRequestTenancyId(data.previousRequestId) == data.tenancyId);
     }
 
-    // The manager can delete a charge while a question about it is queued, so a missing charge is accepted.
-    function isOwnOrMissingCharge(chargeId, tenancyId) {
-      let chargePath = /databases/$(database)/documents/charges/$(chargeId);
-      return !exists(chargePath) || get(chargePath).data.tenancyId == tenancyId;
-    }
-
+    // The manager can delete or move a charge while a question about it is queued, so only the form of `chargeId`
+    // is checked. The id grants no access to the charge.
     function isNewQuestion(data, requestId) {
       return ownsTenancyWithStatus(data.tenancyId, ['active', 'ended'])
         && isNewRequest(data, requestId, 'chargeId' in data ? ['isQuestion', 'chargeId'] : ['isQuestion'])
         && [data.isQuestion, data.category, data.entryAllowed, data.isUrgent, data.preferredTime, data.previousRequestId]
           == [true, 'other', false, false, null, null]
-        && (data.get('chargeId', null) == null
-          || (data.chargeId.matches('[^/]{1,1000}') && isOwnOrMissingCharge(data.chargeId, data.tenancyId)));
+        && (data.get('chargeId', null) == null || data.chargeId.matches('[^/]{1,1000}'));
     }
 
     function isNewMessage(data, requestId, messageId) {

@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { set } from 'date-fns/set';
 import { formatMonthDay, formatVisitTime } from '../../functions/domain/calendarDate.js';
 import { getMediaPrefix } from '../../functions/domain/media.js';
-import { getRequestStatusLabel } from '../../functions/domain/requests.js';
+import { getStatusLabel } from '../../functions/domain/requests.js';
 import { drawPhoto, PHOTO_SIZE } from './photos.js';
 
 const RESOLUTION_EVENTS = [
@@ -119,7 +119,7 @@ export async function seedRepair(
   const state = { createdAt, statusTimes: {} };
   for (const [index, [event, body]] of events.entries()) {
     const time = addMinutes(createdAt, 95 + index * 23 + Math.floor(index / 2) * 24 * 60);
-    const statusText = `${getRequestStatusLabel(event)}${event === 'scheduled' ? ` for ${formatVisitTime(visitTime)}` : ''}`;
+    const statusText = `${getStatusLabel({ isQuestion: fields.isQuestion, status: event })}${event === 'scheduled' ? ` for ${formatVisitTime(visitTime)}` : ''}`;
     const senderRole = body ? event : 'system';
     const isUnread = index === events.length - 1;
     await manager.sendMessage(id, body ?? statusText, {

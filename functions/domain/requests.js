@@ -19,6 +19,14 @@ export const REQUEST_STATUS_LABELS = {
 
 export const getRequestStatusLabel = (status) => REQUEST_STATUS_LABELS[status] ?? 'Updated';
 
+const QUESTION_STATUS_LABELS = { reported: 'Asked', resolved: 'Closed', cancelled: 'Withdrawn' };
+
+/** A console can move a question through any repair stage. Each stage without a label of its own means received. */
+export const getStatusLabel = ({ isQuestion, status }) =>
+  isQuestion
+    ? (QUESTION_STATUS_LABELS[status] ?? REQUEST_STATUS_LABELS.acknowledged)
+    : getRequestStatusLabel(status);
+
 export const getVisitTime = ({ isQuestion, status, scheduledFor }) =>
   !isQuestion && status === 'scheduled' ? scheduledFor : null;
 

@@ -1,6 +1,11 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { isChargeValid } from '../../functions/domain/charges';
-import { getRequestStatusLabel, getVisitTime, isVisitDeclined } from '../../functions/domain/requests';
+import {
+  getRequestStatusLabel,
+  getStatusLabel,
+  getVisitTime,
+  isVisitDeclined,
+} from '../../functions/domain/requests';
 import { LIMITS } from '../../functions/domain/schemas';
 import { truncateText } from '../../functions/domain/text';
 import { formatTimeAgo } from './dates';
@@ -32,21 +37,17 @@ const QUESTION_ICON = { icon: 'chatbubble-ellipses', tone: 'accent' };
 
 const QUESTION_STATUS_PRESENTATIONS = {
   reported: {
-    label: 'Asked',
     tone: 'warning',
     nextStep: 'Your manager has your question and will reply here.',
   },
-  resolved: { label: 'Closed', tone: 'success', nextStep: 'Your manager closed this. You can still reply.' },
+  resolved: { tone: 'success', nextStep: 'Your manager closed this. You can still reply.' },
   cancelled: {
-    label: 'Withdrawn',
     tone: 'neutral',
     nextStep: 'This question was withdrawn. You can still reply.',
   },
 };
 
-// A console can move a question through any repair stage. To the tenant they all mean that it was seen.
 const SEEN_QUESTION_STATUS = {
-  label: 'Received',
   tone: 'accent',
   nextStep: 'Your manager has seen your question.',
 };
@@ -65,11 +66,14 @@ export const describeRequestStatus = (status) => ({
 export const describeRequestIcon = ({ isQuestion, category }) =>
   isQuestion ? QUESTION_ICON : describeCategory(category);
 
-/** The `label` and `tone` of a repair or a question. One that the server has stored also has a `nextStep`. */
+/** The `label`, `tone` and `nextStep` of a stored repair or question. */
 export function describeRequestState({ isQueued, isQuestion, status }) {
   if (isQueued) return { label: 'Not sent yet' };
-  if (isQuestion) return QUESTION_STATUS_PRESENTATIONS[status] ?? SEEN_QUESTION_STATUS;
-  return describeRequestStatus(status);
+  if (!isQuestion) return describeRequestStatus(status);
+  return {
+    label: getStatusLabel({ isQuestion, status }),
+    ...(QUESTION_STATUS_PRESENTATIONS[status] ?? SEEN_QUESTION_STATUS),
+  };
 }
 
 /** The stored `title` of a question about `charge`, which identifies it in a console that ignores `chargeId`. */

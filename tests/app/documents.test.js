@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import * as Print from 'expo-print';
 import { Platform } from 'react-native';
 import {
   expectNoText,
@@ -181,6 +182,25 @@ describe('viewer', () => {
     await expectText('This PDF is password-protected');
     await pressControl('Share');
     expect(await waitForSharedFile()).toMatchObject({ name: 'Lease.pdf', mimeType: 'application/pdf' });
+  });
+
+  test('a receipt is not shared if the tenant leaves while it is printed', async () => {
+    const bytes = Buffer.from('<p>Paid</p>');
+    await openSharedDocument({ kind: 'receipt', totalCents: 120_000, mimeType: 'text/html', bytes });
+    const { printToFileAsync } = Print;
+    let finishPrinting;
+    const printSpy = jest.spyOn(Print, 'printToFileAsync').mockImplementationOnce(async (options) => {
+      await new Promise((resolve) => (finishPrinting = resolve));
+      return printToFileAsync(options);
+    });
+    await pressControl('Share');
+    await pressControl('Back');
+    finishPrinting();
+    printSpy.mockRestore();
+    await pressControl(/^Lease, Receipt/);
+    await pressControl('Share');
+    await waitForSharedFile();
+    expect(phone.sharedFiles).toHaveLength(1);
   });
 
   test('the Back button stays mounted when the viewer reports a problem', async () => {

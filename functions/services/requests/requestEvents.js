@@ -1,4 +1,4 @@
-import { getRequestStatusLabel } from '../../domain/requests.js';
+import { getStatusLabel } from '../../domain/requests.js';
 import { countCreation } from '../accounts/dailyLimits.js';
 import { readDocument } from '../firestore.js';
 import { findHome, findTenancy, readTenancy } from '../homes/homes.js';
@@ -13,17 +13,12 @@ const REPAIR_SENTENCES = {
   cancelled: 'This request was cancelled.',
 };
 
-const QUESTION_LABELS = { resolved: 'Closed', cancelled: 'Withdrawn' };
-
 const QUESTION_SENTENCES = {
   acknowledged: 'Your manager has received your question.',
   in_progress: 'Your manager is looking into your question.',
   resolved: 'Your manager closed your question. You can still reply.',
   cancelled: 'This question was withdrawn.',
 };
-
-const getStatusLabel = ({ isQuestion, status }) =>
-  (isQuestion && QUESTION_LABELS[status]) || getRequestStatusLabel(status);
 
 /** Returns a message's id in the daily limit's log. `messageId` is unique only within its request. */
 export const getMessageCreationId = (requestId, messageId) => `${requestId}/${messageId}`;
@@ -46,7 +41,9 @@ export async function handleRequestChange(context, { before, after, id, time }) 
   const { firestore } = context;
   const { tenancy, property } = await findHome(context, after.tenancyId);
   requireRecord(tenancy, `tenancies/${after.tenancyId}`);
-  const label = hasStatusChanged ? getStatusLabel(after) : 'Rescheduled';
+  // If a console books a visit for a question, its entry states the time as a repair's does.
+  const statusLabel = getStatusLabel({ status: after.status, isQuestion: after.isQuestion && !visitMillis });
+  const label = hasStatusChanged ? statusLabel : 'Rescheduled';
   const timeZone = property?.timeZone;
   const body =
     visitMillis && timeZone ? `${label} for ${formatZonedVisitTime(visitMillis, timeZone)}` : label;

@@ -16,6 +16,7 @@ import { useApi, useTenantStores } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
 import { useAction } from '../../hooks/useAction';
 import { useHomeClock } from '../../hooks/useClock';
+import { useFocusSignal } from '../../hooks/useFocusSignal';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
 import { SPACING } from '../../theme/tokens';
@@ -81,10 +82,20 @@ function DocumentView({ document }) {
     if (shouldMarkOpened) api.markDocumentOpened(documentId).catch(() => {});
   }, [shouldMarkOpened, api, documentId]);
 
+  const getFocusSignal = useFocusSignal();
   const shareAction = useAction(() =>
     content.type === 'receipt'
-      ? userFiles.shareHtmlAsPdf({ html: content.html, title: `Receipt - ${title}` })
-      : userFiles.shareFile({ uri: content.uri, mimeType: content.mimeType, title }),
+      ? userFiles.shareHtmlAsPdf({
+          html: content.html,
+          title: `Receipt - ${title}`,
+          signal: getFocusSignal(),
+        })
+      : userFiles.shareFile({
+          uri: content.uri,
+          mimeType: content.mimeType,
+          title,
+          signal: getFocusSignal(),
+        }),
   );
 
   const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
