@@ -6,13 +6,10 @@ import { formatCount } from '../../functions/domain/text';
 import { useStyles } from '../context/AppearanceContext';
 import { useHomeClock, useNow } from '../hooks/useClock';
 import { useDelivery, useOutboxItems } from '../hooks/useOutbox';
+import { useRequestState } from '../hooks/useRequestState';
 import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
-import {
-  describeRequestActivity,
-  describeRequestIcon,
-  describeRequestState,
-} from '../utils/requestPresentation';
+import { describeRequestActivity, describeRequestIcon } from '../utils/requestPresentation';
 import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
 
 function StageBar({ status }) {
@@ -40,6 +37,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
   const now = useNow();
   const clock = useHomeClock();
   const delivery = useDelivery(request.id);
+  const badge = useRequestState(request);
   const unreadCount = useUnreadCount(({ path }) => path === `requests/${request.id}`);
   const unsentCount = useOutboxItems(
     (item) => item.kind === 'message' && item.requestId === request.id,
@@ -53,7 +51,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
       .filter(Boolean)
       .join(' · '),
     subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,
-    badge: request.isQueued ? { label: delivery.label } : describeRequestState(request),
+    badge,
   };
   const preview =
     (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);

@@ -4,6 +4,7 @@ import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
 import { createInboxStore } from './inboxStore';
+import { createMessageReceiptStore } from './messageReceiptStore';
 import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
 import { createQueryStore } from './queries/queryStore';
@@ -58,6 +59,12 @@ export function createTenantStores({
   const checkout = createCheckoutStore({ services, api, reportError, storage: getStorage('payments') });
   const timeZones = createTimeZoneStore({ api, getCurrentTime, storage: getStorage('time-zones') });
   const inbox = createInboxStore({ uid, api, queries, reportError, storage: getStorage('inbox') });
+  const messageReceipts = createMessageReceiptStore({
+    api,
+    reportError,
+    isOnline,
+    storage: getStorage('message-receipts'),
+  });
   const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
@@ -68,6 +75,7 @@ export function createTenantStores({
       outbox.sendQueuedItems(),
       checkout.checkUnknownPayments(),
       inbox.sendReadThrough(),
+      messageReceipts.sendReceipts(),
       push.refreshPermission(),
       timeZones.refreshOffsets(),
     ]);
@@ -90,6 +98,7 @@ export function createTenantStores({
     drafts,
     checkout,
     inbox,
+    messageReceipts,
     push,
 
     start() {
@@ -98,6 +107,7 @@ export function createTenantStores({
       outbox.start();
       checkout.start();
       inbox.start();
+      messageReceipts.sendReceipts();
       push.start();
       timeZones.start();
     },

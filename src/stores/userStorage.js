@@ -1,6 +1,6 @@
 import { AppError } from '../../functions/domain/errors';
 
-/** Scopes the local store to one uid and one `area`: `cache`, `downloads`, `outbox`, `drafts`, `inbox`, `payments` or `two-factor`. */
+/** Scopes the local store to one uid and one `area`, such as `cache`, `downloads` or `outbox`. */
 export function createUserStorage(localStore, uid, area) {
   const prefix = `${getUserPrefix(uid)}${area}:`;
   return {

@@ -67,8 +67,7 @@ export const describeRequestIcon = ({ isQuestion, category }) =>
   isQuestion ? QUESTION_ICON : describeCategory(category);
 
 /** The `label`, `tone` and `nextStep` of a stored repair or question. */
-export function describeRequestState({ isQueued, isQuestion, status }) {
-  if (isQueued) return { label: 'Not sent yet' };
+export function describeRequestState({ isQuestion, status }) {
   if (!isQuestion) return describeRequestStatus(status);
   return {
     label: getStatusLabel({ isQuestion, status }),

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, fillFields, findControl, pressControl } from '../support/app/controls';
 import {
   fillRequest,
@@ -140,6 +140,30 @@ describe('a failed photo', () => {
     await sendRequest({ photoCount: 1 });
     await sendMessage('Any news?');
     await expectText('Not sent yet · Waiting for a photo');
+  });
+});
+
+describe('a repair whose tenancy ended before it was sent', () => {
+  async function sendRefusedRequest() {
+    const { tenancyId } = await openHome();
+    setConnected(false);
+    await sendRequest();
+    await manager.updateRecord(`tenancies/${tenancyId}`, { status: 'ended' });
+    setConnected(true);
+    await expectText(/^This tenancy has ended, so repairs can’t be reported/);
+  }
+
+  test('says Not sent in the header and on the card', async () => {
+    await sendRefusedRequest();
+    expect(screen.getAllByText('Not sent')).toHaveLength(2);
+  });
+
+  test('is listed once on the Requests tab', async () => {
+    await sendRefusedRequest();
+    await pressControl('Back');
+    await pressControl('Requests');
+    await expectText('No open requests');
+    expect(screen.getAllByText(/^Kitchen sink is leaking/)).toHaveLength(1);
   });
 });
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, findControl, pressControl, queryControl } from '../support/app/controls';
 import { openHome, openThread } from '../support/app/flows';
@@ -129,6 +130,23 @@ describe('an open thread', () => {
     await waitForRecords('notifications', { tenantId: thread.uid, kind: 'messages', readAt: null });
     expect((await readMessage(thread, messageId)).readAt).toBeNull();
     act(() => void phone.emit('app-state', 'active'));
+    await waitUntilMessageRead(thread, messageId);
+  });
+
+  test('sends the receipt of a message read offline after the tenant has left and restarted', async () => {
+    const thread = await openThread();
+    act(() => void phone.emit('app-state', 'background'));
+    const messageId = await manager.sendMessage(thread.requestId, 'Leave the water off.');
+    await expectText('Leave the water off.');
+    act(() => setConnected(false));
+    act(() => void phone.emit('app-state', 'active'));
+    await waitFor(async () =>
+      expect((await AsyncStorage.getAllKeys()).join()).toContain(':message-receipts:'),
+    );
+    await pressControl('Back');
+    await restartApp();
+    await findControl(/^Inbox/);
+    act(() => setConnected(true));
     await waitUntilMessageRead(thread, messageId);
   });
 

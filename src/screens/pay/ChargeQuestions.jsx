@@ -5,11 +5,11 @@ import { useTenancy } from '../../context/AppContext';
 import { useHomeClock, useNow } from '../../hooks/useClock';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { useQuery } from '../../hooks/useQuery';
+import { useRequestState } from '../../hooks/useRequestState';
 import { getChargeQuestionsQuery } from '../../services/queries';
 import {
   describeRequestActivity,
   describeRequestIcon,
-  describeRequestState,
   formatChargeSubject,
 } from '../../utils/requestPresentation';
 
@@ -26,13 +26,27 @@ function useChargeQuestions(chargeId) {
   };
 }
 
+function EarlierQuestionRow({ question, onPress }) {
+  const now = useNow();
+  const clock = useHomeClock();
+  const badge = useRequestState(question);
+  return (
+    <ListRow
+      {...describeRequestIcon(question)}
+      title="Your earlier question"
+      subtitle={describeRequestActivity(question, now, clock)}
+      badge={badge}
+      onPress={onPress}
+    />
+  );
+}
+
 /** The first row opens the charge's open question if it has one, so that the tenant creates no duplicate. */
 export function ChargeQuestions({ charge }) {
   const navigation = useNavigation();
-  const now = useNow();
-  const clock = useHomeClock();
   const { openQuestions, closedQuestions } = useChargeQuestions(charge.id);
   const [openQuestion, ...otherOpenQuestions] = openQuestions;
+  const openQuestionState = useRequestState(openQuestion);
   const openThread = ({ id }) => navigation.navigate('RequestDetail', { requestId: id }, { pop: true });
   const openForm = () =>
     navigation.navigate('AskQuestion', { chargeId: charge.id, chargeSubject: formatChargeSubject(charge) });
@@ -43,18 +57,11 @@ export function ChargeQuestions({ charge }) {
         icon="chatbubble-ellipses-outline"
         title="Ask about this charge"
         subtitle={openQuestion ? 'Continue your open question' : 'Send your manager a question'}
-        badge={openQuestion && describeRequestState(openQuestion)}
+        badge={openQuestionState}
         onPress={() => (openQuestion ? openThread(openQuestion) : openForm())}
       />
       {[...otherOpenQuestions, ...closedQuestions].map((question) => (
-        <ListRow
-          key={question.id}
-          {...describeRequestIcon(question)}
-          title="Your earlier question"
-          subtitle={describeRequestActivity(question, now, clock)}
-          badge={describeRequestState(question)}
-          onPress={() => openThread(question)}
-        />
+        <EarlierQuestionRow key={question.id} question={question} onPress={() => openThread(question)} />
       ))}
     </RowGroup>
   );

@@ -3,21 +3,20 @@ import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { Banner, Button, ListRow, RowGroup, SectionHeading, Text } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
+import { useRequestState } from '../../hooks/useRequestState';
 import { showToast } from '../../services/toasts';
 import { findOpenRequest, getChainLabel } from '../../utils/repairChain';
-import { describeRequestStatus } from '../../utils/requestPresentation';
 import { useRepairChain } from './useRepairChain';
-
-const QUEUED_BADGE = { label: 'Not sent yet', tone: 'neutral' };
 
 function ChainRow({ chain, request }) {
   const navigation = useNavigation();
   const clock = useHomeClock();
+  const badge = useRequestState(request);
   return (
     <ListRow
       title={getChainLabel(chain, request)}
       subtitle={formatFullDate(clock.getDate(request.createdAt))}
-      badge={request.isQueued ? QUEUED_BADGE : describeRequestStatus(request.status)}
+      badge={badge}
       onPress={() => navigation.push('RequestDetail', { requestId: request.id })}
     />
   );

@@ -3,9 +3,10 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScreenFrame } from '../../components/ui';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useOutboxItems } from '../../hooks/useOutbox';
+import { useRequestState } from '../../hooks/useRequestState';
 import { useMarkRead } from '../../hooks/useUnread';
 import { isRefusal } from '../../utils/errors';
-import { describeRequestState, toQueuedRequest } from '../../utils/requestPresentation';
+import { toQueuedRequest } from '../../utils/requestPresentation';
 import { Composer } from './Composer';
 import { RequestSummary } from './RequestSummary';
 import { ShareRecordButton } from './ShareRecordButton';
@@ -31,6 +32,7 @@ export default function RequestDetailScreen({ route }) {
   });
   const queuedRequest = useQueuedRequest(outboxItem, Boolean(result.data));
   const request = result.data ?? queuedRequest;
+  const requestState = useRequestState(request);
   // A deleted request has no thread that could mark its rows.
   useMarkRead(({ path }) => path === `requests/${requestId}`, {
     isEnabled: result.data === null || isRefusal(result.error),
@@ -50,7 +52,7 @@ export default function RequestDetailScreen({ route }) {
   return (
     <ScreenFrame
       title={request.title}
-      subtitle={request.isQueued ? 'Waiting to send' : describeRequestState(request).label}
+      subtitle={requestState.label}
       action={!request.isQueued && <ShareRecordButton request={request} />}
       footer={<Composer requestId={requestId} />}
     >

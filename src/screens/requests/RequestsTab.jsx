@@ -58,7 +58,11 @@ export default function RequestsTab({ navigation }) {
   const isActive = tenancy.status === 'active';
   const unit = useUnit().data;
   const [filter, setFilter] = useState('open');
-  const results = { open: useOpenRequests(), closed: usePagedQuery(getClosedRequestsQuery(tenancy.id)) };
+  // `RefusedItems` lists the refused requests.
+  const results = {
+    open: useOpenRequests({ includesRefused: false }),
+    closed: usePagedQuery(getClosedRequestsQuery(tenancy.id)),
+  };
   const result = results[filter];
   const options = [
     { value: 'open', label: formatFilterLabel('Open', results.open) },

@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { MAX_READ_MESSAGE_IDS } from '../../../functions/domain/requests';
-import { useApi, useTenantStores } from '../../context/AppContext';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTenantStores } from '../../context/AppContext';
 import { listUnreadNotifications, useIsScreenVisible, useMarkRead } from '../../hooks/useUnread';
 import { isUnreadMessage } from '../../utils/threadRows';
 
@@ -19,17 +17,16 @@ const UNSEEN_COUNT_DELAY_MS = 700;
  * request are read with the status card or their system message. Nothing is marked until `isPositioned`.
  */
 export function useReadReceipts({ requestId, listRef, messages, opening, isPositioned }) {
-  const api = useApi();
   const stores = useTenantStores();
-  const isOffline = useIsOffline();
   const isActive = useIsScreenVisible() && isPositioned;
   // Mutated in place, because seeing a message changes nothing on screen.
   const [seenIds] = useState(() => new Set());
-  const [reportedIds] = useState(() => new Set());
   const [unseenCount, setUnseenCount] = useState(0);
 
   const listUnseenMessages = () =>
-    messages.filter((message) => isUnreadMessage(message) && !seenIds.has(message.id));
+    messages.filter(
+      (message) => isUnreadMessage(message) && !stores.messageReceipts.isRead(requestId, message.id),
+    );
 
   function isNotificationSeen({ id, path }) {
     if (path !== `requests/${requestId}`) return false;
@@ -49,20 +46,11 @@ export function useReadReceipts({ requestId, listRef, messages, opening, isPosit
   }
 
   function reportSeenMessages() {
-    if (isOffline) return;
-    const pendingIds = messages
-      .filter(
-        (message) => isUnreadMessage(message) && seenIds.has(message.id) && !reportedIds.has(message.id),
-      )
-      .map(({ id }) => id);
-    while (pendingIds.length > 0) {
-      const messageIds = pendingIds.splice(0, MAX_READ_MESSAGE_IDS);
-      messageIds.forEach((id) => reportedIds.add(id));
-      // After a failure, the next scroll, message or reconnection reports the ids again.
-      api
-        .markThreadRead(requestId, messageIds)
-        .catch(() => messageIds.forEach((id) => reportedIds.delete(id)));
-    }
+    const seenMessages = messages.filter((message) => isUnreadMessage(message) && seenIds.has(message.id));
+    stores.messageReceipts.markRead(
+      requestId,
+      seenMessages.map(({ id }) => id),
+    );
   }
 
   function onViewableItemsChanged({ viewableItems }) {
@@ -74,8 +62,6 @@ export function useReadReceipts({ requestId, listRef, messages, opening, isPosit
   }
 
   const updateUnseenCount = useEffectEvent(() => setUnseenCount(listUnseenMessages().length));
-  const reportOnReconnection = useEffectEvent(reportSeenMessages);
-  useEffect(() => reportOnReconnection(), [isOffline]);
 
   useEffect(() => {
     if (!isActive) return undefined;
