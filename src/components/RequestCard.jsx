@@ -25,7 +25,7 @@ function StageBar({ status }) {
 }
 
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
-  if (unsentCount > 0) return { prefix: 'Not sent yet', text: formatCount(unsentCount, 'message') };
+  if (unsentCount > 0) return { prefix: 'Unsent', text: formatCount(unsentCount, 'message') };
   if (lastMessage) {
     return { prefix: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
   }

@@ -12,7 +12,7 @@ test('check 5: scheduling a request sends a push, and the thread shows the messa
   await waitForRecords('deviceTokens', { tenantId: uid });
   await manager.advanceRequest(requestId, 'scheduled', Date.UTC(2031, 0, 28, 16));
   await pressControl(/^Kitchen sink is leaking\. Scheduled for Tue, Jan 28 at 10:00 AM/);
-  await expectText(/· Scheduled for Tue, Jan 28 at 10:00 AM$/, /^A visit is booked/);
+  await expectText(/· Scheduled for Tue, Jan 28 at 10:00 AM$/, /^Visit Tue, Jan 28/);
 });
 
 test('every notification kind has an Android channel before permission is asked', async () => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { expectNoText, expectText, findControl, pressControl, queryControl } from '../support/app/controls';
 import { openHome, openThread } from '../support/app/flows';
 import { restartApp, waitForSync } from '../support/app/lifecycle';
@@ -117,6 +118,8 @@ describe('an open thread', () => {
     const messageId = await manager.sendMessage(thread.requestId, 'Leave the water off.');
     await findControl('1 new message');
     expect((await readMessage(thread, messageId)).readAt).toBeNull();
+    // The native scroll view answers scrollTo with a scroll event, which its mock does not.
+    ScrollView.prototype.scrollTo.mockImplementationOnce(({ y }) => scrollThread(y));
     await pressControl('1 new message');
     await waitUntilMessageRead(thread, messageId);
     await expectNoText('1 new message');

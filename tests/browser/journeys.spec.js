@@ -33,7 +33,7 @@ async function sendRequest(app, { tenancyId }, photos) {
   await app.chooseFiles('Choose from library', photos.map(toPhotoFile));
   await app.waitForText(`Photos · ${photos.length} of 6`);
   await app.pressControl('Send request');
-  await app.waitForText(/^No messages yet/);
+  await app.waitForText(/^No replies yet/);
   return (await manager.listRecords('maintenanceRequests', { tenancyId }))[0];
 }
 

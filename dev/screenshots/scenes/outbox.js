@@ -4,7 +4,7 @@ export async function captureRefusedItems({ app, captureState, manager }) {
   await app.signIn(tenant);
   await app.openTab('Requests');
   await app.pressControl('Kitchen sink is leaking');
-  await app.waitForText(/^No messages yet/);
+  await app.waitForText(/^No replies yet/);
   await app.page.context().setOffline(true);
   await app.fillFields({ 'Message your manager': 'The bucket is half full, so I turned the water off.' });
   await app.pressControl('Send message');

@@ -91,7 +91,7 @@ function ThreadPlaceholder({ isLoading, hasFailed }) {
     <Text variant="secondary" isCentered>
       {isLoading
         ? 'Messages will load when you’re online.'
-        : 'No messages yet. Your manager’s replies will appear here.'}
+        : 'No replies yet. Your manager’s messages will appear here.'}
     </Text>
   );
 }

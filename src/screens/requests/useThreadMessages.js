@@ -39,7 +39,7 @@ function useOpening(request, latest, isLatestLive) {
   const hasFailed = latest.hasFailed || unread.hasFailed;
   if (opening || !latest.data || !((isLatestLive && isUnreadLive) || isOffline || hasFailed)) return opening;
 
-  const messages = unread.data ?? [];
+  const messages = (unread.data ?? []).filter(({ id }) => !stores.messageReceipts.isRead(request.id, id));
   const [firstMessage] = messages;
   const prefix = `message-${request.id}-`;
   const isStale = ({ id }) =>

@@ -66,7 +66,7 @@ export async function openThread(requestFields) {
   await pressControl('Requests');
   if (requestFields?.status === 'resolved') await pressControl(/^Closed/);
   await pressControl('Kitchen sink is leaking');
-  await expectText(/^No messages yet/);
+  await expectText(/^No replies yet/);
   await waitForSync();
   return { ...tenant, requestId };
 }
