@@ -213,6 +213,11 @@ service cloud.firestore {
       allow read: if ownsTenancy(resource.data.tenancyId);
     }
 
+    match /conditionReports/{reportId} {
+      allow get: if isMissingDocument();
+      allow read: if ownsTenancy(resource.data.tenancyId);
+    }
+
     match /notifications/{notificationId} {
       allow read: if isOwner(resource.data.tenantId);
       allow update: if isOwner(resource.data.tenantId) && changesOnly(['readAt'])

@@ -3,6 +3,7 @@ export const DAILY_LIMITS = {
   requests: { maxCount: 50, errorCode: 'request-limit-reached' },
   messages: { maxCount: 300, errorCode: 'message-limit-reached' },
   policies: { maxCount: 20, errorCode: 'policy-limit-reached' },
+  reports: { maxCount: 10, errorCode: 'report-limit-reached' },
   payments: { maxCount: 100, errorCode: 'payment-limit-reached' },
 };
 

@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   'request-limit-reached': 'resource-exhausted',
   'message-limit-reached': 'resource-exhausted',
   'policy-limit-reached': 'resource-exhausted',
+  'report-limit-reached': 'resource-exhausted',
   'payment-limit-reached': 'resource-exhausted',
 
   'invalid-transition': 'failed-precondition',
@@ -37,6 +38,12 @@ export const ERROR_STATUSES = {
   'file-type-unsupported': 'invalid-argument',
   'file-too-large': 'invalid-argument',
   'file-missing': 'failed-precondition',
+
+  'too-many-rooms': 'invalid-argument',
+  'too-many-photos': 'invalid-argument',
+  'too-many-items': 'invalid-argument',
+  'too-many-meters': 'invalid-argument',
+  'too-many-keys': 'invalid-argument',
 
   'wrong-code': 'invalid-argument',
   'code-already-used': 'invalid-argument',

@@ -23,6 +23,12 @@ export const toMediaPath = (fileUrl) => fileUrl.slice(MEDIA_SCHEME.length);
 /** `area` is `photos`, `insurance`, `receipts` or `shared`. */
 export const getMediaPrefix = (tenantId, area) => `tenants/${tenantId}/${area}/`;
 
+/** Accepts the same URLs as `isOwnPhotoUrl` in firestore.rules. */
+export function isTenantPhotoUrl(fileUrl, tenantId) {
+  const prefix = toFileUrl(getMediaPrefix(tenantId, 'photos'));
+  return fileUrl.startsWith(prefix) && /^[A-Za-z0-9-]{1,64}\.jpg$/.test(fileUrl.slice(prefix.length));
+}
+
 export const getInsurancePath = (tenantId, uploadId) => `${getMediaPrefix(tenantId, 'insurance')}${uploadId}`;
 
 /** Identifies a PDF, JPEG or PNG by its signature. Returns null for any other content. */

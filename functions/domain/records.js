@@ -6,6 +6,7 @@ import { ACCOUNT_ENTRIES } from './recordEntries/account.js';
 import { DOCUMENT_ENTRIES } from './recordEntries/document.js';
 import { HOME_ENTRIES } from './recordEntries/home.js';
 import { MONEY_ENTRIES } from './recordEntries/money.js';
+import { REPORT_ENTRIES } from './recordEntries/report.js';
 import { REQUEST_ENTRIES } from './recordEntries/request.js';
 import {
   createListSchema,
@@ -42,6 +43,7 @@ const FALLBACK_ENTRIES = {
   ...REQUEST_ENTRIES,
   ...MONEY_ENTRIES,
   ...DOCUMENT_ENTRIES,
+  ...REPORT_ENTRIES,
 };
 
 const RECORD_SCHEMAS = Object.fromEntries(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
+import { REPORT_INPUT_ENTRIES } from '../domain/conditionReports.js';
 import { DAILY_LIMITS } from '../domain/dailyLimits.js';
 import { requiredId } from '../domain/recordFields.js';
 import { MAX_READ_MESSAGE_IDS, REQUEST_STATUS_LABELS } from '../domain/requests.js';
@@ -44,6 +45,7 @@ import {
   setDefaultPaymentMethod,
 } from '../services/payments/paymentMethods.js';
 import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
+import { createConditionReport } from '../services/reports/conditionReports.js';
 import { markThreadRead } from '../services/requests/readReceipts.js';
 import { changeRequest, declineVisit } from '../services/requests/requestChanges.js';
 import { updateRequestStatus } from '../services/requests/requests.js';
@@ -224,6 +226,12 @@ const CALLABLES = {
   removeInsurancePolicy: defineTenantCallable(removeInsurancePolicy, {
     tenancyId: requiredId,
     documentId: requiredId,
+  }),
+
+  createConditionReport: defineTenantCallable(createConditionReport, {
+    reportId: clientIdSchema,
+    tenancyId: requiredId,
+    ...REPORT_INPUT_ENTRIES,
   }),
 };
 

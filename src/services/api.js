@@ -138,6 +138,11 @@ export function createApi({ callFunction, database }, onError) {
     setChargeExcluded: ({ tenancyId, chargeId, isExcluded }) =>
       callServer('setChargeExcluded', { tenancyId, chargeId, isExcluded }),
 
+    // Condition reports
+
+    createConditionReport: ({ reportId, tenancyId, kind, rooms, meters, keys }) =>
+      callServer('createConditionReport', { reportId, tenancyId, kind, rooms, meters, keys }),
+
     // Documents and insurance
 
     markDocumentOpened: (documentId) => callServer('markDocumentOpened', { documentId }),

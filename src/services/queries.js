@@ -133,6 +133,8 @@ export const getAutopayQuery = (tenancyId) => createTenancyQuery('autopays', ten
 
 export const getInsurancePolicyQuery = (tenancyId) => createTenancyQuery('insurancePolicies', tenancyId, {});
 
+export const getConditionReportsQuery = (tenancyId) => createTenancyQuery('conditionReports', tenancyId, {});
+
 export const getAllChargesQuery = (tenancyId) => createTenancyQuery('charges', tenancyId, {});
 
 export const getPaymentsQuery = (tenancyId) =>

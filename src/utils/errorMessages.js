@@ -1,3 +1,4 @@
+import { REPORT_LIMITS } from '../../functions/domain/conditionReports';
 import { DAILY_LIMITS } from '../../functions/domain/dailyLimits';
 import { LIMITS } from '../../functions/domain/schemas';
 import { isBug } from './errors';
@@ -48,9 +49,10 @@ export const ERROR_MESSAGES = {
     'We couldn’t find an invite’s QR code in that picture. Choose another one, or type the code.',
   'tenancy-ended': 'This tenancy has ended, so it can’t be changed.',
 
-  // The first two have no full stop, because they are part of a queued item's caption.
+  // The first three have no full stop, because they are part of a queued item's caption.
   'request-limit-reached': `${describeDailyLimit('requests', 'requests')}. Try again later`,
   'message-limit-reached': `${describeDailyLimit('messages', 'messages')}. Try again later`,
+  'report-limit-reached': `${describeDailyLimit('reports', 'reports')}. Try again later`,
   'policy-limit-reached': `${describeDailyLimit('policies', 'insurance uploads')}. Try again later.`,
   'payment-limit-reached': `${describeDailyLimit('payments', 'payment attempts')}. Nothing was charged.`,
 
@@ -84,6 +86,12 @@ export const ERROR_MESSAGES = {
   'upload-failed': 'That didn’t upload. Check your connection and try again.',
   'file-unreadable': 'That file couldn’t be read. Save it to your phone and choose it again.',
   'file-missing': 'That file is no longer there. Choose it again.',
+
+  'too-many-rooms': `A report can have up to ${REPORT_LIMITS.roomCount} rooms. Remove one first.`,
+  'too-many-photos': `A report can have up to ${REPORT_LIMITS.photoCount} photos. Remove one first.`,
+  'too-many-items': `A room can have up to ${REPORT_LIMITS.itemCountPerRoom} items. Remove one first.`,
+  'too-many-meters': `A report can have up to ${REPORT_LIMITS.meterCount} meters. Remove one first.`,
+  'too-many-keys': `A report can have up to ${REPORT_LIMITS.keyCount} kinds of key. Remove one first.`,
 
   'wrong-code': 'That code isn’t right.',
   'code-already-used': 'That code was already used. Wait for the next one.',
