@@ -129,5 +129,20 @@ export function createRecordBuilders({ firestore, auth, getCurrentTime, callFunc
       });
       return id;
     },
+
+    /** Writes a report as `createConditionReport` does. `fields` may backdate it. Resolves to its id. */
+    async addConditionReport({ tenancyId }, { id = randomUUID(), ...fields } = {}) {
+      const item = { id: 'walls', name: 'Walls', condition: 'good', note: '', photos: [] };
+      await firestore.doc(`conditionReports/${id}`).set({
+        tenancyId,
+        kind: 'move_in',
+        rooms: [{ id: 'kitchen', name: 'Kitchen', items: [item] }],
+        meters: [],
+        keys: [],
+        createdAt: getCurrentTime(),
+        ...fields,
+      });
+      return id;
+    },
   };
 }
