@@ -24,6 +24,8 @@ import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
 import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
 import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
 import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
+import ComparisonScreen from '../screens/reports/ComparisonScreen';
+import ReportScreen from '../screens/reports/ReportScreen';
 import AskQuestionScreen from '../screens/requests/AskQuestionScreen';
 import DeclineVisitScreen from '../screens/requests/DeclineVisitScreen';
 import EditRequestScreen from '../screens/requests/EditRequestScreen';
@@ -71,6 +73,8 @@ export const HOME_SCREENS = {
   Insurance: () => InsuranceScreen,
   PolicyForm: () => PolicyFormScreen,
   RentStatement: () => RentStatementScreen,
+  Report: () => ReportScreen,
+  ReportComparison: () => ComparisonScreen,
 };
 
 export const TENANT_SCREENS = {

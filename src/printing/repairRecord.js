@@ -4,6 +4,7 @@ import { listPartyFacts, renderFacts, renderPage } from '../../functions/domain/
 import { CLOSED_REQUEST_STATUSES, getRequestStatusLabel } from '../../functions/domain/requests';
 import { findMissingRequestId, getChainLabel } from '../utils/repairChain';
 import { describeCategory } from '../utils/requestPresentation';
+import { describeMissingPhotos, formatInstant, renderPhoto } from './recordParts';
 
 /**
  * @typedef {object} RequestRecord
@@ -17,9 +18,6 @@ import { describeCategory } from '../utils/requestPresentation';
 
 const SENDER_LABELS = { tenant: 'Tenant', manager: 'Manager', system: 'Status' };
 
-const formatInstant = (instant, clock) =>
-  `${formatFullDate(clock.getDate(instant))} at ${clock.formatTimeWithZone(instant)}`;
-
 function describeTimeOpen(request, { now, clock }) {
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const endTime = isClosed ? (request.statusTimes[request.status] ?? request.updatedAt) : now;
@@ -32,8 +30,7 @@ function describeOmissions({ chain, missingPhotoCount }) {
   return [
     findMissingRequestId(chain) &&
       'An earlier request for this repair was removed and is not in this record.',
-    missingPhotoCount === 1 && '1 photo could not be retrieved.',
-    missingPhotoCount > 1 && `${missingPhotoCount} photos could not be retrieved.`,
+    describeMissingPhotos(missingPhotoCount),
   ]
     .filter(Boolean)
     .join(' ');
@@ -54,15 +51,11 @@ function listRepairFacts(request, record) {
 
 /** Renders a request's description, photos and messages. `firstEntry` is the text of its creation. */
 function renderThread(request, firstEntry, { photoDataUris, clock }) {
-  const renderPhoto = (fileUrl) =>
-    photoDataUris[fileUrl]
-      ? renderMarkup`<img src="${photoDataUris[fileUrl]}" alt="Attached photo">`
-      : renderMarkup`<p class="secondary">A photo was attached but could not be retrieved.</p>`;
   const renderEntry = ({ createdAt, senderRole, body, photoUrl }) =>
     renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt, clock)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
-<td><p class="text" dir="auto">${senderRole === 'system' ? renderMarkup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoUrl)}</td></tr>`;
+<td><p class="text" dir="auto">${senderRole === 'system' ? renderMarkup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoDataUris[photoUrl])}</td></tr>`;
   const renderFigure = (photo, index) =>
-    renderMarkup`<figure>${renderPhoto(photo.fileUrl)}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
+    renderMarkup`<figure>${renderPhoto(photoDataUris[photo.fileUrl])}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
   const entries = [
     { createdAt: request.createdAt, senderRole: 'system', body: firstEntry },
     ...request.messages,

@@ -4,13 +4,21 @@ export const MAX_TOTAL_PHOTO_CHARACTERS = 20_000_000;
 // A photo prints at most 70 mm high, where the first size gives over 270 dpi.
 const EDGE_PIXEL_STEPS = [1024, 768, 512, 384, 256, 128];
 const JPEG_QUALITY = 0.6;
+// An estimate of a detailed photo's data URI length, divided by the square of its longer edge.
+const CHARACTERS_PER_SQUARED_EDGE = 0.2;
+
+/** Omits the steps that are unlikely to fit in `maxCharacters`, so that most photos are encoded once. */
+function listEdgeSteps(maxCharacters) {
+  const steps = EDGE_PIXEL_STEPS.filter((edge) => edge ** 2 * CHARACTERS_PER_SQUARED_EDGE <= maxCharacters);
+  return steps.length > 0 ? steps : EDGE_PIXEL_STEPS.slice(-1);
+}
 
 /** Returns `embedPhotos`, which turns stored photos into data URIs for a printed page. */
 export function createPhotoEmbedder(userFiles, reportError) {
-  /** Resolves to the largest step that fits in `maxCharacters`, or else to the smallest. */
+  /** Resolves to the first step that fits in `maxCharacters`, or else to the smallest. */
   async function readDataUri(fileUrl, maxCharacters) {
     let dataUri;
-    for (const maxEdgePixels of EDGE_PIXEL_STEPS) {
+    for (const maxEdgePixels of listEdgeSteps(maxCharacters)) {
       const base64 = await userFiles.readScaledPhoto(fileUrl, { maxEdgePixels, quality: JPEG_QUALITY });
       dataUri = `data:image/jpeg;base64,${base64}`;
       if (dataUri.length <= maxCharacters) break;

@@ -1,6 +1,10 @@
+import { listReportPhotos } from '../../functions/domain/conditionReports';
+import { renderConditionReport, renderReportComparison } from '../printing/conditionReport';
 import { renderRentStatement } from '../printing/rentStatement';
 import { renderQuestionRecord, renderRepairRecord } from '../printing/repairRecord';
 import { listRepairChain } from '../utils/repairChain';
+import { listRepairs } from '../utils/reportComparison';
+import { getReportTitle } from '../utils/sentReportPresentation';
 import { createPhotoEmbedder } from './printPhotos';
 import { getAllChargesQuery, getAllRequestsQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
@@ -8,6 +12,8 @@ const listPhotoUrls = ({ photos, messages }) => [
   ...photos.map((photo) => photo.fileUrl),
   ...messages.map((message) => message.photoUrl).filter(Boolean),
 ];
+
+const listReportPhotoUrls = (report) => listReportPhotos(report).map((photo) => photo.fileUrl);
 
 /**
  * Builds the tenant's records from the full history on the server, and shares them as PDF. Nothing is shared
@@ -34,6 +40,34 @@ export function createRecordExports({ readHistory, getCurrentTime }, userFiles, 
       return userFiles.shareHtmlAsPdf({
         html: renderRecord({ ...record, parties, clock, now: getCurrentTime() }),
         title: isQuestion ? `Question record - ${title}` : `Repair record - ${title}`,
+        signal,
+      });
+    },
+
+    async readReportRecord({ report, signal }) {
+      return { report, ...(await embedPhotos(listReportPhotoUrls(report), { signal })) };
+    },
+
+    shareReportRecord({ record, parties, clock, signal }) {
+      const { kind, createdAt } = record.report;
+      return userFiles.shareHtmlAsPdf({
+        html: renderConditionReport({ ...record, parties, clock, now: getCurrentTime() }),
+        title: `${getReportTitle(kind)} - ${clock.getDate(createdAt)}`,
+        signal,
+      });
+    },
+
+    /** The photos of both reports share one page's size limit. */
+    async readComparisonRecord({ moveIn, moveOut, signal }) {
+      const repairs = listRepairs(await readHistory(getAllRequestsQuery(moveIn.tenancyId)));
+      const fileUrls = [moveIn, moveOut].flatMap(listReportPhotoUrls);
+      return { moveIn, moveOut, repairs, ...(await embedPhotos(fileUrls, { signal })) };
+    },
+
+    shareComparisonRecord({ record, parties, clock, signal }) {
+      return userFiles.shareHtmlAsPdf({
+        html: renderReportComparison({ ...record, parties, clock, now: getCurrentTime() }),
+        title: `Move-in and move-out - ${clock.getDate(record.moveOut.createdAt)}`,
         signal,
       });
     },

@@ -23,7 +23,7 @@ const STYLESHEET = renderMarkup`
   .total td { border-top: 1px solid #0d1b32; border-bottom: 0; font-weight: 700; }
   .secondary { color: #526077; }
   .text { margin: 0; white-space: pre-wrap; }
-  .warning { margin: 16px 0 0; padding: 10px 14px; border: 1px solid #a81e1e; border-radius: 6px; color: #a81e1e; background: #fdeaea; }
+  p.warning { margin: 16px 0 0; padding: 10px 14px; border: 1px solid #a81e1e; border-radius: 6px; color: #a81e1e; background: #fdeaea; }
   figure { display: inline-block; width: 48%; margin: 0 1% 12px 0; vertical-align: top; }
   img { display: block; max-width: 100%; max-height: 70mm; margin: 4px 0; border-radius: 4px; }
   .total { break-before: avoid; }
@@ -40,13 +40,13 @@ export function renderFacts(facts) {
 
 /**
  * Renders a complete page that runs no script and loads nothing. `facts` is a list of `[term, value]` pairs.
- * `note` goes above the content, where it cannot be left alone on a last page.
+ * `note` goes above the content, where it cannot be left alone on a last page. `stylesheet` adds the page's own rules.
  */
-export function renderPage({ title, subtitle, warning, facts, note, content }) {
+export function renderPage({ title, subtitle, warning, facts, note, stylesheet, content }) {
   return renderMarkup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title}</title><style>${STYLESHEET}</style></head><body>
+<title>${title}</title><style>${STYLESHEET}${stylesheet}</style></head><body>
 <header><h1>${title}</h1><span class="secondary">${subtitle}</span></header>
 ${warning && renderMarkup`<p class="warning">${warning}</p>`}
 ${renderFacts(facts)}<p class="note">${note}</p>${content}</body></html>`.source;

@@ -16,11 +16,11 @@ export function Chips({ label, options, value, onChange, isGrid = false }) {
       isWrapping={isGrid}
       style={isGrid ? styles.grid : styles.row}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="radio"
             label={option.label}
             aria-checked={isSelected}
