@@ -4,7 +4,7 @@ import { useRecordShare } from './useRecordShare';
 
 /**
  * Shares a sent `report` as a PDF that `parties` head, with the times of the nearest HomeClockProvider.
- * Returns the result of `useRecordShare`.
+ * Returns the result of `useRecordShare`, which the caller passes to a MissingPhotosSheet.
  */
 export function useShareReport({ report, parties }) {
   const { recordExports } = useTenantStores();

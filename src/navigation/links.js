@@ -15,6 +15,8 @@ const LINK_CONFIG = {
     Autopay: 'autopay',
     DocumentViewer: 'documents/:documentId',
     Insurance: 'insurance',
+    Report: 'reports/:reportId',
+    ReportComparison: 'comparison',
   },
 };
 

@@ -40,7 +40,9 @@ const renderNote = (note) => note && renderMarkup`<p class="text" dir="auto">${n
 const renderRemark = (remark) => remark && renderMarkup`<p class="text secondary">${remark}</p>`;
 
 function renderEvidence({ note, photos }, photoDataUris) {
-  const figures = photos.map(({ fileUrl }) => renderMarkup`<figure>${renderPhoto(photoDataUris[fileUrl])}</figure>`);
+  const figures = photos.map(
+    ({ fileUrl }) => renderMarkup`<figure>${renderPhoto(photoDataUris[fileUrl])}</figure>`,
+  );
   return renderMarkup`${renderNote(note)}${figures}`;
 }
 
@@ -58,7 +60,10 @@ function renderSections(sections, renderSectionEntry) {
 
 function renderRepairs(repairs, clock) {
   const entries = repairs.map((repair) =>
-    renderEntry(repair.title, null, [renderRemark(describeRepairDates(repair, clock)), renderNote(repair.description)]),
+    renderEntry(repair.title, null, [
+      renderRemark(describeRepairDates(repair, clock)),
+      renderNote(repair.description),
+    ]),
   );
   return renderMarkup`<h2 class="section">Repairs reported during the tenancy</h2>
 ${entries.length > 0 ? entries : renderRemark('No repairs were reported through Porchlight.')}`;
@@ -113,6 +118,9 @@ ${entry ? renderMarkup`<div><b>${entry.state.label}</b></div>${renderEvidence(en
       ['Move-in reference', moveIn.id],
       ['Move-out reference', moveOut.id],
     ],
-    content: [renderSections(listComparisonSections(moveIn, moveOut), renderPair), renderRepairs(repairs, clock)],
+    content: [
+      renderSections(listComparisonSections(moveIn, moveOut), renderPair),
+      renderRepairs(repairs, clock),
+    ],
   });
 }

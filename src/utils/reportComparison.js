@@ -30,7 +30,12 @@ function pairEntries(moveInEntries = [], moveOutEntries = [], getOutcome = () =>
   });
   return [
     ...pairs,
-    ...unpairedEntries.map((moveOut) => ({ id: moveOut.id, name: moveOut.name, moveOut, outcome: 'move_out_only' })),
+    ...unpairedEntries.map((moveOut) => ({
+      id: moveOut.id,
+      name: moveOut.name,
+      moveOut,
+      outcome: 'move_out_only',
+    })),
   ];
 }
 

@@ -76,7 +76,8 @@ function describeRoomDifference(room) {
 }
 
 /** Returns `{ id, title, entries }` for each room, the meters and the keys. Each entry is an `EntryView`. */
-export const listReportSections = (report) => listSections(report, (entry, describeEntry) => describeEntry(entry));
+export const listReportSections = (report) =>
+  listSections(report, (entry, describeEntry) => describeEntry(entry));
 
 /** Like `listReportSections`, but an entry has a `badge`, and an `EntryView` for each report that has it. */
 export function listComparisonSections(moveIn, moveOut) {

@@ -43,8 +43,18 @@ export function ComparisonCard({ pair: { name, note, badge, moveIn, moveOut }, m
       </Row>
       {note && <Text variant="secondary">{note}</Text>}
       <Row style={styles.sides}>
-        <ReportSide title="Move-in" date={moveInDate} entry={moveIn} photoLabel={`${name}, open move-in photos`} />
-        <ReportSide title="Move-out" date={moveOutDate} entry={moveOut} photoLabel={`${name}, open move-out photos`} />
+        <ReportSide
+          title="Move-in"
+          date={moveInDate}
+          entry={moveIn}
+          photoLabel={`${name}, open move-in photos`}
+        />
+        <ReportSide
+          title="Move-out"
+          date={moveOutDate}
+          entry={moveOut}
+          photoLabel={`${name}, open move-out photos`}
+        />
       </Row>
     </Card>
   );

@@ -3,7 +3,19 @@ import { useState } from 'react';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { selectComparedReports } from '../../../functions/domain/conditionReports';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import { Button, Chips, Column, EmptyView, GroupedRow, ListRow, Screen, ScreenFrame, ScreenList, SectionHeading, Text } from '../../components/ui';
+import {
+  Button,
+  Chips,
+  Column,
+  EmptyView,
+  GroupedRow,
+  ListRow,
+  Screen,
+  ScreenFrame,
+  ScreenList,
+  SectionHeading,
+  Text,
+} from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
 import { useConditionReports } from '../../hooks/useConditionReports';
@@ -17,6 +29,8 @@ import { describeRequestIcon } from '../../utils/requestPresentation';
 import { describeRepairDates, listComparisonSections } from '../../utils/sentReportPresentation';
 import { ComparisonCard } from './ComparisonCard';
 import { ShareFooter } from './ShareFooter';
+
+const EMPTY_SECTION = { entries: [] };
 
 const getScreenTitle = () => 'Move-in and move-out';
 const getRepairsTitle = () => 'Repairs during the tenancy';
@@ -63,7 +77,7 @@ function Comparison({ moveIn, moveOut, reportsResult }) {
   });
 
   const sections = listComparisonSections(moveIn, moveOut);
-  const section = sections.find(({ id }) => id === sectionId) ?? sections[0];
+  const section = sections.find(({ id }) => id === sectionId) ?? sections[0] ?? EMPTY_SECTION;
   const repairRows = groupRows(listRepairs(requestsResult.data ?? []), getRepairsTitle);
   const formatDate = ({ createdAt }) => formatFullDate(clock.getDate(createdAt));
   const renderRow = ({ item: row }) =>
@@ -87,7 +101,7 @@ function Comparison({ moveIn, moveOut, reportsResult }) {
   );
 
   return (
-    <ScreenFrame title={getScreenTitle()} footer={<ShareFooter {...comparisonShare} />}>
+    <ScreenFrame title={getScreenTitle()} footer={<ShareFooter recordShare={comparisonShare} />}>
       <ScreenList
         header={header}
         data={[...section.entries, ...repairRows]}
@@ -102,7 +116,9 @@ function Comparison({ moveIn, moveOut, reportsResult }) {
 export default function ComparisonScreen({ navigation }) {
   const reportsResult = useConditionReports();
   const { moveIn, moveOut } = selectComparedReports(reportsResult.data ?? []);
-  if (moveIn && moveOut) return <Comparison moveIn={moveIn} moveOut={moveOut} reportsResult={reportsResult} />;
+  if (moveIn && moveOut) {
+    return <Comparison moveIn={moveIn} moveOut={moveOut} reportsResult={reportsResult} />;
+  }
   return (
     <Screen title={getScreenTitle()}>
       {reportsResult.data ? (
@@ -114,7 +130,7 @@ export default function ComparisonScreen({ navigation }) {
           <Button label="Go back" variant="outline" onPress={navigation.goBack} />
         </EmptyView>
       ) : (
-        <QueryPlaceholder results={[reportsResult]} shapes={['row', 'card', 'card']} />
+        <QueryPlaceholder results={[reportsResult]} shapes={['heading', 'page']} />
       )}
     </Screen>
   );

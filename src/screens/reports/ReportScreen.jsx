@@ -2,7 +2,17 @@ import { StyleSheet } from 'react-native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { Badge, Card, Column, GroupedRow, Row, RowContent, ScreenFrame, ScreenList, Text } from '../../components/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  GroupedRow,
+  Row,
+  RowContent,
+  ScreenFrame,
+  ScreenList,
+  Text,
+} from '../../components/ui';
 import { useHomeClock } from '../../hooks/useClock';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useParties } from '../../hooks/useParties';
@@ -86,7 +96,7 @@ function SentReport({ result }) {
     </>
   );
   return (
-    <ScreenFrame title={getReportTitle(report.kind)} footer={<ShareFooter {...reportShare} />}>
+    <ScreenFrame title={getReportTitle(report.kind)} footer={<ShareFooter recordShare={reportShare} />}>
       <ScreenList header={header} data={listRows(report)} renderItem={renderRow} />
     </ScreenFrame>
   );
@@ -96,7 +106,13 @@ export default function ReportScreen({ route }) {
   const result = useHomeRecord('conditionReports', route.params.reportId);
   if (result.data) return <SentReport result={result} />;
   return (
-    <RecordPlaceholder result={result} title="Report" recordName="report" tabName="Documents" shapes={['row', 'card', 'card']} />
+    <RecordPlaceholder
+      result={result}
+      title="Report"
+      recordName="report"
+      tabName="Documents"
+      shapes={['row', 'heading', 'page']}
+    />
   );
 }
 

@@ -1,11 +1,17 @@
+import { MissingPhotosSheet } from '../../components/MissingPhotosSheet';
 import { Button } from '../../components/ui';
 
-/** Takes the result of `useRecordShare`. */
-export function ShareFooter({ startShare, isPending, missingPhotosSheet }) {
+/** `recordShare` is the result of `useRecordShare`. */
+export function ShareFooter({ recordShare }) {
   return (
     <>
-      <Button label="Share as PDF" icon="share-outline" isBusy={isPending} onPress={startShare} />
-      {missingPhotosSheet}
+      <Button
+        label="Share as PDF"
+        icon="share-outline"
+        isBusy={recordShare.isPending}
+        onPress={recordShare.startShare}
+      />
+      <MissingPhotosSheet recordShare={recordShare} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { MissingPhotosSheet } from '../../components/MissingPhotosSheet';
 import { HeaderButton } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
@@ -9,7 +10,7 @@ export function ShareRecordButton({ request }) {
   const tenancyId = useTenancy().id;
   const clock = useHomeClock();
   const parties = useParties();
-  const { startShare, isPending, missingPhotosSheet } = useRecordShare({
+  const recordShare = useRecordShare({
     readRecord: (signal) => recordExports.readRequestRecord({ request, tenancyId, signal }),
     shareRecord: (record, signal) => recordExports.shareRequestRecord({ record, parties, clock, signal }),
   });
@@ -18,10 +19,10 @@ export function ShareRecordButton({ request }) {
       <HeaderButton
         icon="share-outline"
         label={request.isQuestion ? 'Share question record' : 'Share repair record'}
-        isBusy={isPending}
-        onPress={startShare}
+        isBusy={recordShare.isPending}
+        onPress={recordShare.startShare}
       />
-      {missingPhotosSheet}
+      <MissingPhotosSheet recordShare={recordShare} />
     </>
   );
 }
