@@ -22,7 +22,7 @@ async function listMessages() {
     .collection(`maintenanceRequests/${requestId}/messages`)
     .orderBy('createdAt')
     .get();
-  return docs.map((snapshot) => snapshot.data());
+  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
 }
 
 describe('status changes', () => {
