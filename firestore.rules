@@ -142,7 +142,7 @@ service cloud.firestore {
     function isProfile(data) {
       return isText(data.fullName, '.{1,100}')
         && (data.phone == null || isText(data.phone, '.{1,30}'))
-        && data.notificationPreferences.keys().hasOnly(['repairs', 'messages', 'payments', 'documents', 'insurance', 'contact'])
+        && data.notificationPreferences.keys().hasOnly(['repairs', 'messages', 'payments', 'documents', 'lease', 'insurance', 'contact'])
         && data.notificationPreferences.values().hasOnly([true, false]);
     }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { getSettledAmounts } from '../../functions/domain/charges.js';
-import { detectMimeType, getMediaPrefix } from '../../functions/domain/media.js';
+import { detectMimeType, getMediaPrefix, toMediaPath } from '../../functions/domain/media.js';
 import { readDocument } from '../../functions/services/firestore.js';
 import { readHome } from '../../functions/services/homes/homes.js';
 import { FAKE_WEBHOOK_SIGNATURE, getFakeIntentId } from '../fakes/server/paymentGateway.js';
@@ -127,6 +127,15 @@ export function createManagerActions(context) {
         createdAt: getCurrentTime(),
       };
       return (await firestore.collection('documents').add({ ...document, ...fields })).id;
+    },
+
+    /** Overwrites the file at the document's `fileUrl`, and updates its record. */
+    async replaceDocumentFile(documentId, { bytes, mimeType }) {
+      const reference = firestore.doc(`documents/${documentId}`);
+      const document = await readDocument(reference);
+      if (document?.kind !== 'shared') throw new Error(`documentId ${documentId} names no shared document`);
+      await mediaStore.upload({ bytes, mimeType }, toMediaPath(document.fileUrl));
+      await reference.update({ mimeType, updatedAt: getCurrentTime() });
     },
 
     /** Applies one of `PROVIDER_OUTCOMES` at the provider, and delivers its event. A dispute's names only the intent. */

@@ -17,6 +17,7 @@ import * as autopayScenes from './scenes/autopay.js';
 import * as checkoutScenes from './scenes/checkout.js';
 import * as documentScenes from './scenes/documents.js';
 import * as joiningScenes from './scenes/joining.js';
+import * as leaseScenes from './scenes/lease.js';
 import * as outboxScenes from './scenes/outbox.js';
 import * as paymentScenes from './scenes/payments.js';
 import * as questionScenes from './scenes/questions.js';
@@ -33,6 +34,7 @@ const SCENES = {
   ...joiningScenes,
   ...stateScenes,
   ...documentScenes,
+  ...leaseScenes,
   ...unreadMessageScenes,
   ...statementScenes,
   ...repairScenes,

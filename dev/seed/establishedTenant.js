@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import {
@@ -131,7 +132,7 @@ export async function seedEstablishedTenant(
   const closedRepairs = Array.from({ length: yearCount }, (value, year) =>
     CLOSED_REPAIRS.map((repair) => ({ ...repair, daysAgo: repair.daysAgo + year * 365 })),
   ).flat();
-  const [methodIds, [sinkId], noticeId] = await Promise.all([
+  const [methodIds, [sinkId], noticeId, leaseDocumentId] = await Promise.all([
     seedCharges(manager, tenant, { monthCount, nextDueDate }),
     Promise.all(
       [...openRepairs, ...closedRepairs, PET_QUESTION].map((repair) => seedRepair(manager, tenant, repair)),
@@ -149,6 +150,12 @@ export async function seedEstablishedTenant(
     }),
     seedPolicy(manager, tenant, { daysLeft: 263 }),
   ]);
+  await manager.updateRecord(`tenancies/${tenant.tenancyId}`, {
+    endDate: addCalendarDays(toCalendarDate(addMonths(parseISO(nextDueDate), 6)), -1),
+    depositCents: 120_000,
+    noticeDays: 60,
+    leaseDocumentId,
+  });
   await seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate });
   return { ...tenant, ...methodIds, sinkId };
 }

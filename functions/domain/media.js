@@ -9,13 +9,6 @@ export const MAX_PHOTO_EDGE_PIXELS = 2048;
 /** The number of leading bytes that `detectMimeType` needs: a PDF header may start anywhere in them. */
 export const FILE_HEADER_BYTES = 1024;
 
-export const FILE_EXTENSIONS = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'text/html': 'html',
-};
-
 export const toFileUrl = (path) => `${MEDIA_SCHEME}${path}`;
 
 export const toMediaPath = (fileUrl) => fileUrl.slice(MEDIA_SCHEME.length);

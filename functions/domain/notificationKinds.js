@@ -4,6 +4,7 @@ export const OPTIONAL_NOTIFICATION_KINDS = {
   messages: 'Messages',
   payments: 'Rent and payments',
   documents: 'Documents',
+  lease: 'Lease reminders',
   insurance: 'Insurance reminders',
   contact: 'Landlord details',
 };

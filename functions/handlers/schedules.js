@@ -5,6 +5,7 @@ import { runAutopay } from '../services/autopay/autopayRuns.js';
 import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
 import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
+import { sendLeaseReminders } from '../services/homes/leaseReminders.js';
 import { migrateTenancyOwners } from '../services/homes/tenancyOwners.js';
 import { retryMethodDetachments } from '../services/payments/methodDetachments.js';
 import { reconcilePayments } from '../services/payments/paymentSettlement.js';
@@ -20,6 +21,7 @@ export const JOBS = {
   sendAutopayNotices,
   sendRentReminders,
   sendInsuranceReminders,
+  sendLeaseReminders,
   sendVisitReminders,
   finishAccountDeletions,
   retryMethodDetachments,

@@ -7,7 +7,7 @@ import {
   reconcilePaymentAutopay,
 } from '../services/autopay/autopayEvents.js';
 import { handleChargeChange, handleChargeDeletion } from '../services/charges/chargeEvents.js';
-import { handleDocumentChange } from '../services/documents/documents.js';
+import { handleDocumentChange, handleDocumentDeletion } from '../services/documents/documents.js';
 import { toRecord } from '../services/firestore.js';
 import { handleContactChange } from '../services/homes/contacts.js';
 import {
@@ -53,7 +53,7 @@ export const TRIGGERS = {
   onTenancyWritten: ['tenancies/{tenancyId}', handleTenancyChange, handleTenancyDeletion],
   onUnitWritten: ['units/{unitId}', handleUnitChange],
   onPropertyWritten: ['properties/{propertyId}', handlePropertyChange],
-  onDocumentWritten: ['documents/{documentId}', handleDocumentChange],
+  onDocumentWritten: ['documents/{documentId}', handleDocumentChange, handleDocumentDeletion],
   onContactWritten: ['landlordContacts/{propertyId}', handleContactChange],
 };
 

@@ -14,6 +14,7 @@ const LINK_CONFIG = {
     PaymentDetail: 'payments/:paymentId',
     Autopay: 'autopay',
     DocumentViewer: 'documents/:documentId',
+    Lease: 'lease',
     Insurance: 'insurance',
     Report: 'reports/:reportId',
     ReportComparison: 'comparison',

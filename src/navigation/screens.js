@@ -18,6 +18,7 @@ import RentStatementScreen from '../screens/documents/RentStatementScreen';
 import EmergencyScreen from '../screens/home/EmergencyScreen';
 import InboxScreen from '../screens/home/InboxScreen';
 import SwitchHomeScreen from '../screens/home/SwitchHomeScreen';
+import LeaseScreen from '../screens/lease/LeaseScreen';
 import AutopayScreen from '../screens/pay/AutopayScreen';
 import ChargeDetailScreen from '../screens/pay/ChargeDetailScreen';
 import PaymentDetailScreen from '../screens/pay/PaymentDetailScreen';
@@ -70,6 +71,7 @@ export const HOME_SCREENS = {
   PaymentDetail: () => PaymentDetailScreen,
   Autopay: () => AutopayScreen,
   DocumentViewer: () => DocumentViewerScreen,
+  Lease: () => LeaseScreen,
   Insurance: () => InsuranceScreen,
   PolicyForm: () => PolicyFormScreen,
   RentStatement: () => RentStatementScreen,

@@ -1,6 +1,7 @@
 import { v5 as deriveUuid } from 'uuid';
 import { AppError } from '../../functions/domain/errors';
 import { toMediaPath } from '../../functions/domain/media';
+import { getFileUrl } from '../utils/downloadKey';
 
 export const MAX_DOWNLOAD_BYTES = 200 * 1024 * 1024;
 export const STALL_TIMEOUT_MS = 20_000;
@@ -13,11 +14,12 @@ export const getLegacyDownloadDirectory = (uid) => `users/${uid}/cache`;
 /**
  * Keeps one user's downloads in the cache directory, and evicts the least recently used beyond
  * `MAX_DOWNLOAD_BYTES`. The directory says which files exist, and `storage` only the order of their use.
+ * A `downloadKey` is a file's URL, or the result of `getDownloadKey`.
  */
 export function createDownloads({ files, mediaStore, storage, uid, reportError }) {
   const directory = `users/${uid}/downloads`;
   const toName = (baseName) => `${directory}/${baseName}`;
-  const baseNamesByFileUrl = new Map();
+  const baseNamesByKey = new Map();
   const transfers = new Map();
   const [, storedOrder] = storage.list().find(([key]) => key === USE_ORDER_KEY) ?? [];
   // From the least recently used. The sizes are 0 until `loadIndex` has listed the directory.
@@ -25,11 +27,11 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
   let isStopped = false;
 
   /** Memoizes the hash, because the record cache asks about every file after each snapshot. */
-  function getBaseName(fileUrl) {
-    if (!baseNamesByFileUrl.has(fileUrl)) {
-      baseNamesByFileUrl.set(fileUrl, deriveUuid(fileUrl, deriveUuid.URL));
+  function getBaseName(downloadKey) {
+    if (!baseNamesByKey.has(downloadKey)) {
+      baseNamesByKey.set(downloadKey, deriveUuid(downloadKey, deriveUuid.URL));
     }
-    return baseNamesByFileUrl.get(fileUrl);
+    return baseNamesByKey.get(downloadKey);
   }
 
   /** Release 1.0.1 kept its downloads in the document directory, under the same base names. */
@@ -79,7 +81,7 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
   }
 
   /** Aborts with `timeout` when no byte has arrived for `STALL_TIMEOUT_MS`, however long the whole takes. */
-  async function downloadFile(fileUrl, transfer) {
+  async function downloadFile(downloadKey, transfer) {
     const { signal } = transfer.controller;
     let stallTimer;
 
@@ -100,8 +102,8 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
 
     restartStallTimer();
     try {
-      const url = await mediaStore.getUrl(toMediaPath(fileUrl));
-      await files.cache.download(url, toName(getBaseName(fileUrl)), { signal, onProgress });
+      const url = await mediaStore.getUrl(toMediaPath(getFileUrl(downloadKey)));
+      await files.cache.download(url, toName(getBaseName(downloadKey)), { signal, onProgress });
     } catch (error) {
       throw ['provider-not-configured', 'storage-full'].includes(error.code)
         ? error
@@ -111,26 +113,26 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
     }
   }
 
-  async function resolveLocalUri(fileUrl, transfer) {
+  async function resolveLocalUri(downloadKey, transfer) {
     await indexLoaded;
-    const baseName = getBaseName(fileUrl);
+    const baseName = getBaseName(downloadKey);
     if (!(await files.cache.getUri(toName(baseName)))) {
       byteCounts.delete(baseName);
-      await downloadFile(fileUrl, transfer);
+      await downloadFile(downloadKey, transfer);
     }
     return recordUse(baseName);
   }
 
   /** `abort` rejects the transfer at once, since `mediaStore.getUrl` takes no signal. */
-  function startTransfer(fileUrl) {
+  function startTransfer(downloadKey) {
     const transfer = { controller: new AbortController(), progressListeners: [] };
     transfer.promise = new Promise((resolve, reject) => {
       transfer.abort = (error) => {
         reject(error);
         transfer.controller.abort();
       };
-      resolveLocalUri(fileUrl, transfer).then(resolve, reject);
-    }).finally(() => transfers.delete(fileUrl));
+      resolveLocalUri(downloadKey, transfer).then(resolve, reject);
+    }).finally(() => transfers.delete(downloadKey));
     return transfer;
   }
 
@@ -138,21 +140,21 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
   const indexLoaded = loadIndex().catch(reportError);
 
   return {
-    hasFile: (fileUrl) => byteCounts.has(getBaseName(fileUrl)),
+    hasFile: (downloadKey) => byteCounts.has(getBaseName(downloadKey)),
 
     /** Resolves to a local URI, downloading the file only if it is not on the phone. `onProgress` gets 0 to 1. */
-    getLocalUri(fileUrl, onProgress) {
-      if (!transfers.has(fileUrl)) transfers.set(fileUrl, startTransfer(fileUrl));
-      const transfer = transfers.get(fileUrl);
+    getLocalUri(downloadKey, onProgress) {
+      if (!transfers.has(downloadKey)) transfers.set(downloadKey, startTransfer(downloadKey));
+      const transfer = transfers.get(downloadKey);
       if (onProgress) transfer.progressListeners.push(onProgress);
       return transfer.promise;
     },
 
-    /** Stores a copy of `sourceUri` as the download of `fileUrl`. */
-    async addFile(fileUrl, sourceUri) {
+    /** Stores a copy of `sourceUri` as the download of `downloadKey`. */
+    async addFile(downloadKey, sourceUri) {
       await indexLoaded;
       if (isStopped) return;
-      const baseName = getBaseName(fileUrl);
+      const baseName = getBaseName(downloadKey);
       try {
         await files.cache.copy(sourceUri, toName(baseName));
         await recordUse(baseName);
@@ -163,10 +165,10 @@ export function createDownloads({ files, mediaStore, storage, uid, reportError }
       }
     },
 
-    async removeFile(fileUrl) {
-      cancelTransfer(transfers.get(fileUrl));
+    async removeFile(downloadKey) {
+      cancelTransfer(transfers.get(downloadKey));
       await indexLoaded;
-      await deleteFile(getBaseName(fileUrl));
+      await deleteFile(getBaseName(downloadKey));
     },
 
     /** Cancels every transfer, so that none leaves a file behind after sign-out. */

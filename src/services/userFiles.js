@@ -1,12 +1,12 @@
 import { AppError } from '../../functions/domain/errors';
 import {
-  FILE_EXTENSIONS,
   MAX_PHOTO_BYTES,
   validateInsuranceFile,
   validateInsuranceFileSize,
 } from '../../functions/domain/media';
-import { toFileName } from '../utils/fileName';
+import { getFileExtension, toFileName } from '../utils/fileName';
 import { getLegacyDownloadDirectory } from './downloads';
+import { getPinnedDirectory } from './pinnedFiles';
 import { applyTimeout } from './timeout';
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -28,13 +28,13 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
   /** Picker files are in a cache that the system may purge, so an attachment moves to the document directory. */
   async function storeAttachment(sourceUri, fields) {
     const id = createId();
-    const fileName = `${rootDirectory}/attachments/${id}.${FILE_EXTENSIONS[fields.mimeType]}`;
+    const fileName = `${rootDirectory}/attachments/${id}.${getFileExtension(fields.mimeType)}`;
     await files.documents.move(sourceUri, fileName);
     return { id, fileName, ...fields };
   }
 
   async function shareAs({ uri, title, mimeType, transferFile, signal }) {
-    const fileName = toFileName(title, FILE_EXTENSIONS[mimeType]);
+    const fileName = toFileName(title, getFileExtension(mimeType));
     const name = `${exportDirectory}/${fileName}`;
     await transferFile(uri, name);
     const exportUri = await files.cache.getUri(name);
@@ -81,7 +81,7 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
       return url;
     },
 
-    getLocalUri: (fileUrl, onProgress) => downloads.getLocalUri(fileUrl, onProgress),
+    getLocalUri: (downloadKey, onProgress) => downloads.getLocalUri(downloadKey, onProgress),
 
     /** Resolves to a stored photo as a base64 JPEG. `options` are those of `pickers.encodePhoto`. */
     async readScaledPhoto(fileUrl, options) {
@@ -117,6 +117,7 @@ export function createUserFiles({ files, pickers, mediaStore, sharing, createId 
     async removeCache() {
       await files.cache.removeDirectory(rootDirectory);
       await files.documents.removeDirectory(getLegacyDownloadDirectory(uid));
+      await files.documents.removeDirectory(getPinnedDirectory(uid));
     },
 
     async removeAll() {

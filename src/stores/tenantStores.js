@@ -1,9 +1,11 @@
 import { createDownloads } from '../services/downloads';
+import { createPinnedFiles } from '../services/pinnedFiles';
 import { createRecordExports } from '../services/recordExports';
 import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
 import { createInboxStore } from './inboxStore';
+import { createLeaseFileStore } from './leaseFileStore';
 import { createMessageReceiptStore } from './messageReceiptStore';
 import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
@@ -65,12 +67,15 @@ export function createTenantStores({
     isOnline,
     storage: getStorage('message-receipts'),
   });
+  const pinnedFiles = createPinnedFiles({ files, uid, downloads });
+  const leaseFiles = createLeaseFileStore({ uid, queries, pinnedFiles, reportError });
   const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
   async function retryPendingOperations() {
     if (!isStarted) return;
     queries.retryFailedQueries();
+    leaseFiles.syncFiles();
     await Promise.all([
       outbox.sendQueuedItems(),
       checkout.checkUnknownPayments(),
@@ -92,6 +97,8 @@ export function createTenantStores({
     reportError,
     timeZones,
     userFiles,
+    pinnedFiles,
+    leaseFiles,
     recordExports: createRecordExports(services, userFiles, reportError),
     queries,
     outbox,
@@ -110,10 +117,12 @@ export function createTenantStores({
       messageReceipts.sendReceipts();
       push.start();
       timeZones.start();
+      leaseFiles.start();
     },
 
     stop() {
       isStarted = false;
+      leaseFiles.stop();
       queries.stop();
       downloads.stop();
       outbox.stop();

@@ -1,7 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { formatMoney } from '../../functions/domain/money';
-import { groupRows } from './groupedRows';
+import { formatShortDate } from './dates';
 
 const FILE_TYPE_LABELS = { 'application/pdf': 'PDF', 'image/jpeg': 'Photo', 'image/png': 'Image' };
 const REVERSAL_BADGES = {
@@ -13,11 +11,21 @@ const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? 'File';
 
 export const isNewDocument = (document) => document.kind === 'shared' && !document.openedAt;
 
-const formatCreationDate = (document, pattern, clock) =>
-  format(parseISO(clock.getDate(document.createdAt)), pattern);
+function describeSharedDocument(document, subtitle) {
+  const badge = isNewDocument(document) ? { label: 'New', tone: 'gold' } : undefined;
+  return { icon: 'document-text-outline', tone: 'info', subtitle, badge };
+}
 
-export function describeDocument(document, currency, clock) {
-  const date = formatCreationDate(document, 'MMM d', clock);
+export function describeLeaseDocument(document, isSaved) {
+  const fileType = getFileTypeLabel(document.mimeType);
+  return describeSharedDocument(
+    document,
+    isSaved ? `${fileType} · saved on this phone` : `${fileType} · not saved on this phone yet`,
+  );
+}
+
+export function describeDocument(document, { currency, clock, today }) {
+  const date = formatShortDate(clock.getDate(document.createdAt), today);
   const fileType = getFileTypeLabel(document.mimeType);
   if (document.kind === 'receipt') {
     const subtitle = `Receipt · ${date} · ${formatMoney(document.totalCents, currency)}`;
@@ -32,8 +40,7 @@ export function describeDocument(document, currency, clock) {
       badge,
     };
   }
-  const badge = isNewDocument(document) ? { label: 'New', tone: 'gold' } : undefined;
-  return { icon: 'document-text-outline', tone: 'info', subtitle: `Shared ${date} · ${fileType}`, badge };
+  return describeSharedDocument(document, `Shared ${date} · ${fileType}`);
 }
 
 const foldText = (text) =>
@@ -43,11 +50,19 @@ const foldText = (text) =>
     .replace(/[‘’]/g, "'")
     .toLowerCase();
 
-/** Matches every typed word against the title, in any order, whatever its case or accents. */
-export function searchDocuments(documents, searchText) {
-  const words = foldText(searchText).split(/\s+/);
-  return documents.filter((document) => words.every((word) => foldText(document.title).includes(word)));
+function getKindKeywords({ id, kind }, leaseDocumentId) {
+  if (id === leaseDocumentId) return 'shared lease';
+  return { receipt: 'receipts', insurance: 'insurance policy', shared: 'shared' }[kind];
 }
 
-export const groupDocumentsByMonth = (documents, clock) =>
-  groupRows(documents, (document) => formatCreationDate(document, 'MMMM yyyy', clock));
+/** Matches every typed word against the title and the kind, in any order, whatever its case or accents. */
+export function searchDocuments(documents, searchText, leaseDocumentId = null) {
+  const words = foldText(searchText).split(/\s+/);
+  return documents.filter((document) => {
+    const titleText = foldText(document.title);
+    const keywords = getKindKeywords(document, leaseDocumentId)?.split(' ') ?? [];
+    return words.every(
+      (word) => titleText.includes(word) || keywords.some((keyword) => keyword.startsWith(word)),
+    );
+  });
+}

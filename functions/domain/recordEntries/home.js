@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_NOTICE_DAYS } from '../lease.js';
 import {
   createTextSchema,
   optionalDate,
@@ -6,6 +7,7 @@ import {
   optionalInstant,
   optionalText,
   requiredId,
+  requiredInteger,
   text,
 } from '../recordFields.js';
 
@@ -15,6 +17,10 @@ export const HOME_ENTRIES = {
     unitId: v.fallback(requiredId, 'unknown'),
     status: text,
     startDate: optionalDate,
+    endDate: optionalDate,
+    depositCents: v.fallback(v.pipe(requiredInteger, v.minValue(1)), null),
+    noticeDays: v.fallback(v.pipe(requiredInteger, v.minValue(1), v.maxValue(MAX_NOTICE_DAYS)), null),
+    leaseDocumentId: optionalId,
     joinedAt: optionalInstant,
   },
   units: { propertyId: optionalId, label: createTextSchema('Your home'), addressLine: text },

@@ -9,6 +9,7 @@ import {
 import { processQuery } from '../firestore.js';
 import { waitForAll } from '../promises.js';
 import { announceSettingsChange, announceTermsChange } from './homeNotices.js';
+import { scheduleLeaseReminder } from './leaseReminders.js';
 import { enforceTenancyOwner } from './tenancyOwners.js';
 
 const hasChanged = ({ before, after }, fieldNames) =>
@@ -47,11 +48,13 @@ export const handleTenancyChange = (context, change) =>
     reconcileTenancyChange(context, change),
     markFormerRentCharges(context, change),
     announceTermsChange(context, change),
+    scheduleLeaseReminder(context, change),
   ]);
 
 export async function handleTenancyDeletion(context, { before }) {
   await enforceTenancyOwner(context, before.id, before);
   await reconcileTenancy(context, before);
+  await scheduleLeaseReminder(context, { before });
 }
 
 export async function handleUnitChange(context, change) {

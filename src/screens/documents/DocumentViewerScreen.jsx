@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
@@ -21,6 +22,7 @@ import { useHomeRecord } from '../../hooks/useHomeRecord';
 import { useMarkRead } from '../../hooks/useUnread';
 import { SPACING } from '../../theme/tokens';
 import { isNewDocument } from '../../utils/documentPresentation';
+import { getDownloadKey } from '../../utils/downloadKey';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { isBug } from '../../utils/errors';
 import { IsolatedWebView } from './IsolatedWebView';
@@ -65,6 +67,13 @@ function ProblemView(props) {
       <EmptyView {...props} />
     </ScrollView>
   );
+}
+
+function PaymentLink({ paymentId }) {
+  const navigation = useNavigation();
+  // A tenant who came from the payment returns to it, so the two screens do not stack up.
+  const openPayment = () => navigation.navigate('PaymentDetail', { paymentId }, { pop: true });
+  return <Button label="View payment" icon="card-outline" variant="outline" onPress={openPayment} />;
 }
 
 function DocumentView({ document }) {
@@ -174,7 +183,13 @@ function DocumentView({ document }) {
       title={title}
       subtitle={formatFullDate(clock.getDate(document.createdAt))}
       action={content && !isShareInFooter && <HeaderButton {...shareProps} />}
-      footer={content && isShareInFooter && <Button {...shareProps} />}
+      footer={
+        content && isShareInFooter ? (
+          <Button {...shareProps} />
+        ) : (
+          document.paymentId && <PaymentLink paymentId={document.paymentId} />
+        )
+      }
     >
       {renderBody()}
     </ScreenFrame>
@@ -185,7 +200,7 @@ export default function DocumentViewerScreen({ route }) {
   const { documentId } = route.params;
   const result = useHomeRecord('documents', documentId);
   useMarkRead(({ path }) => path === `documents/${documentId}`);
-  if (result.data) return <DocumentView document={result.data} />;
+  if (result.data) return <DocumentView key={getDownloadKey(result.data)} document={result.data} />;
   return (
     <RecordPlaceholder
       result={result}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { InsuranceRow } from '../../components/InsuranceRow';
+import { LeaseDocumentRow, LeaseRow } from '../../components/LeaseRows';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RentStatementRow } from '../../components/RentStatementRow';
 import {
@@ -8,16 +9,19 @@ import {
   EmptyView,
   GroupedRow,
   ListRow,
+  RowGroup,
   ScreenFrame,
   ScreenList,
   TextField,
 } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
-import { useHomeClock } from '../../hooks/useClock';
+import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLeaseDocument } from '../../hooks/useLeaseDocument';
 import { usePagedQuery } from '../../hooks/useQuery';
 import { getDocumentsQuery } from '../../services/queries';
-import { describeDocument, groupDocumentsByMonth, searchDocuments } from '../../utils/documentPresentation';
+import { describeDocument, searchDocuments } from '../../utils/documentPresentation';
+import { groupRows } from '../../utils/groupedRows';
 
 const DOCUMENT_FILTERS = [
   {
@@ -50,11 +54,12 @@ const DocumentRow = memo(function DocumentRow({ record, groupTitle, isLastInGrou
   const navigation = useNavigation();
   const { currency } = useTenancy();
   const clock = useHomeClock();
+  const today = useToday();
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow
         title={record.title}
-        {...describeDocument(record, currency, clock)}
+        {...describeDocument(record, { currency, clock, today })}
         onPress={() => navigation.navigate('DocumentViewer', { documentId: record.id })}
       />
     </GroupedRow>
@@ -70,7 +75,7 @@ function EmptyDocuments({ filter, isSearching }) {
         icon="search-outline"
         tone="neutral"
         title="No matches"
-        message="Try another word from the title, or another filter."
+        message="Try another word, or another filter."
       />
     );
   }
@@ -92,16 +97,22 @@ function IncompleteResult({ result, isOffline }) {
 export default function DocumentsTab() {
   const { retryPendingOperations } = useTenantStores();
   const tenancy = useTenancy();
-  const clock = useHomeClock();
+  const leaseDocument = useLeaseDocument();
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   // Firestore has no text search, so a search watches the whole list and filters it here.
   const result = usePagedQuery(getDocumentsQuery(tenancy.id, kind), { isExhaustive: isSearching });
-  const rows = useMemo(
-    () => groupDocumentsByMonth(searchDocuments(result.data ?? [], searchText), clock),
-    [result.data, searchText, clock],
-  );
+  const isLeaseShown = !isSearching && (kind === null || kind === 'shared');
+  const pinnedDocument = isLeaseShown ? leaseDocument : null;
+  const filter = DOCUMENT_FILTERS.find(({ value }) => value === kind);
+  const rows = useMemo(() => {
+    const matches = searchDocuments(result.data ?? [], searchText, leaseDocument?.id);
+    return groupRows(
+      matches.filter(({ id }) => id !== pinnedDocument?.id),
+      () => 'Newest first',
+    );
+  }, [result.data, searchText, leaseDocument, pinnedDocument]);
   // Once every document is on the phone, a filter needs no answer of its own.
   const allResult = usePagedQuery(getDocumentsQuery(tenancy.id));
   const isComplete = (result.data && !result.isLoadingMore) || (allResult.data && !allResult.hasMore);
@@ -121,7 +132,7 @@ export default function DocumentsTab() {
               label="Search documents"
               isLabelHidden
               icon="search-outline"
-              placeholder="Search by title"
+              placeholder="Search by title or type"
               value={searchText}
               onChangeText={setSearchText}
               autoCorrect={false}
@@ -129,16 +140,19 @@ export default function DocumentsTab() {
               clearButtonMode="while-editing"
             />
             <Chips label="Document type" options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
-            {!isSearching && (kind === null || kind === 'receipt') && <RentStatementRow />}
+            {isLeaseShown && (
+              <RowGroup>
+                <LeaseRow />
+                {pinnedDocument && <LeaseDocumentRow document={pinnedDocument} />}
+              </RowGroup>
+            )}
             {!isSearching && (kind === null || kind === 'insurance') && <InsuranceRow />}
+            {!isSearching && (kind === null || kind === 'receipt') && <RentStatementRow />}
           </>
         }
         ListEmptyComponent={
           isComplete ? (
-            <EmptyDocuments
-              filter={DOCUMENT_FILTERS.find(({ value }) => value === kind)}
-              isSearching={isSearching}
-            />
+            !pinnedDocument && <EmptyDocuments filter={filter} isSearching={isSearching} />
           ) : (
             <IncompleteResult result={result} isOffline={isOffline && Boolean(allResult.data)} />
           )

@@ -4,6 +4,7 @@ import { AutopaySummary } from '../../components/AutopaySummary';
 import { EmergencyRow } from '../../components/EmergencyRow';
 import { HomeList } from '../../components/HomeList';
 import { InsuranceRow } from '../../components/InsuranceRow';
+import { LeaseRow } from '../../components/LeaseRows';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
 import {
@@ -131,6 +132,9 @@ export default function HomeTab({ navigation }) {
           <RentCard balance={balance.data} isOnlineEnabled={paymentSettings.data?.onlineEnabled} />
           <AutopaySummary />
           <OpenRequests requests={requests.data} navigation={navigation} />
+          <RowGroup>
+            <LeaseRow />
+          </RowGroup>
           <InsuranceRow />
           <SectionHeading title="Your landlord" />
           <LandlordCard contact={contact.data} />

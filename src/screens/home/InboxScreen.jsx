@@ -20,6 +20,7 @@ const KIND_ICONS = {
   payments: { icon: 'card-outline', tone: 'success' },
   documents: { icon: 'document-text-outline', tone: 'accent' },
   insurance: { icon: 'shield-checkmark-outline', tone: 'warning' },
+  lease: { icon: 'key-outline', tone: 'accent' },
   contact: { icon: 'business-outline', tone: 'accent' },
   security: { icon: 'lock-closed-outline', tone: 'danger' },
 };

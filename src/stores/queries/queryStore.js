@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getDownloadKey } from '../../utils/downloadKey';
 import { getBackoffDelayMs } from '../backoff';
 import { applySnapshot } from './cacheState';
 import { readCache, writeCache } from './cacheStorage';
@@ -24,14 +25,14 @@ import { selectRetainedState } from './retention';
  * @typedef {import('zustand').StoreApi<QueryState> & QueryActions} QueryStore
  */
 
-const listFileUrls = ({ fileUrl, photoUrl, photos = [] }) =>
-  [fileUrl, photoUrl, ...photos.map((photo) => photo.fileUrl)].filter(Boolean);
+const listDownloadKeys = (record) =>
+  [getDownloadKey(record), record.photoUrl, ...(record.photos ?? []).map(getDownloadKey)].filter(Boolean);
 
 /** Returns the files of documents that were removed or given another file. */
-function findUnreferencedFileUrls(previousRecords, records) {
-  const collectFileUrls = (source) => [...source.values()].map(({ fileUrl }) => fileUrl).filter(Boolean);
-  const fileUrls = new Set(collectFileUrls(records));
-  return collectFileUrls(previousRecords).filter((fileUrl) => !fileUrls.has(fileUrl));
+function findUnreferencedKeys(previousRecords, records) {
+  const collectKeys = (source) => [...source.values()].map(getDownloadKey).filter(Boolean);
+  const downloadKeys = new Set(collectKeys(records));
+  return collectKeys(previousRecords).filter((downloadKey) => !downloadKeys.has(downloadKey));
 }
 
 /** @returns {QueryStore} */
@@ -55,7 +56,7 @@ export function createQueryStore({
     const { records, results } = store.getState();
     const retained = selectRetainedState(store.getState(), {
       isWatched: (key) => watchers.has(key),
-      hasDownload: (record) => listFileUrls(record).some(downloads.hasFile),
+      hasDownload: (record) => listDownloadKeys(record).some(downloads.hasFile),
     });
     writeCache(storage, retained).catch(reportError);
     if (retained.records.size === records.size && retained.results.size === results.size) return;
@@ -76,8 +77,8 @@ export function createQueryStore({
     const cacheState = applySnapshot(state, { query, data, rowCount, updatedAt: getCurrentTime(), liveKeys });
     watcher.failureCount = 0;
     setListenerState(query.key, { status: 'live' }, cacheState);
-    for (const fileUrl of findUnreferencedFileUrls(state.records, cacheState.records)) {
-      downloads.removeFile(fileUrl).catch(reportError);
+    for (const downloadKey of findUnreferencedKeys(state.records, cacheState.records)) {
+      downloads.removeFile(downloadKey).catch(reportError);
     }
     persistCache();
   }

@@ -1,4 +1,4 @@
-import { getTenanciesQuery } from '../../services/queries';
+import { getLeaseDocumentQuery, getTenanciesQuery } from '../../services/queries';
 import { listMatchingRecords } from './cacheState';
 
 /** The tenancies query is watched for the whole session, so its listener stands for the connection. */
@@ -21,4 +21,14 @@ export function selectQueryData({ records, results, listeners }, query, { allows
   if (listeners[query.key]?.status === 'live') return result.recordPaths.map((path) => records.get(path));
   const matches = listMatchingRecords(records, query);
   return result || (allowsPartial && matches.length > 0) ? matches : undefined;
+}
+
+/** Returns undefined until the document has loaded, and null unless it is a shared document of `tenancy`. */
+export function selectLeaseDocument(state, tenancy) {
+  const query = getLeaseDocumentQuery(tenancy);
+  if (!query) return null;
+  const document = selectQueryData(state, query);
+  // The rules deny another tenant's document.
+  if (!document && state.listeners[query.key]?.error?.code === 'permission-denied') return null;
+  return document && (document.tenancyId === tenancy.id && document.kind === 'shared' ? document : null);
 }

@@ -1,0 +1,61 @@
+import { addCalendarDays, formatFullDate } from '../../domain/calendarDate.js';
+import { getNoticeDeadline } from '../../domain/lease.js';
+import { processDueRecords, updateIfUnchanged } from '../firestore.js';
+import { notifyTenancy } from '../notifications/notifications.js';
+import { getReminderInstant, getZonedDate } from '../timeZone.js';
+import { findTenancy, readHome, requireTimeZone } from './homes.js';
+
+const REMINDER_LEAD_DAYS = 14;
+// UTC+14. The job applies the property's zone, so a change of zone needs no rescheduling.
+const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
+
+const getReminderReference = ({ firestore }, tenancyId) => firestore.doc(`leaseReminders/${tenancyId}`);
+
+const getReminderTime = (deadline, timeZone) =>
+  getReminderInstant(addCalendarDays(deadline, -REMINDER_LEAD_DAYS), timeZone);
+
+const getActiveDeadline = (tenancy) =>
+  tenancy?.status === 'active' && tenancy.tenantId ? getNoticeDeadline(tenancy) : null;
+
+/** Schedules from the stored tenancy, because triggers arrive in any order. `after` is absent for a deletion. */
+export async function scheduleLeaseReminder(context, { before, after }) {
+  if (getActiveDeadline(before) === getActiveDeadline(after)) return;
+  const tenancyId = (after ?? before).id;
+  const reference = getReminderReference(context, tenancyId);
+  await context.firestore.runTransaction(async (transaction) => {
+    const deadline = getActiveDeadline(await findTenancy(context, tenancyId, transaction));
+    if (deadline) {
+      transaction.set(reference, { deadline, nextReminderAt: getReminderTime(deadline, EARLIEST_TIME_ZONE) });
+    } else {
+      transaction.delete(reference);
+    }
+  });
+}
+
+async function sendLeaseReminder(context, { id: tenancyId, deadline }) {
+  const { tenancy, property } = await readHome(context, tenancyId);
+  // On a mismatch, the tenancy's trigger is about to replace or delete this record.
+  if (getActiveDeadline(tenancy) !== deadline) return;
+  const timeZone = requireTimeZone(property);
+  const now = context.getCurrentTime();
+  if (now < getReminderTime(deadline, timeZone)) return;
+  if (getZonedDate(now, timeZone) <= deadline) {
+    await notifyTenancy(context, tenancy, {
+      id: `lease-notice-${tenancyId}-${deadline}`,
+      kind: 'lease',
+      title: `Moving out? Give notice by ${formatFullDate(deadline)}`,
+      body: `Your lease ends ${formatFullDate(tenancy.endDate)}. If you want to stay, ask your manager about renewing.`,
+      path: 'lease',
+    });
+  }
+  await updateIfUnchanged(getReminderReference(context, tenancyId), { deadline }, { nextReminderAt: null });
+}
+
+/** Sends one reminder per notice deadline: from 09:00 two weeks before, in the property's zone, through that date. */
+export function sendLeaseReminders(context) {
+  return processDueRecords(
+    context,
+    { collectionName: 'leaseReminders', fieldName: 'nextReminderAt' },
+    (reminder) => sendLeaseReminder(context, reminder),
+  );
+}

@@ -1,0 +1,90 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { countDaysBetween, formatDayCount, formatFullDate } from '../../functions/domain/calendarDate';
+import { getNoticeDeadline } from '../../functions/domain/lease';
+import { formatMoney } from '../../functions/domain/money';
+import { formatShortDate } from './dates';
+
+const NOTICE_HIGHLIGHT_DAYS = 14;
+
+function formatTimeLeft(endDate, today) {
+  const monthCount = differenceInMonths(parseISO(endDate), parseISO(today));
+  if (monthCount >= 2) return `${monthCount} months left`;
+  return endDate === today ? 'Last day' : `${formatDayCount(countDaysBetween(today, endDate))} left`;
+}
+
+/** Returns the lease card's `headline`, its `details`, and the elapsed `fraction` while a fixed term runs. */
+export function describeLeaseTerm({ status, startDate, endDate }, today) {
+  const formatDetail = (date, formatText) => (date ? [formatText(formatFullDate(date))] : []);
+  if (status === 'ended') {
+    // `endDate` is the agreed end of the term, which may not be the day on which the tenancy ended.
+    const details = [
+      ...formatDetail(startDate, (date) => `Lease start: ${date}`),
+      ...formatDetail(endDate, (date) => `Lease end: ${date}`),
+    ];
+    return { headline: 'This tenancy has ended', details };
+  }
+  if (startDate && today < startDate) {
+    return {
+      headline: `Starts ${formatFullDate(startDate)}`,
+      details: formatDetail(endDate, (date) => `Ends ${date}`),
+    };
+  }
+  const startDetails = formatDetail(startDate, (date) => `Since ${date}`);
+  if (!endDate) return { headline: startDetails[0] ?? 'Your current home', details: [] };
+  if (today > endDate) {
+    return {
+      headline: `Term ended ${formatFullDate(endDate)}`,
+      details: [...startDetails, 'Your tenancy is still active'],
+    };
+  }
+  const hasDuration = startDate && startDate < endDate;
+  return {
+    headline: `Ends ${formatFullDate(endDate)}`,
+    details: [...startDetails, formatTimeLeft(endDate, today)],
+    fraction: hasDuration
+      ? countDaysBetween(startDate, today) / countDaysBetween(startDate, endDate)
+      : undefined,
+  };
+}
+
+export function summarizeLease(tenancy, today) {
+  if (tenancy.status === 'ended') return 'Past terms and your move-out report';
+  const deadline = getNoticeDeadline(tenancy);
+  const isDeadlineNear =
+    deadline && today <= deadline && countDaysBetween(today, deadline) <= NOTICE_HIGHLIGHT_DAYS;
+  return isDeadlineNear
+    ? `Moving out? Give notice by ${formatShortDate(deadline, today)}`
+    : describeLeaseTerm(tenancy, today).headline;
+}
+
+function describeRent({ rentAmountCents, currency, dueDay }) {
+  const dueText = dueDay && `Due on the ${format(new Date(2000, 0, dueDay), 'do')}`;
+  if (rentAmountCents === null || !currency) return dueText && { title: 'Rent', subtitle: dueText };
+  return { title: 'Rent', subtitle: dueText, amount: formatMoney(rentAmountCents, currency) };
+}
+
+/** The app does not know whether the deposit of an ended tenancy was returned. */
+function describeDeposit({ depositCents, currency, status }) {
+  if (!depositCents || !currency) return null;
+  return {
+    title: status === 'ended' ? 'Deposit' : 'Deposit held',
+    amount: formatMoney(depositCents, currency),
+  };
+}
+
+function describeNotice(tenancy, today) {
+  if (!tenancy.noticeDays || tenancy.status === 'ended') return null;
+  const title = 'Notice to leave';
+  const period = formatDayCount(tenancy.noticeDays);
+  const deadline = getNoticeDeadline(tenancy);
+  if (!deadline || today > tenancy.endDate) return { title, amount: period };
+  const date = formatShortDate(deadline, today);
+  if (today > deadline) return { title, subtitle: `The last day was ${date}`, amount: period };
+  return { title, subtitle: period, amount: today === deadline ? 'By today' : `By ${date}` };
+}
+
+/** Returns the props of one row for each term that the tenancy has. */
+export const listLeaseTerms = (tenancy, today) =>
+  [describeRent(tenancy), describeDeposit(tenancy), describeNotice(tenancy, today)].filter(Boolean);
