@@ -143,8 +143,6 @@ export const getPaymentsQuery = (tenancyId) =>
 export const getChargePaymentsQuery = (tenancyId, chargeId) =>
   createTenancyQuery('payments', tenancyId, { filters: [['chargeIds', 'array-contains', chargeId]] });
 
-export const getLeaseDocumentQuery = (tenancy) => getDocumentQuery('documents', tenancy.leaseDocumentId);
-
 export const getDocumentsQuery = (tenancyId, kind) =>
   createTenancyQuery('documents', tenancyId, {
     filters: kind ? [['kind', '==', kind]] : [],

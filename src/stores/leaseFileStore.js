@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
-import { getLeaseDocumentQuery, getTenanciesQuery } from '../services/queries';
+import { getDocumentQuery, getTenanciesQuery } from '../services/queries';
 import { getDownloadKey } from '../utils/downloadKey';
 import { selectLeaseDocument, selectQueryData } from './queries/selectors';
 
@@ -47,7 +47,9 @@ export function createLeaseFileStore({ uid, queries, pinnedFiles, reportError })
   function handleQueryState(state) {
     const tenancies = selectQueryData(state, getTenanciesQuery(uid));
     if (!tenancies) return;
-    watchDocuments(tenancies.map(getLeaseDocumentQuery).filter(Boolean));
+    watchDocuments(
+      tenancies.map(({ leaseDocumentId }) => getDocumentQuery('documents', leaseDocumentId)).filter(Boolean),
+    );
     const documents = tenancies.map((tenancy) => selectLeaseDocument(state, tenancy));
     const nextTarget = {
       downloadKeys: documents.filter((document) => document?.fileUrl).map(getDownloadKey),

@@ -5,7 +5,7 @@ const MAX_BASE_LENGTH = 60;
 
 /** Returns null for an unknown type. `application/octet-stream` is one, although its registered extension is `bin`. */
 export const getFileExtension = (mimeType) =>
-  mimeType === 'application/octet-stream' ? null : mime.getExtension(mimeType);
+  !mimeType || mimeType === 'application/octet-stream' ? null : mime.getExtension(mimeType);
 
 /** Turns a title into one safe path segment: no separators, URI syntax, control characters or leading dots. */
 export function toFileName(title, extension) {

@@ -1,4 +1,4 @@
-import { getLeaseDocumentQuery, getTenanciesQuery } from '../../services/queries';
+import { getDocumentQuery, getTenanciesQuery } from '../../services/queries';
 import { listMatchingRecords } from './cacheState';
 
 /** The tenancies query is watched for the whole session, so its listener stands for the connection. */
@@ -25,7 +25,7 @@ export function selectQueryData({ records, results, listeners }, query, { allows
 
 /** Returns undefined until the document has loaded, and null unless it is a shared document of `tenancy`. */
 export function selectLeaseDocument(state, tenancy) {
-  const query = getLeaseDocumentQuery(tenancy);
+  const query = getDocumentQuery('documents', tenancy.leaseDocumentId);
   if (!query) return null;
   const document = selectQueryData(state, query);
   // The rules deny another tenant's document.
