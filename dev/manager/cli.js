@@ -3,6 +3,7 @@ import { LOOPBACK_HOST, PROFILES } from '../profiles.js';
 import { addChargeCommands } from './commands/charges.js';
 import { addJobCommands } from './commands/jobs.js';
 import { addPaymentCommands } from './commands/payments.js';
+import { addReportCommands } from './commands/reports.js';
 import { addRequestCommands } from './commands/requests.js';
 import { addTenancyCommands } from './commands/tenancies.js';
 import { createManagerConsole } from './console.js';
@@ -25,6 +26,7 @@ const context = {
 };
 addTenancyCommands(context);
 addRequestCommands(context);
+addReportCommands(context);
 addChargeCommands(context);
 addPaymentCommands(context);
 addJobCommands(context);

@@ -1,3 +1,6 @@
+import { toMediaPath } from '../../functions/domain/media.js';
+import { getFunctionUrl } from '../profiles.js';
+
 /** Finds the active home of the tenant whose email is `name`, or starts with `name@`. */
 export async function findTenant(manager, name) {
   const searchText = name.trim().toLowerCase();
@@ -35,3 +38,6 @@ export async function listTenancyRecords(manager, collectionName, tenantName) {
   const { tenancyId } = await findTenant(manager, tenantName);
   return sortByCreation(await manager.listRecords(collectionName, { tenancyId }));
 }
+
+export const getDownloadUrl = (profile, fileUrl) =>
+  `${getFunctionUrl(profile, 'fakeProviders')}/media?path=${toMediaPath(fileUrl)}`;

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addCalendarDays, getNextMonthlyDate, toCalendarDate } from '../../functions/domain/calendarDate.js';
 import { TEST_BANK_ACCOUNT, TEST_CARDS } from '../fakes/testCards.js';
+import { seedConditionReport } from './conditionReports.js';
 import { seedEstablishedTenant } from './establishedTenant.js';
 import { MAIN_PROPERTY_ID, TEST_INVITES, TEST_LOGINS, TEST_PASSWORD } from './logins.js';
 import { seedPolicy } from './policy.js';
@@ -25,7 +26,15 @@ async function seedTenantWithoutOnlinePayments(manager) {
 
 async function seedTenantWithTwoHomes(manager) {
   const login = { ...TEST_LOGINS.priya, propertyId: MAIN_PROPERTY_ID };
-  const oldHome = await manager.createTenant({ ...login, unit: { label: 'Apt 1A' } });
+  const now = manager.getCurrentTime();
+  const moveInTime = addDays(now, -365);
+  const oldHome = await manager.createTenant({
+    ...login,
+    unit: { label: 'Apt 1A' },
+    terms: { startDate: toCalendarDate(moveInTime) },
+  });
+  await seedConditionReport(manager, oldHome, { kind: 'move_in', createdAt: moveInTime });
+  await seedConditionReport(manager, oldHome, { kind: 'move_out', createdAt: addDays(now, -1) });
   await seedRepair(manager, oldHome, CLOSED_REPAIRS[1]);
   await manager.updateRecord(`tenancies/${oldHome.tenancyId}`, { status: 'ended' });
   const priya = await manager.createTenant({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
@@ -11,6 +12,7 @@ import {
 } from '../../functions/domain/calendarDate.js';
 import { notifyTenant } from '../../functions/services/notifications/notifications.js';
 import { TEST_BANK_ACCOUNT, TEST_CREDIT_CARD } from '../fakes/testCards.js';
+import { seedConditionReport } from './conditionReports.js';
 import { createLeasePdf, createNoticePdf } from './pdfs.js';
 import { seedPolicy } from './policy.js';
 import { formatRentLabel, seedPayment, seedRentHistory } from './rentHistory.js';
@@ -149,11 +151,13 @@ export async function seedEstablishedTenant(
       openedAt: startTime,
     }),
     seedPolicy(manager, tenant, { daysLeft: 263 }),
+    seedConditionReport(manager, tenant, { kind: 'move_in', createdAt: addHours(startTime, 15) }),
   ]);
   await manager.updateRecord(`tenancies/${tenant.tenancyId}`, {
     endDate: addCalendarDays(toCalendarDate(addMonths(parseISO(nextDueDate), 6)), -1),
     depositCents: 120_000,
     noticeDays: 60,
+    joinedAt: startTime,
     leaseDocumentId,
   });
   await seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate });

@@ -6,7 +6,7 @@ export const MAIN_PROPERTY_ID = 'alder-court';
 
 export const TEST_LOGINS = {
   maya: { email: 'maya@tenant.example', fullName: 'Maya Ortiz', summary: 'a year of history' },
-  jordan: { email: 'jordan@tenant.example', fullName: 'Jordan Lee', summary: 'nothing yet' },
+  jordan: { email: 'jordan@tenant.example', fullName: 'Jordan Lee', summary: 'just moved in, nothing yet' },
   sam: {
     email: 'sam@tenant.example',
     fullName: 'Sam Okafor',
@@ -15,7 +15,7 @@ export const TEST_LOGINS = {
   priya: {
     email: 'priya@tenant.example',
     fullName: 'Priya Raman',
-    summary: 'two homes, autopay, 2FA (npm run manager -- totp priya)',
+    summary: 'two homes, both reports at Apt 1A, autopay, 2FA (npm run manager -- totp priya)',
   },
 };
 

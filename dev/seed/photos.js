@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { getMediaPrefix } from '../../functions/domain/media.js';
 
-// Drawings of the problems that the seeded requests describe.
+// Drawings of what the seeded requests and reports describe.
 
 const DEFINITIONS = `<defs>
 <linearGradient id="pipe"><stop stop-color="#8b939b"/><stop offset=".35" stop-color="#f4f6f8"/><stop offset="1" stop-color="#6d757d"/></linearGradient>
@@ -14,7 +16,18 @@ const repeatDrawing = (count, drawItem) =>
 const drawDrop = (x, y, scale) =>
   `<path transform="translate(${x} ${y}) scale(${scale})" d="M0-22C10-6 14 0 14 8a14 14 0 0 1-28 0c0-8 4-14 14-30z" fill="#9fd4f5" stroke="#fff" stroke-width="2"/>`;
 
+const TILED_FLOOR = `<rect width="800" height="600" fill="#8f8a80"/>
+${repeatDrawing(12, (index) => `<rect x="${(index % 4) * 200 + 4}" y="${Math.floor(index / 4) * 200 + 4}" width="192" height="192" rx="4" fill="${index % 3 ? '#ddd6c8' : '#d3cbbb'}"/>`)}`;
+
 const DRAWINGS = {
+  tiledFloor: TILED_FLOOR,
+  crackedTile: `${TILED_FLOOR}<path d="M404 250l48 26 22 38 54 10 30 44 38 16M474 314l-16 44 12 38M528 324l26-52 42-22" fill="none" stroke="#4a443b" stroke-width="4" stroke-linejoin="round"/>`,
+  burnedCountertop: `<rect width="800" height="600" fill="#e4dfd3"/><rect width="800" height="110" fill="#b9cdd1"/><rect y="530" width="800" height="70" fill="url(#wood)"/>
+<rect x="520" y="140" width="320" height="360" rx="14" fill="#23262b"/>${repeatDrawing(2, (index) => `<circle cx="650" cy="${235 + index * 170}" r="62" fill="none" stroke="#6d757d" stroke-width="8"/>`)}
+<path d="M250 370a95 80 0 1 1 150 30" fill="none" stroke="#6b3f1a" stroke-width="24" opacity=".8" filter="url(#blur)"/>`,
+  scuffedWall: `<rect width="800" height="600" fill="#e9e4d8"/><rect y="540" width="800" height="60" fill="#8d6b48"/><rect y="500" width="800" height="44" fill="#fbfaf6"/>
+<rect x="610" y="-20" width="220" height="564" fill="#d9d2c0" stroke="#fbfaf6" stroke-width="30"/><circle cx="665" cy="270" r="16" fill="url(#pipe)"/>
+<path d="M170 400l210-26M220 440l240-14" stroke="#57514a" stroke-width="12" opacity=".6" filter="url(#blur)"/><circle cx="260" cy="150" r="5" fill="#3b362f"/><circle cx="400" cy="152" r="5" fill="#3b362f"/>`,
   sinkPipe: `<rect width="800" height="600" fill="url(#wood)"/><rect y="470" width="800" height="130" fill="#c7a87c"/>
 <path d="M110 0h480c0 80-60 110-150 110H260C170 110 110 80 110 0z" fill="url(#pipe)"/>
 <path d="M350 100v190a75 75 0 0 0 150 0v-30a50 50 0 0 1 50-50h250" fill="none" stroke="#e9ebe9" stroke-width="58"/>
@@ -38,4 +51,13 @@ export const PHOTO_SIZE = { width: 1200, height: 900 };
 export function drawPhoto(name) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_SIZE.width}" height="${PHOTO_SIZE.height}" viewBox="0 0 800 600">${DEFINITIONS}${DRAWINGS[name]}<rect width="800" height="600" fill="url(#shade)"/></svg>`;
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
+export async function uploadPhoto({ mediaStore }, tenant, name) {
+  const id = randomUUID();
+  const { url } = await mediaStore.upload(
+    { bytes: await drawPhoto(name) },
+    `${getMediaPrefix(tenant.uid, 'photos')}${id}.jpg`,
+  );
+  return { id, fileUrl: url, ...PHOTO_SIZE };
 }

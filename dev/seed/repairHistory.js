@@ -3,9 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { set } from 'date-fns/set';
 import { formatMonthDay, formatVisitTime } from '../../functions/domain/calendarDate.js';
-import { getMediaPrefix } from '../../functions/domain/media.js';
 import { getStatusLabel } from '../../functions/domain/requests.js';
-import { drawPhoto, PHOTO_SIZE } from './photos.js';
+import { uploadPhoto } from './photos.js';
 
 const RESOLUTION_EVENTS = [
   ['acknowledged'],
@@ -97,15 +96,6 @@ export const createChargeQuestion = ({ id, label, dueDate }) => ({
   description: 'The old lock was already sticking when I moved in. Do I owe all of this?',
   events: [['acknowledged'], ['manager', 'I’ll check the move-in report and get back to you.']],
 });
-
-async function uploadPhoto({ mediaStore }, tenant, name) {
-  const id = randomUUID();
-  const { url } = await mediaStore.upload(
-    { bytes: await drawPhoto(name) },
-    `${getMediaPrefix(tenant.uid, 'photos')}${id}.jpg`,
-  );
-  return { id, fileUrl: url, ...PHOTO_SIZE };
-}
 
 /** Writes a request as the triggers would have left it after `events`. */
 export async function seedRepair(

@@ -46,6 +46,7 @@ import {
 } from '../services/payments/paymentMethods.js';
 import { confirmPayment, createPaymentIntent } from '../services/payments/payments.js';
 import { createConditionReport } from '../services/reports/conditionReports.js';
+import { dismissReportSuggestion } from '../services/reports/reportSuggestions.js';
 import { markThreadRead } from '../services/requests/readReceipts.js';
 import { changeRequest, declineVisit } from '../services/requests/requestChanges.js';
 import { updateRequestStatus } from '../services/requests/requests.js';
@@ -233,6 +234,7 @@ const CALLABLES = {
     tenancyId: requiredId,
     ...REPORT_INPUT_ENTRIES,
   }),
+  dismissReportSuggestion: defineTenantCallable(dismissReportSuggestion, { tenancyId: requiredId }),
 };
 
 export function createCallables(context) {

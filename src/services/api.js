@@ -142,6 +142,7 @@ export function createApi({ callFunction, database }, onError) {
 
     createConditionReport: ({ reportId, tenancyId, kind, rooms, meters, keys }) =>
       callServer('createConditionReport', { reportId, tenancyId, kind, rooms, meters, keys }),
+    dismissReportSuggestion: (tenancyId) => callServer('dismissReportSuggestion', { tenancyId }),
 
     // Documents and insurance
 

@@ -11,6 +11,7 @@ import { createOutboxStore } from './outbox/outboxStore';
 import { createPushStore } from './pushStore';
 import { createQueryStore } from './queries/queryStore';
 import { isServerUnreachable } from './queries/selectors';
+import { createReportSuggestionStore } from './reportSuggestionStore';
 import { createTimeZoneStore } from './timeZoneStore';
 import { createUserStorage } from './userStorage';
 
@@ -69,6 +70,12 @@ export function createTenantStores({
   });
   const pinnedFiles = createPinnedFiles({ files, uid, downloads });
   const leaseFiles = createLeaseFileStore({ uid, queries, pinnedFiles, reportError });
+  const reportSuggestions = createReportSuggestionStore({
+    api,
+    reportError,
+    isOnline,
+    storage: getStorage('report-suggestions'),
+  });
   const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
@@ -81,6 +88,7 @@ export function createTenantStores({
       checkout.checkUnknownPayments(),
       inbox.sendReadThrough(),
       messageReceipts.sendReceipts(),
+      reportSuggestions.sendDismissals(),
       push.refreshPermission(),
       timeZones.refreshOffsets(),
     ]);
@@ -106,6 +114,7 @@ export function createTenantStores({
     checkout,
     inbox,
     messageReceipts,
+    reportSuggestions,
     push,
 
     start() {
@@ -115,6 +124,7 @@ export function createTenantStores({
       checkout.start();
       inbox.start();
       messageReceipts.sendReceipts();
+      reportSuggestions.start();
       push.start();
       timeZones.start();
       leaseFiles.start();
@@ -127,6 +137,7 @@ export function createTenantStores({
       downloads.stop();
       outbox.stop();
       checkout.stop();
+      reportSuggestions.stop();
       timeZones.stop();
     },
   };

@@ -60,6 +60,8 @@ beforeEach(async () => {
     setAutopaySkipped: { tenancyId, runDate, isSkipped: true },
     setChargeExcluded: { tenancyId, chargeId: 'rent', isExcluded: false },
     markDocumentOpened: { documentId },
+    createConditionReport: tenant.report,
+    dismissReportSuggestion: { tenancyId },
     saveInsurancePolicy: policy,
     removeInsurancePolicy: { tenancyId, documentId },
   };

@@ -119,7 +119,7 @@ describe('with a provider call that a test intercepts', () => {
 
   describe.each([
     ['detachMethod', ['providerMethod']],
-    ['removeAll', ['photo', 'policyFile']],
+    ['removeAll', ['photo', 'policyFile', 'reportPhoto']],
   ])('while %s fails', (methodName, expectedData) => {
     beforeEach(async () => {
       interceptors[methodName] = rejectCall;

@@ -88,9 +88,15 @@ describe.each(Object.entries(getOwnedDocuments('owner')))('%s', (path, data) => 
 });
 
 describe.each([
-  ...['maintenanceRequests', 'charges', 'payments', 'documents', 'autopays', 'insurancePolicies'].map(
-    (name) => [name, 'tenancyId', 'owner-tenancy'],
-  ),
+  ...[
+    'maintenanceRequests',
+    'charges',
+    'payments',
+    'documents',
+    'autopays',
+    'insurancePolicies',
+    'conditionReports',
+  ].map((name) => [name, 'tenancyId', 'owner-tenancy']),
   ...['tenancies', 'paymentMethods', 'notifications'].map((name) => [name, 'tenantId', 'owner']),
 ])('querying %s by %s', (name, field, value) => {
   test.each([
@@ -125,6 +131,7 @@ describe.each(SERVER_ONLY_COLLECTIONS)('%s', (name) => {
 
 describe.each([
   ['a missing charge', (database) => getDoc(doc(database, 'charges/missing')), null],
+  ['a missing report', (database) => getDoc(doc(database, 'conditionReports/missing')), null],
   [
     'unreconciled charges',
     (database) => queryTenancy(database, 'charges', where('isUnreconciled', '==', true)),

@@ -29,6 +29,7 @@ export function getOwnedDocuments(uid) {
     [`paymentMethods/${uid}`]: { tenantId: uid },
     [`autopays/${tenancyId}`]: { tenancyId },
     [`documents/${uid}`]: { tenancyId },
+    [`conditionReports/${uid}`]: { tenancyId },
     [`insurancePolicies/${tenancyId}`]: { tenancyId },
     [`notifications/${uid}`]: { tenantId: uid, readAt: null },
   };

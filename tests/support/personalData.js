@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { getInsurancePath } from '../../functions/domain/media';
 import { JPEG_BYTES } from './files';
 
-/** Creates a tenant who has one of each record: autopay, a processing payment, a policy, a photo, a device and 2FA. */
+/** Creates a tenant who has one of each record: autopay, a processing payment, a policy, a report, a photo, a device and 2FA. */
 export async function createTenantWithAllRecords(backend) {
   const payer = await backend.createPayer();
   const { uid, tenancyId } = payer;
   const uploadId = randomUUID();
-  const [photo, policyFile] = await Promise.all(
-    [`tenants/${uid}/photos/photo.jpg`, getInsurancePath(uid, uploadId)].map((path) =>
-      backend.mediaStore.upload({ bytes: JPEG_BYTES }, path),
-    ),
+  const [photo, policyFile, reportPhoto] = await Promise.all(
+    [
+      `tenants/${uid}/photos/photo.jpg`,
+      getInsurancePath(uid, uploadId),
+      `tenants/${uid}/photos/meter.jpg`,
+    ].map((path) => backend.mediaStore.upload({ bytes: JPEG_BYTES }, path)),
   );
   const requestId = await backend.addRequest(payer, { photos: [{ fileUrl: photo.url }] });
   const policy = {
@@ -21,10 +23,20 @@ export async function createTenantWithAllRecords(backend) {
     startDate: '2027-01-01',
     expiryDate: '2028-01-01',
   };
+  const photos = [{ id: 'meter', fileUrl: reportPhoto.url, width: 1, height: 1 }];
+  const report = {
+    reportId: randomUUID(),
+    tenancyId,
+    kind: 'move_in',
+    rooms: [],
+    meters: [{ id: 'water', name: 'Water', reading: '312', photos }],
+    keys: [],
+  };
   const [paymentId] = await Promise.all([
     backend.payCharge(payer),
     backend.sendMessage(requestId, 'Hello', { senderRole: 'tenant', senderId: uid, photoUrl: photo.url }),
     backend.callFunction(payer, 'saveInsurancePolicy', policy),
+    backend.callFunction(payer, 'createConditionReport', report),
     backend.updateRecord(`notifications/${uid}`, { tenantId: uid }),
     backend.enableAutopay(payer, { methodId: payer.methodId }),
   ]);
@@ -37,7 +49,8 @@ export async function createTenantWithAllRecords(backend) {
     paymentId,
     deviceToken,
     policy,
-    fileUrls: [photo.url, policyFile.url],
+    report,
+    fileUrls: [photo.url, policyFile.url, reportPhoto.url],
   };
 }
 
@@ -64,6 +77,8 @@ export async function listPersonalData(backend, { uid, email, tenancyId, request
     inviteEmail: hasRecords('invites', { email }),
     photo: backend.mediaStore.read(fileUrls[0]),
     policyFile: backend.mediaStore.read(fileUrls[1]),
+    report: hasRecords('conditionReports', { tenancyId }),
+    reportPhoto: backend.mediaStore.read(fileUrls[2]),
   };
   const results = await Promise.all(Object.values(checks));
   return Object.keys(checks).filter((name, index) => results[index]);

@@ -1,10 +1,8 @@
 import { Argument } from 'commander';
-import { toMediaPath } from '../../../functions/domain/media.js';
 import { parseRecord } from '../../../functions/domain/records.js';
 import { getVisitTime, isVisitDeclined, REQUEST_STAGES } from '../../../functions/domain/requests.js';
-import { getFunctionUrl } from '../../profiles.js';
 import { parseCount, parseTime } from '../arguments.js';
-import { findId, listTenancyRecords, sortByCreation } from '../lookups.js';
+import { findId, getDownloadUrl, listTenancyRecords, sortByCreation } from '../lookups.js';
 
 function toRequestRow(data) {
   const request = parseRecord('maintenanceRequests', data);
@@ -26,16 +24,16 @@ function toRequestRow(data) {
 
 export function addRequestCommands({ manager, profile, addCommand }) {
   const findRequestId = (idPrefix) => findId(manager, 'maintenanceRequests', idPrefix);
-  const getDownloadUrl = (fileUrl) =>
-    `${getFunctionUrl(profile, 'fakeProviders')}/media?path=${toMediaPath(fileUrl)}`;
 
   async function printThread(idPrefix) {
     const requestId = await findRequestId(idPrefix);
     const { title, description, photos } = await manager.readRecord(`maintenanceRequests/${requestId}`);
     const messages = await manager.listRecords(`maintenanceRequests/${requestId}/messages`);
-    console.log([title, description, ...photos.map(({ fileUrl }) => getDownloadUrl(fileUrl))].join('\n'));
+    console.log(
+      [title, description, ...photos.map(({ fileUrl }) => getDownloadUrl(profile, fileUrl))].join('\n'),
+    );
     for (const { senderRole, body, photoUrl } of sortByCreation(messages)) {
-      console.log(`${senderRole}: ${body} ${photoUrl ? getDownloadUrl(photoUrl) : ''}`);
+      console.log(`${senderRole}: ${body} ${photoUrl ? getDownloadUrl(profile, photoUrl) : ''}`);
     }
     await manager.markThreadRead(requestId);
   }

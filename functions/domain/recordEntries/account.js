@@ -16,6 +16,7 @@ export const ACCOUNT_ENTRIES = {
     email: text,
     phone: optionalText,
     twoFactorEnabled: flag,
+    dismissedReportTenancyIds: createListSchema(id),
     notificationPreferences: v.fallback(v.record(v.string(), v.boolean()), {}),
   },
   managers: { propertyIds: createListSchema(id) },

@@ -60,6 +60,13 @@ function deleteInsuranceRecords({ firestore }, uid) {
   });
 }
 
+/** `deletePersonalFiles` removes their photos. */
+function deleteConditionReports({ firestore }, uid) {
+  return processTenancies(firestore, uid, (tenancy) =>
+    deleteResults(firestore.collection('conditionReports').where('tenancyId', '==', tenancy.id)),
+  );
+}
+
 function anonymizeRequests({ firestore }, uid) {
   const requests = firestore.collection('maintenanceRequests');
   const anonymizeRequest = async (request) => {
@@ -119,6 +126,7 @@ export const DELETION_STEPS = [
   disableAutopays,
   deletePaymentMethods,
   deleteInsuranceRecords,
+  deleteConditionReports,
   anonymizeRequests,
   anonymizeInvites,
   anonymizeProfile,
