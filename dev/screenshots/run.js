@@ -24,6 +24,7 @@ import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
 import * as repairScenes from './scenes/repairs.js';
 import * as requestChangeScenes from './scenes/requestChanges.js';
+import * as sentReportScenes from './scenes/sentReports.js';
 import * as statementScenes from './scenes/statement.js';
 import * as stateScenes from './scenes/states.js';
 import * as unreadMessageScenes from './scenes/unreadMessages.js';
@@ -40,6 +41,7 @@ const SCENES = {
   ...repairScenes,
   ...questionScenes,
   ...repairHistoryScenes,
+  ...sentReportScenes,
   ...outboxScenes,
   ...requestChangeScenes,
   ...paymentScenes,

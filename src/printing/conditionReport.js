@@ -23,6 +23,7 @@ const STYLESHEET = renderMarkup`
   .section { margin: 22px 0 0; }
   .section + p { margin: 6px 0 0; break-after: avoid; }
   .entry { padding: 8px 0; border-bottom: 1px solid #e1e5ec; break-inside: avoid; }
+  h3 .secondary { font-weight: 400; }
   .entry h3 { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; margin: 0 0 2px; font-size: 1.05em; }
   .badge { max-width: 60%; padding: 1px 10px; border-radius: 10px; font-size: .8em; color: #526077; background: #eef1f6; }
   .badge.success { color: #116644; background: #e1f5ea; }
@@ -51,10 +52,14 @@ function renderEntry(name, badge, content) {
   return renderMarkup`<div class="entry"><h3><bdi>${name}</bdi>${badgeMarkup}</h3>${content}</div>`;
 }
 
+/** Repeats `sectionTitle`, because a section can continue on a page that does not have its heading. */
+const renderHeading = (sectionTitle, name) =>
+  renderMarkup`<bdi class="secondary">${sectionTitle}</bdi> · <bdi>${name}</bdi>`;
+
 function renderSections(sections, renderSectionEntry) {
   return sections.map(
     ({ title, note, entries }) =>
-      renderMarkup`<h2 class="section"><bdi>${title}</bdi></h2>${renderRemark(note)}${entries.length > 0 ? entries.map(renderSectionEntry) : renderRemark('No items were listed.')}`,
+      renderMarkup`<h2 class="section"><bdi>${title}</bdi></h2>${renderRemark(note)}${entries.length > 0 ? entries.map((entry) => renderSectionEntry({ ...entry, name: renderHeading(title, entry.name) })) : renderRemark('No items were listed.')}`,
   );
 }
 

@@ -57,3 +57,9 @@ test('a full disk is an error and not a missing photo', async () => {
     code: 'storage-full',
   });
 });
+
+test('each photo of a full page is encoded once if it has ordinary detail', async () => {
+  const readScaledPhoto = jest.fn(async (_, { maxEdgePixels }) => 'A'.repeat(maxEdgePixels ** 2 / 6));
+  await embedPhotos(createFileUrls(150), readScaledPhoto);
+  expect(readScaledPhoto).toHaveBeenCalledTimes(150);
+});
