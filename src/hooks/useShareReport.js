@@ -14,3 +14,13 @@ export function useShareReport({ report, parties }) {
     shareRecord: (record, signal) => recordExports.shareReportRecord({ record, parties, clock, signal }),
   });
 }
+
+/** Like `useShareReport`, for the comparison of `moveIn` with `moveOut`. */
+export function useShareComparison({ moveIn, moveOut, parties }) {
+  const { recordExports } = useTenantStores();
+  const clock = useHomeClock();
+  return useRecordShare({
+    readRecord: (signal) => recordExports.readComparisonRecord({ moveIn, moveOut, signal }),
+    shareRecord: (record, signal) => recordExports.shareComparisonRecord({ record, parties, clock, signal }),
+  });
+}

@@ -10,6 +10,7 @@ import { useHomeName, useTenancies } from '../../hooks/useHomes';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useQuery } from '../../hooks/useQuery';
 import { getUnpaidChargesQuery, getUnreconciledChargesQuery } from '../../services/queries';
+import { ReportExportRows } from './ReportExportRows';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -114,7 +115,7 @@ function TenantDeletion({ navigation }) {
           icon="trash-outline"
           tone="danger"
           title="What’s removed"
-          subtitle="Your sign-in, profile, payment methods, autopay, photos, insurance files and notifications."
+          subtitle="Your sign-in, profile, payment methods, autopay, photos, move-in and move-out reports, insurance files and notifications."
         />
         <ListRow
           icon="archive-outline"
@@ -132,6 +133,9 @@ function TenantDeletion({ navigation }) {
           />
         ))}
       </RowGroup>
+      {tenancies.map((tenancy) => (
+        <ReportExportRows key={tenancy.id} tenancy={tenancy} />
+      ))}
     </DeletionForm>
   );
 }

@@ -16,12 +16,12 @@ import {
   SectionHeading,
   Text,
 } from '../../components/ui';
-import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useTenancy } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
 import { useConditionReports } from '../../hooks/useConditionReports';
 import { useParties } from '../../hooks/useParties';
 import { useQuery } from '../../hooks/useQuery';
-import { useRecordShare } from '../../hooks/useRecordShare';
+import { useShareComparison } from '../../hooks/useShareReport';
 import { getAllRequestsQuery } from '../../services/queries';
 import { groupRows } from '../../utils/groupedRows';
 import { listRepairs } from '../../utils/reportComparison';
@@ -66,15 +66,11 @@ function RepairsPlaceholder({ result }) {
 }
 
 function Comparison({ moveIn, moveOut, reportsResult }) {
-  const { recordExports } = useTenantStores();
   const clock = useHomeClock();
   const parties = useParties();
   const requestsResult = useQuery(getAllRequestsQuery(useTenancy().id));
   const [sectionId, setSectionId] = useState(null);
-  const comparisonShare = useRecordShare({
-    readRecord: (signal) => recordExports.readComparisonRecord({ moveIn, moveOut, signal }),
-    shareRecord: (record, signal) => recordExports.shareComparisonRecord({ record, parties, clock, signal }),
-  });
+  const comparisonShare = useShareComparison({ moveIn, moveOut, parties });
 
   const sections = listComparisonSections(moveIn, moveOut);
   const section = sections.find(({ id }) => id === sectionId) ?? sections[0] ?? EMPTY_SECTION;
