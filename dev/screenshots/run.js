@@ -16,6 +16,7 @@ import * as accountScenes from './scenes/account.js';
 import * as autopayScenes from './scenes/autopay.js';
 import * as checkoutScenes from './scenes/checkout.js';
 import * as documentScenes from './scenes/documents.js';
+import * as insuranceScenes from './scenes/insurance.js';
 import * as joiningScenes from './scenes/joining.js';
 import * as leaseScenes from './scenes/lease.js';
 import * as outboxScenes from './scenes/outbox.js';
@@ -36,6 +37,7 @@ const SCENES = {
   ...stateScenes,
   ...documentScenes,
   ...leaseScenes,
+  ...insuranceScenes,
   ...unreadMessageScenes,
   ...statementScenes,
   ...repairScenes,

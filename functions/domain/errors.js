@@ -38,6 +38,7 @@ export const ERROR_STATUSES = {
   'file-type-unsupported': 'invalid-argument',
   'file-too-large': 'invalid-argument',
   'file-missing': 'failed-precondition',
+  'policy-replaced': 'failed-precondition',
 
   'too-many-rooms': 'invalid-argument',
   'too-many-photos': 'invalid-argument',

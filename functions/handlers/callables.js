@@ -36,7 +36,11 @@ import {
   setChargeExcluded,
 } from '../services/autopay/autopaySettings.js';
 import { markDocumentOpened } from '../services/documents/documents.js';
-import { removeInsurancePolicy, saveInsurancePolicy } from '../services/documents/insurance.js';
+import {
+  editInsurancePolicy,
+  removeInsurancePolicy,
+  saveInsurancePolicy,
+} from '../services/documents/insurance.js';
 import { getUtcOffsets } from '../services/homes/utcOffsets.js';
 import { registerDeviceToken, unregisterDeviceToken } from '../services/notifications/deviceTokens.js';
 import {
@@ -223,6 +227,11 @@ const CALLABLES = {
     authorizeCaller: allowTenant,
     schema: createPolicySchema({ tenancyId: requiredId, uploadId: clientIdSchema }),
     runService: saveInsurancePolicy,
+  },
+  editInsurancePolicy: {
+    authorizeCaller: allowTenant,
+    schema: createPolicySchema({ tenancyId: requiredId, documentId: requiredId }),
+    runService: editInsurancePolicy,
   },
   removeInsurancePolicy: defineTenantCallable(removeInsurancePolicy, {
     tenancyId: requiredId,

@@ -4,6 +4,7 @@ import { migrateAutopays, sendAutopayNotices } from '../services/autopay/autopay
 import { runAutopay } from '../services/autopay/autopayRuns.js';
 import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
+import { retryFileRemovals } from '../services/documents/fileRemovals.js';
 import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
 import { sendLeaseReminders } from '../services/homes/leaseReminders.js';
 import { migrateTenancyOwners } from '../services/homes/tenancyOwners.js';
@@ -25,6 +26,7 @@ export const JOBS = {
   sendVisitReminders,
   finishAccountDeletions,
   retryMethodDetachments,
+  retryFileRemovals,
   migrateCharges,
   migrateAutopays,
   migrateTenancyOwners,

@@ -3,15 +3,16 @@ import { memo } from 'react';
 import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { useInsurancePolicy } from '../hooks/useInsurancePolicy';
-import { getInsuranceStatus } from '../utils/insuranceStatus';
+import { getCoverageStatus } from '../utils/insuranceStatus';
 import { ListRow, RowGroup } from './ui';
 
 export const InsuranceRow = memo(function InsuranceRow() {
   const navigation = useNavigation();
   const hasEnded = useTenancy().status === 'ended';
-  const policy = useInsurancePolicy().data;
-  const status = getInsuranceStatus(policy, useToday());
-  if (policy === undefined || (policy === null && hasEnded)) return null;
+  const policies = useInsurancePolicy().data;
+  const today = useToday();
+  if (!policies || (!policies.current && hasEnded)) return null;
+  const status = getCoverageStatus(policies, today);
   return (
     <RowGroup>
       <ListRow

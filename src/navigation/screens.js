@@ -13,6 +13,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import DocumentViewerScreen from '../screens/documents/DocumentViewerScreen';
 import InsuranceScreen from '../screens/documents/InsuranceScreen';
+import PolicyEditScreen from '../screens/documents/PolicyEditScreen';
 import PolicyFormScreen from '../screens/documents/PolicyFormScreen';
 import RentStatementScreen from '../screens/documents/RentStatementScreen';
 import EmergencyScreen from '../screens/home/EmergencyScreen';
@@ -73,6 +74,7 @@ export const HOME_SCREENS = {
   DocumentViewer: () => DocumentViewerScreen,
   Lease: () => LeaseScreen,
   Insurance: () => InsuranceScreen,
+  PolicyEdit: () => PolicyEditScreen,
   PolicyForm: () => PolicyFormScreen,
   RentStatement: () => RentStatementScreen,
   Report: () => ReportScreen,

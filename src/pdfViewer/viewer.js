@@ -1,7 +1,9 @@
 // Runs inside the WebView, after pdf.js. `npm run generate` inlines it into the viewer page.
 //
-// From the app: { type: 'chunk', base64 }, { type: 'open', pageNumber }, { type: 'zoom', zoom }.
-// To the app: { type: 'ready' }, { type: 'position', pageNumber, pageCount }, { type: 'error', reason }.
+// From the app: { type: 'chunk', base64 }, { type: 'open', pageNumber }, { type: 'zoom', zoom },
+// { type: 'password', password }.
+// To the app: { type: 'ready' }, { type: 'position', pageNumber, pageCount }, { type: 'error', reason },
+// { type: 'password-required', isIncorrect }.
 
 // iOS refuses a canvas of more than about 16 million pixels, and memory runs out well before that.
 const MAX_CANVAS_PIXELS = 8_000_000;
@@ -12,6 +14,7 @@ const LETTER_PAGE_SIZE = { width: 612, height: 792 };
 const container = document.querySelector('main');
 const chunks = [];
 let pdf = null;
+let submitPassword = null;
 let reportedPageNumber = null;
 let renderQueue = Promise.resolve();
 
@@ -73,8 +76,12 @@ function showPageError(element) {
   element.replaceChildren(message);
 }
 
-function reportError(error) {
-  postToApp({ type: 'error', reason: error.name === 'PasswordException' ? 'password' : 'damaged' });
+const reportError = () => postToApp({ type: 'error', reason: 'damaged' });
+
+function requestPassword(updatePassword, reason) {
+  submitPassword = updatePassword;
+  const isIncorrect = reason === globalThis.pdfjsLib.PasswordResponses.INCORRECT_PASSWORD;
+  postToApp({ type: 'password-required', isIncorrect });
 }
 
 /** pdf.js shares one thread here, so pages render in turn: the first appears sooner, and one scrolled past is skipped. */
@@ -114,12 +121,14 @@ function scrollToPage(pageNumber) {
 
 async function openDocument(initialPageNumber) {
   const data = await new Blob(chunks.splice(0)).arrayBuffer();
-  pdf = await globalThis.pdfjsLib.getDocument({
+  const loadingTask = globalThis.pdfjsLib.getDocument({
     data,
     BinaryDataFactory: InlineDataFactory,
     useWorkerFetch: false,
     isEvalSupported: false,
-  }).promise;
+  });
+  loadingTask.onPassword = requestPassword;
+  pdf = await loadingTask.promise;
   // Each page has this size until it is rendered.
   const { width, height } = await pdf.getPage(1).then(
     (page) => page.getViewport({ scale: 1 }),
@@ -147,6 +156,7 @@ function handleMessage({ data }) {
   const message = JSON.parse(data);
   if (message.type === 'chunk') chunks.push(decodeBase64(message.base64));
   if (message.type === 'open') openDocument(message.pageNumber).catch(reportError);
+  if (message.type === 'password') submitPassword(message.password);
   if (message.type === 'zoom') applyZoom(message.zoom);
 }
 

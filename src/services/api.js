@@ -149,6 +149,9 @@ export function createApi({ callFunction, database }, onError) {
     markDocumentOpened: (documentId) => callServer('markDocumentOpened', { documentId }),
     /** @param {{tenancyId: string, uploadId: string, insurer: string, policyNumber: string, startDate: string, expiryDate: string}} input */
     saveInsurancePolicy: (input) => callServer('saveInsurancePolicy', input),
+    /** @param {{tenancyId: string, documentId: string, insurer: string, policyNumber: string, startDate: string, expiryDate: string}} input */
+    editInsurancePolicy: (input) => callServer('editInsurancePolicy', input),
+    /** Deletes the current policy, the renewal or an archived file, whichever has `documentId`. */
     removeInsurancePolicy: ({ tenancyId, documentId }) =>
       callServer('removeInsurancePolicy', { tenancyId, documentId }),
   };

@@ -86,6 +86,9 @@ export const ERROR_MESSAGES = {
   'upload-failed': 'That didn’t upload. Check your connection and try again.',
   'file-unreadable': 'That file couldn’t be read. Save it to your phone and choose it again.',
   'file-missing': 'That file is no longer there. Choose it again.',
+  'outcome-unknown':
+    'We couldn’t confirm that this went through. Check your connection. It’s safe to try again.',
+  'policy-replaced': 'This policy has since been replaced or removed, so your changes weren’t saved.',
 
   'too-many-rooms': `A report can have up to ${REPORT_LIMITS.roomCount} rooms. Remove one first.`,
   'too-many-photos': `A report can have up to ${REPORT_LIMITS.photoCount} photos. Remove one first.`,

@@ -4,6 +4,7 @@ import {
   formatFullDate,
   formatMonthDay,
 } from '../../functions/domain/calendarDate';
+import { getCoverageGap } from '../../functions/domain/insurance';
 
 const EXPIRING_SOON_DAYS = 30;
 
@@ -20,5 +21,55 @@ export function getInsuranceStatus(policy, today) {
     label: daysLeft === 0 ? 'Ends today' : `${formatDayCount(daysLeft)} left`,
     tone: 'warning',
     detail,
+  };
+}
+
+/** Returns the status of the current policy and its renewal together. */
+export function getCoverageStatus(policies, today) {
+  const { current, renewal } = policies;
+  const status = getInsuranceStatus(current, today);
+  if (!renewal || current.startDate > today) return status;
+  const gap = getCoverageGap(policies);
+  if (!gap) {
+    return {
+      label: 'Renewed',
+      tone: 'success',
+      detail: `Covered until ${formatFullDate(renewal.expiryDate)}`,
+    };
+  }
+  const detail =
+    gap.firstDate === gap.lastDate
+      ? `No cover on ${formatMonthDay(gap.firstDate)}`
+      : `No cover from ${formatMonthDay(gap.firstDate)} to ${formatMonthDay(gap.lastDate)}`;
+  return current.expiryDate < today
+    ? { ...status, detail }
+    : { label: 'Gap in cover', tone: 'warning', detail };
+}
+
+/** Returns the props of the banner above the policies. `policies.current` must not be null. */
+export function getCoverageNotice(policies, today, hasTenancyEnded) {
+  const { current, renewal } = policies;
+  if (hasTenancyEnded) {
+    return { message: 'This tenancy has ended, so we no longer send insurance reminders for it.' };
+  }
+  if (getCoverageGap(policies)) {
+    const message = `There’s a gap in your cover. This policy’s last day is ${formatFullDate(current.expiryDate)}, and your renewal starts ${formatFullDate(renewal.startDate)}.`;
+    return { tone: 'warning', icon: 'warning-outline', message };
+  }
+  if (renewal) {
+    const message = `Your renewal takes over on ${formatFullDate(renewal.startDate)}, with no gap in your cover.`;
+    return { tone: 'success', icon: 'checkmark-circle-outline', message };
+  }
+  if (current.expiryDate < today) {
+    return {
+      tone: 'danger',
+      icon: 'warning-outline',
+      message: 'This policy has ended. Add your new one once you’ve renewed.',
+    };
+  }
+  return {
+    tone: 'accent',
+    icon: 'notifications-outline',
+    message: 'We remind you 30 days and 7 days before it expires.',
   };
 }

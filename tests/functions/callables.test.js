@@ -63,6 +63,14 @@ beforeEach(async () => {
     createConditionReport: tenant.report,
     dismissReportSuggestion: { tenancyId },
     saveInsurancePolicy: policy,
+    editInsurancePolicy: {
+      tenancyId,
+      documentId,
+      insurer: 'Harbor',
+      policyNumber: '2',
+      startDate: policy.startDate,
+      expiryDate: policy.expiryDate,
+    },
     removeInsurancePolicy: { tenancyId, documentId },
   };
 });

@@ -46,6 +46,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'creationLogs',
   'deviceTokens',
   'methodDetachments',
+  'fileRemovals',
   'migrations',
 ];
 

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { createScannedPdf } from '../../dev/seed/pdfs.js';
+import { ENCRYPTED_PDF_PASSWORD, readEncryptedPdf } from '../fixtures/encryptedPdf/index.js';
 import { test } from '../support/webview/fixtures.js';
 
 const VIEWER_HTML = readFileSync(new URL('../../assets/generated/pdfViewer.html', import.meta.url), 'utf8');
@@ -80,20 +81,19 @@ function inspectPage(pageNumber) {
 
 const readMessages = (webView) => webView.runScript(() => window.appMessages);
 
+const sendMessage = (webView, message) =>
+  webView.runScript(
+    (data) => window.dispatchEvent(new MessageEvent('message', { data })),
+    JSON.stringify(message),
+  );
+
 async function openPdf(webView, bytes, { pageNumber = 1, setupScripts = [], fault } = {}) {
   const setupSource = [installBridge, ...setupScripts].map((script) => `(${script})();`).join('');
   await webView.loadHtml(VIEWER_HTML.replace('<head>', `<head><script>${setupSource}</script>`));
   await expect.poll(() => readMessages(webView)).toEqual([{ type: 'ready' }]);
   if (fault) await webView.runScript(injectPageFault, fault);
-  for (const message of [
-    { type: 'chunk', base64: bytes.toString('base64') },
-    { type: 'open', pageNumber },
-  ]) {
-    await webView.runScript(
-      (data) => window.dispatchEvent(new MessageEvent('message', { data })),
-      JSON.stringify(message),
-    );
-  }
+  await sendMessage(webView, { type: 'chunk', base64: bytes.toString('base64') });
+  await sendMessage(webView, { type: 'open', pageNumber });
 }
 
 const expectPage = (webView, pageNumber, expected) =>
@@ -133,6 +133,22 @@ test('a damaged file is reported to the app', async ({ webView }) => {
   await openPdf(webView, Buffer.from('%PDF-1.7\ntruncated'));
   await expect.poll(() => readMessages(webView)).toContainEqual({ type: 'error', reason: 'damaged' });
 });
+
+for (const algorithm of ['AES-128', 'AES-256']) {
+  test(`a PDF encrypted with ${algorithm} refuses a wrong password and opens with the correct one`, async ({
+    webView,
+  }) => {
+    const expectLastMessage = (expected) =>
+      expect.poll(async () => (await readMessages(webView)).at(-1)).toEqual(expected);
+    await openPdf(webView, readEncryptedPdf(algorithm), { setupScripts: [deleteRecentApis] });
+    await expectLastMessage({ type: 'password-required', isIncorrect: false });
+    await sendMessage(webView, { type: 'password', password: 'incorrect' });
+    await expectLastMessage({ type: 'password-required', isIncorrect: true });
+    await sendMessage(webView, { type: 'password', password: ENCRYPTED_PDF_PASSWORD });
+    await expectPage(webView, 1, { hasDrawing: true, text: 'Clause 1' });
+    await expectNoError(webView);
+  });
+}
 
 for (const fault of [
   { pageNumber: 1, methodName: 'getPage' },

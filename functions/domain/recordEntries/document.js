@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   createListSchema,
+  createOptionalSchema,
   createTextSchema,
   flag,
   id,
@@ -9,6 +10,8 @@ import {
   optionalDate,
   optionalInstant,
   optionalText,
+  requiredDate,
+  requiredId,
   text,
 } from '../recordFields.js';
 
@@ -36,5 +39,12 @@ export const DOCUMENT_ENTRIES = {
     expiryDate: optionalDate,
     documentId: optionalText,
     remindersSent: createListSchema(integer),
+    renewal: createOptionalSchema({
+      insurer: text,
+      policyNumber: text,
+      startDate: requiredDate,
+      expiryDate: requiredDate,
+      documentId: requiredId,
+    }),
   },
 };

@@ -1,52 +1,71 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   addCalendarDays,
   countDaysBetween,
   formatDayCount,
   formatFullDate,
 } from '../../domain/calendarDate.js';
-import { processDueRecords, updateIfUnchanged } from '../firestore.js';
+import { isRenewedWithoutGap, promoteRenewal, splitPolicyRecord } from '../../domain/insurance.js';
+import { processDueRecords } from '../firestore.js';
 import { readHome, requireTimeZone } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
-import { getReminderInstant, getZonedDate } from '../timeZone.js';
+import { getReminderInstant, getZonedDate, getZonedInstant } from '../timeZone.js';
 import { getDueReminderDays, INSURANCE_REMINDER_DAYS } from './insuranceReminderDays.js';
+import { readPolicyState, writePolicies } from './policyRecords.js';
 
-/** Returns when the first reminder after `today` is due, or null if none is left. */
-function getNextReminderAt({ expiryDate }, today, timeZone) {
-  const dates = INSURANCE_REMINDER_DAYS.map((days) => addCalendarDays(expiryDate, -days));
+/** Returns when the first reminder after `today` or the renewal's start is due, or null if neither is left. */
+function getNextReminderAt({ current, renewal }, today, timeZone) {
+  const dates = INSURANCE_REMINDER_DAYS.map((days) => addCalendarDays(current.expiryDate, -days));
   const nextDate = dates.find((date) => date > today);
+  if (renewal && (!nextDate || renewal.startDate <= nextDate)) {
+    return getZonedInstant(renewal.startDate, 0, timeZone);
+  }
   return nextDate ? getReminderInstant(nextDate, timeZone) : null;
 }
 
-async function sendInsuranceReminder(context, policy) {
-  const { firestore } = context;
-  const { tenancy, property } = await readHome(context, policy.tenancyId);
+function notifyExpiry(context, tenancy, { policies: { current, renewal }, today, reminderDays }) {
+  const daysLeft = countDaysBetween(today, current.expiryDate);
+  const expiryDate = formatFullDate(current.expiryDate);
+  return notifyTenancy(context, tenancy, {
+    id: `${current.documentId}-${current.expiryDate}-${reminderDays}`,
+    kind: 'insurance',
+    title:
+      daysLeft === 0
+        ? 'Your renters insurance expires today'
+        : `Your renters insurance expires in ${formatDayCount(daysLeft)}`,
+    body: renewal
+      ? `Your ${current.insurer} policy ends ${expiryDate}, and your renewal doesn’t start until ${formatFullDate(renewal.startDate)}.`
+      : `Your ${current.insurer} policy ends ${expiryDate}. Add the new one when you renew.`,
+    path: 'insurance',
+  });
+}
+
+/** Sends the reminder that is due, and stores a renewal that has started as the current policy. */
+async function processPolicyRecord(context, record) {
+  const { tenancyId } = record;
+  const { tenancy, property } = await readHome(context, tenancyId);
   const timeZone = requireTimeZone(property);
   const today = getZonedDate(context.getCurrentTime(), timeZone);
-  const reminderDays = tenancy.status === 'active' ? getDueReminderDays({ ...policy, today }) : null;
-  if (reminderDays) {
-    const daysLeft = countDaysBetween(today, policy.expiryDate);
-    await notifyTenancy(context, tenancy, {
-      id: `${policy.documentId}-${reminderDays}`,
-      kind: 'insurance',
-      title: `Your renters insurance expires ${daysLeft === 0 ? 'today' : `in ${formatDayCount(daysLeft)}`}`,
-      body: `Your ${policy.insurer} policy ends ${formatFullDate(policy.expiryDate)}. Add the new one when you renew.`,
-      path: 'insurance',
-    });
-  }
-  await updateIfUnchanged(
-    firestore.doc(`insurancePolicies/${policy.id}`),
-    { documentId: policy.documentId },
-    {
-      nextReminderAt: getNextReminderAt(policy, today, timeZone),
-      ...(reminderDays && { remindersSent: [...policy.remindersSent, reminderDays] }),
-    },
-  );
+  const policies = promoteRenewal(splitPolicyRecord(record), today);
+  const { current, renewal } = policies;
+  const needsReminders = tenancy.status === 'active' && !isRenewedWithoutGap(policies);
+  const reminderDays = needsReminders ? getDueReminderDays({ ...current, today }) : null;
+  if (reminderDays) await notifyExpiry(context, tenancy, { policies, today, reminderDays });
+
+  const remindersSent = reminderDays ? [...current.remindersSent, reminderDays] : current.remindersSent;
+  await context.firestore.runTransaction(async (transaction) => {
+    const state = await readPolicyState(context, transaction, { tenancyId, today });
+    // A concurrent write leaves the record due, so the next run processes it.
+    if (!isDeepStrictEqual(state.record, record)) return;
+    const updatedPolicies = { current: { ...current, remindersSent }, renewal };
+    writePolicies(context, transaction, state, updatedPolicies, getNextReminderAt(policies, today, timeZone));
+  });
 }
 
 export function sendInsuranceReminders(context) {
   return processDueRecords(
     context,
     { collectionName: 'insurancePolicies', fieldName: 'nextReminderAt' },
-    (policy) => sendInsuranceReminder(context, policy),
+    (record) => processPolicyRecord(context, record),
   );
 }

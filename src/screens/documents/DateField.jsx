@@ -16,14 +16,17 @@ function PickerSheet({ title, onClose, onDone, children }) {
   );
 }
 
-/** A form field whose value is a calendar date. The native picker opens at `suggestedDate` while it is empty. */
-export function DateField({ form, name, label, suggestedDate }) {
+/**
+ * A form field whose value is a calendar date. The native picker opens at `suggestedDate` while it is empty.
+ * A change also revalidates the field `dependentName`.
+ */
+export function DateField({ form, name, dependentName, label, suggestedDate }) {
   const { DatePicker } = useServices();
   const colors = useColors();
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ control: form.control, name });
+  } = useController({ control: form.control, name, rules: { deps: dependentName } });
   const boxStyle = useInputStyle({ hasError: Boolean(error) });
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = useCallback(() => setIsOpen(false), []);

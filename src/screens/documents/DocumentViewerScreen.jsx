@@ -9,6 +9,7 @@ import {
   EmptyView,
   HeaderButton,
   ProgressBar,
+  Row,
   ScreenFrame,
   Skeleton,
 } from '../../components/ui';
@@ -19,19 +20,21 @@ import { useAction } from '../../hooks/useAction';
 import { useHomeClock } from '../../hooks/useClock';
 import { useFocusSignal } from '../../hooks/useFocusSignal';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
+import { useSupersededDocumentId } from '../../hooks/useInsurancePolicy';
+import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { useMarkRead } from '../../hooks/useUnread';
 import { SPACING } from '../../theme/tokens';
 import { isNewDocument } from '../../utils/documentPresentation';
 import { getDownloadKey } from '../../utils/downloadKey';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { isBug } from '../../utils/errors';
+import { DeletePolicyFileButton } from './DeletePolicyFileButton';
 import { IsolatedWebView } from './IsolatedWebView';
 import { PdfView } from './PdfView';
 import { useDocumentContent } from './useDocumentContent';
 import { useViewerRecovery } from './useViewerRecovery';
 
 const DISPLAY_PROBLEMS = {
-  password: { icon: 'lock-closed-outline', title: 'This PDF is password-protected' },
   damaged: { icon: 'alert-circle-outline', title: 'This file is damaged' },
   unsupported: { icon: 'document-outline', title: 'This kind of file can’t be shown here' },
   'too-large': { icon: 'document-outline', title: 'This file is too large to show here' },
@@ -76,7 +79,7 @@ function PaymentLink({ paymentId }) {
   return <Button label="View payment" icon="card-outline" variant="outline" onPress={openPayment} />;
 }
 
-function DocumentView({ document }) {
+function DocumentView({ document, onDeleted }) {
   const api = useApi();
   const clock = useHomeClock();
   const { userFiles } = useTenantStores();
@@ -110,6 +113,8 @@ function DocumentView({ document }) {
   const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
   const problem = content && DISPLAY_PROBLEMS[renderProblem ?? contentType];
   const isShareInFooter = Boolean(problem) || recovery.hasFailed;
+  const supersededId = useSupersededDocumentId();
+  const canDelete = document.kind === 'insurance' && (document.isArchived || documentId === supersededId);
   const shareProps = {
     icon: 'share-outline',
     label: 'Share',
@@ -182,7 +187,12 @@ function DocumentView({ document }) {
     <ScreenFrame
       title={title}
       subtitle={formatFullDate(clock.getDate(document.createdAt))}
-      action={content && !isShareInFooter && <HeaderButton {...shareProps} />}
+      action={
+        <Row gap="sm">
+          {canDelete && <DeletePolicyFileButton documentId={documentId} onDeleted={onDeleted} />}
+          {content && !isShareInFooter && <HeaderButton {...shareProps} />}
+        </Row>
+      }
       footer={
         content && isShareInFooter ? (
           <Button {...shareProps} />
@@ -198,9 +208,11 @@ function DocumentView({ document }) {
 
 export default function DocumentViewerScreen({ route }) {
   const { documentId } = route.params;
+  const { closeScreen } = useScreenNavigation();
   const result = useHomeRecord('documents', documentId);
   useMarkRead(({ path }) => path === `documents/${documentId}`);
-  if (result.data) return <DocumentView key={getDownloadKey(result.data)} document={result.data} />;
+  if (result.data)
+    return <DocumentView key={getDownloadKey(result.data)} document={result.data} onDeleted={closeScreen} />;
   return (
     <RecordPlaceholder
       result={result}

@@ -16,6 +16,7 @@ import {
 } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock, useToday } from '../../hooks/useClock';
+import { useArchiveState } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLeaseDocument } from '../../hooks/useLeaseDocument';
 import { usePagedQuery } from '../../hooks/useQuery';
@@ -46,7 +47,7 @@ const DOCUMENT_FILTERS = [
     value: 'insurance',
     label: 'Insurance',
     emptyTitle: 'No policy yet',
-    emptyMessage: 'Add your policy above and we’ll remind you before it expires.',
+    emptyMessage: 'Your insurance files for this home appear here.',
   },
 ];
 
@@ -103,16 +104,17 @@ export default function DocumentsTab() {
   const isSearching = searchText.trim() !== '';
   // Firestore has no text search, so a search watches the whole list and filters it here.
   const result = usePagedQuery(getDocumentsQuery(tenancy.id, kind), { isExhaustive: isSearching });
+  const documents = useArchiveState(result.data);
   const isLeaseShown = !isSearching && (kind === null || kind === 'shared');
   const pinnedDocument = isLeaseShown ? leaseDocument : null;
   const filter = DOCUMENT_FILTERS.find(({ value }) => value === kind);
   const rows = useMemo(() => {
-    const matches = searchDocuments(result.data ?? [], searchText, leaseDocument?.id);
+    const matches = searchDocuments(documents ?? [], searchText, leaseDocument?.id);
     return groupRows(
       matches.filter(({ id }) => id !== pinnedDocument?.id),
       () => 'Newest first',
     );
-  }, [result.data, searchText, leaseDocument, pinnedDocument]);
+  }, [documents, searchText, leaseDocument, pinnedDocument]);
   // Once every document is on the phone, a filter needs no answer of its own.
   const allResult = usePagedQuery(getDocumentsQuery(tenancy.id));
   const isComplete = (result.data && !result.isLoadingMore) || (allResult.data && !allResult.hasMore);

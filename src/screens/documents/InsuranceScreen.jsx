@@ -1,81 +1,57 @@
-import { formatFullDate } from '../../../functions/domain/calendarDate';
-import { DetailRow } from '../../components/DetailRow';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
-import { Banner, Button, EmptyView, ListRow, RowGroup, Screen } from '../../components/ui';
-import { useApi, useTenancy } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
+import { Banner, Button, EmptyView, Screen } from '../../components/ui';
+import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useInsurancePolicy } from '../../hooks/useInsurancePolicy';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMarkRead } from '../../hooks/useUnread';
-import { showToast } from '../../services/toasts';
-import { getInsuranceStatus } from '../../utils/insuranceStatus';
+import { getCoverageNotice, getCoverageStatus, getInsuranceStatus } from '../../utils/insuranceStatus';
+import { PolicyCard } from './PolicyCard';
 
-const REMOVE_PROMPT = {
-  title: 'Remove this policy?',
-  message: 'Its file is deleted and its reminders stop. This doesn’t cancel your insurance.',
-  confirmLabel: 'Yes, remove it',
-  cancelLabel: 'Keep it',
-};
-
-function PolicyDetails({ policy, navigation }) {
-  const api = useApi();
-  const askConfirmation = useConfirm();
-  const isOffline = useIsOffline();
-  const status = getInsuranceStatus(policy, useToday());
-  const { id: tenancyId, documentId } = policy;
-
-  const removeAction = useAction(async () => {
-    if (!(await askConfirmation(REMOVE_PROMPT))) return;
-    await api.removeInsurancePolicy({ tenancyId, documentId });
-    showToast('Policy removed');
-  });
-
+function PolicyList({ policies, hasTenancyEnded }) {
+  const today = useToday();
+  const { current, renewal } = policies;
+  if (!current) {
+    return (
+      <EmptyView
+        icon="shield-checkmark-outline"
+        title="No policy on file"
+        message={
+          hasTenancyEnded
+            ? 'This tenancy has ended, so a policy can’t be added to it.'
+            : 'Add a PDF or a photo of your policy, and we’ll remind you before it expires.'
+        }
+      />
+    );
+  }
   return (
     <>
-      <RowGroup>
-        <ListRow
-          icon="shield-checkmark-outline"
-          tone={status.tone}
-          title={policy.insurer}
-          subtitle="Your policy on file"
-          badge={status}
-        />
-        <DetailRow term="Policy number" value={policy.policyNumber} />
-        {policy.startDate && <DetailRow term="Start date" value={formatFullDate(policy.startDate)} />}
-        {policy.expiryDate && <DetailRow term="Expiry date" value={formatFullDate(policy.expiryDate)} />}
-      </RowGroup>
-      {documentId && (
-        <RowGroup>
-          <ListRow
-            icon="document-text-outline"
-            tone="info"
-            title="Policy file"
-            subtitle="View or share"
-            onPress={() => navigation.navigate('DocumentViewer', { documentId })}
-          />
-        </RowGroup>
-      )}
-      {status.tone === 'danger' ? (
-        <Banner
-          tone="danger"
-          icon="warning-outline"
-          message="This policy has ended. Add your new one once you’ve renewed."
-        />
-      ) : (
-        <Banner
-          tone="accent"
-          icon="notifications-outline"
-          message="We remind you 30 days and 7 days before it expires."
+      <Banner {...getCoverageNotice(policies, today, hasTenancyEnded)} />
+      <PolicyCard policy={current} status={getCoverageStatus(policies, today)} canEdit={!hasTenancyEnded} />
+      {renewal && (
+        <PolicyCard
+          policy={renewal}
+          status={getInsuranceStatus(renewal, today)}
+          isRenewal
+          canEdit={!hasTenancyEnded}
         />
       )}
+    </>
+  );
+}
+
+function AddPolicyButtons({ policies: { current, renewal }, navigation }) {
+  const today = useToday();
+  const openForm = (params) => navigation.navigate('PolicyForm', params);
+  if (!current) return <Button label="Add policy" icon="add" onPress={() => openForm()} />;
+  const canRenew = !renewal && current.startDate <= today && current.expiryDate >= today;
+  return (
+    <>
+      {canRenew && <Button label="Add renewal" icon="add" onPress={() => openForm({ isRenewal: true })} />}
       <Button
-        label="Remove policy"
-        variant="plainDanger"
-        isDisabled={isOffline}
-        isBusy={removeAction.isPending}
-        onPress={removeAction.run}
+        label="Replace policy"
+        icon="swap-horizontal"
+        variant={canRenew ? 'plain' : 'primary'}
+        onPress={() => openForm()}
       />
     </>
   );
@@ -83,32 +59,22 @@ function PolicyDetails({ policy, navigation }) {
 
 export default function InsuranceScreen({ navigation }) {
   const result = useInsurancePolicy();
-  const policy = result.data;
-  const canEdit = useTenancy().status === 'active' && policy !== undefined;
+  const policies = result.data;
+  const hasTenancyEnded = useTenancy().status !== 'active';
   useMarkRead(({ path }) => path === 'insurance');
   return (
     <Screen
       title="Renters insurance"
       footer={
-        canEdit && (
-          <Button
-            label={policy ? 'Replace policy' : 'Add policy'}
-            icon={policy ? 'swap-horizontal' : 'add'}
-            onPress={() => navigation.navigate('PolicyForm')}
-          />
-        )
+        policies && !hasTenancyEnded && <AddPolicyButtons policies={policies} navigation={navigation} />
       }
     >
       <StaleBanner result={result} />
-      {policy === undefined && <QueryPlaceholder results={[result]} shapes={['balance', 'row']} />}
-      {policy === null && (
-        <EmptyView
-          icon="shield-checkmark-outline"
-          title="No policy on file"
-          message="Add a PDF or a photo of your policy, and we’ll remind you before it expires."
-        />
+      {policies ? (
+        <PolicyList policies={policies} hasTenancyEnded={hasTenancyEnded} />
+      ) : (
+        <QueryPlaceholder results={[result]} shapes={['balance', 'row']} />
       )}
-      {policy && <PolicyDetails policy={policy} navigation={navigation} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useStyles } from '../../context/AppearanceContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { SPACING } from '../../theme/tokens';
 import { IsolatedWebView } from './IsolatedWebView';
+import { PdfPasswordForm } from './PdfPasswordForm';
 
 const ZOOM_LEVELS = [1, 1.5, 2, 3];
 // A multiple of 4, so that each chunk is valid base64 by itself.
@@ -23,7 +24,7 @@ function sendDocument(webView, base64, pageNumber) {
 
 /**
  * Drives the bundled pdf.js page, which starts while `base64` is still undefined and downloading.
- * `onError` receives `password`, `damaged` or `unsupported`. `initialPageNumber` is read once, at mount.
+ * `onError` receives `damaged` or `unsupported`. `initialPageNumber` is read once, at mount.
  */
 export function PdfView({ base64, title, initialPageNumber, onPageChange, onError, onProcessEnd }) {
   const viewerPage = useAsyncValue('viewer-page', useServices().loadPdfViewerPage);
@@ -31,6 +32,7 @@ export function PdfView({ base64, title, initialPageNumber, onPageChange, onErro
   const webViewRef = useRef(null);
   const [openingPageNumber] = useState(initialPageNumber);
   const [position, setPosition] = useState(null);
+  const [passwordRequest, setPasswordRequest] = useState(null);
   const [zoomIndex, setZoomIndex] = useState(0);
   // A WebView that reloads reports `ready` again, and needs the document again.
   const [readyCount, setReadyCount] = useState(0);
@@ -47,10 +49,17 @@ export function PdfView({ base64, title, initialPageNumber, onPageChange, onErro
     const message = JSON.parse(nativeEvent.data);
     if (message.type === 'position') {
       setPosition(message);
+      setPasswordRequest(null);
       onPageChange(message.pageNumber);
     }
+    if (message.type === 'password-required') setPasswordRequest(message);
     if (message.type === 'error') onError(message.reason);
     if (message.type === 'ready') setReadyCount((count) => count + 1);
+  }
+
+  function submitPassword(password) {
+    setPasswordRequest({ isPending: true });
+    postMessage(webViewRef.current, { type: 'password', password });
   }
 
   function selectZoom(index) {
@@ -59,36 +68,45 @@ export function PdfView({ base64, title, initialPageNumber, onPageChange, onErro
   }
 
   return (
-    <View aria-hidden={!base64} style={styles.container}>
-      <View style={styles.container}>
-        {viewerPage.value && (
-          <IsolatedWebView
-            ref={webViewRef}
-            aria-label={title}
-            html={viewerPage.value}
-            javaScriptEnabled
-            onMessage={handleMessage}
-            onProcessEnd={onProcessEnd}
+    <View style={styles.container}>
+      <View aria-hidden={!base64 || Boolean(passwordRequest)} style={styles.container}>
+        <View style={styles.container}>
+          {viewerPage.value && (
+            <IsolatedWebView
+              ref={webViewRef}
+              aria-label={title}
+              html={viewerPage.value}
+              javaScriptEnabled
+              onMessage={handleMessage}
+              onProcessEnd={onProcessEnd}
+            />
+          )}
+        </View>
+        <Row isSpread style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + SPACING.xs }]}>
+          <IconButton
+            icon="remove"
+            label="Zoom out"
+            isDisabled={!position || zoomIndex === 0}
+            onPress={() => selectZoom(zoomIndex - 1)}
           />
-        )}
+          <Text variant="amount">
+            {position ? `Page ${position.pageNumber} of ${position.pageCount}` : 'Opening…'}
+          </Text>
+          <IconButton
+            icon="add"
+            label="Zoom in"
+            isDisabled={!position || zoomIndex === ZOOM_LEVELS.length - 1}
+            onPress={() => selectZoom(zoomIndex + 1)}
+          />
+        </Row>
       </View>
-      <Row isSpread style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + SPACING.xs }]}>
-        <IconButton
-          icon="remove"
-          label="Zoom out"
-          isDisabled={!position || zoomIndex === 0}
-          onPress={() => selectZoom(zoomIndex - 1)}
+      {passwordRequest && (
+        <PdfPasswordForm
+          isIncorrect={passwordRequest.isIncorrect}
+          isPending={passwordRequest.isPending}
+          onSubmit={submitPassword}
         />
-        <Text variant="amount">
-          {position ? `Page ${position.pageNumber} of ${position.pageCount}` : 'Opening…'}
-        </Text>
-        <IconButton
-          icon="add"
-          label="Zoom in"
-          isDisabled={!position || zoomIndex === ZOOM_LEVELS.length - 1}
-          onPress={() => selectZoom(zoomIndex + 1)}
-        />
-      </Row>
+      )}
     </View>
   );
 }

@@ -1,12 +1,10 @@
-import { addYears } from 'date-fns/addYears';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { toCalendarDate } from '../../../functions/domain/calendarDate';
-import { getInsurancePath } from '../../../functions/domain/media';
+import { addCalendarDays } from '../../../functions/domain/calendarDate';
+import { isRenewalStart } from '../../../functions/domain/insurance';
 import { createPolicySchema } from '../../../functions/domain/schemas';
-import { Button, Column, FormField, ProgressBar, Screen, Text } from '../../components/ui';
-import { useApi, useServices, useTenancy, useTenantStores } from '../../context/AppContext';
+import { Button, Column, ProgressBar, Screen, Text } from '../../components/ui';
+import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useDraftAttachments, useDraftForm } from '../../hooks/useDraft';
@@ -14,42 +12,59 @@ import { useInsurancePolicy } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
-import { DateField } from './DateField';
+import { PolicyFields } from './PolicyFields';
 import { PolicyFileField } from './PolicyFileField';
+import { useConfirmExpiry } from './useConfirmExpiry';
+import { usePolicyWrites } from './usePolicyWrites';
 
 const policySchema = createPolicySchema();
 
 const SAVE_MESSAGES = {
   'provider-not-configured': 'File uploads aren’t available yet. Send your policy to your landlord directly.',
+  'policy-replaced':
+    'That file was saved earlier and has since been replaced. Choose it again to add it as a new policy.',
 };
 
-export default function PolicyFormScreen() {
+function describeSaveEffect({ current, renewal }, startDate, today) {
+  if (!current) return null;
+  if (!startDate) return 'Your old policy stays in Documents.';
+  if (!isRenewalStart(current, startDate, today)) {
+    return 'This replaces your policy now. The old one stays in Documents.';
+  }
+  return renewal
+    ? 'This replaces the renewal you added earlier.'
+    : 'Your current policy stays on file until this one starts.';
+}
+
+/** `route.params.isRenewal` sets the title and the suggested start date. The start date decides what is stored. */
+export default function PolicyFormScreen({ route }) {
   const { haptics } = useServices();
-  const api = useApi();
-  const { uid, drafts, userFiles } = useTenantStores();
+  const { drafts } = useTenantStores();
+  const { addPolicy } = usePolicyWrites();
+  const confirmExpiry = useConfirmExpiry();
   const { closeScreen } = useScreenNavigation();
-  const tenancyId = useTenancy().id;
   const today = useToday();
   const isOffline = useIsOffline();
-  const currentPolicy = useInsurancePolicy().data;
-  const draftKey = `policy:${tenancyId}`;
+  const policies = useInsurancePolicy().data ?? {};
+  const { current } = policies;
+  const isRenewal = Boolean(route.params?.isRenewal && current?.expiryDate);
+  const draftKey = `policy:${useTenancy().id}`;
   const [attachment] = useDraftAttachments(draftKey);
   const form = useDraftForm(draftKey, policySchema, {
-    insurer: currentPolicy?.insurer ?? '',
+    insurer: current?.insurer ?? '',
     policyNumber: '',
     startDate: '',
     expiryDate: '',
   });
   const startDate = useWatch({ control: form.control, name: 'startDate' });
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState(null);
 
   const saveAction = useAction(
     async (fields) => {
-      if (!attachment) return;
+      if (!attachment || !(await confirmExpiry(fields.expiryDate, current))) return;
       const savedDraft = drafts.getDraft(draftKey);
       setProgress(0);
-      await userFiles.uploadAttachment(attachment, getInsurancePath(uid, attachment.id), setProgress);
-      await api.saveInsurancePolicy({ ...fields, tenancyId, uploadId: attachment.id });
+      await addPolicy(fields, attachment, setProgress).finally(() => setProgress(null));
       haptics.playSuccess();
       showToast('Policy saved');
       closeScreen();
@@ -59,52 +74,37 @@ export default function PolicyFormScreen() {
     { messages: SAVE_MESSAGES },
   );
 
+  const note = isOffline
+    ? 'You need a connection to upload. What you enter is kept.'
+    : describeSaveEffect(policies, startDate, today);
   const footer = (
     <>
-      {saveAction.isPending && <ProgressBar label="Uploading policy" fraction={progress} />}
+      {progress !== null && <ProgressBar label="Uploading policy" fraction={progress} />}
       <Button
         label="Save policy"
         isBusy={saveAction.isPending}
         isDisabled={isOffline}
         onPress={form.handleSubmit(saveAction.run)}
       />
-      {(isOffline || currentPolicy) && (
+      {note && (
         <Text variant="secondary" isCentered>
-          {isOffline
-            ? 'You need a connection to upload. What you enter is kept.'
-            : 'Your old policy stays in Documents.'}
+          {note}
         </Text>
       )}
     </>
   );
+  const defaultTitle = current ? 'Replace policy' : 'Add policy';
   return (
-    <Screen title={currentPolicy ? 'Replace policy' : 'Add policy'} footer={footer}>
+    <Screen title={isRenewal ? 'Add renewal' : defaultTitle} footer={footer}>
       <Column gap="lg">
         <PolicyFileField
           draftKey={draftKey}
           attachment={attachment}
           error={form.formState.isSubmitted && !attachment ? 'Add a PDF or a photo of your policy.' : null}
         />
-        <FormField
+        <PolicyFields
           form={form}
-          name="insurer"
-          nextName="policyNumber"
-          label="Insurer"
-          autoCapitalize="words"
-        />
-        <FormField
-          form={form}
-          name="policyNumber"
-          label="Policy number"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <DateField form={form} name="startDate" label="Start date" suggestedDate={today} />
-        <DateField
-          form={form}
-          name="expiryDate"
-          label="Expiry date"
-          suggestedDate={toCalendarDate(addYears(parseISO(startDate || today), 1))}
+          suggestedStartDate={isRenewal ? addCalendarDays(current.expiryDate, 1) : today}
         />
       </Column>
     </Screen>

@@ -90,7 +90,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-webview', () => require('./mocks/webView'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // There is no layout engine, so lists are told that the screen is 900 points high and each row 100.

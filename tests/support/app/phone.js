@@ -41,6 +41,7 @@ export function resetPhone() {
     pickerResult: null,
     pendingPickerResult: null,
     openedUrls: [],
+    webViewMessages: [],
     sharedFiles: [],
     calendarEvents: [],
     channels: [],

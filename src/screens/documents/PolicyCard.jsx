@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { DetailRow } from '../../components/DetailRow';
+import { Button, ListRow, RowGroup } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { showToast } from '../../services/toasts';
+import { usePolicyWrites } from './usePolicyWrites';
+
+function getCardText(isRenewal) {
+  return isRenewal
+    ? {
+        subtitle: 'Your renewal',
+        fileTitle: 'Renewal file',
+        editTitle: 'Edit renewal',
+        removeLabel: 'Remove renewal',
+        removeTitle: 'Remove this renewal?',
+        removedMessage: 'Renewal removed',
+      }
+    : {
+        subtitle: 'Your policy on file',
+        fileTitle: 'Policy file',
+        editTitle: 'Edit details',
+        removeLabel: 'Remove policy',
+        removeTitle: 'Remove this policy?',
+        removedMessage: 'Policy removed',
+      };
+}
+
+/** Shows the current policy or the renewal, with its actions. */
+export function PolicyCard({ policy, status, isRenewal, canEdit }) {
+  const navigation = useNavigation();
+  const { removePolicy } = usePolicyWrites();
+  const askConfirmation = useConfirm();
+  const isOffline = useIsOffline();
+  const { documentId } = policy;
+  const text = getCardText(isRenewal);
+
+  const removeAction = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: text.removeTitle,
+      message: 'Its details and its file are deleted. This doesn’t cancel your insurance.',
+      confirmLabel: 'Yes, remove it',
+      cancelLabel: 'Keep it',
+    });
+    if (!isConfirmed) return;
+    await removePolicy(documentId);
+    showToast(text.removedMessage);
+  });
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="shield-checkmark-outline"
+          tone={status.tone}
+          title={policy.insurer}
+          subtitle={text.subtitle}
+          badge={status}
+        />
+        <DetailRow term="Policy number" value={policy.policyNumber} />
+        {policy.startDate && <DetailRow term="Start date" value={formatFullDate(policy.startDate)} />}
+        {policy.expiryDate && <DetailRow term="Expiry date" value={formatFullDate(policy.expiryDate)} />}
+        {documentId && (
+          <ListRow
+            icon="document-text-outline"
+            tone="info"
+            title={text.fileTitle}
+            subtitle="View or share"
+            onPress={() => navigation.navigate('DocumentViewer', { documentId })}
+          />
+        )}
+        {documentId && canEdit && (
+          <ListRow
+            icon="create-outline"
+            title={text.editTitle}
+            subtitle="Keeps the same file"
+            onPress={() => navigation.navigate('PolicyEdit', { policy })}
+          />
+        )}
+      </RowGroup>
+      <Button
+        label={text.removeLabel}
+        variant="plainDanger"
+        isDisabled={isOffline}
+        isBusy={removeAction.isPending}
+        onPress={removeAction.run}
+      />
+    </>
+  );
+}

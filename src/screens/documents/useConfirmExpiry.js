@@ -1,0 +1,22 @@
+import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { useToday } from '../../hooks/useClock';
+import { useConfirm } from '../../hooks/useConfirm';
+
+/** Returns `confirmExpiry(expiryDate, replacedPolicy)`, which resolves to true without a prompt unless the date is past. */
+export function useConfirmExpiry() {
+  const askConfirmation = useConfirm();
+  const today = useToday();
+  return async function confirmExpiry(expiryDate, replacedPolicy) {
+    if (expiryDate >= today) return true;
+    const date = formatFullDate(expiryDate);
+    return askConfirmation({
+      title: 'This policy has expired',
+      message:
+        replacedPolicy?.expiryDate >= today
+          ? `It ended ${date}. Saving it replaces your ${replacedPolicy.insurer} policy, which hasn’t expired.`
+          : `It ended ${date}, so your insurance will show as expired.`,
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Check the dates',
+    });
+  };
+}
