@@ -211,8 +211,9 @@ export default function DocumentViewerScreen({ route }) {
   const { closeScreen } = useScreenNavigation();
   const result = useHomeRecord('documents', documentId);
   useMarkRead(({ path }) => path === `documents/${documentId}`);
-  if (result.data)
+  if (result.data) {
     return <DocumentView key={getDownloadKey(result.data)} document={result.data} onDeleted={closeScreen} />;
+  }
   return (
     <RecordPlaceholder
       result={result}
