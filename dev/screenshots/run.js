@@ -24,6 +24,7 @@ import * as paymentScenes from './scenes/payments.js';
 import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
 import * as repairScenes from './scenes/repairs.js';
+import * as reportEditorScenes from './scenes/reportEditor.js';
 import * as requestChangeScenes from './scenes/requestChanges.js';
 import * as sentReportScenes from './scenes/sentReports.js';
 import * as statementScenes from './scenes/statement.js';
@@ -45,6 +46,7 @@ const SCENES = {
   ...repairHistoryScenes,
   ...sentReportScenes,
   ...outboxScenes,
+  ...reportEditorScenes,
   ...requestChangeScenes,
   ...paymentScenes,
   ...checkoutScenes,

@@ -8,14 +8,22 @@ import { ErrorBanner, ListRow, RowGroup, Sheet, Skeleton } from './ui';
 
 const PERMISSION_ERROR_CODES = ['camera-denied', 'library-denied'];
 
-/** Adds photos, or with `allowsFiles` a policy file, to the draft `draftKey`. */
-export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, allowsFiles = false }) {
+/** Adds photos, or with `allowsFiles` a policy file, to the draft `draftKey`. Each gets `attachmentFields`. */
+export function AttachmentSheet({
+  isOpen,
+  onClose,
+  title,
+  draftKey,
+  maxCount,
+  attachmentFields,
+  allowsFiles = false,
+}) {
   const { pickers, links } = useServices();
   const { drafts, userFiles } = useTenantStores();
   const { name, params } = useRoute();
   const freeCount = Math.max(1, maxCount - useDraftAttachments(draftKey).length);
   const isImporting = useIsImportingPhotos(draftKey);
-  const target = { key: draftKey, maxCount, route: { name, params } };
+  const target = { key: draftKey, maxCount, attachmentFields, route: { name, params } };
 
   // The sheet stays open behind the picker, to show the progress and any error.
   const attachAction = useAction(
@@ -36,7 +44,14 @@ export function AttachmentSheet({ isOpen, onClose, title, draftKey, maxCount, al
 
   const takePhoto = () => drafts.pickPhotos(target, pickers.takePhoto);
   const choosePhotos = () =>
-    drafts.pickPhotos(target, async () => (await pickers.choosePhotos(freeCount)).slice(0, freeCount));
+    drafts.pickPhotos(target, async () => {
+      // Some Android pickers ignore the selection limit.
+      const uris = await pickers.choosePhotos(freeCount);
+      if (uris.length > freeCount && maxCount > 1) {
+        showToast(`The limit is ${maxCount} photos, so the rest weren’t added.`, { isError: true });
+      }
+      return uris.slice(0, freeCount);
+    });
   async function chooseFile() {
     const file = await pickers.chooseFile();
     if (file) await drafts.addAttachment(target, await userFiles.importPolicyFile(file));

@@ -27,6 +27,10 @@ import PaymentMethodsScreen from '../screens/pay/PaymentMethodsScreen';
 import PaymentResultScreen from '../screens/pay/PaymentResultScreen';
 import ReviewPaymentScreen from '../screens/pay/ReviewPaymentScreen';
 import ComparisonScreen from '../screens/reports/ComparisonScreen';
+import ReportEditorScreen from '../screens/reports/editor/ReportEditorScreen';
+import ReportMetersScreen from '../screens/reports/editor/ReportMetersScreen';
+import ReportReviewScreen from '../screens/reports/editor/ReportReviewScreen';
+import ReportRoomScreen from '../screens/reports/editor/ReportRoomScreen';
 import ReportScreen from '../screens/reports/ReportScreen';
 import AskQuestionScreen from '../screens/requests/AskQuestionScreen';
 import DeclineVisitScreen from '../screens/requests/DeclineVisitScreen';
@@ -65,6 +69,10 @@ export const HOME_SCREENS = {
   EditRequest: () => EditRequestScreen,
   DeclineVisit: () => DeclineVisitScreen,
   PhotoViewer: () => PhotoViewerScreen,
+  ReportEditor: () => ReportEditorScreen,
+  ReportMeters: () => ReportMetersScreen,
+  ReportReview: () => ReportReviewScreen,
+  ReportRoom: () => ReportRoomScreen,
   PaymentMethods: () => PaymentMethodsScreen,
   ReviewPayment: () => ReviewPaymentScreen,
   PaymentResult: () => PaymentResultScreen,

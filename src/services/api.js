@@ -140,6 +140,7 @@ export function createApi({ callFunction, database }, onError) {
 
     // Condition reports
 
+    hasConditionReport: (id) => observeFailure(database.hasConditionReport(id)),
     createConditionReport: ({ reportId, tenancyId, kind, rooms, meters, keys }) =>
       callServer('createConditionReport', { reportId, tenancyId, kind, rooms, meters, keys }),
     dismissReportSuggestion: (tenancyId) => callServer('dismissReportSuggestion', { tenancyId }),

@@ -68,6 +68,7 @@ export function createDatabase(firestore, firestoreLite) {
 
     hasRequest: (id) => isOnServer(`maintenanceRequests/${id}`),
     hasMessage: (requestId, id) => isOnServer(`maintenanceRequests/${requestId}/messages/${id}`),
+    hasConditionReport: (id) => isOnServer(`conditionReports/${id}`),
     hasTenancyEnded: async (id) => (await readFromServer(`tenancies/${id}`)).get('status') === 'ended',
 
     createRequest: (id, fields) =>

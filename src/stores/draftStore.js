@@ -39,9 +39,16 @@ export function createDraftStore({ services, storage, userFiles, queuedIds }) {
 
   const updateDraft = (key, changes) => setDraft(key, { ...getDraft(key), ...changes });
 
-  /** Appends `attachment`. In a draft that holds `maxCount` attachments it replaces the oldest. */
-  async function addAttachment({ key, maxCount }, attachment) {
-    const attachments = [...getDraft(key).attachments, attachment];
+  /**
+   * Appends `attachment` with the target's `attachmentFields`. If `maxCount` is 1 it replaces the previous one.
+   * Otherwise a draft that holds `maxCount` attachments rejects with `attachment-limit-reached`.
+   */
+  async function addAttachment({ key, maxCount, attachmentFields }, attachment) {
+    const attachments = [...getDraft(key).attachments, { ...attachment, ...attachmentFields }];
+    if (maxCount > 1 && attachments.length > maxCount) {
+      await userFiles.removeAttachment(attachment);
+      throw new AppError('attachment-limit-reached', `Draft ${key} already has ${maxCount} attachments`);
+    }
     await updateDraft(key, { attachments: attachments.slice(-maxCount) });
     await Promise.all(attachments.slice(0, -maxCount).map(userFiles.removeAttachment));
   }

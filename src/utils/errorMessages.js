@@ -66,6 +66,7 @@ export const ERROR_MESSAGES = {
   'camera-unavailable': 'This device has no camera app. Choose a photo from your library instead.',
   'calendar-unavailable': 'This device has no calendar app.',
   'share-in-progress': 'Finish or close the share that’s already open, then try again.',
+  'attachment-limit-reached': 'That’s the most photos you can add. Remove one first.',
   'photo-unreadable': 'That photo couldn’t be read. Try another one.',
   'photo-too-large': 'That photo is over 10 MB even after resizing. Try another one.',
 

@@ -1,4 +1,7 @@
 import * as v from 'valibot';
+import { REPORT_KINDS } from '../../../functions/domain/conditionReports';
+import { toReportFields } from '../../utils/reportContent';
+import { formatReportText } from '../../utils/reportDraftPresentation';
 
 /**
  * @typedef {object} OutboxItem
@@ -60,6 +63,30 @@ export const OUTBOX_KINDS = {
         requestId,
         senderId: uid,
         photoUrl: attachments[0]?.fileUrl ?? null,
+      }),
+  },
+
+  report: {
+    label: 'report',
+    getLinkPath: () => 'lease',
+    schema: v.object({
+      fields: v.object({
+        kind: v.picklist(REPORT_KINDS),
+        rooms: v.array(v.object({ items: v.array(v.object({ note: v.string() })) })),
+        meters: v.array(v.object({ reading: v.string() })),
+        keys: v.array(v.object({ count: v.string() })),
+      }),
+    }),
+    getQueueId: (item) => item.id,
+    needsAttachment: () => false,
+    getText: ({ fields }) => formatReportText(fields),
+    isOnServer: ({ id }, { api }) => api.hasConditionReport(id),
+    writeItem: ({ id, tenancyId, fields, attachments }, { api }) =>
+      api.createConditionReport({
+        reportId: id,
+        tenancyId,
+        kind: fields.kind,
+        ...toReportFields(fields, attachments),
       }),
   },
 };

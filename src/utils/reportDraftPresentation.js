@@ -1,0 +1,70 @@
+import { formatCount } from '../../functions/domain/text';
+import { hasFindings, isRoomDone, listEntryPhotos } from './reportContent';
+
+export const getReportTitle = (kind) => (kind === 'move_in' ? 'Move-in report' : 'Move-out report');
+
+export const listConditionOptions = () => [
+  { value: 'good', label: 'Good' },
+  { value: 'worn', label: 'Worn' },
+  { value: 'damaged', label: 'Damaged' },
+];
+
+export const getConditionLabel = (condition) =>
+  listConditionOptions().find(({ value }) => value === condition)?.label ?? 'Not checked';
+
+export const isProblem = ({ condition }) => condition === 'worn' || condition === 'damaged';
+
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+
+export const describePhotoCount = (photoCount) => (photoCount > 0 ? formatCount(photoCount, 'photo') : '');
+
+export const describeProgress = (rooms) =>
+  `${rooms.filter(isRoomDone).length} of ${formatCount(rooms.length, 'room')} done`;
+
+/** Returns the `icon`, `tone` and `subtitle` of a room's row. */
+export function describeRoom(room, attachments) {
+  const { items } = room;
+  if (!hasFindings(items, attachments)) {
+    return { icon: 'camera-outline', tone: 'neutral', subtitle: 'Not started' };
+  }
+  const describeWithPhotos = (detail) =>
+    joinDetails([describePhotoCount(listEntryPhotos(attachments, items).length), detail]);
+  if (!isRoomDone(room)) {
+    const checkedCount = items.filter(({ condition }) => condition).length;
+    const subtitle = describeWithPhotos(`${checkedCount} of ${items.length} checked`);
+    return { icon: 'ellipsis-horizontal', tone: 'info', subtitle };
+  }
+  const problemCount = items.filter(isProblem).length;
+  return problemCount > 0
+    ? { icon: 'alert', tone: 'warning', subtitle: describeWithPhotos(formatCount(problemCount, 'problem')) }
+    : { icon: 'checkmark', tone: 'success', subtitle: describeWithPhotos('All good') };
+}
+
+export function describeMetersAndKeys({ meters, keys }, attachments) {
+  const meterCount = meters.filter((meter) => hasFindings([meter], attachments)).length;
+  const keyCount = keys.reduce((total, { count }) => total + (Number(count) || 0), 0);
+  const summary = joinDetails([
+    meterCount > 0 && formatCount(meterCount, 'meter'),
+    keyCount > 0 && formatCount(keyCount, 'key'),
+  ]);
+  return summary || 'Optional';
+}
+
+/** Returns the findings of a queued report as plain text, one entry a line. */
+export function formatReportText({ kind, rooms, meters, keys }) {
+  const listFilled = (entries) => entries.filter((entry) => hasFindings([entry], []));
+  return [
+    getReportTitle(kind),
+    ...rooms.flatMap((room) =>
+      listFilled(room.items).map(
+        ({ name, condition, note }) =>
+          `${room.name}, ${name}: ${joinDetails([getConditionLabel(condition), note])}`,
+      ),
+    ),
+    ...listFilled(meters).map(({ name, reading }) => `${name} meter: ${reading}`),
+    ...listFilled(keys).map(({ name, count }) => `${name} keys: ${count}`),
+  ].join('\n');
+}
+
+export const describeUploads = (uploadedCount, photoCount) =>
+  `${uploadedCount} of ${formatCount(photoCount, 'photo')} uploaded`;
