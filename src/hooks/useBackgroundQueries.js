@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTenantStores } from '../context/AppContext';
 import {
   getClosedRequestsQuery,
+  getConditionReportsQuery,
   getDocumentQuery,
   getDocumentsQuery,
   getNotificationsQuery,
@@ -22,6 +23,7 @@ export function useBackgroundQueries(tenancyId) {
       getPaymentMethodsQuery(uid),
       getPaymentsQuery(tenancyId),
       getDocumentsQuery(tenancyId),
+      getConditionReportsQuery(tenancyId),
       // The current policy may be older than that page, and its file must leave the phone when it is removed.
       { ...getDocumentsQuery(tenancyId, 'insurance'), limit: 1 },
     ].map(queries.watchQuery);

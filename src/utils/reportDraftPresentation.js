@@ -1,16 +1,12 @@
+import { ITEM_CONDITIONS } from '../../functions/domain/conditionReports';
 import { formatCount } from '../../functions/domain/text';
 import { hasFindings, isRoomDone, listEntryPhotos } from './reportContent';
+import { describeCondition, getReportTitle } from './sentReportPresentation';
 
-export const getReportTitle = (kind) => (kind === 'move_in' ? 'Move-in report' : 'Move-out report');
+export const getConditionLabel = (condition) => describeCondition(condition).label;
 
-export const listConditionOptions = () => [
-  { value: 'good', label: 'Good' },
-  { value: 'worn', label: 'Worn' },
-  { value: 'damaged', label: 'Damaged' },
-];
-
-export const getConditionLabel = (condition) =>
-  listConditionOptions().find(({ value }) => value === condition)?.label ?? 'Not checked';
+export const listConditionOptions = () =>
+  ITEM_CONDITIONS.map((value) => ({ value, label: getConditionLabel(value) }));
 
 export const isProblem = ({ condition }) => condition === 'worn' || condition === 'damaged';
 

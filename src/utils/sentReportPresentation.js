@@ -13,7 +13,7 @@ import { compareReports } from './reportComparison';
 
 export const getReportTitle = (kind) => (kind === 'move_in' ? 'Move-in report' : 'Move-out report');
 
-function describeCondition(condition) {
+export function describeCondition(condition) {
   const states = {
     good: { label: 'Good', tone: 'success' },
     worn: { label: 'Worn', tone: 'warning' },

@@ -1,11 +1,5 @@
 import { expect } from '@playwright/test';
-import { drawPhoto } from '../../seed/photos.js';
-
-const createPhotoFile = async (name) => ({
-  name: `${name}.jpg`,
-  mimeType: 'image/jpeg',
-  buffer: await drawPhoto(name),
-});
+import { createPhotoFile } from '../photoFiles.js';
 
 export async function captureRequestDetail({ app, captureState, maya, manager }) {
   await app.signIn(maya);

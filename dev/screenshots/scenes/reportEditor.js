@@ -1,3 +1,5 @@
+import { createPhotoFile } from '../photoFiles.js';
+
 export async function captureReportEditor({ app, captureState, manager }) {
   await app.signIn(await manager.createTenant());
   await app.openTab('Documents');

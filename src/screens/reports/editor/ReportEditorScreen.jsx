@@ -5,7 +5,7 @@ import { useConditionReports } from '../../../hooks/useConditionReports';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useScreenNavigation } from '../../../hooks/useScreenNavigation';
 import { createDefaultContent } from '../../../utils/reportContent';
-import { getReportTitle } from '../../../utils/reportDraftPresentation';
+import { getReportTitle } from '../../../utils/sentReportPresentation';
 import { QueuedReportCard } from './QueuedReportCard';
 import { RoomList } from './RoomList';
 import { useQueuedReport, useReportDraft } from './useReportDraft';

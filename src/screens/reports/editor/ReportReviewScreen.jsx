@@ -14,20 +14,10 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useScreenNavigation } from '../../../hooks/useScreenNavigation';
 import { showToast } from '../../../services/toasts';
 import { getContentError, toReportFields } from '../../../utils/reportContent';
-import {
-  describePhotoCount,
-  getConditionLabel,
-  getReportTitle,
-  isProblem,
-  joinDetails,
-} from '../../../utils/reportDraftPresentation';
+import { describePhotoCount, joinDetails } from '../../../utils/reportDraftPresentation';
+import { describeCondition, getReportTitle } from '../../../utils/sentReportPresentation';
 import { ImportIndicator } from '../../requests/ImportIndicator';
 import { useReportDraft } from './useReportDraft';
-
-function getConditionBadge(item) {
-  const tone = isProblem(item) ? 'warning' : 'success';
-  return { label: getConditionLabel(item.condition), tone: item.condition ? tone : 'neutral' };
-}
 
 function ReviewSection({ title, entries, getRowProps }) {
   if (entries.length === 0) return null;
@@ -62,7 +52,7 @@ function ReviewContent({ content, attachments }) {
           entries={items}
           getRowProps={(item) => ({
             subtitle: joinDetails([item.note, describePhotoCount(item.photos.length)]),
-            badge: getConditionBadge(item),
+            badge: describeCondition(item.condition),
           })}
         />
       ))}

@@ -13,9 +13,9 @@ import {
   describePhotoCount,
   describeProgress,
   describeUploads,
-  getReportTitle,
   joinDetails,
 } from '../../../utils/reportDraftPresentation';
+import { getReportTitle } from '../../../utils/sentReportPresentation';
 import { useQueuedReport, useReportDraft } from './useReportDraft';
 
 const RETRY_STYLE = { marginHorizontal: SPACING.lg, marginBottom: SPACING.md };

@@ -23,8 +23,8 @@ import {
   describeMetersAndKeys,
   describeProgress,
   describeRoom,
-  getReportTitle,
 } from '../../../utils/reportDraftPresentation';
+import { getReportTitle } from '../../../utils/sentReportPresentation';
 import { AddRow } from './NameSheet';
 
 const SEGMENT_STYLE = { flex: 1, height: 4, borderRadius: RADII.pill };

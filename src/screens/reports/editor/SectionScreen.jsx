@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Screen } from '../../../components/ui';
 import { useIsImportingPhotos } from '../../../hooks/useDraft';
-import { getReportTitle } from '../../../utils/reportDraftPresentation';
+import { getReportTitle } from '../../../utils/sentReportPresentation';
 import { ImportIndicator } from '../../requests/ImportIndicator';
 
 /** The frame of one part of a report. `popTo` also opens the editor if a recovered photo opened this screen alone. */
