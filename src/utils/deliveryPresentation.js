@@ -20,6 +20,7 @@ const PRESENTATIONS = {
   'storage-full': describeProblem('Your phone is out of storage. Free some space and try again'),
   'request-limit-reached': describeProblem(ERROR_MESSAGES['request-limit-reached']),
   'message-limit-reached': describeProblem(ERROR_MESSAGES['message-limit-reached']),
+  'report-limit-reached': describeProblem(ERROR_MESSAGES['report-limit-reached']),
   failed: describeProblem('Something went wrong on our side'),
   'tenancy-ended': describeRefusal('This tenancy has ended, so repairs can’t be reported'),
   'request-deleted': describeRefusal('The request that this belongs to was removed'),
