@@ -8,6 +8,7 @@ import { useLeaseDocument } from '../../hooks/useLeaseDocument';
 import { useUnit } from '../../hooks/useProperty';
 import { useMarkRead } from '../../hooks/useUnread';
 import { describeLeaseTerm, listLeaseTerms } from '../../utils/leasePresentation';
+import { ReportRows } from '../reports/editor/ReportRows';
 import { LeaseCard } from './LeaseCard';
 
 export default function LeaseScreen() {
@@ -39,6 +40,7 @@ export default function LeaseScreen() {
           <LeaseDocumentRow document={document} />
         </RowGroup>
       )}
+      <ReportRows />
     </Screen>
   );
 }
