@@ -25,6 +25,7 @@ import * as questionScenes from './scenes/questions.js';
 import * as repairHistoryScenes from './scenes/repairHistory.js';
 import * as repairScenes from './scenes/repairs.js';
 import * as reportEditorScenes from './scenes/reportEditor.js';
+import * as reportPromptScenes from './scenes/reportPrompts.js';
 import * as requestChangeScenes from './scenes/requestChanges.js';
 import * as sentReportScenes from './scenes/sentReports.js';
 import * as statementScenes from './scenes/statement.js';
@@ -51,6 +52,7 @@ const SCENES = {
   ...paymentScenes,
   ...checkoutScenes,
   ...autopayScenes,
+  ...reportPromptScenes,
   ...accountScenes,
 };
 

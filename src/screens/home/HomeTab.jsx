@@ -26,6 +26,7 @@ import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { useLandlordContact, usePaymentSettings, useUnit } from '../../hooks/useProperty';
 import { useTotalUnreadCount } from '../../hooks/useUnread';
 import { LandlordCard } from './LandlordCard';
+import { MoveInSuggestion } from './MoveInSuggestion';
 import { RentCard } from './RentCard';
 
 const MAX_REQUEST_CARDS = 2;
@@ -131,6 +132,7 @@ export default function HomeTab({ navigation }) {
           <UnknownPaymentBanner />
           <RentCard balance={balance.data} isOnlineEnabled={paymentSettings.data?.onlineEnabled} />
           <AutopaySummary />
+          <MoveInSuggestion />
           <OpenRequests requests={requests.data} navigation={navigation} />
           <RowGroup>
             <LeaseRow />
