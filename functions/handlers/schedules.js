@@ -6,7 +6,7 @@ import { migrateCharges } from '../services/charges/chargeMigration.js';
 import { sendRentReminders } from '../services/charges/chargeReminders.js';
 import { retryFileRemovals } from '../services/documents/fileRemovals.js';
 import { sendInsuranceReminders } from '../services/documents/insuranceReminders.js';
-import { sendLeaseReminders } from '../services/homes/leaseReminders.js';
+import { migrateLeaseReminders, sendLeaseReminders } from '../services/homes/leaseReminders.js';
 import { migrateTenancyOwners } from '../services/homes/tenancyOwners.js';
 import { retryMethodDetachments } from '../services/payments/methodDetachments.js';
 import { reconcilePayments } from '../services/payments/paymentSettlement.js';
@@ -30,6 +30,7 @@ export const JOBS = {
   migrateCharges,
   migrateAutopays,
   migrateTenancyOwners,
+  migrateLeaseReminders,
 };
 
 function createSchedule(context, runJob) {

@@ -1,5 +1,6 @@
 import { createBackend } from '../support/backend';
 import { PDF_BYTES } from '../support/files';
+import { deleteAccount } from '../support/personalData';
 
 let backend;
 let tenant;
@@ -51,6 +52,19 @@ describe('the notice reminder', () => {
       expect(await listTitlesAt('2027-05-18T13:00Z')).toEqual([]);
     },
   );
+
+  test('is scheduled by the migration for a lease that was written before the deploy', async () => {
+    await backend.deliverTriggers();
+    await backend.deleteRecord(`leaseReminders/${tenant.tenancyId}`);
+    await backend.runJob('migrateLeaseReminders');
+    expect(await listTitlesAt('2027-05-18T13:00Z')).toHaveLength(1);
+  });
+
+  test('is not stored for a deleted account', async () => {
+    await backend.deliverTriggers();
+    await deleteAccount(backend, tenant);
+    expect(await listTitlesAt('2027-05-18T13:00Z')).toEqual([]);
+  });
 
   test('reaches a tenant who joins after it was due', async () => {
     backend.setTime('2027-05-18T13:00Z');

@@ -47,6 +47,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'deviceTokens',
   'methodDetachments',
   'fileRemovals',
+  'leaseReminders',
   'migrations',
 ];
 

@@ -198,6 +198,7 @@ describe('updating a profile', () => {
         fullName: 'Maya O',
         phone: '555 0100',
         'notificationPreferences.messages': false,
+        'notificationPreferences.lease': false,
       }),
     ).toBe('allowed');
   });
@@ -209,6 +210,7 @@ describe('updating a profile', () => {
     { email: 'new@tenant.example' },
     { 'notificationPreferences.security': false },
     { 'notificationPreferences.messages': 'no' },
+    { 'notificationPreferences.lease': 'no' },
   ])('%j is denied', async (fields) =>
     expect(await updateAs('owner', 'tenants/owner', fields)).toBe('denied'),
   );

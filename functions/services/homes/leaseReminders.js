@@ -1,6 +1,7 @@
 import { addCalendarDays, formatFullDate } from '../../domain/calendarDate.js';
 import { getNoticeDeadline } from '../../domain/lease.js';
 import { processDueRecords, updateIfUnchanged } from '../firestore.js';
+import { runMigration } from '../migrations.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { getReminderInstant, getZonedDate } from '../timeZone.js';
 import { findTenancy, readHome, requireTimeZone } from './homes.js';
@@ -17,10 +18,8 @@ const getReminderTime = (deadline, timeZone) =>
 const getActiveDeadline = (tenancy) =>
   tenancy?.status === 'active' && tenancy.tenantId ? getNoticeDeadline(tenancy) : null;
 
-/** Schedules from the stored tenancy, because triggers arrive in any order. `after` is absent for a deletion. */
-export async function scheduleLeaseReminder(context, { before, after }) {
-  if (getActiveDeadline(before) === getActiveDeadline(after)) return;
-  const tenancyId = (after ?? before).id;
+/** Schedules from the stored tenancy, because triggers arrive in any order. */
+async function updateLeaseReminder(context, tenancyId) {
   const reference = getReminderReference(context, tenancyId);
   await context.firestore.runTransaction(async (transaction) => {
     const deadline = getActiveDeadline(await findTenancy(context, tenancyId, transaction));
@@ -30,6 +29,19 @@ export async function scheduleLeaseReminder(context, { before, after }) {
       transaction.delete(reference);
     }
   });
+}
+
+/** `after` is absent for a deletion. */
+export async function scheduleLeaseReminder(context, { before, after }) {
+  if (getActiveDeadline(before) === getActiveDeadline(after)) return;
+  await updateLeaseReminder(context, (after ?? before).id);
+}
+
+/** Schedules the reminder of each tenancy whose lease fields were written before the trigger was deployed. */
+export function migrateLeaseReminders(context) {
+  return runMigration(context, { name: 'leaseReminders', collectionName: 'tenancies' }, (tenancyId) =>
+    updateLeaseReminder(context, tenancyId),
+  );
 }
 
 async function sendLeaseReminder(context, { id: tenancyId, deadline }) {
