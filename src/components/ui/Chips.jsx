@@ -5,16 +5,19 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A single choice among `options`, each `{ value, label }`. They scroll in one row, or wrap if `isGrid`. */
-export function Chips({ label, options, value, onChange, isGrid = false }) {
+/**
+ * A single choice among `options`, each `{ value, label }`. They scroll in one row, or wrap if `isWrapping`.
+ * `isGrid` wraps them at a fixed width.
+ */
+export function Chips({ label, options, value, onChange, isGrid = false, isWrapping = isGrid }) {
   const styles = useStyles(buildStyles);
   const group = (
     <Row
       role="radiogroup"
       aria-label={label}
       gap="sm"
-      isWrapping={isGrid}
-      style={isGrid ? styles.grid : styles.row}
+      isWrapping={isWrapping}
+      style={[isGrid && styles.grid, !isWrapping && styles.row]}
     >
       {options.map((option, index) => {
         const isSelected = option.value === value;
@@ -35,7 +38,7 @@ export function Chips({ label, options, value, onChange, isGrid = false }) {
       })}
     </Row>
   );
-  if (isGrid) return group;
+  if (isWrapping) return group;
   return (
     <ScrollView
       horizontal

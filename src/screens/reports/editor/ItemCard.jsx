@@ -48,6 +48,7 @@ export function ItemCard({ draft, roomId, item }) {
         options={listConditionOptions()}
         value={item.condition}
         onChange={handleConditionChange}
+        isWrapping
       />
       {isNoteOpen && (
         <TextField
