@@ -4,12 +4,13 @@ import { useAction } from './useAction';
 import { useConfirm } from './useConfirm';
 
 // The outbox keeps sending behind the dialog, so this must stay true if the item arrives meanwhile.
-const DISCARD_MESSAGE = 'If it hasn’t reached your manager yet, it will be removed and never sent.';
+// No text names the manager, because the item can be a report, which is the tenant's own record.
+const DISCARD_MESSAGE = 'If it hasn’t gone yet, it will be removed and never sent.';
 
 const UNKNOWN_OUTCOME_PROMPT = {
   title: 'It may already have been sent',
   message:
-    'We can’t check until you’re back online. If you remove it from this phone, your manager may still get it.',
+    'We can’t check until you’re back online. If it was sent, removing it from this phone won’t take it back.',
   confirmLabel: 'Remove anyway',
   cancelLabel: 'Keep it',
 };
@@ -28,7 +29,7 @@ export function useDiscardItem(itemId, { prompt, includesQueue, onRemoved }) {
       if (!(await askConfirmation(UNKNOWN_OUTCOME_PROMPT))) return;
       outcome = await outbox.discardItem(itemId, { includesQueue, removesUnknown: true });
     }
-    if (outcome === 'sent') showToast('It had already reached your manager, so it wasn’t discarded.');
+    if (outcome === 'sent') showToast('It had already been sent, so it wasn’t discarded.');
     else onRemoved?.();
   });
 }

@@ -13,7 +13,7 @@ import { createTestServices, launchApp, restartApp } from '../support/app/lifecy
 import { manager, waitForRecords } from '../support/app/manager';
 import { addCacheFile, createPickerResult, phone, setConnected } from '../support/app/phone';
 
-const ALREADY_SENT_TEXT = 'It had already reached your manager, so it wasn’t discarded.';
+const ALREADY_SENT_TEXT = 'It had already been sent, so it wasn’t discarded.';
 
 /** Signs in as a new tenant, with the services that `getOverrides(services)` replaces. */
 async function openHomeWith(getOverrides) {

@@ -158,6 +158,18 @@ describe('a move-in report', () => {
     expect(queryControl('Remove photo 150 of Smoke alarm')).toBeNull();
   });
 
+  test('is discarded from the outbox with no mention of the manager', async () => {
+    await openHome();
+    setConnected(false);
+    await openEditor();
+    await fillKitchen();
+    await sendReport();
+    await pressControl('Discard');
+    await expectText('If it hasn’t gone yet, it will be removed and never sent.');
+    await pressControl('Discard report');
+    await findControl('Move-in report, Record how your home looks now');
+  });
+
   test('counts as unsent at sign-out', async () => {
     await openHome();
     await openEditor();
@@ -221,6 +233,23 @@ describe('a move-out report', () => {
     expect(report.rooms).toMatchObject([{ id: 'kitchen', items: [{ id: 'walls', condition: 'worn' }] }]);
     await pressControl('Back');
     await findControl('Compare');
+  });
+
+  test('can be made again after one was sent', async () => {
+    await openHome();
+    await openEditor('Move-out report');
+    await fillKitchen();
+    await sendReport();
+    await expectText('Report sent');
+    await pressControl('Back');
+    await pressControl('Make another move-out report');
+    await pressControl('Hall');
+    await pressControl('Mark all as good');
+    await pressControl('Done');
+    await sendReport();
+    await expectText('Report sent');
+    await pressControl('Back');
+    await waitFor(() => expect(screen.getAllByText(/^Sent /)).toHaveLength(2));
   });
 
   test('shows no rooms offline while the move-in report is not on the phone', async () => {

@@ -122,6 +122,19 @@ describe('the deletion screen', () => {
     expect(text).toContain('Apt 1A');
   });
 
+  test('dates the report of a home that is not selected in that home’s time zone', async () => {
+    const formerHome = await manager.createTenant({
+      unit: { label: 'Apt 1A' },
+      property: { timeZone: 'Asia/Tokyo' },
+    });
+    const { uid, email, password } = formerHome;
+    const createdAt = manager.createDate(Date.parse('2026-06-30T20:00Z'));
+    await manager.addConditionReport(formerHome, { createdAt });
+    await manager.createTenant({ user: { uid, email, password } });
+    const { text } = await shareFromDeletionScreen(formerHome, /Apt 1A.*A PDF dated Jul 1, 2026/);
+    expect(text).toMatch(/Jul 1, 2026 at 5:00/);
+  });
+
   test('shares the comparison of a home that has both reports', async () => {
     const tenant = await manager.createTenant();
     await manager.addConditionReport(tenant);

@@ -87,7 +87,21 @@ function useKindRows(kind, result) {
     const subtitle = joinDetails(['Not sent yet', describeProgress(content.rooms)]);
     return [...sentRows, <ListRow key={kind} icon="create-outline" subtitle={subtitle} {...rowProps} />];
   }
-  if (sentRows.length > 0) return sentRows;
+  if (sentRows.length > 0) {
+    // The comparison uses the earliest move-in report, so a second one would not change it.
+    if (kind === 'move_in') return sentRows;
+    return [
+      ...sentRows,
+      <ListRow
+        key={kind}
+        icon="add"
+        tone="neutral"
+        title="Make another move-out report"
+        subtitle="The comparison uses the latest one"
+        onPress={rowProps.onPress}
+      />,
+    ];
+  }
   const subtitle = describeNotStarted(kind, result, isOffline);
   return [<ListRow key={kind} icon="camera-outline" tone="neutral" subtitle={subtitle} {...rowProps} />];
 }
