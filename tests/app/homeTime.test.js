@@ -19,7 +19,7 @@ test('a visit shows the property’s time and its zone', async () => {
   await manager.advanceRequest(await manager.addRequest(tenant), 'scheduled', VISIT_TIME);
   await openHome(tenant);
   await pressControl('Kitchen sink is leaking');
-  await expectText('Tue, Jan 28 at 10:00 AM EST');
+  await expectText('Visit Tue, Jan 28 at 10:00 AM EST');
 });
 
 test('the property’s time is known after an offline restart', async () => {
