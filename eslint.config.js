@@ -1,6 +1,7 @@
 import { defineConfig } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { TEXT_RESTRICTIONS } from './scripts/textRules.js';
 
 const FIREBASE_IMPORTS = [
   'firebase/*',
@@ -71,6 +72,11 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: FIREBASE_IMPORTS }] },
   },
   { files: ['src/**', 'functions/**'], rules: { 'no-restricted-globals': ['error', '__DEV__'] } },
+  {
+    files: ['src/**', 'functions/**'],
+    ignores: ['functions/domain/catalogues/**'],
+    rules: { 'no-restricted-syntax': ['error', ...TEXT_RESTRICTIONS] },
+  },
   {
     files: ['functions/**', 'dev/**', 'scripts/**', 'tests/**', 'benchmarks/**', '*.cjs'],
     languageOptions: { globals: globals.node },

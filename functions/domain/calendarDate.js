@@ -5,7 +5,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
-import { formatCount } from './text.js';
+import { getCatalogue, t } from './translation.js';
 
 // A calendar date is a `YYYY-MM-DD` string, so string comparison is chronological.
 
@@ -25,8 +25,12 @@ export function getNextMonthlyDate(date, dayOfMonth) {
   return toCalendarDate(toCalendarDate(candidate) >= date ? candidate : addMonths(candidate, 1));
 }
 
-export const formatMonthDay = (date) => format(parseISO(date), 'MMM d');
-export const formatWeekdayDate = (date) => format(parseISO(date), 'EEE, MMM d');
-export const formatFullDate = (date) => format(parseISO(date), 'MMM d, yyyy');
-export const formatVisitTime = (instant) => format(instant, "EEE, MMM d 'at' h:mm a");
-export const formatDayCount = (dayCount) => formatCount(dayCount, 'day');
+/** `pattern` is a date-fns pattern from the catalogue, because the order of its fields depends on the language. */
+export const formatDate = (instant, pattern) =>
+  format(instant, pattern, { locale: getCatalogue().dateLocale });
+
+export const formatMonthDay = (date) => formatDate(parseISO(date), t('MMM d'));
+export const formatWeekdayDate = (date) => formatDate(parseISO(date), t('EEE, MMM d'));
+export const formatFullDate = (date) => formatDate(parseISO(date), t('MMM d, yyyy'));
+export const formatVisitTime = (instant) => formatDate(instant, t("EEE, MMM d 'at' h:mm a"));
+export const formatDayCount = (count) => t('{{count}} days', { count });

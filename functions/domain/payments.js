@@ -1,3 +1,5 @@
+import { t } from './translation.js';
+
 /** Returns `returned` or `refunded` for a payment that succeeded and was then reversed, otherwise null. */
 export function getReversal(payment) {
   if (!payment.reversedAt) return null;
@@ -10,7 +12,7 @@ export const isRecordedPayment = (payment) => payment.source === 'landlord';
 export const getReceiptId = (paymentId) => `receipt-${paymentId}`;
 
 export function formatPaymentMethod({ kind, brand, last4 }) {
-  if (kind === 'landlord') return brand ?? 'Paid to your landlord';
+  if (kind === 'landlord') return brand ?? t('Paid to your landlord');
   return `${brand ?? (kind === 'bank' ? 'Bank account' : 'Card')} ••${last4}`;
 }
 

@@ -1,3 +1,5 @@
+import { t } from './translation.js';
+
 export const REQUEST_CATEGORIES = ['plumbing', 'electrical', 'appliance', 'heating_cooling', 'pest', 'other'];
 
 /** The statuses that a manager moves through, in order. */
@@ -17,7 +19,7 @@ export const REQUEST_STATUS_LABELS = {
   cancelled: 'Cancelled',
 };
 
-export const getRequestStatusLabel = (status) => REQUEST_STATUS_LABELS[status] ?? 'Updated';
+export const getRequestStatusLabel = (status) => REQUEST_STATUS_LABELS[status] ?? t('Updated');
 
 const QUESTION_STATUS_LABELS = { reported: 'Asked', resolved: 'Closed', cancelled: 'Withdrawn' };
 

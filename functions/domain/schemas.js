@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isCalendarDate } from './calendarDate.js';
 import { countCharacters } from './text.js';
+import { t } from './translation.js';
 
 // Input rules that forms and callables share.
 
@@ -57,22 +58,22 @@ export function createPolicySchema(extraEntries = {}) {
       insurer: createTextSchema({
         minLength: 1,
         maxLength: 100,
-        tooShortMessage: 'Enter your insurer’s name.',
+        tooShortMessage: t('Enter your insurer’s name.'),
       }),
       policyNumber: createTextSchema({
         minLength: 1,
         maxLength: 60,
-        tooShortMessage: 'Enter the policy number.',
+        tooShortMessage: t('Enter the policy number.'),
       }),
-      startDate: createDateSchema('Choose the start date.'),
-      expiryDate: createDateSchema('Choose the expiry date.'),
+      startDate: createDateSchema(t('Choose the start date.')),
+      expiryDate: createDateSchema(t('Choose the expiry date.')),
       ...extraEntries,
     }),
     v.forward(
       v.partialCheck(
         [['startDate'], ['expiryDate']],
         ({ startDate, expiryDate }) => expiryDate > startDate,
-        'Choose an expiry date after the start date.',
+        t('Choose an expiry date after the start date.'),
       ),
       ['expiryDate'],
     ),

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { t } from '../../functions/domain/translation';
 import { useServices, useTenantStores } from '../context/AppContext';
 import { useAction } from '../hooks/useAction';
 import { useDraftAttachments, useIsImportingPhotos } from '../hooks/useDraft';
@@ -63,7 +64,7 @@ export function AttachmentSheet({
   }
 
   const settingsAction = PERMISSION_ERROR_CODES.includes(attachAction.error?.code) && {
-    actionLabel: 'Open Settings',
+    actionLabel: t('Open Settings'),
     onPress: links.openSettings,
   };
   return (
@@ -76,15 +77,19 @@ export function AttachmentSheet({
           {allowsFiles && (
             <ListRow
               icon="document-outline"
-              title="Upload a PDF"
-              subtitle="Or a JPEG or PNG, up to 15 MB"
+              title={t('Upload a PDF')}
+              subtitle={t('Or a JPEG or PNG, up to 15 MB')}
               onPress={() => attachAction.run(chooseFile)}
             />
           )}
-          <ListRow icon="camera-outline" title="Take a photo" onPress={() => attachAction.run(takePhoto)} />
+          <ListRow
+            icon="camera-outline"
+            title={t('Take a photo')}
+            onPress={() => attachAction.run(takePhoto)}
+          />
           <ListRow
             icon="images-outline"
-            title="Choose from library"
+            title={t('Choose from library')}
             onPress={() => attachAction.run(choosePhotos)}
           />
         </RowGroup>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../functions/domain/translation';
 import { useTenancy } from '../context/AppContext';
 import { useAutopayState } from '../hooks/useAutopayState';
 import { listAutopayNotices, PAUSED_NOTICE } from '../utils/autopayNotices';
@@ -29,7 +30,7 @@ export function AutopaySummary({ isOffered = false, isPauseExplained = false }) 
         <RowGroup>
           <ListRow
             icon="repeat"
-            title="Autopay"
+            title={t('Autopay')}
             {...describeAutopayRow(state)}
             onPress={() => navigation.navigate('Autopay')}
           />

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../functions/domain/translation';
 import { useColors } from '../context/AppearanceContext';
 import { SPACING } from '../theme/tokens';
 import { HouseIllustration } from './HouseIllustration';
@@ -15,7 +16,7 @@ export function BrandScreen({ title, message, children }) {
       contentContainerStyle={[styles.content, padding]}
     >
       <Text variant="title" color="accent">
-        Porchlight
+        {t('Porchlight')}
       </Text>
       <View style={styles.illustration}>
         <HouseIllustration style={styles.drawing} />

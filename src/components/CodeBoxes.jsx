@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { t } from '../../functions/domain/translation';
 import { useStyles } from '../context/AppearanceContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { Row, Text } from './ui';
@@ -19,7 +20,7 @@ export function CodeBoxes({ value, onChange }) {
         ))}
       </Row>
       <TextInput
-        aria-label="6-digit code"
+        aria-label={t('6-digit code')}
         value={value}
         onChangeText={(text) => onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH))}
 

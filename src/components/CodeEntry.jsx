@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../functions/domain/translation';
 import { useServices } from '../context/AppContext';
 import { useAction } from '../hooks/useAction';
 import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
@@ -50,7 +51,7 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
     <Column>
       {isRecovery ? (
         <TextField
-          label="Recovery code"
+          label={t('Recovery code')}
           value={code}
           onChangeText={setCode}
           autoCapitalize="characters"
@@ -63,14 +64,14 @@ export function CodeEntry({ onSubmit, allowsRecoveryCode = true }) {
       )}
       <ErrorBanner message={describeRefusal(submitAction)} />
       <Button
-        label="Verify"
+        label={t('Verify')}
         isBusy={submitAction.isPending}
         isDisabled={!isComplete}
         onPress={() => submitAction.run(code)}
       />
       {allowsRecoveryCode && (
         <Button
-          label={isRecovery ? 'Use my authenticator app' : 'Use a recovery code'}
+          label={isRecovery ? t('Use my authenticator app') : t('Use a recovery code')}
           variant="plain"
           onPress={switchCodeType}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../functions/domain/translation';
 import { ListRow } from './ui';
 
 export function EmergencyRow() {
@@ -6,8 +7,8 @@ export function EmergencyRow() {
   return (
     <ListRow
       icon="medkit-outline"
-      title="Emergency"
-      subtitle="Gas, fire or flooding? Get help now"
+      title={t('Emergency')}
+      subtitle={t('Gas, fire or flooding? Get help now')}
       onPress={() => navigation.navigate('Emergency')}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '../../functions/domain/translation';
 import { useAppStores, useTenancy } from '../context/AppContext';
 import { useTenancies } from '../hooks/useHomes';
 import { useQuery } from '../hooks/useQuery';
@@ -11,9 +12,9 @@ function HomeRow({ tenancy, ...props }) {
     <RadioRow
       icon="home-outline"
       tone={hasEnded ? 'neutral' : 'accent'}
-      title={unit?.label ?? 'Your home'}
+      title={unit?.label ?? t('Your home')}
       subtitle={unit?.addressLine}
-      badge={hasEnded ? { label: 'Ended' } : undefined}
+      badge={hasEnded ? { label: t('Ended') } : undefined}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { t } from '../../functions/domain/translation';
 import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { useInsurancePolicy } from '../hooks/useInsurancePolicy';
@@ -17,7 +18,7 @@ export const InsuranceRow = memo(function InsuranceRow() {
     <RowGroup>
       <ListRow
         icon="shield-checkmark-outline"
-        title="Renters insurance"
+        title={t('Renters insurance')}
         subtitle={status.detail}
         badge={status}
         onPress={() => navigation.navigate('Insurance')}

@@ -1,3 +1,4 @@
+import { t } from '../../functions/domain/translation';
 import { INVALID_DATA_TITLE } from '../utils/invalidDataMessages';
 import { Banner } from './ui';
 
@@ -10,7 +11,7 @@ export function InvalidDataBanner({ messages, isPaymentBlocked }) {
   const paragraphs = [
     ...messages.slice(0, MAX_MESSAGE_COUNT),
     hiddenCount > 0 && `And ${hiddenCount} more.`,
-    isPaymentBlocked && 'You can’t pay in the app until this is fixed.',
+    isPaymentBlocked && t('You can’t pay in the app until this is fixed.'),
   ];
   return (
     <Banner

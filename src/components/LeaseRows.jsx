@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { t } from '../../functions/domain/translation';
 import { useTenancy, useTenantStores } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { describeLeaseDocument } from '../utils/documentPresentation';
@@ -12,7 +13,7 @@ export function LeaseRow() {
   return (
     <ListRow
       icon="key-outline"
-      title="Your lease"
+      title={t('Your lease')}
       subtitle={summarizeLease(useTenancy(), useToday())}
       onPress={() => navigation.navigate('Lease')}
     />

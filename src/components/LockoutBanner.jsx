@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { t } from '../../functions/domain/translation';
 import { useServices } from '../context/AppContext';
 import { formatCountdown } from '../utils/dates';
 import { Banner } from './ui';
@@ -22,7 +23,7 @@ export function LockoutBanner({ endTime, onEnd }) {
     <Banner
       tone="danger"
       icon="lock-closed-outline"
-      title="Too many wrong codes"
+      title={t('Too many wrong codes')}
       message={`You can try again in ${formatCountdown(secondsLeft)}.`}
     />
   );

@@ -1,8 +1,9 @@
+import { t } from '../../functions/domain/translation';
 import { Button, Sheet, Text } from './ui';
 
 function describeMissingPhotos(photoCount) {
   return photoCount === 1
-    ? { title: '1 photo didn’t download', shareLabel: 'Share without 1 photo' }
+    ? { title: t('1 photo didn’t download'), shareLabel: t('Share without 1 photo') }
     : { title: `${photoCount} photos didn’t download`, shareLabel: `Share without ${photoCount} photos` };
 }
 
@@ -13,9 +14,11 @@ export function MissingPhotosSheet({ recordShare }) {
   return (
     <Sheet isOpen={missingPhotoCount > 0} title={title} onClose={closePrompt}>
       <Text color="textSecondary">
-        Check your connection and try again. If you share now, the record says where a photo is missing.
+        {t(
+          'Check your connection and try again. If you share now, the record says where a photo is missing.',
+        )}
       </Text>
-      <Button label="Try again" icon="refresh" onPress={startShare} />
+      <Button label={t('Try again')} icon="refresh" onPress={startShare} />
       <Button label={shareLabel} variant="outline" onPress={shareIncompleteRecord} />
     </Sheet>
   );

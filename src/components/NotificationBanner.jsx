@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { t } from '../../functions/domain/translation';
 import { useServices, useTenantStores } from '../context/AppContext';
 import { Banner } from './ui';
 
@@ -13,7 +14,7 @@ export function NotificationBanner({ reason, showsProblems = false }) {
         tone="accent"
         icon="notifications-outline"
         message={reason}
-        actionLabel="Turn on notifications"
+        actionLabel={t('Turn on notifications')}
         onPress={push.requestPermission}
       />
     );
@@ -24,9 +25,9 @@ export function NotificationBanner({ reason, showsProblems = false }) {
       <Banner
         tone="warning"
         icon="notifications-off-outline"
-        title="Notifications are off"
-        message="Updates still appear under the bell on Home."
-        actionLabel="Open Settings"
+        title={t('Notifications are off')}
+        message={t('Updates still appear under the bell on Home.')}
+        actionLabel={t('Open Settings')}
         onPress={links.openSettings}
       />
     );
@@ -35,8 +36,8 @@ export function NotificationBanner({ reason, showsProblems = false }) {
   return (
     <Banner
       icon="notifications-off-outline"
-      title="Lock-screen alerts aren’t available"
-      message="Updates still appear under the bell on Home."
+      title={t('Lock-screen alerts aren’t available')}
+      message={t('Updates still appear under the bell on Home.')}
     />
   );
 }

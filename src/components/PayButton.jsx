@@ -1,4 +1,5 @@
 import { formatMoney } from '../../functions/domain/money';
+import { t } from '../../functions/domain/translation';
 import { useTenancy } from '../context/AppContext';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { Button, Column, Text } from './ui';
@@ -13,7 +14,7 @@ export function PayButton({ owedCents, isEarly, onPress }) {
         label={
           owedCents > 0
             ? `Pay ${formatMoney(owedCents, currency)}${isEarly ? ' early' : ''}`
-            : 'Select a charge to pay'
+            : t('Select a charge to pay')
         }
         variant="accent"
         isDisabled={isOffline || owedCents === 0}
@@ -21,7 +22,7 @@ export function PayButton({ owedCents, isEarly, onPress }) {
       />
       {isOffline && (
         <Text variant="secondary" color="onBrandSecondary" isCentered>
-          You need a connection to pay.
+          {t('You need a connection to pay.')}
         </Text>
       )}
     </Column>

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { t } from '../../functions/domain/translation';
 import { useTenantStores } from '../context/AppContext';
 import { useNow } from '../hooks/useClock';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -22,8 +23,8 @@ export function QueryPlaceholder({ results, shapes }) {
       <EmptyView
         icon="cloud-offline-outline"
         tone="neutral"
-        title="You're offline"
-        message="This isn’t saved on your phone yet. It will load as soon as you’re connected."
+        title={t("You're offline")}
+        message={t('This isn’t saved on your phone yet. It will load as soon as you’re connected.')}
       />
     );
   }
@@ -33,10 +34,10 @@ export function QueryPlaceholder({ results, shapes }) {
     <EmptyView
       icon="alert-circle-outline"
       tone="danger"
-      title="This didn’t load"
+      title={t('This didn’t load')}
       message={getErrorMessage(errors.find(isBug) ?? errors[0], LOAD_MESSAGES)}
     >
-      <Button label="Retry" icon="refresh" variant="outline" onPress={retryPendingOperations} />
+      <Button label={t('Retry')} icon="refresh" variant="outline" onPress={retryPendingOperations} />
     </EmptyView>
   );
 }
@@ -62,8 +63,8 @@ export function StaleBanner({ result }) {
     <Banner
       tone="warning"
       icon="refresh"
-      message="This may be out of date."
-      actionLabel="Retry"
+      message={t('This may be out of date.')}
+      actionLabel={t('Retry')}
       onPress={retryPendingOperations}
     />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../functions/domain/translation';
 import { ListRow, RowGroup } from './ui';
 
 export function RentStatementRow() {
@@ -7,8 +8,8 @@ export function RentStatementRow() {
     <RowGroup>
       <ListRow
         icon="document-text-outline"
-        title="Rent statement"
-        subtitle="Every charge and payment"
+        title={t('Rent statement')}
+        subtitle={t('Every charge and payment')}
         onPress={() => navigation.navigate('RentStatement')}
       />
     </RowGroup>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
 import { formatCount } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { useStyles } from '../context/AppearanceContext';
 import { useHomeClock, useNow } from '../hooks/useClock';
 import { useDelivery, useOutboxItems } from '../hooks/useOutbox';
@@ -25,11 +26,11 @@ function StageBar({ status }) {
 }
 
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
-  if (unsentCount > 0) return { prefix: 'Unsent', text: formatCount(unsentCount, 'message') };
+  if (unsentCount > 0) return { prefix: t('Unsent'), text: formatCount(unsentCount, 'message') };
   if (lastMessage) {
-    return { prefix: lastMessage.senderRole === 'tenant' ? 'You' : 'Manager', text: lastMessage.body };
+    return { prefix: lastMessage.senderRole === 'tenant' ? t('You') : t('Manager'), text: lastMessage.body };
   }
-  return unreadCount > 0 ? { prefix: 'New', text: 'The status changed' } : null;
+  return unreadCount > 0 ? { prefix: t('New'), text: t('The status changed') } : null;
 }
 
 export const RequestCard = memo(function RequestCard({ request }) {
@@ -47,7 +48,7 @@ export const RequestCard = memo(function RequestCard({ request }) {
   const activity = request.isQueued ? delivery.detail : describeRequestActivity(request, now, clock);
   const content = {
     title: request.title,
-    subtitle: [request.isQuestion && 'Question', request.isUrgent && !isClosed && 'Urgent', activity]
+    subtitle: [request.isQuestion && t('Question'), request.isUrgent && !isClosed && t('Urgent'), activity]
       .filter(Boolean)
       .join(' · '),
     subtitleTone: request.isQueued && (delivery.needsAttention || request.isUrgent) ? 'danger' : undefined,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { t } from '../../functions/domain/translation';
 import { useTenancy, useTenantStores } from '../context/AppContext';
 import { useRecentPayments } from '../hooks/useRecentPayments';
 import { isUnresolved, selectUnseenPaymentIds } from '../stores/checkoutStore';
@@ -20,7 +21,7 @@ function CheckoutBanner({ paymentId }) {
   const payment = useRecentPayments().find(({ id }) => id === paymentId);
   const checkout = useStore(useTenantStores().checkout, ({ checkouts }) => checkouts[paymentId]);
   const { status, ...result } = describeCheckoutResult(payment, checkout);
-  const content = isUnresolved(status) ? UNRESOLVED_CONTENT : { ...result, actionLabel: 'See the result' };
+  const content = isUnresolved(status) ? UNRESOLVED_CONTENT : { ...result, actionLabel: t('See the result') };
   return <Banner {...content} onPress={() => navigation.navigate('PaymentResult', { paymentId })} />;
 }
 

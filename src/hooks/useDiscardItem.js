@@ -1,3 +1,4 @@
+import { t } from '../../functions/domain/translation';
 import { useTenantStores } from '../context/AppContext';
 import { showToast } from '../services/toasts';
 import { useAction } from './useAction';
@@ -23,13 +24,13 @@ export function useDiscardItem(itemId, { prompt, includesQueue, onRemoved }) {
   const { outbox } = useTenantStores();
   const askConfirmation = useConfirm();
   return useAction(async () => {
-    if (!(await askConfirmation({ ...prompt, message: DISCARD_MESSAGE, cancelLabel: 'Keep it' }))) return;
+    if (!(await askConfirmation({ ...prompt, message: DISCARD_MESSAGE, cancelLabel: t('Keep it') }))) return;
     let outcome = await outbox.discardItem(itemId, { includesQueue });
     if (outcome === 'unknown') {
       if (!(await askConfirmation(UNKNOWN_OUTCOME_PROMPT))) return;
       outcome = await outbox.discardItem(itemId, { includesQueue, removesUnknown: true });
     }
-    if (outcome === 'sent') showToast('It had already been sent, so it wasn’t discarded.');
+    if (outcome === 'sent') showToast(t('It had already been sent, so it wasn’t discarded.'));
     else onRemoved?.();
   });
 }

@@ -2,6 +2,7 @@ import { formatFullDate } from '../../functions/domain/calendarDate';
 import { listReportPhotos } from '../../functions/domain/conditionReports';
 import { renderMarkup } from '../../functions/domain/printing/html';
 import { listPartyFacts, renderPage } from '../../functions/domain/printing/layout';
+import { t } from '../../functions/domain/translation';
 import {
   describeRepairDates,
   getReportTitle,
@@ -80,7 +81,9 @@ function renderReportPage({ missingPhotoCount, parties, clock, now }, { title, f
     subtitle: `Prepared ${formatInstant(now, clock)}`,
     warning: describeMissingPhotos(missingPhotoCount),
     facts: [...listPartyFacts(parties), ...facts],
-    note: 'This is the tenant’s own record. It does not show that the landlord has seen it or agreed to it. The server dated each report when it arrived, and a report cannot be edited in Porchlight after that. Photos may have been taken earlier, and are scaled down here.',
+    note: t(
+      'This is the tenant’s own record. It does not show that the landlord has seen it or agreed to it. The server dated each report when it arrived, and a report cannot be edited in Porchlight after that. Photos may have been taken earlier, and are scaled down here.',
+    ),
     stylesheet: STYLESHEET,
     content,
   });
@@ -92,9 +95,9 @@ export function renderConditionReport(record) {
   return renderReportPage(record, {
     title: getReportTitle(report.kind),
     facts: [
-      ['Dated', formatInstant(report.createdAt, clock)],
-      ['Photos', String(listReportPhotos(report).length)],
-      ['Report reference', report.id],
+      [t('Dated'), formatInstant(report.createdAt, clock)],
+      [t('Photos'), String(listReportPhotos(report).length)],
+      [t('Report reference'), report.id],
     ],
     content: renderSections(listReportSections(report), (entry) =>
       renderEntry(entry.name, entry.state, renderEvidence(entry, photoDataUris)),
@@ -115,13 +118,13 @@ ${entry ? renderMarkup`<div><b>${entry.state.label}</b></div>${renderEvidence(en
       renderMarkup`${renderRemark(pair.note)}<div class="sides">${renderSide('Move-in', moveIn, pair.moveIn)}${renderSide('Move-out', moveOut, pair.moveOut)}</div>`,
     );
   return renderReportPage(record, {
-    title: 'Move-in and move-out',
+    title: t('Move-in and move-out'),
     facts: [
-      ['Photos', String(listReportPhotos(moveIn).length + listReportPhotos(moveOut).length)],
-      ['Move-in report dated', formatInstant(moveIn.createdAt, clock)],
-      ['Move-out report dated', formatInstant(moveOut.createdAt, clock)],
-      ['Move-in reference', moveIn.id],
-      ['Move-out reference', moveOut.id],
+      [t('Photos'), String(listReportPhotos(moveIn).length + listReportPhotos(moveOut).length)],
+      [t('Move-in report dated'), formatInstant(moveIn.createdAt, clock)],
+      [t('Move-out report dated'), formatInstant(moveOut.createdAt, clock)],
+      [t('Move-in reference'), moveIn.id],
+      [t('Move-out reference'), moveOut.id],
     ],
     content: [
       renderSections(listComparisonSections(moveIn, moveOut), renderPair),

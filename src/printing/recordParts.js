@@ -1,5 +1,6 @@
 import { formatFullDate } from '../../functions/domain/calendarDate';
 import { renderMarkup } from '../../functions/domain/printing/html';
+import { t } from '../../functions/domain/translation';
 
 export const formatInstant = (instant, clock) =>
   `${formatFullDate(clock.getDate(instant))} at ${clock.formatTimeWithZone(instant)}`;
@@ -8,7 +9,7 @@ export const formatInstant = (instant, clock) =>
 export function describeMissingPhotos(missingPhotoCount) {
   if (missingPhotoCount === 0) return null;
   return missingPhotoCount === 1
-    ? '1 photo could not be retrieved.'
+    ? t('1 photo could not be retrieved.')
     : `${missingPhotoCount} photos could not be retrieved.`;
 }
 

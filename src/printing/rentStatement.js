@@ -2,6 +2,7 @@ import { formatFullDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { renderMarkup } from '../../functions/domain/printing/html';
 import { listPartyFacts, renderPage } from '../../functions/domain/printing/layout';
+import { t } from '../../functions/domain/translation';
 import {
   describeEntry,
   describeInvalidCharges,
@@ -21,7 +22,7 @@ function renderEntry(entry, tenancy, formatAmount) {
 }
 
 function formatPeriod(period, today) {
-  if (!period) return 'Whole tenancy';
+  if (!period) return t('Whole tenancy');
   return `${formatFullDate(period.startDate)} to ${formatFullDate(period.endDate < today ? period.endDate : today)}`;
 }
 
@@ -36,19 +37,19 @@ export function renderRentStatement({ ledger, periodOption, tenancy, parties, co
   ];
 
   return renderPage({
-    title: 'Rent statement',
+    title: t('Rent statement'),
     subtitle: `Prepared ${formatFullDate(today)}`,
     warning: describeInvalidCharges(ledger.invalidCharges),
     facts: [
       ...listPartyFacts(parties),
-      ['Landlord’s contact', [contact?.phone, contact?.email].filter(Boolean).join(' · ')],
-      ['Period', formatPeriod(periodOption.period, today)],
-      ['Tenancy began', tenancy.startDate && formatFullDate(tenancy.startDate)],
-      ['Charged', formatAmount(ledger.chargedCents)],
-      ['Paid', formatAmount(ledger.paidCents)],
-      ['Closing balance', formatAmount(ledger.closingCents)],
-      ['Months of rent on time', figure],
-      ['Late', lateMonths.map(({ month }) => formatMonthYear(month)).join(', ')],
+      [t('Landlord’s contact'), [contact?.phone, contact?.email].filter(Boolean).join(' · ')],
+      [t('Period'), formatPeriod(periodOption.period, today)],
+      [t('Tenancy began'), tenancy.startDate && formatFullDate(tenancy.startDate)],
+      [t('Charged'), formatAmount(ledger.chargedCents)],
+      [t('Paid'), formatAmount(ledger.paidCents)],
+      [t('Closing balance'), formatAmount(ledger.closingCents)],
+      [t('Months of rent on time'), figure],
+      [t('Late'), lateMonths.map(({ month }) => formatMonthYear(month)).join(', ')],
     ],
     content: renderMarkup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
 <tr><td colspan="4">Opening balance</td><td class="amount">${formatAmount(ledger.openingCents)}</td></tr>

@@ -2,6 +2,7 @@ import { countDaysBetween, formatDayCount, formatFullDate } from '../../function
 import { renderMarkup } from '../../functions/domain/printing/html';
 import { listPartyFacts, renderFacts, renderPage } from '../../functions/domain/printing/layout';
 import { CLOSED_REQUEST_STATUSES, getRequestStatusLabel } from '../../functions/domain/requests';
+import { t } from '../../functions/domain/translation';
 import { findMissingRequestId, getChainLabel } from '../utils/repairChain';
 import { describeCategory } from '../utils/requestPresentation';
 import { describeMissingPhotos, formatInstant, renderPhoto } from './recordParts';
@@ -22,14 +23,14 @@ function describeTimeOpen(request, { now, clock }) {
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const endTime = isClosed ? (request.statusTimes[request.status] ?? request.updatedAt) : now;
   const dayCount = countDaysBetween(clock.getDate(request.createdAt), clock.getDate(endTime));
-  if (isClosed) return dayCount === 0 ? 'Closed the same day' : formatDayCount(dayCount);
-  return dayCount === 0 ? 'Reported today, still open' : `${formatDayCount(dayCount)}, still open`;
+  if (isClosed) return dayCount === 0 ? t('Closed the same day') : formatDayCount(dayCount);
+  return dayCount === 0 ? t('Reported today, still open') : `${formatDayCount(dayCount)}, still open`;
 }
 
 function describeOmissions({ chain, missingPhotoCount }) {
   return [
     findMissingRequestId(chain) &&
-      'An earlier request for this repair was removed and is not in this record.',
+      t('An earlier request for this repair was removed and is not in this record.'),
     describeMissingPhotos(missingPhotoCount),
   ]
     .filter(Boolean)
@@ -39,13 +40,13 @@ function describeOmissions({ chain, missingPhotoCount }) {
 function listRepairFacts(request, record) {
   const categoryLabel = describeCategory(request.category).label;
   return [
-    ['Category', request.isUrgent ? `${categoryLabel}, marked urgent` : categoryLabel],
-    ['Reported', formatInstant(request.createdAt, record.clock)],
-    ['Status', getRequestStatusLabel(request.status)],
-    ['Time open', describeTimeOpen(request, record)],
-    ['Permission to enter', request.entryAllowed ? 'Given' : 'Not given'],
-    ['Preferred time', request.preferredTime],
-    ['Request reference', request.id],
+    [t('Category'), request.isUrgent ? `${categoryLabel}, marked urgent` : categoryLabel],
+    [t('Reported'), formatInstant(request.createdAt, record.clock)],
+    [t('Status'), getRequestStatusLabel(request.status)],
+    [t('Time open'), describeTimeOpen(request, record)],
+    [t('Permission to enter'), request.entryAllowed ? t('Given') : t('Not given')],
+    [t('Preferred time'), request.preferredTime],
+    [t('Request reference'), request.id],
   ];
 }
 
@@ -85,7 +86,7 @@ function renderRecordPage(record, { title, facts, content }) {
     warning: describeOmissions(record),
     facts: [...listPartyFacts(record.parties), ...facts],
     content,
-    note: 'Prepared from the tenant’s Porchlight account. Times were recorded by the server.',
+    note: t('Prepared from the tenant’s Porchlight account. Times were recorded by the server.'),
   });
 }
 
@@ -94,9 +95,9 @@ export function renderRepairRecord(record) {
   const [request] = record.chain;
   const hasFollowUps = record.chain.length > 1;
   return renderRecordPage(record, {
-    title: 'Repair record',
+    title: t('Repair record'),
     facts: hasFollowUps ? [] : listRepairFacts(request, record),
-    content: hasFollowUps ? renderChain(record) : renderThread(request, 'Reported', record),
+    content: hasFollowUps ? renderChain(record) : renderThread(request, t('Reported'), record),
   });
 }
 
@@ -104,11 +105,11 @@ export function renderRepairRecord(record) {
 export function renderQuestionRecord(record) {
   const [question] = record.chain;
   return renderRecordPage(record, {
-    title: 'Question record',
+    title: t('Question record'),
     facts: [
-      ['Asked', formatInstant(question.createdAt, record.clock)],
-      ['Question reference', question.id],
+      [t('Asked'), formatInstant(question.createdAt, record.clock)],
+      [t('Question reference'), question.id],
     ],
-    content: renderThread(question, 'Asked', record),
+    content: renderThread(question, t('Asked'), record),
   });
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { t } from '../../functions/domain/translation';
 import { BrandScreen } from '../components/BrandScreen';
 import { Button } from '../components/ui';
 import { useServices } from '../context/AppContext';
@@ -8,10 +9,12 @@ export default function RecoveryScreen({ resetErrorBoundary }) {
   useEffect(() => void hideSplashScreen(), [hideSplashScreen]);
   return (
     <BrandScreen
-      title="Something went wrong"
-      message="We’ve been told about it. Your drafts and anything waiting to send are safe on this phone."
+      title={t('Something went wrong')}
+      message={t(
+        'We’ve been told about it. Your drafts and anything waiting to send are safe on this phone.',
+      )}
     >
-      <Button label="Reopen Porchlight" variant="accent" onPress={resetErrorBoundary} />
+      <Button label={t('Reopen Porchlight')} variant="accent" onPress={resetErrorBoundary} />
     </BrandScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { getMonth } from '../../functions/domain/autopayPlan';
 import { getNextMonthlyDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
+import { t } from '../../functions/domain/translation';
 import { formatDaysLate, formatLineLabels, formatRunDate } from './autopayPresentation';
 import { describeCardExpiry, formatMethodName } from './paymentPresentation';
 
@@ -38,7 +39,7 @@ export const PAUSED_NOTICE = {
 };
 
 const listChargeIds = (lines) => lines.map(({ charge }) => charge.id);
-const createPayAction = (lines) => ({ type: 'pay', label: 'Pay now', chargeIds: listChargeIds(lines) });
+const createPayAction = (lines) => ({ type: 'pay', label: t('Pay now'), chargeIds: listChargeIds(lines) });
 const formatSubject = (lines) => `${formatLineLabels(lines)} ${lines.length === 1 ? 'is' : 'are'}`;
 const formatPronoun = (lines) => (lines.length === 1 ? 'this' : 'these');
 
@@ -67,7 +68,7 @@ function describeExpiredCard(paymentMethod, date, today) {
   return {
     tone: isExpired ? 'danger' : 'warning',
     icon: 'card-outline',
-    title: isExpired ? 'Your autopay card has expired' : 'Your autopay card expires too soon',
+    title: isExpired ? t('Your autopay card has expired') : t('Your autopay card expires too soon'),
     message: `${formatMethodName(paymentMethod)} won’t be valid for the payment on ${formatRunDate(date)}.`,
     action: CHANGE_METHOD,
   };
@@ -78,7 +79,7 @@ function describeExpiringCard(paymentMethod, today) {
   return {
     tone: 'info',
     icon: 'card-outline',
-    title: 'Your autopay card expires soon',
+    title: t('Your autopay card expires soon'),
     message: `${formatMethodName(paymentMethod)} works for the next payment. Choose another method for later ones.`,
     action: CHANGE_METHOD,
   };
@@ -90,14 +91,14 @@ function describeLimit({ runDate, blocker, quote, estimate }, currency) {
   if (blocker === 'over-limit') {
     return {
       ...notice,
-      title: 'Autopay is over your limit',
+      title: t('Autopay is over your limit'),
       message: `The total is ${formatMoney(quote.totalCents, currency)}, so nothing will be taken on ${date}.`,
     };
   }
   if (estimate?.blocker !== 'over-limit') return null;
   return {
     ...notice,
-    title: 'Rent will go over your limit',
+    title: t('Rent will go over your limit'),
     message: `We expect about ${formatMoney(estimate.quote.totalCents, currency)}, so nothing would be taken on ${date}.`,
   };
 }
@@ -120,7 +121,7 @@ function describeLateLines(lines, runDate, today) {
   const date = formatRunDate(runDate);
   const pronoun = formatPronoun(lines);
   if (dueDate <= today && runDate > today) {
-    const timing = dueDate < today ? 'overdue' : 'due today';
+    const timing = dueDate < today ? 'overdue' : t('due today');
     return {
       ...notice,
       title: `Autopay won’t pay ${pronoun} until ${date}`,
@@ -190,7 +191,7 @@ export function describeLateDay({ dayOfMonth, dueDay, today }) {
   return {
     tone: 'warning',
     icon: 'warning-outline',
-    title: 'This day pays rent late',
+    title: t('This day pays rent late'),
     message: `Rent due ${formatRunDate(dueDate)} would be paid ${formatRunDate(payDate)}, ${formatDaysLate(dueDate, payDate)}.`,
   };
 }

@@ -1,6 +1,7 @@
 import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels } from '../../functions/domain/payments';
+import { t } from '../../functions/domain/translation';
 import { preventLineBreaks } from './lineBreaks';
 import { describeSurcharge } from './paymentPresentation';
 
@@ -19,7 +20,7 @@ export const formatDaysLate = (dueDate, payDate) =>
   preventLineBreaks(`${formatDayCount(countDaysBetween(dueDate, payDate))} late`);
 
 export const describeAutopayDay = (dayOfMonth) =>
-  dayOfMonth === null ? 'On the due date' : `Day ${dayOfMonth} of each month`;
+  dayOfMonth === null ? t('On the due date') : `Day ${dayOfMonth} of each month`;
 
 function describeNextDebit({ runDate, debitCents, estimate }, currency) {
   const date = formatRunDate(runDate);
@@ -32,9 +33,9 @@ function describeNextDebit({ runDate, debitCents, estimate }, currency) {
 /** Returns the subtitle and badge of the Autopay row. @param {import('../hooks/useAutopayState').AutopayState} state */
 export function describeAutopayRow({ autopay, forecast, isPaused, currency }) {
   if (!autopay?.enabled) {
-    return { subtitle: 'Never miss a due date', badge: { label: 'Off', tone: 'neutral' } };
+    return { subtitle: t('Never miss a due date'), badge: { label: t('Off'), tone: 'neutral' } };
   }
-  if (isPaused) return { subtitle: 'Online payments are off', badge: BLOCKERS.paused.badge };
+  if (isPaused) return { subtitle: t('Online payments are off'), badge: BLOCKERS.paused.badge };
   if (forecast?.blocker) {
     return {
       subtitle: `Nothing on ${formatRunDate(forecast.runDate)}`,
@@ -43,7 +44,7 @@ export function describeAutopayRow({ autopay, forecast, isPaused, currency }) {
   }
   return {
     subtitle: forecast ? describeNextDebit(forecast, currency) : describeAutopayDay(autopay.dayOfMonth),
-    badge: { label: 'On', tone: 'success' },
+    badge: { label: t('On'), tone: 'success' },
   };
 }
 
@@ -55,7 +56,7 @@ function listDebitParts({ runDate, quote, lateLines }, currency) {
       amount: formatMoney(amountCents, currency),
     };
   });
-  return [...parts, { label: 'Surcharge', amount: formatMoney(quote.surchargeCents, currency) }];
+  return [...parts, { label: t('Surcharge'), amount: formatMoney(quote.surchargeCents, currency) }];
 }
 
 function describeEstimate({ quote, rentLabel }, currency) {
@@ -74,15 +75,15 @@ export function describeDebitCard(forecast, currency) {
     const note =
       quote.totalCents > 0
         ? `Not taken: ${formatChargeLabels(quote.items)}, ${formatMoney(quote.totalCents, currency)}`
-        : 'Nothing will be taken';
+        : t('Nothing will be taken');
     return { amount, badge: { label: BLOCKERS[blocker].badge.label }, notes: [note] };
   }
   const notes = [
-    debitCents === 0 && !estimate && 'Nothing to take by then',
+    debitCents === 0 && !estimate && t('Nothing to take by then'),
     unpaidLines.length > 0 && `Left out: ${formatLineLabels(unpaidLines)}`,
   ];
   const unbilledHeading =
-    debitCents > 0 ? { amount, badge: { label: 'Billed so far' } } : { amount: 'Not billed yet' };
+    debitCents > 0 ? { amount, badge: { label: t('Billed so far') } } : { amount: t('Not billed yet') };
   return {
     ...(estimate ? unbilledHeading : { amount }),
     parts: debitCents > 0 ? listDebitParts(forecast, currency) : [],

@@ -3,6 +3,7 @@ import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../funct
 import { formatMoney } from '../../functions/domain/money';
 import { LIMITS } from '../../functions/domain/schemas';
 import { formatCount } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { describeDueDate, formatShortDate } from './dates';
 import { preventLineBreaks } from './lineBreaks';
 
@@ -37,13 +38,13 @@ function describeBadge(balance, currency) {
   if (balance.overdueCents > 0) {
     return { label: `${formatMoney(balance.overdueCents, currency)} overdue`, isOverdue: true };
   }
-  return isNothingDue(balance) ? { label: 'Nothing due' } : undefined;
+  return isNothingDue(balance) ? { label: t('Nothing due') } : undefined;
 }
 
 /** Returns the BalanceCard props that Home and Pay share. */
 export function describeBalance(balance, currency) {
   return {
-    caption: 'Balance due',
+    caption: t('Balance due'),
     amount: formatMoney(balance.balanceDueCents, currency),
     badge: describeBadge(balance, currency),
     notes: listNotes(balance, currency),
@@ -57,7 +58,7 @@ function describeDuePart({ charge, uncoveredCents }, nextRent, today) {
   const overdueText = preventLineBreaks(`${formatDayCount(lateDayCount)} overdue`);
   if (charge.id === nextRent?.charge?.id) {
     if (lateDayCount > 0) return `${formatRentLabel('Rent', charge.dueDate)} · ${overdueText}`;
-    const label = formatRentLabel('Next rent', charge.dueDate);
+    const label = formatRentLabel(t('Next rent'), charge.dueDate);
     return lateDayCount === 0 ? `${label} · ${preventLineBreaks('due today')}` : label;
   }
   if (uncoveredCents === 0) return `${charge.label} · covered by credit`;
@@ -77,7 +78,7 @@ function listParts({ due, nextRent, creditCents }, today) {
       .slice(0, visibleCount)
       .map((line) => ({ label: describeDuePart(line, nextRent, today), amountCents: line.amountCents })),
     hiddenLines.length > 0 && { label: `${hiddenLines.length} more`, amountCents: sumLines(hiddenLines) },
-    creditCents > 0 && { label: 'Credit', amountCents: -creditCents },
+    creditCents > 0 && { label: t('Credit'), amountCents: -creditCents },
   ].filter(Boolean);
 }
 
@@ -86,12 +87,12 @@ function describeNextRentHeadline(balance, currency, today) {
   const isCovered = [...balance.due, ...balance.upcoming].some(
     (line) => line.charge.id === charge?.id && line.uncoveredCents === 0,
   );
-  const billedLabel = isCovered ? 'Covered by credit' : describeDueDate(dueDate, today).label;
+  const billedLabel = isCovered ? t('Covered by credit') : describeDueDate(dueDate, today).label;
   return {
-    caption: formatRentLabel('Next rent', dueDate),
+    caption: formatRentLabel(t('Next rent'), dueDate),
     amount: formatMoney(amountCents, currency),
-    badge: { label: charge ? billedLabel : 'Estimate' },
-    notes: [...(isNothingDue(balance) ? ['Nothing is due yet'] : []), ...listNotes(balance, currency)],
+    badge: { label: charge ? billedLabel : t('Estimate') },
+    notes: [...(isNothingDue(balance) ? [t('Nothing is due yet')] : []), ...listNotes(balance, currency)],
   };
 }
 
@@ -107,8 +108,8 @@ export function describeHomeBalance(balance, currency, today) {
     ...describeBalance(balance, currency),
     parts: listParts(balance, today).map(formatLine),
     footnote: isRentSeparate && {
-      ...formatLine({ ...nextRent, label: formatRentLabel('Next rent', nextRent.dueDate) }),
-      detail: nextRent.charge ? 'Not due yet, so not in your balance' : 'Estimate, not in your balance',
+      ...formatLine({ ...nextRent, label: formatRentLabel(t('Next rent'), nextRent.dueDate) }),
+      detail: nextRent.charge ? t('Not due yet, so not in your balance') : t('Estimate, not in your balance'),
     },
   };
 }

@@ -7,6 +7,7 @@ import {
 import { formatMoney } from '../../functions/domain/money';
 import { allocatePayment } from '../../functions/domain/paymentQuote';
 import { formatChargeLabels, isRecordedPayment } from '../../functions/domain/payments';
+import { t } from '../../functions/domain/translation';
 import { getUnexplainedAmounts, groupItemsByCharge, isPaymentCounted, getPaymentDate } from './chargeHistory';
 import { describeDueDate, formatShortDate } from './dates';
 import { describeLandlordAmount } from './ledgerPresentation';
@@ -25,10 +26,10 @@ function describeChargedRow(charge, { today, clock }) {
   const addedDate = charge.createdAt && formatShortDate(clock.getDate(charge.createdAt), today);
   const dueDate = formatShortDate(charge.dueDate, today);
   const row = { id: 'charge', deltaCents: charge.amountCents };
-  if (charge.amountCents < 0) return { ...row, title: 'Credit', subtitle: addedDate ?? dueDate };
+  if (charge.amountCents < 0) return { ...row, title: t('Credit'), subtitle: addedDate ?? dueDate };
   return {
     ...row,
-    title: 'Charged',
+    title: t('Charged'),
     subtitle: addedDate ? `${addedDate} · due ${dueDate}` : `Due ${dueDate}`,
   };
 }
@@ -50,7 +51,7 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
   }
   const subtitle = `${date} · ${formatMethodName(payment.method)}`;
   const creditSuffix =
-    amountCents > 0 && payment.items.some((item) => item.amountCents < 0) ? ', with your credit' : '';
+    amountCents > 0 && payment.items.some((item) => item.amountCents < 0) ? t(', with your credit') : '';
   if (!isPaymentCounted(payment)) {
     const title = `Payment ${getPaymentState(payment).label.toLowerCase()}${creditSuffix}`;
     return {
@@ -68,14 +69,14 @@ function listUnexplainedRows(charge, items, isComplete) {
   const { undatedCents, settledCents } = getUnexplainedAmounts(charge, items);
   const { title } = describeLandlordAmount({ amountCents: undatedCents, isCredit: charge.amountCents < 0 });
   const undatedText = isComplete
-    ? { title, subtitle: 'Not dated' }
-    : { title: 'Other payments', subtitle: 'Their details aren’t on this phone yet' };
+    ? { title, subtitle: t('Not dated') }
+    : { title: t('Other payments'), subtitle: t('Their details aren’t on this phone yet') };
   return [
     { id: 'undated', ...undatedText, deltaCents: -undatedCents },
     {
       id: 'settlement',
-      title: 'Marked as settled by your landlord',
-      subtitle: 'Not dated',
+      title: t('Marked as settled by your landlord'),
+      subtitle: t('Not dated'),
       deltaCents: -settledCents,
     },
   ].filter(({ deltaCents }) => deltaCents !== 0);
@@ -123,18 +124,18 @@ function describeOwedCharge(charge, { payment, currency, today }) {
   const processingCents = getNetCents(charge) - availableCents;
   if (availableCents === 0) {
     return {
-      caption: 'On its way',
+      caption: t('On its way'),
       amountCents: processingCents,
-      badge: { label: 'Processing', tone: 'info' },
-      message: 'There’s nothing more to pay. We’ll tell you as soon as your payment clears.',
+      badge: { label: t('Processing'), tone: 'info' },
+      message: t('There’s nothing more to pay. We’ll tell you as soon as your payment clears.'),
     };
   }
-  const heading = { caption: 'Left to pay', amountCents: availableCents };
+  const heading = { caption: t('Left to pay'), amountCents: availableCents };
   if (payment?.baseCents === 0) {
     return {
       ...heading,
-      badge: { label: 'Covered by credit', tone: 'success' },
-      message: 'Your credit covers this, so there’s nothing to pay. It’s used with your next payment.',
+      badge: { label: t('Covered by credit'), tone: 'success' },
+      message: t('Your credit covers this, so there’s nothing to pay. It’s used with your next payment.'),
     };
   }
   const { label, isOverdue } = describeDueDate(charge.dueDate, today);
@@ -154,16 +155,16 @@ function describeCredit(charge) {
   const availableCents = -getAvailableCents(charge);
   if (availableCents === 0) {
     return {
-      caption: 'Credit in use',
+      caption: t('Credit in use'),
       amountCents: -getNetCents(charge),
-      badge: { label: 'Processing', tone: 'info' },
-      message: 'This credit is part of a payment that hasn’t cleared yet.',
+      badge: { label: t('Processing'), tone: 'info' },
+      message: t('This credit is part of a payment that hasn’t cleared yet.'),
     };
   }
   return {
-    caption: 'Credit left',
+    caption: t('Credit left'),
     amountCents: availableCents,
-    badge: { label: isOverpaid ? 'Overpaid' : 'Credit', tone: 'success' },
+    badge: { label: isOverpaid ? t('Overpaid') : t('Credit'), tone: 'success' },
     message: `${isOverpaid ? 'More was paid than was charged. The difference' : 'This'} comes off your next payment.`,
   };
 }
@@ -174,6 +175,6 @@ export function describeChargeState(charge, context) {
   if (netCents > 0) return describeOwedCharge(charge, context);
   if (netCents < 0) return describeCredit(charge);
   return getAppliedCents(charge) < 0
-    ? { caption: 'Credit left', amountCents: 0, badge: { label: 'Used' } }
-    : { caption: 'Left to pay', amountCents: 0, badge: { label: 'Paid', tone: 'success' } };
+    ? { caption: t('Credit left'), amountCents: 0, badge: { label: t('Used') } }
+    : { caption: t('Left to pay'), amountCents: 0, badge: { label: t('Paid'), tone: 'success' } };
 }

@@ -1,3 +1,5 @@
+import { t } from '../../functions/domain/translation';
+
 const RESULTS = {
   succeeded: {
     icon: 'checkmark',
@@ -47,7 +49,7 @@ const RESULTS = {
 
 /** Says how long a payment takes to clear, where that is known. */
 export const describeClearingTime = (payment) =>
-  payment?.method.kind === 'bank' ? 'Bank payments take a few days to clear.' : null;
+  payment?.method.kind === 'bank' ? t('Bank payments take a few days to clear.') : null;
 
 /** Returns the status of a checkout, and its words. The payment's own record decides once it has left `pending`. */
 export function describeCheckoutResult(payment, checkout) {

@@ -5,6 +5,7 @@ import {
   formatMonthDay,
 } from '../../functions/domain/calendarDate';
 import { formatCount } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { PHONE_CLOCK } from './homeClock';
 
 const MINUTE_MS = 60_000;
@@ -18,7 +19,7 @@ export const formatShortDate = (date, today) =>
 /** Returns "Today", "Yesterday" or the date. */
 export function formatDay(instant, now, clock = PHONE_CLOCK) {
   const [date, today] = [instant, now].map(clock.getDate);
-  return ['Today', 'Yesterday'][countDaysBetween(date, today)] ?? formatShortDate(date, today);
+  return [t('Today'), t('Yesterday')][countDaysBetween(date, today)] ?? formatShortDate(date, today);
 }
 
 /** Returns a phrase that can follow a verb: "just now", "2 hours ago", "yesterday" or the date. */
@@ -26,7 +27,7 @@ export function formatTimeAgo(instant, now, clock) {
   const minuteCount = Math.floor((now - instant) / MINUTE_MS);
   const [date, today] = [instant, now].map(clock.getDate);
   const dayCount = countDaysBetween(date, today);
-  if (minuteCount < 1) return 'just now';
+  if (minuteCount < 1) return t('just now');
   if (minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
   if (dayCount === 0) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
   return dayCount === 1 ? 'yesterday' : formatShortDate(date, today);
@@ -36,7 +37,10 @@ export function formatTimeAgo(instant, now, clock) {
 export function describeDueDate(dueDate, today) {
   const dayCount = countDaysBetween(today, dueDate);
   if (dayCount < 0) return { label: `Overdue by ${formatDayCount(-dayCount)}`, isOverdue: true };
-  return { label: ['Due today', 'Due tomorrow'][dayCount] ?? `Due in ${dayCount} days`, isOverdue: false };
+  return {
+    label: [t('Due today'), t('Due tomorrow')][dayCount] ?? `Due in ${dayCount} days`,
+    isOverdue: false,
+  };
 }
 
 export function formatCountdown(secondCount) {

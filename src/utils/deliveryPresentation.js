@@ -1,9 +1,10 @@
+import { t } from '../../functions/domain/translation';
 import { ERROR_MESSAGES } from './errorMessages';
 
 const DEFAULTS = { label: 'Not sent yet', needsAttention: false };
 
 const describeProblem = (detail) => ({ detail, needsAttention: true });
-const describeRefusal = (detail) => ({ ...describeProblem(detail), label: 'Not sent' });
+const describeRefusal = (detail) => ({ ...describeProblem(detail), label: t('Not sent') });
 
 const PRESENTATIONS = {
   sending: { detail: 'Sending now' },

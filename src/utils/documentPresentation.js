@@ -1,4 +1,5 @@
 import { formatMoney } from '../../functions/domain/money';
+import { t } from '../../functions/domain/translation';
 import { formatShortDate } from './dates';
 
 const FILE_TYPE_LABELS = { 'application/pdf': 'PDF', 'image/jpeg': 'Photo', 'image/png': 'Image' };
@@ -7,12 +8,12 @@ const REVERSAL_BADGES = {
   refunded: { label: 'Refunded', tone: 'warning' },
 };
 
-const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? 'File';
+const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? t('File');
 
 export const isNewDocument = (document) => document.kind === 'shared' && !document.openedAt;
 
 function describeSharedDocument(document, subtitle) {
-  const badge = isNewDocument(document) ? { label: 'New', tone: 'gold' } : undefined;
+  const badge = isNewDocument(document) ? { label: t('New'), tone: 'gold' } : undefined;
   return { icon: 'document-text-outline', tone: 'info', subtitle, badge };
 }
 
@@ -32,7 +33,7 @@ export function describeDocument(document, { currency, clock, today }) {
     return { icon: 'receipt-outline', tone: 'success', subtitle, badge: REVERSAL_BADGES[document.reversal] };
   }
   if (document.kind === 'insurance') {
-    const badge = document.isArchived ? { label: 'Replaced', tone: 'neutral' } : undefined;
+    const badge = document.isArchived ? { label: t('Replaced'), tone: 'neutral' } : undefined;
     return {
       icon: 'shield-checkmark-outline',
       tone: 'accent',
@@ -51,8 +52,8 @@ const foldText = (text) =>
     .toLowerCase();
 
 function getKindKeywords({ id, kind }, leaseDocumentId) {
-  if (id === leaseDocumentId) return 'shared lease';
-  return { receipt: 'receipts', insurance: 'insurance policy', shared: 'shared' }[kind];
+  if (id === leaseDocumentId) return t('shared lease');
+  return { receipt: 'receipts', insurance: t('insurance policy'), shared: 'shared' }[kind];
 }
 
 /** Matches every typed word against the title and the kind, in any order, whatever its case or accents. */

@@ -1,6 +1,7 @@
 import { REPORT_LIMITS } from '../../functions/domain/conditionReports';
 import { DAILY_LIMITS } from '../../functions/domain/dailyLimits';
 import { LIMITS } from '../../functions/domain/schemas';
+import { t } from '../../functions/domain/translation';
 import { isBug } from './errors';
 
 const TIMEOUT_MESSAGE = 'This is taking too long. Check your connection and try again.';
@@ -10,7 +11,7 @@ const describeDailyLimit = (kind, noun) =>
   `You’ve reached the limit of ${DAILY_LIMITS[kind].maxCount} ${noun} in 24 hours`;
 
 function describeSkippedPhotos({ photoNumbers, photoCount }) {
-  if (photoNumbers.length === photoCount) return 'None of those photos could be read. Try other ones.';
+  if (photoNumbers.length === photoCount) return t('None of those photos could be read. Try other ones.');
   return photoNumbers.length === 1
     ? `Photo ${photoNumbers[0]} of the ${photoCount} you chose couldn’t be read. The rest were added.`
     : `Photos ${photoNumbers.join(', ')} of the ${photoCount} you chose couldn’t be read. The rest were added.`;
@@ -108,5 +109,5 @@ export const ERROR_MESSAGES = {
 export function getErrorMessage(error, overrides = {}) {
   if (isBug(error)) return BUG_MESSAGE;
   if (error.code === 'photos-skipped') return describeSkippedPhotos(error);
-  return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? 'That didn’t work. Please try again.';
+  return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? t('That didn’t work. Please try again.');
 }

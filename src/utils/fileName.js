@@ -1,5 +1,6 @@
 import mime from 'mime';
 import { truncateText } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 
 const MAX_BASE_LENGTH = 60;
 
@@ -13,7 +14,7 @@ export function toFileName(title, extension) {
     .replace(/[\u0000-\u001f\\/:*?"<>|%#[\]^{}`]/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
-  const baseName = truncateText(cleanTitle, MAX_BASE_LENGTH).trim() || 'Document';
+  const baseName = truncateText(cleanTitle, MAX_BASE_LENGTH).trim() || t('Document');
   return !extension || baseName.toLowerCase().endsWith(`.${extension}`)
     ? baseName
     : `${baseName}.${extension}`;

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatWeekdayDate } from '../../functions/domain/calendarDate';
+import { t } from '../../functions/domain/translation';
 
 const MINUTE_MS = 60_000;
 
@@ -26,7 +27,7 @@ export function createClock(periods = []) {
 
   function formatBareTime(instant) {
     const wallTime = toWallTime(instant);
-    return format(new Date(2000, 0, 1, wallTime.getUTCHours(), wallTime.getUTCMinutes()), 'h:mm a');
+    return format(new Date(2000, 0, 1, wallTime.getUTCHours(), wallTime.getUTCMinutes()), t('h:mm a'));
   }
 
   /** Adds the zone's name when the phone's clock reads differently. */

@@ -5,20 +5,21 @@ import {
   formatMonthDay,
 } from '../../functions/domain/calendarDate';
 import { getCoverageGap } from '../../functions/domain/insurance';
+import { t } from '../../functions/domain/translation';
 
 const EXPIRING_SOON_DAYS = 30;
 
 export function getInsuranceStatus(policy, today) {
-  if (!policy?.expiryDate) return { label: 'None on file', tone: 'neutral', detail: 'Add your policy' };
+  if (!policy?.expiryDate) return { label: t('None on file'), tone: 'neutral', detail: t('Add your policy') };
   const daysLeft = countDaysBetween(today, policy.expiryDate);
   const detail = `${daysLeft < 0 ? 'Ended' : 'Until'} ${formatFullDate(policy.expiryDate)}`;
-  if (daysLeft < 0) return { label: 'Expired', tone: 'danger', detail };
+  if (daysLeft < 0) return { label: t('Expired'), tone: 'danger', detail };
   if (policy.startDate > today) {
     return { label: `Starts ${formatMonthDay(policy.startDate)}`, tone: 'info', detail };
   }
-  if (daysLeft > EXPIRING_SOON_DAYS) return { label: 'Active', tone: 'success', detail };
+  if (daysLeft > EXPIRING_SOON_DAYS) return { label: t('Active'), tone: 'success', detail };
   return {
-    label: daysLeft === 0 ? 'Ends today' : `${formatDayCount(daysLeft)} left`,
+    label: daysLeft === 0 ? t('Ends today') : `${formatDayCount(daysLeft)} left`,
     tone: 'warning',
     detail,
   };
@@ -32,7 +33,7 @@ export function getCoverageStatus(policies, today) {
   const gap = getCoverageGap(policies);
   if (!gap) {
     return {
-      label: 'Renewed',
+      label: t('Renewed'),
       tone: 'success',
       detail: `Covered until ${formatFullDate(renewal.expiryDate)}`,
     };
@@ -43,14 +44,14 @@ export function getCoverageStatus(policies, today) {
       : `No cover from ${formatMonthDay(gap.firstDate)} to ${formatMonthDay(gap.lastDate)}`;
   return current.expiryDate < today
     ? { ...status, detail }
-    : { label: 'Gap in cover', tone: 'warning', detail };
+    : { label: t('Gap in cover'), tone: 'warning', detail };
 }
 
 /** Returns the props of the banner above the policies. `policies.current` must not be null. */
 export function getCoverageNotice(policies, today, hasTenancyEnded) {
   const { current, renewal } = policies;
   if (hasTenancyEnded) {
-    return { message: 'This tenancy has ended, so we no longer send insurance reminders for it.' };
+    return { message: t('This tenancy has ended, so we no longer send insurance reminders for it.') };
   }
   if (getCoverageGap(policies)) {
     const message = `There’s a gap in your cover. This policy’s last day is ${formatFullDate(current.expiryDate)}, and your renewal starts ${formatFullDate(renewal.startDate)}.`;
@@ -64,12 +65,12 @@ export function getCoverageNotice(policies, today, hasTenancyEnded) {
     return {
       tone: 'danger',
       icon: 'warning-outline',
-      message: 'This policy has ended. Add your new one once you’ve renewed.',
+      message: t('This policy has ended. Add your new one once you’ve renewed.'),
     };
   }
   return {
     tone: 'accent',
     icon: 'notifications-outline',
-    message: 'We remind you 30 days and 7 days before it expires.',
+    message: t('We remind you 30 days and 7 days before it expires.'),
   };
 }

@@ -1,3 +1,5 @@
+import { t } from '../../functions/domain/translation';
+
 const TENANCY_MESSAGES = {
   currency: 'Your rent has no valid currency.',
   rentAmountCents: 'Your monthly rent amount isn’t valid.',
@@ -23,9 +25,9 @@ function describeInvalidCharge({ label, status, invalidFields }) {
 }
 
 function describeInvalidHome(unit, property) {
-  if (unit === null) return 'Your tenancy isn’t linked to a home.';
-  if (property === null) return 'Your home isn’t linked to a property.';
-  return property?.invalidFields.length > 0 ? 'Your property’s time zone isn’t valid.' : null;
+  if (unit === null) return t('Your tenancy isn’t linked to a home.');
+  if (property === null) return t('Your home isn’t linked to a property.');
+  return property?.invalidFields.length > 0 ? t('Your property’s time zone isn’t valid.') : null;
 }
 
 /**

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, formatDayCount, formatFullDate } from '../../functions/domain/calendarDate';
 import { getNoticeDeadline } from '../../functions/domain/lease';
 import { formatMoney } from '../../functions/domain/money';
+import { t } from '../../functions/domain/translation';
 import { formatShortDate } from './dates';
 
 const NOTICE_HIGHLIGHT_DAYS = 14;
@@ -11,7 +12,7 @@ const NOTICE_HIGHLIGHT_DAYS = 14;
 function formatTimeLeft(endDate, today) {
   const monthCount = differenceInMonths(parseISO(endDate), parseISO(today));
   if (monthCount >= 2) return `${monthCount} months left`;
-  return endDate === today ? 'Last day' : `${formatDayCount(countDaysBetween(today, endDate))} left`;
+  return endDate === today ? t('Last day') : `${formatDayCount(countDaysBetween(today, endDate))} left`;
 }
 
 /** Returns the lease card's `headline`, its `details`, and the elapsed `fraction` while a fixed term runs. */
@@ -23,7 +24,7 @@ export function describeLeaseTerm({ status, startDate, endDate }, today) {
       ...formatDetail(startDate, (date) => `Lease start: ${date}`),
       ...formatDetail(endDate, (date) => `Lease end: ${date}`),
     ];
-    return { headline: 'This tenancy has ended', details };
+    return { headline: t('This tenancy has ended'), details };
   }
   if (startDate && today < startDate) {
     return {
@@ -32,11 +33,11 @@ export function describeLeaseTerm({ status, startDate, endDate }, today) {
     };
   }
   const startDetails = formatDetail(startDate, (date) => `Since ${date}`);
-  if (!endDate) return { headline: startDetails[0] ?? 'Your current home', details: [] };
+  if (!endDate) return { headline: startDetails[0] ?? t('Your current home'), details: [] };
   if (today > endDate) {
     return {
       headline: `Term ended ${formatFullDate(endDate)}`,
-      details: [...startDetails, 'Your tenancy is still active'],
+      details: [...startDetails, t('Your tenancy is still active')],
     };
   }
   const hasDuration = startDate && startDate < endDate;
@@ -50,7 +51,7 @@ export function describeLeaseTerm({ status, startDate, endDate }, today) {
 }
 
 export function summarizeLease(tenancy, today) {
-  if (tenancy.status === 'ended') return 'Past terms and your move-out report';
+  if (tenancy.status === 'ended') return t('Past terms and your move-out report');
   const deadline = getNoticeDeadline(tenancy);
   const isDeadlineNear =
     deadline && today <= deadline && countDaysBetween(today, deadline) <= NOTICE_HIGHLIGHT_DAYS;
@@ -61,28 +62,28 @@ export function summarizeLease(tenancy, today) {
 
 function describeRent({ rentAmountCents, currency, dueDay }) {
   const dueText = dueDay && `Due on the ${format(new Date(2000, 0, dueDay), 'do')}`;
-  if (rentAmountCents === null || !currency) return dueText && { title: 'Rent', subtitle: dueText };
-  return { title: 'Rent', subtitle: dueText, amount: formatMoney(rentAmountCents, currency) };
+  if (rentAmountCents === null || !currency) return dueText && { title: t('Rent'), subtitle: dueText };
+  return { title: t('Rent'), subtitle: dueText, amount: formatMoney(rentAmountCents, currency) };
 }
 
 /** The app does not know whether the deposit of an ended tenancy was returned. */
 function describeDeposit({ depositCents, currency, status }) {
   if (!depositCents || !currency) return null;
   return {
-    title: status === 'ended' ? 'Deposit' : 'Deposit held',
+    title: status === 'ended' ? t('Deposit') : t('Deposit held'),
     amount: formatMoney(depositCents, currency),
   };
 }
 
 function describeNotice(tenancy, today) {
   if (!tenancy.noticeDays || tenancy.status === 'ended') return null;
-  const title = 'Notice to leave';
+  const title = t('Notice to leave');
   const period = formatDayCount(tenancy.noticeDays);
   const deadline = getNoticeDeadline(tenancy);
   if (!deadline || today > tenancy.endDate) return { title, amount: period };
   const date = formatShortDate(deadline, today);
   if (today > deadline) return { title, subtitle: `The last day was ${date}`, amount: period };
-  return { title, subtitle: period, amount: today === deadline ? 'By today' : `By ${date}` };
+  return { title, subtitle: period, amount: today === deadline ? t('By today') : `By ${date}` };
 }
 
 /** Returns the props of one row for each term that the tenancy has. */

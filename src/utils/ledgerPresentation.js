@@ -3,6 +3,7 @@ import { isRentCharge } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels, getReversal, isRecordedPayment } from '../../functions/domain/payments';
 import { formatCount } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { preventLineBreaks } from './lineBreaks';
 import { formatMethodName, getPaymentState } from './paymentPresentation';
 import { countRentMonths } from './rentMonths';
@@ -36,18 +37,18 @@ export const RENT_MONTH_STATES = {
 export function describeLandlordAmount({ amountCents, isCredit, method }) {
   if (isCredit) {
     return {
-      title: amountCents < 0 ? 'Credit closed by your landlord' : 'Credit reopened',
+      title: amountCents < 0 ? t('Credit closed by your landlord') : t('Credit reopened'),
       ...CORRECTION_STYLE,
     };
   }
-  if (amountCents < 0) return { title: 'Payment corrected by your landlord', ...CORRECTION_STYLE };
+  if (amountCents < 0) return { title: t('Payment corrected by your landlord'), ...CORRECTION_STYLE };
   // Acronyms such as ACH keep their capitals.
   const methodText = method && (/^.[^A-Z]*$/.test(method) ? method.toLowerCase() : method);
-  return { title: methodText ? `Paid by ${methodText}` : 'Paid to your landlord', ...PAID_STYLE };
+  return { title: methodText ? `Paid by ${methodText}` : t('Paid to your landlord'), ...PAID_STYLE };
 }
 
 function describeChargeEntry({ charge, date }, tenancy) {
-  if (charge.amountCents < 0) return { title: charge.label, detail: 'Credit', ...CREDIT_STYLE };
+  if (charge.amountCents < 0) return { title: charge.label, detail: t('Credit'), ...CREDIT_STYLE };
   return {
     title: charge.label,
     dueNote: charge.dueDate > date ? `Due ${formatUnbrokenDate(charge.dueDate)}` : undefined,
@@ -60,11 +61,13 @@ function describePaymentEntry({ payment, date, paidCents }) {
   if (isRecordedPayment(payment)) {
     return {
       ...describeLandlordAmount({ amountCents: paidCents, method: payment.method.brand }),
-      detail: payment.isPaidDateEstimated ? 'Recorded by landlord, date estimated' : 'Recorded by landlord',
+      detail: payment.isPaidDateEstimated
+        ? t('Recorded by landlord, date estimated')
+        : t('Recorded by landlord'),
     };
   }
   const clearedNote = payment.paidDate > date ? `cleared ${formatUnbrokenDate(payment.paidDate)}` : undefined;
-  return { title: 'Payment', detail: formatMethodName(payment.method), clearedNote, ...PAID_STYLE };
+  return { title: t('Payment'), detail: formatMethodName(payment.method), clearedNote, ...PAID_STYLE };
 }
 
 function describeUncountedEntry({ payment }, tenancy) {
@@ -75,7 +78,8 @@ function describeUncountedEntry({ payment }, tenancy) {
 
 function describeReversalEntry({ payment }) {
   const { icon, tone } = getPaymentState(payment);
-  const title = getReversal(payment) === 'refunded' ? 'Payment refunded' : 'Payment returned by the bank';
+  const title =
+    getReversal(payment) === 'refunded' ? t('Payment refunded') : t('Payment returned by the bank');
   return { title, detail: formatMethodName(payment.method), icon, tone };
 }
 
@@ -84,26 +88,26 @@ const ENTRY_DESCRIBERS = {
   payment: describePaymentEntry,
   uncounted: describeUncountedEntry,
   reversal: describeReversalEntry,
-  surcharge: () => ({ title: 'Card surcharge', ...SURCHARGE_STYLE }),
-  surchargeReversal: () => ({ title: 'Card surcharge reversed', ...SURCHARGE_STYLE }),
+  surcharge: () => ({ title: t('Card surcharge'), ...SURCHARGE_STYLE }),
+  surchargeReversal: () => ({ title: t('Card surcharge reversed'), ...SURCHARGE_STYLE }),
   closedCredit: ({ chargedCents }) => describeLandlordAmount({ amountCents: -chargedCents, isCredit: true }),
   undated: ({ charge, chargedCents, paidCents }) => ({
     ...describeLandlordAmount({ amountCents: paidCents - chargedCents, isCredit: charge.amountCents < 0 }),
     detail: charge.label,
   }),
   settlement: ({ charge }) => ({
-    title: 'Marked as settled by your landlord',
+    title: t('Marked as settled by your landlord'),
     detail: charge.label,
     ...CREDIT_STYLE,
   }),
   removedCharge: ({ charge }) => ({
     title: charge.label,
-    detail: 'Removed by your landlord, shown at what was paid',
+    detail: t('Removed by your landlord, shown at what was paid'),
     ...CORRECTION_STYLE,
   }),
   invalidCharge: ({ charge }) => ({
     title: charge.label,
-    detail: 'Your landlord needs to fix it, shown at what was paid',
+    detail: t('Your landlord needs to fix it, shown at what was paid'),
     ...CORRECTION_STYLE,
   }),
 };
@@ -124,7 +128,7 @@ export const describeEntry = (entry, tenancy) => ({
 export function describeRentMonths(rentMonths) {
   const { onTimeCount, knownCount, unknownCount } = countRentMonths(rentMonths);
   return {
-    figure: knownCount > 0 ? `${onTimeCount} of ${knownCount}` : 'None counted',
+    figure: knownCount > 0 ? `${onTimeCount} of ${knownCount}` : t('None counted'),
     unknownNote:
       unknownCount > 0
         ? `${formatCount(unknownCount, 'month')} left out of this count: the payment date isn’t known, or credit covered the rent.`

@@ -2,6 +2,7 @@ import { isExpiredOn } from '../../functions/domain/autopayPlan';
 import { addCalendarDays } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { formatPaymentMethod, getReversal, isRecordedPayment } from '../../functions/domain/payments';
+import { t } from '../../functions/domain/translation';
 import { describeDueDate, formatShortDate } from './dates';
 import { preventLineBreaks } from './lineBreaks';
 
@@ -42,13 +43,13 @@ export function describePayment(payment, { startDate, today }) {
   }
   if (isAdjustment(payment)) return `${date} · adjusted by your landlord`;
   const dateText = payment.isPaidDateEstimated ? date : `Paid ${date}`;
-  return [dateText, payment.method.brand, 'recorded by your landlord'].filter(Boolean).join(' · ');
+  return [dateText, payment.method.brand, t('recorded by your landlord')].filter(Boolean).join(' · ');
 }
 
 export const getMethodIcon = (method) => (method.kind === 'bank' ? 'business-outline' : 'card-outline');
 
 export const getMethodTypeLabel = (method) =>
-  method.kind === 'bank' ? 'Bank account' : (FUNDING_LABELS[method.funding] ?? 'Card');
+  method.kind === 'bank' ? t('Bank account') : (FUNDING_LABELS[method.funding] ?? t('Card'));
 
 /**
  * Returns `{ label, tone }`, or null if the method has no known expiry. The tone is
@@ -71,7 +72,7 @@ export function describeLastDecline(method, payments) {
 }
 
 export function describeSurcharge(surchargeCents, currency) {
-  return surchargeCents > 0 ? `${formatMoney(surchargeCents, currency)} surcharge` : 'no surcharge';
+  return surchargeCents > 0 ? `${formatMoney(surchargeCents, currency)} surcharge` : t('no surcharge');
 }
 
 export function describeSurchargeRate({ cardSurchargePercent, cardSurchargeFixedCents }, currency) {
@@ -84,7 +85,7 @@ export function describeSurchargeRate({ cardSurchargePercent, cardSurchargeFixed
 
 /** Returns the subtitle of a due or upcoming charge. One that credit covers is never overdue. */
 export function describeChargeLine({ charge, isCovered, currency, today }) {
-  if (isCovered) return { subtitle: 'Covered by your credit', subtitleTone: 'success' };
+  if (isCovered) return { subtitle: t('Covered by your credit'), subtitleTone: 'success' };
   const { label, isOverdue } = describeDueDate(charge.dueDate, today);
   const dueText =
     charge.dueDate <= today ? label : `Due ${preventLineBreaks(formatShortDate(charge.dueDate, today))}`;

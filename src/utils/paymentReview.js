@@ -1,5 +1,6 @@
 import { formatMoney, parseMoney } from '../../functions/domain/money';
 import { allocatePayment, quotePayment } from '../../functions/domain/paymentQuote';
+import { t } from '../../functions/domain/translation';
 import { ERROR_MESSAGES } from './errorMessages';
 import { INVALID_DATA_TITLE } from './invalidDataMessages';
 import { describeSurchargeRate } from './paymentPresentation';
@@ -14,7 +15,7 @@ export function parsePartAmount(text, { owedCents, currency }) {
   if (!trimmedText) return refuseAmount(null);
   const partCents = parseMoney(trimmedText, currency);
   if (partCents === 0 || /^\D?[-−]\D?\d/.test(trimmedText)) {
-    return refuseAmount('Enter an amount above zero.');
+    return refuseAmount(t('Enter an amount above zero.'));
   }
   if (partCents > owedCents) {
     return refuseAmount(`That’s more than the ${formatMoney(owedCents, currency)} you owe on these charges.`);
@@ -22,17 +23,17 @@ export function parsePartAmount(text, { owedCents, currency }) {
   if (partCents !== null) return { partCents, error: null };
   return refuseAmount(
     NUMERIC_PATTERN.test(trimmedText)
-      ? 'That amount can be read in more than one way. Write it like 1400 or 1400.50.'
-      : 'That isn’t a number. Use digits, like 500 or 500.50.',
+      ? t('That amount can be read in more than one way. Write it like 1400 or 1400.50.')
+      : t('That isn’t a number. Use digits, like 500 or 500.50.'),
   );
 }
 
 function findUnavailableReason({ isPaymentBlocked, paymentSettings, lines, owedCents, paymentMethod }) {
   if (isPaymentBlocked) return INVALID_DATA_TITLE;
   if (!paymentSettings?.onlineEnabled) return ERROR_MESSAGES['online-payments-off'];
-  if (lines.length === 0) return 'These charges are already paid, being paid or have changed';
-  if (owedCents === 0) return 'Your credit covers these charges';
-  return paymentMethod ? null : 'That payment method isn’t available';
+  if (lines.length === 0) return t('These charges are already paid, being paid or have changed');
+  if (owedCents === 0) return t('Your credit covers these charges');
+  return paymentMethod ? null : t('That payment method isn’t available');
 }
 
 /** Returns what stays unpaid of each of `lines` after a payment of `items`. */

@@ -1,4 +1,5 @@
 import { CLOSED_REQUEST_STATUSES } from '../../functions/domain/requests';
+import { t } from '../../functions/domain/translation';
 
 /** A queued request has the phone's time, which may be behind the server's, so it always sorts last. */
 const compareRequests = (left, right) =>
@@ -34,7 +35,7 @@ export const findOpenRequest = (chain) =>
   chain.findLast(({ status }) => !CLOSED_REQUEST_STATUSES.includes(status));
 
 export function getChainLabel(chain, request) {
-  if (!request.previousRequestId) return 'Original request';
+  if (!request.previousRequestId) return t('Original request');
   const followUps = chain.filter(({ previousRequestId }) => previousRequestId);
-  return followUps.length === 1 ? 'Follow-up' : `Follow-up ${followUps.indexOf(request) + 1}`;
+  return followUps.length === 1 ? t('Follow-up') : `Follow-up ${followUps.indexOf(request) + 1}`;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { meterReadingSchema, REPORT_LIMITS, reportNoteSchema } from '../../functions/domain/conditionReports';
+import { t } from '../../functions/domain/translation';
 
 /**
  * A report's draft holds its content as `fields`. An entry is an item, a meter or a key. An `id` is unique only
@@ -25,10 +26,10 @@ const listNamedEntries = (namesById) => Object.entries(namesById).map(([id, name
 
 export function createRoom({ id, name }, extraNamesById = {}) {
   const namesById = {
-    walls: 'Walls and ceiling',
-    floor: 'Floor',
-    doors: 'Doors and windows',
-    lights: 'Lights and outlets',
+    walls: t('Walls and ceiling'),
+    floor: t('Floor'),
+    doors: t('Doors and windows'),
+    lights: t('Lights and outlets'),
     ...extraNamesById,
   };
   return { id, name, items: listNamedEntries(namesById).map((entry) => createItem(id, entry)) };
@@ -40,17 +41,19 @@ export const createDefaultContent = () => ({
     createRoom({ id: 'living-room', name: 'Living room' }),
     createRoom(
       { id: 'kitchen', name: 'Kitchen' },
-      { countertop: 'Countertop', cabinets: 'Cabinets', sink: 'Sink', appliances: 'Appliances' },
+      { countertop: t('Countertop'), cabinets: t('Cabinets'), sink: t('Sink'), appliances: t('Appliances') },
     ),
-    createRoom({ id: 'bedroom', name: 'Bedroom' }, { closet: 'Closet' }),
+    createRoom({ id: 'bedroom', name: 'Bedroom' }, { closet: t('Closet') }),
     createRoom(
       { id: 'bathroom', name: 'Bathroom' },
-      { sink: 'Sink', toilet: 'Toilet', tub: 'Tub or shower' },
+      { sink: t('Sink'), toilet: t('Toilet'), tub: t('Tub or shower') },
     ),
-    createRoom({ id: 'hall', name: 'Hall' }, { alarm: 'Smoke alarm' }),
+    createRoom({ id: 'hall', name: 'Hall' }, { alarm: t('Smoke alarm') }),
   ],
-  meters: listNamedEntries({ electricity: 'Electricity', gas: 'Gas', water: 'Water' }).map(createMeter),
-  keys: listNamedEntries({ door: 'Front door', mailbox: 'Mailbox' }).map(createKey),
+  meters: listNamedEntries({ electricity: t('Electricity'), gas: t('Gas'), water: t('Water') }).map(
+    createMeter,
+  ),
+  keys: listNamedEntries({ door: t('Front door'), mailbox: t('Mailbox') }).map(createKey),
 });
 
 /** Keeps the ids and names of `report` and none of its findings. */
@@ -93,7 +96,7 @@ export const getKeyCountError = ({ count }) =>
 /** Returns the message for the first reason that the content cannot be sent, or undefined. */
 export function getContentError({ rooms, meters, keys }, attachments) {
   if (!rooms.some(({ items }) => hasFindings(items, attachments))) {
-    return 'Check at least one item in a room before you send.';
+    return t('Check at least one item in a room before you send.');
   }
   const room = rooms.find(({ items }) => items.some(getNoteError));
   if (room) return `Shorten the note for ${room.items.find(getNoteError).name} in ${room.name}.`;

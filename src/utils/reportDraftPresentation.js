@@ -1,5 +1,6 @@
 import { ITEM_CONDITIONS } from '../../functions/domain/conditionReports';
 import { formatCount } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { hasFindings, isRoomDone, listEntryPhotos } from './reportContent';
 import { describeCondition, getReportTitle } from './sentReportPresentation';
 
@@ -21,7 +22,7 @@ export const describeProgress = (rooms) =>
 export function describeRoom(room, attachments) {
   const { items } = room;
   if (!hasFindings(items, attachments)) {
-    return { icon: 'camera-outline', tone: 'neutral', subtitle: 'Not started' };
+    return { icon: 'camera-outline', tone: 'neutral', subtitle: t('Not started') };
   }
   const describeWithPhotos = (detail) =>
     joinDetails([describePhotoCount(listEntryPhotos(attachments, items).length), detail]);
@@ -33,7 +34,7 @@ export function describeRoom(room, attachments) {
   const problemCount = items.filter(isProblem).length;
   return problemCount > 0
     ? { icon: 'alert', tone: 'warning', subtitle: describeWithPhotos(formatCount(problemCount, 'problem')) }
-    : { icon: 'checkmark', tone: 'success', subtitle: describeWithPhotos('All good') };
+    : { icon: 'checkmark', tone: 'success', subtitle: describeWithPhotos(t('All good')) };
 }
 
 export function describeMetersAndKeys({ meters, keys }, attachments) {
@@ -43,7 +44,7 @@ export function describeMetersAndKeys({ meters, keys }, attachments) {
     meterCount > 0 && formatCount(meterCount, 'meter'),
     keyCount > 0 && formatCount(keyCount, 'key'),
   ]);
-  return summary || 'Optional';
+  return summary || t('Optional');
 }
 
 /** Returns the findings of a queued report as plain text, one entry a line. */

@@ -8,6 +8,7 @@ import {
 } from '../../functions/domain/requests';
 import { LIMITS } from '../../functions/domain/schemas';
 import { truncateText } from '../../functions/domain/text';
+import { t } from '../../functions/domain/translation';
 import { formatTimeAgo } from './dates';
 
 const CATEGORY_PRESENTATIONS = {
@@ -84,7 +85,7 @@ export function formatChargeSubject(charge) {
 }
 
 export function describeRequestActivity(request, now, clock) {
-  if (isVisitDeclined(request)) return 'You asked for a new time';
+  if (isVisitDeclined(request)) return t('You asked for a new time');
   const visitTime = getVisitTime(request);
   return visitTime
     ? `Visit ${clock.formatVisitTime(visitTime)}`

@@ -1,5 +1,6 @@
 import { formatFullDate } from '../../functions/domain/calendarDate';
 import { getRequestStatusLabel } from '../../functions/domain/requests';
+import { t } from '../../functions/domain/translation';
 import { compareReports } from './reportComparison';
 
 /**
@@ -11,26 +12,26 @@ import { compareReports } from './reportComparison';
  * @property {object[]} photos
  */
 
-export const getReportTitle = (kind) => (kind === 'move_in' ? 'Move-in report' : 'Move-out report');
+export const getReportTitle = (kind) => (kind === 'move_in' ? t('Move-in report') : t('Move-out report'));
 
 export function describeCondition(condition) {
   const states = {
-    good: { label: 'Good', tone: 'success' },
-    worn: { label: 'Worn', tone: 'warning' },
-    damaged: { label: 'Damaged', tone: 'danger' },
+    good: { label: t('Good'), tone: 'success' },
+    worn: { label: t('Worn'), tone: 'warning' },
+    damaged: { label: t('Damaged'), tone: 'danger' },
   };
-  return states[condition] ?? { label: 'Not checked', tone: 'neutral' };
+  return states[condition] ?? { label: t('Not checked'), tone: 'neutral' };
 }
 
 function describeOutcome(outcome) {
   const badges = {
-    same: { label: 'Same', tone: 'success' },
-    noted: { label: 'Noted at move-in', tone: 'success' },
-    improved: { label: 'Improved', tone: 'success' },
-    changed: { label: 'Changed', tone: 'warning' },
-    not_checked: { label: 'Not checked', tone: 'neutral' },
-    move_in_only: { label: 'Only at move-in', tone: 'neutral' },
-    move_out_only: { label: 'Only at move-out', tone: 'neutral' },
+    same: { label: t('Same'), tone: 'success' },
+    noted: { label: t('Noted at move-in'), tone: 'success' },
+    improved: { label: t('Improved'), tone: 'success' },
+    changed: { label: t('Changed'), tone: 'warning' },
+    not_checked: { label: t('Not checked'), tone: 'neutral' },
+    move_in_only: { label: t('Only at move-in'), tone: 'neutral' },
+    move_out_only: { label: t('Only at move-out'), tone: 'neutral' },
   };
   return badges[outcome];
 }
@@ -39,7 +40,7 @@ const describeItem = (item) => ({ ...item, state: describeCondition(item.conditi
 
 const describeMeter = (meter) => ({
   ...meter,
-  state: { label: meter.reading ? `Reading: ${meter.reading}` : 'No reading', tone: 'neutral' },
+  state: { label: meter.reading ? `Reading: ${meter.reading}` : t('No reading'), tone: 'neutral' },
 });
 
 const describeKey = (key) => ({
@@ -60,8 +61,8 @@ function listSections({ rooms, meters, keys }, viewEntry) {
       ...createSection(`room/${room.id}`, room.name, room.items, describeItem),
       note: describeRoomDifference(room),
     })),
-    ...(meters.length > 0 ? [createSection('meters', 'Meters', meters, describeMeter)] : []),
-    ...(keys.length > 0 ? [createSection('keys', 'Keys', keys, describeKey)] : []),
+    ...(meters.length > 0 ? [createSection('meters', t('Meters'), meters, describeMeter)] : []),
+    ...(keys.length > 0 ? [createSection('keys', t('Keys'), keys, describeKey)] : []),
   ];
 }
 
@@ -70,8 +71,8 @@ function describeRename({ moveIn, name }) {
 }
 
 function describeRoomDifference(room) {
-  if (room.outcome === 'move_in_only') return 'This room is only in the move-in report.';
-  if (room.outcome === 'move_out_only') return 'This room is only in the move-out report.';
+  if (room.outcome === 'move_in_only') return t('This room is only in the move-in report.');
+  if (room.outcome === 'move_out_only') return t('This room is only in the move-out report.');
   return describeRename(room);
 }
 

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import { toCalendarDate } from '../../functions/domain/calendarDate';
+import { t } from '../../functions/domain/translation';
 
 /** @typedef {{value: string, label: string, period: ?import('./ledger').Period}} PeriodOption */
 
@@ -20,7 +21,7 @@ export function listPeriodOptions({ tenancy, charges, today }) {
   return [
     {
       value: DEFAULT_PERIOD_VALUE,
-      label: 'Past 12 months',
+      label: t('Past 12 months'),
       period: { startDate: recentStartDate, endDate: today },
     },
     ...years.map((year) => ({
@@ -28,7 +29,7 @@ export function listPeriodOptions({ tenancy, charges, today }) {
       label: year,
       period: { startDate: `${year}-01-01`, endDate: `${year}-12-31` },
     })),
-    { value: 'whole', label: 'Whole tenancy', period: null },
+    { value: 'whole', label: t('Whole tenancy'), period: null },
   ];
 }
 
@@ -38,6 +39,6 @@ export const listPeriodMonths = ({ startDate, endDate }) =>
     format(month, 'yyyy-MM'),
   );
 
-export const formatMonthYear = (month) => format(parseISO(month), 'MMMM yyyy');
+export const formatMonthYear = (month) => format(parseISO(month), t('MMMM yyyy'));
 
 export const formatMonthInitial = (month) => format(parseISO(month), 'MMMMM');

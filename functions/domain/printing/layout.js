@@ -1,3 +1,4 @@
+import { t } from '../translation.js';
 import { renderMarkup } from './html.js';
 
 const STYLESHEET = renderMarkup`
@@ -54,8 +55,8 @@ ${renderFacts(facts)}<p class="note">${note}</p>${content}</body></html>`.source
 
 export function listPartyFacts({ tenantName, landlordName, unitLabel, addressLine }) {
   return [
-    ['Tenant', tenantName],
-    ['Landlord', landlordName],
-    ['Home', [unitLabel, addressLine].filter(Boolean).join(', ')],
+    [t('Tenant'), tenantName],
+    [t('Landlord'), landlordName],
+    [t('Home'), [unitLabel, addressLine].filter(Boolean).join(', ')],
   ];
 }

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
 import { ConfirmContext } from '../../context/ConfirmContext';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -15,7 +16,7 @@ export function DialogProvider({ children }) {
     (options) => new Promise((resolve) => setPrompt({ ...options, resolve, isOpen: true })),
     [],
   );
-  const { isOpen, title, message, confirmLabel, cancelLabel = 'Not now', isDestructive = true } = prompt;
+  const { isOpen, title, message, confirmLabel, cancelLabel = t('Not now'), isDestructive = true } = prompt;
 
   function closeDialog(isConfirmed) {
     setPrompt({ ...prompt, isOpen: false });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../../functions/domain/translation';
 import { useScreenHomeName } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
@@ -45,7 +46,7 @@ export function Header({ title, subtitle, titleMenu, action, isRoot }) {
       {!isRoot && (
         <IconButton
           icon="chevron-back"
-          label="Back"
+          label={t('Back')}
           color="onBrand"
           onPress={navigation.goBack}
           style={styles.back}

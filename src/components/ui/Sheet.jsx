@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 're
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../../functions/domain/translation';
 import { useIsMotionReduced, useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import { IconButton } from './Button';
@@ -85,7 +86,7 @@ function OpenSheet({ title, onClose, children }) {
                 <Text variant="heading" role="heading">
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+                <IconButton icon="close" label={t('Close')} onPress={onClose} />
               </Row>
               {children}
             </View>

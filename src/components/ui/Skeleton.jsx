@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { t } from '../../../functions/domain/translation';
 import { useColors, useIsMotionReduced } from '../../context/AppearanceContext';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { Card } from './Card';
@@ -42,7 +43,7 @@ export function Skeleton({ shapes = ['row', 'row', 'row', 'row'] }) {
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t('Loading')}
       style={[{ gap: SPACING.md }, !isMotionReduced && PULSE_STYLE]}
     >
       {shapes.map((shape, index) => (

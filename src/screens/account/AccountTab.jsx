@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { Button, ListRow, RowGroup, Screen, SectionHeading, Text } from '../../components/ui';
@@ -16,7 +17,7 @@ export default function AccountTab({ navigation }) {
   const profile = result.data;
   const unit = useUnit().data;
   return (
-    <Screen title="Account" subtitle="Profile, security and alerts">
+    <Screen title={t('Account')} subtitle={t('Profile, security and alerts')}>
       <StaleBanner result={result} />
       {profile ? (
         <>
@@ -29,48 +30,48 @@ export default function AccountTab({ navigation }) {
             />
             <ListRow
               icon="home-outline"
-              title="Your homes"
+              title={t('Your homes')}
               subtitle={unit?.label}
               onPress={() => navigation.navigate('Homes')}
             />
           </RowGroup>
-          <SectionHeading title="Security" />
+          <SectionHeading title={t('Security')} />
           <RowGroup>
             <ListRow
               icon="key-outline"
-              title="Two-factor authentication"
-              badge={profile.twoFactorEnabled ? { label: 'On', tone: 'success' } : { label: 'Off' }}
+              title={t('Two-factor authentication')}
+              badge={profile.twoFactorEnabled ? { label: t('On'), tone: 'success' } : { label: t('Off') }}
               onPress={() => navigation.navigate('TwoFactor')}
             />
             <ListRow
               icon="lock-closed-outline"
-              title="Change password"
+              title={t('Change password')}
               onPress={() => navigation.navigate('ChangePassword')}
             />
             <ListRow
               icon="mail-outline"
-              title="Change email"
+              title={t('Change email')}
               onPress={() => navigation.navigate('ChangeEmail')}
             />
             <SignOutOtherPhonesRow />
           </RowGroup>
-          <SectionHeading title="Notifications" />
+          <SectionHeading title={t('Notifications')} />
           <NotificationBanner
             showsProblems
-            reason="Hear about repairs and rent as soon as something changes."
+            reason={t('Hear about repairs and rent as soon as something changes.')}
           />
           <NotificationSwitches profile={profile} />
         </>
       ) : (
         <QueryPlaceholder results={[result]} shapes={['row', 'heading', 'row', 'row']} />
       )}
-      <SectionHeading title="App" />
+      <SectionHeading title={t('App')} />
       <RowGroup>
         <AppearanceRow />
       </RowGroup>
       <SignOutButton />
       <Button
-        label="Delete account"
+        label={t('Delete account')}
         variant="plainDanger"
         onPress={() => navigation.navigate('DeleteAccount')}
       />

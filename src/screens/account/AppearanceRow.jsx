@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { ListRow, RadioRow, RowGroup, Sheet } from '../../components/ui';
 import { useAppStores, useDevice } from '../../context/AppContext';
 
@@ -12,11 +13,11 @@ export function AppearanceRow() {
     <>
       <ListRow
         icon="contrast-outline"
-        title="Appearance"
+        title={t('Appearance')}
         subtitle={APPEARANCE_LABELS[appearance]}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title="Appearance" onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={t('Appearance')} onClose={() => setIsOpen(false)}>
         <RowGroup role="radiogroup">
           {Object.entries(APPEARANCE_LABELS).map(([value, label]) => (
             <RadioRow

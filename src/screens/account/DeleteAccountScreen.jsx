@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { calculateBalance } from '../../../functions/domain/balance';
 import { mergeCharges } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, ListRow, RowGroup, Screen, Text, TextField } from '../../components/ui';
 import { useAppStores, useDevice, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -31,7 +32,7 @@ function MoneyWarnings({ tenancy }) {
           tone="warning"
           icon="warning-outline"
           title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid${suffix}`}
-          message="Deleting your account doesn’t cancel it."
+          message={t('Deleting your account doesn’t cancel it.')}
         />
       )}
       {owedCents < 0 && (
@@ -39,7 +40,7 @@ function MoneyWarnings({ tenancy }) {
           tone="info"
           icon="pricetag-outline"
           title={`You have ${formatMoney(-owedCents, tenancy.currency)} of credit${suffix}`}
-          message="Ask your landlord about it before you go."
+          message={t('Ask your landlord about it before you go.')}
         />
       )}
       {processingCents > 0 && (
@@ -47,7 +48,7 @@ function MoneyWarnings({ tenancy }) {
           tone="info"
           icon="time-outline"
           title={`${formatMoney(processingCents, tenancy.currency)} is processing${suffix}`}
-          message="That payment will still go through."
+          message={t('That payment will still go through.')}
         />
       )}
     </>
@@ -59,8 +60,8 @@ function StatementRow({ tenancyId, onPress }) {
   return (
     <ListRow
       icon="download-outline"
-      title={homeName ? `Save the rent statement for ${homeName}` : 'Save your rent statement first'}
-      subtitle="You won’t be able to get it afterwards."
+      title={homeName ? `Save the rent statement for ${homeName}` : t('Save your rent statement first')}
+      subtitle={t('You won’t be able to get it afterwards.')}
       onPress={onPress}
     />
   );
@@ -74,7 +75,7 @@ function DeletionForm({ isOffline, children }) {
   const footer = (
     <>
       <Button
-        label="Delete my account"
+        label={t('Delete my account')}
         variant="danger"
         isBusy={deletionAction.isPending}
         isDisabled={!isConfirmed || isOffline}
@@ -82,14 +83,14 @@ function DeletionForm({ isOffline, children }) {
       />
       {isOffline && (
         <Text variant="secondary" isCentered>
-          You need a connection to delete your account.
+          {t('You need a connection to delete your account.')}
         </Text>
       )}
     </>
   );
   return (
-    <Screen title="Delete account" footer={footer}>
-      <Text color="textSecondary">This signs you out everywhere and can’t be undone.</Text>
+    <Screen title={t('Delete account')} footer={footer}>
+      <Text color="textSecondary">{t('This signs you out everywhere and can’t be undone.')}</Text>
       {children}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
@@ -114,14 +115,18 @@ function TenantDeletion({ navigation }) {
         <ListRow
           icon="trash-outline"
           tone="danger"
-          title="What’s removed"
-          subtitle="Your sign-in, profile, payment methods, autopay, photos, move-in and move-out reports, insurance files and notifications."
+          title={t('What’s removed')}
+          subtitle={t(
+            'Your sign-in, profile, payment methods, autopay, photos, move-in and move-out reports, insurance files and notifications.',
+          )}
         />
         <ListRow
           icon="archive-outline"
           tone="neutral"
-          title="What your landlord keeps"
-          subtitle="Payments and receipts, as the law requires, and the text of your requests and messages, no longer under your name."
+          title={t('What your landlord keeps')}
+          subtitle={t(
+            'Payments and receipts, as the law requires, and the text of your requests and messages, no longer under your name.',
+          )}
         />
       </RowGroup>
       <RowGroup>
@@ -149,8 +154,8 @@ export default function DeleteAccountScreen({ navigation }) {
         <ListRow
           icon="trash-outline"
           tone="danger"
-          title="What’s removed"
-          subtitle="Your email address and password. You can create a new account with a later invite."
+          title={t('What’s removed')}
+          subtitle={t('Your email address and password. You can create a new account with a later invite.')}
         />
       </RowGroup>
     </DeletionForm>

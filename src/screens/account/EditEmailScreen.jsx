@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import * as v from 'valibot';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import {
   Button,
@@ -23,7 +24,7 @@ const TITLE = 'Change email';
 
 const createEmailChangeSchema = (currentEmail) =>
   v.object({
-    email: v.pipe(emailSchema, v.notValue(currentEmail, 'That’s already your email.')),
+    email: v.pipe(emailSchema, v.notValue(currentEmail, t('That’s already your email.'))),
     currentPassword: currentPasswordSchema,
   });
 
@@ -40,35 +41,42 @@ export default function EditEmailScreen() {
 
   if (sentEmail) {
     return (
-      <Screen title={TITLE} footer={<Button label="Done" onPress={leaveScreen} />}>
+      <Screen title={TITLE} footer={<Button label={t('Done')} onPress={leaveScreen} />}>
         <EmptyView
           icon="mail-unread-outline"
           tone="success"
-          title="Check your new inbox"
+          title={t('Check your new inbox')}
           message={`Open the link sent to ${sentEmail}. You’ll then sign in again on each phone with that address. Until then, keep using ${currentEmail}.`}
         />
         <Text variant="secondary" isCentered>
-          No email? Check your spam folder. An address that already has a Porchlight account gets no link.
+          {t(
+            'No email? Check your spam folder. An address that already has a Porchlight account gets no link.',
+          )}
         </Text>
-        <Button label="Use a different address" variant="plain" onPress={() => setSentEmail(null)} />
+        <Button label={t('Use a different address')} variant="plain" onPress={() => setSentEmail(null)} />
       </Screen>
     );
   }
   return (
-    <Screen title={TITLE} footer={<Button label="Send link" isBusy={isPending} onPress={submitForm} />}>
+    <Screen title={TITLE} footer={<Button label={t('Send link')} isBusy={isPending} onPress={submitForm} />}>
       <ErrorBanner message={errorMessage} />
       <Column gap="lg">
         <Text color="textSecondary">
-          We’ll send a link to your new address. Nothing changes until you open it.
+          {t('We’ll send a link to your new address. Nothing changes until you open it.')}
         </Text>
         <RowGroup>
-          <DetailRow term="You sign in with" value={currentEmail} />
+          <DetailRow term={t('You sign in with')} value={currentEmail} />
         </RowGroup>
-        <EmailField form={form} label="New email" nextName="currentPassword" textContentType="emailAddress" />
+        <EmailField
+          form={form}
+          label={t('New email')}
+          nextName="currentPassword"
+          textContentType="emailAddress"
+        />
         <FormField
           form={form}
           name="currentPassword"
-          label="Current password"
+          label={t('Current password')}
           isSecret
           autoComplete="current-password"
           onSubmit={submitForm}

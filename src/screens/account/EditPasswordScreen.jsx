@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, ErrorBanner, FormField, Screen, Text } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useCredentialChange } from '../../hooks/useCredentialChange';
@@ -25,33 +26,33 @@ export default function EditPasswordScreen() {
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const { submitForm, isPending, errorMessage, codeSheet } = useCredentialChange(form, async (values) => {
     await security.changePassword(values);
-    showToast('Password changed');
+    showToast(t('Password changed'));
     leaveScreen();
   });
 
   return (
     <Screen
-      title="Change password"
-      footer={<Button label="Change password" isBusy={isPending} onPress={submitForm} />}
+      title={t('Change password')}
+      footer={<Button label={t('Change password')} isBusy={isPending} onPress={submitForm} />}
     >
       <ErrorBanner message={errorMessage} />
       <Column gap="lg">
         <Text color="textSecondary">
-          You’ll stay signed in on this phone. Other phones will be signed out.
+          {t('You’ll stay signed in on this phone. Other phones will be signed out.')}
         </Text>
         <FormField
           form={form}
           name="currentPassword"
           nextName="newPassword"
-          label="Current password"
+          label={t('Current password')}
           isSecret
           autoComplete="current-password"
         />
         <FormField
           form={form}
           name="newPassword"
-          label="New password"
-          hint="At least 8 characters."
+          label={t('New password')}
+          hint={t('At least 8 characters.')}
           isSecret
           autoComplete="new-password"
           onSubmit={submitForm}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { QueryPlaceholder } from '../../components/QueryStates';
 import { Button, Column, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
@@ -28,7 +29,7 @@ export default function EditProfileScreen() {
   const result = useProfile();
   if (result.data) return <ProfileForm profile={result.data} />;
   return (
-    <Screen title="Profile">
+    <Screen title={t('Profile')}>
       <QueryPlaceholder results={[result]} shapes={['row', 'row']} />
     </Screen>
   );
@@ -51,7 +52,7 @@ function ProfileForm({ profile }) {
         ...(dirtyFields.fullName && { fullName }),
         ...(dirtyFields.phone && { phone: phone || null }),
       });
-      showToast('Profile saved');
+      showToast(t('Profile saved'));
       leaveScreen();
     },
     { isErrorInline: true, messages: SAVE_MESSAGES },
@@ -60,10 +61,10 @@ function ProfileForm({ profile }) {
 
   return (
     <Screen
-      title="Profile"
+      title={t('Profile')}
       footer={
         <Button
-          label={isOffline ? 'Connect to save' : 'Save'}
+          label={isOffline ? t('Connect to save') : t('Save')}
           isDisabled={isOffline}
           isBusy={saveAction.isPending}
           onPress={submitForm}
@@ -76,21 +77,21 @@ function ProfileForm({ profile }) {
           form={form}
           name="fullName"
           nextName="phone"
-          label="Full name"
+          label={t('Full name')}
           autoComplete="name"
           autoCapitalize="words"
         />
         <FormField
           form={form}
           name="phone"
-          label="Phone (optional)"
-          hint="So your manager can reach you about a repair."
+          label={t('Phone (optional)')}
+          hint={t('So your manager can reach you about a repair.')}
           inputMode="tel"
           autoComplete="tel"
           onSubmit={submitForm}
         />
         <RowGroup>
-          <DetailRow term="You sign in with" value={profile.email} />
+          <DetailRow term={t('You sign in with')} value={profile.email} />
         </RowGroup>
       </Column>
     </Screen>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Banner, Button, ErrorBanner, Sheet, Skeleton, Text } from '../../components/ui';
 import { useApi, useAppStores } from '../../context/AppContext';
@@ -31,9 +32,13 @@ export function RecoveryCodeStatus({ onCodesIssued }) {
   const { value: status, error, reload } = useAsyncValue(isOffline, loadStatus);
 
   if (isOffline) {
-    return <Banner icon="cloud-offline-outline" message="Connect to see how many recovery codes are left." />;
+    return (
+      <Banner icon="cloud-offline-outline" message={t('Connect to see how many recovery codes are left.')} />
+    );
   }
-  if (error) return <ErrorBanner message={getErrorMessage(error)} actionLabel="Retry" onPress={reload} />;
+  if (error) {
+    return <ErrorBanner message={getErrorMessage(error)} actionLabel={t('Retry')} onPress={reload} />;
+  }
   if (!status) return <Skeleton shapes={['row']} />;
   const isLow = status.remainingCount <= LOW_CODE_COUNT;
   return (
@@ -44,20 +49,20 @@ export function RecoveryCodeStatus({ onCodesIssued }) {
         title={describeCount(status.remainingCount)}
         message={
           isLow
-            ? 'Make new ones now, so that losing your authenticator can’t lock you out.'
-            : 'Each one signs you in once without your authenticator.'
+            ? t('Make new ones now, so that losing your authenticator can’t lock you out.')
+            : t('Each one signs you in once without your authenticator.')
         }
       />
       <Button
-        label="Make new codes"
+        label={t('Make new codes')}
         icon="refresh"
         variant="outline"
         isBusy={replaceAction.isPending}
         onPress={status.isCodeRequired ? () => setIsSheetOpen(true) : replaceAction.run}
       />
-      <Sheet isOpen={isSheetOpen} title="New recovery codes" onClose={() => setIsSheetOpen(false)}>
+      <Sheet isOpen={isSheetOpen} title={t('New recovery codes')} onClose={() => setIsSheetOpen(false)}>
         <Text color="textSecondary">
-          Enter the 6 digits from your authenticator app. Your old recovery codes will stop working.
+          {t('Enter the 6 digits from your authenticator app. Your old recovery codes will stop working.')}
         </Text>
         <CodeEntry onSubmit={replaceCodes} />
       </Sheet>

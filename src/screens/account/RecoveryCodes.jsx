@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, Card, Row, Screen, Text } from '../../components/ui';
 import { useAppStores, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -11,7 +12,7 @@ export function RecoveryCodes({ codes, isRoot, onDone }) {
   const shareAction = useAction(() => sharing.shareText(text));
   const copyAction = useAction(async () => {
     await sharing.copyText(text);
-    showToast('Codes copied');
+    showToast(t('Codes copied'));
   });
 
   useEffect(() => {
@@ -21,13 +22,14 @@ export function RecoveryCodes({ codes, isRoot, onDone }) {
   return (
     <Screen
       isRoot={isRoot}
-      title="Recovery codes"
-      footer={<Button label="I’ve saved them" onPress={onDone} />}
+      title={t('Recovery codes')}
+      footer={<Button label={t('I’ve saved them')} onPress={onDone} />}
     >
-      <Banner tone="success" icon="shield-checkmark-outline" title="Two-factor authentication is on" />
+      <Banner tone="success" icon="shield-checkmark-outline" title={t('Two-factor authentication is on')} />
       <Text color="textSecondary">
-        If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they won’t be
-        shown again.
+        {t(
+          'If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they won’t be shown again.',
+        )}
       </Text>
       <Card>
         {codes.map((code) => (
@@ -38,14 +40,14 @@ export function RecoveryCodes({ codes, isRoot, onDone }) {
       </Card>
       <Row isWrapping>
         <Button
-          label="Copy"
+          label={t('Copy')}
           icon="copy-outline"
           variant="outline"
           onPress={copyAction.run}
           style={{ flexGrow: 1 }}
         />
         <Button
-          label="Share"
+          label={t('Share')}
           icon="share-outline"
           variant="outline"
           onPress={shareAction.run}

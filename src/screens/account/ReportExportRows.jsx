@@ -1,5 +1,6 @@
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { selectComparedReports, sortReportsByAge } from '../../../functions/domain/conditionReports';
+import { t } from '../../../functions/domain/translation';
 import { MissingPhotosSheet } from '../../components/MissingPhotosSheet';
 import { QueryPlaceholder } from '../../components/QueryStates';
 import { ListRow, RowGroup } from '../../components/ui';
@@ -14,9 +15,9 @@ import { HomeNameScope } from '../../navigation/HomeNameScope';
 
 function getReportRowTitle(kind, homeName) {
   if (kind === 'move_in') {
-    return homeName ? `Save the move-in report for ${homeName}` : 'Save your move-in report first';
+    return homeName ? `Save the move-in report for ${homeName}` : t('Save your move-in report first');
   }
-  return homeName ? `Save the move-out report for ${homeName}` : 'Save your move-out report first';
+  return homeName ? `Save the move-out report for ${homeName}` : t('Save your move-out report first');
 }
 
 /** `recordShare` is the result of `useRecordShare`. */
@@ -27,7 +28,7 @@ function ExportRow({ title, subtitle, recordShare }) {
       <ListRow
         icon="download-outline"
         title={title}
-        subtitle={isPending ? 'Preparing the PDF…' : subtitle}
+        subtitle={isPending ? t('Preparing the PDF…') : subtitle}
         isBusy={isPending}
         onPress={startShare}
       />
@@ -50,8 +51,8 @@ function ComparisonRow({ moveIn, moveOut }) {
   const recordShare = useShareComparison({ moveIn, moveOut, parties: useParties() });
   return (
     <ExportRow
-      title={homeName ? `Save the comparison for ${homeName}` : 'Save your comparison first'}
-      subtitle="A PDF of move-in and move-out, side by side."
+      title={homeName ? `Save the comparison for ${homeName}` : t('Save your comparison first')}
+      subtitle={t('A PDF of move-in and move-out, side by side.')}
       recordShare={recordShare}
     />
   );

@@ -1,4 +1,5 @@
 import { formatCount } from '../../../functions/domain/text';
+import { t } from '../../../functions/domain/translation';
 import { Button } from '../../components/ui';
 import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -14,18 +15,23 @@ export function SignOutButton() {
       unsentCount > 0
         ? {
             title: `You have ${formatCount(unsentCount, 'unsent item')}`,
-            message: 'Signing out removes drafts and anything that hasn’t been sent from this phone.',
-            confirmLabel: 'Sign out and discard',
+            message: t('Signing out removes drafts and anything that hasn’t been sent from this phone.'),
+            confirmLabel: t('Sign out and discard'),
           }
         : {
-            title: 'Sign out?',
-            message: 'Your home’s details will be removed from this phone.',
-            confirmLabel: 'Yes, sign out',
+            title: t('Sign out?'),
+            message: t('Your home’s details will be removed from this phone.'),
+            confirmLabel: t('Yes, sign out'),
             isDestructive: false,
           };
-    if (await askConfirmation({ ...prompt, cancelLabel: 'Stay signed in' })) await session.signOut();
+    if (await askConfirmation({ ...prompt, cancelLabel: t('Stay signed in') })) await session.signOut();
   });
   return (
-    <Button label="Sign out" variant="outline" isBusy={signOutAction.isPending} onPress={signOutAction.run} />
+    <Button
+      label={t('Sign out')}
+      variant="outline"
+      isBusy={signOutAction.isPending}
+      onPress={signOutAction.run}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { ListRow } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -18,12 +19,12 @@ export function SignOutOtherPhonesRow() {
   const signOutAction = useAction(async () => {
     if (!(await askConfirmation(PROMPT))) return;
     await api.signOutOtherPhones();
-    showToast('Other phones signed out');
+    showToast(t('Other phones signed out'));
   });
   return (
     <ListRow
       icon="phone-portrait-outline"
-      title="Sign out other phones"
+      title={t('Sign out other phones')}
       isBusy={signOutAction.isPending}
       onPress={signOutAction.run}
     />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useApi, useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -44,7 +45,7 @@ export default function TwoFactorScreen() {
       title={TITLE}
       footer={
         <Button
-          label={isOffline ? 'Connect to change this' : 'Set up'}
+          label={isOffline ? t('Connect to change this') : t('Set up')}
           isDisabled={isOffline}
           isBusy={startSetupAction.isPending}
           onPress={startSetupAction.run}
@@ -53,8 +54,10 @@ export default function TwoFactorScreen() {
     >
       <EmptyView
         icon="key-outline"
-        title="Add a second lock"
-        message="Signing in will also need a code from an authenticator app, so a stolen password can’t open your records or move your money."
+        title={t('Add a second lock')}
+        message={t(
+          'Signing in will also need a code from an authenticator app, so a stolen password can’t open your records or move your money.',
+        )}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Button, EmptyView, Screen, Sheet, Text } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
@@ -14,7 +15,7 @@ export function TwoFactorSettings({ title, onCodesIssued }) {
   async function disableTwoFactor(code) {
     await api.disableTwoFactor(code);
     setIsSheetOpen(false);
-    showToast('Two-factor authentication turned off');
+    showToast(t('Two-factor authentication turned off'));
   }
 
   return (
@@ -22,7 +23,7 @@ export function TwoFactorSettings({ title, onCodesIssued }) {
       title={title}
       footer={
         <Button
-          label={isOffline ? 'Connect to change this' : 'Turn off'}
+          label={isOffline ? t('Connect to change this') : t('Turn off')}
           variant="outline"
           isDisabled={isOffline}
           onPress={() => setIsSheetOpen(true)}
@@ -32,13 +33,13 @@ export function TwoFactorSettings({ title, onCodesIssued }) {
       <EmptyView
         icon="shield-checkmark-outline"
         tone="success"
-        title="Your account is protected"
-        message="Signing in needs your password and a code from your authenticator app."
+        title={t('Your account is protected')}
+        message={t('Signing in needs your password and a code from your authenticator app.')}
       />
       <RecoveryCodeStatus onCodesIssued={onCodesIssued} />
-      <Sheet isOpen={isSheetOpen} title="Turn off two-factor" onClose={() => setIsSheetOpen(false)}>
+      <Sheet isOpen={isSheetOpen} title={t('Turn off two-factor')} onClose={() => setIsSheetOpen(false)}>
         <Text color="textSecondary">
-          Enter the 6 digits from your authenticator app. Your other phones will be signed out.
+          {t('Enter the 6 digits from your authenticator app. Your other phones will be signed out.')}
         </Text>
         <CodeEntry onSubmit={disableTwoFactor} />
       </Sheet>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { t } from '../../../functions/domain/translation';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Banner, Button, Card, SectionHeading, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
@@ -15,7 +16,7 @@ export function TwoFactorSetup({ secret, uri, isSecretReplaced, onConfirm }) {
 
   async function copyKey() {
     await sharing.copyText(secret);
-    showToast('Key copied');
+    showToast(t('Key copied'));
   }
 
   return (
@@ -24,25 +25,27 @@ export function TwoFactorSetup({ secret, uri, isSecretReplaced, onConfirm }) {
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          title="This is a new key"
-          message="The key from an earlier set-up no longer works. If your authenticator already lists Porchlight, replace that entry."
+          title={t('This is a new key')}
+          message={t(
+            'The key from an earlier set-up no longer works. If your authenticator already lists Porchlight, replace that entry.',
+          )}
         />
       )}
-      <SectionHeading title="1. Add Porchlight to your authenticator" />
+      <SectionHeading title={t('1. Add Porchlight to your authenticator')} />
       <Card>
         <Button
-          label="Open in authenticator"
+          label={t('Open in authenticator')}
           icon="open-outline"
           variant="outline"
-          onPress={() => openUrl(uri, 'No authenticator app was found. Install one, or copy the key.')}
+          onPress={() => openUrl(uri, t('No authenticator app was found. Install one, or copy the key.'))}
         />
         <Text variant="secondary" isCentered>
-          Or scan this with another device, or enter the key.
+          {t('Or scan this with another device, or enter the key.')}
         </Text>
         <View
           accessible
           role="img"
-          aria-label="QR code for your authenticator app"
+          aria-label={t('QR code for your authenticator app')}
           style={{
             alignSelf: 'center',
             padding: SPACING.md,
@@ -55,9 +58,9 @@ export function TwoFactorSetup({ secret, uri, isSecretReplaced, onConfirm }) {
         <Text variant="amount" selectable isCentered>
           {secret.match(/.{1,4}/g).join(' ')}
         </Text>
-        <Button label="Copy key" icon="copy-outline" variant="plain" onPress={copyKey} />
+        <Button label={t('Copy key')} icon="copy-outline" variant="plain" onPress={copyKey} />
       </Card>
-      <SectionHeading title="2. Enter the code it shows" />
+      <SectionHeading title={t('2. Enter the code it shows')} />
       <CodeEntry onSubmit={onConfirm} allowsRecoveryCode={false} />
     </>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { CodeEntry } from '../../components/CodeEntry';
 import { Intro } from '../../components/Intro';
 import { Button, ErrorBanner, Screen, Skeleton } from '../../components/ui';
@@ -17,12 +18,12 @@ export default function CodeStepScreen() {
   if (unseenCodes) return <RecoveryCodes isRoot codes={unseenCodes} onDone={session.requestAccessCheck} />;
   const isLoading = hasPendingRequest && unseenCodes === undefined && !error;
   return (
-    <Screen isRoot title="One more step" subtitle={email}>
+    <Screen isRoot title={t('One more step')} subtitle={email}>
       {error && (
         <ErrorBanner
-          title="Your recovery codes didn’t load"
+          title={t('Your recovery codes didn’t load')}
           message={getErrorMessage(error)}
-          actionLabel="Retry"
+          actionLabel={t('Retry')}
           onPress={reload}
         />
       )}
@@ -32,13 +33,13 @@ export default function CodeStepScreen() {
         <>
           <Intro
             icon="key-outline"
-            title="Enter your code"
-            message="Your authenticator app shows 6 digits for Porchlight."
+            title={t('Enter your code')}
+            message={t('Your authenticator app shows 6 digits for Porchlight.')}
           />
           <CodeEntry onSubmit={twoFactor.verifyTwoFactorCode} />
         </>
       )}
-      <Button label="Sign out" variant="plain" onPress={session.signOut} />
+      <Button label={t('Sign out')} variant="plain" onPress={session.signOut} />
     </Screen>
   );
 }

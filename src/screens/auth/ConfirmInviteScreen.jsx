@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { fullNameSchema } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { Intro } from '../../components/Intro';
 import { Button, ErrorBanner, FormField, RowGroup, Screen } from '../../components/ui';
@@ -35,30 +36,30 @@ export default function ConfirmInviteScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="Your invite"
+      title={t('Your invite')}
       footer={
         <>
-          <Button label="Yes, this is my home" isBusy={joinAction.isPending} onPress={handleConfirm} />
-          <Button label="This isn’t my home" variant="plain" onPress={navigation.goBack} />
+          <Button label={t('Yes, this is my home')} isBusy={joinAction.isPending} onPress={handleConfirm} />
+          <Button label={t('This isn’t my home')} variant="plain" onPress={navigation.goBack} />
         </>
       }
     >
       <ErrorBanner message={joinAction.errorMessage} />
       <Intro
         icon="home-outline"
-        title="Is this your home?"
-        message="Your landlord has everything set up for you."
+        title={t('Is this your home?')}
+        message={t('Your landlord has everything set up for you.')}
       />
       <RowGroup>
-        <DetailRow term="Property" value={invite.propertyName} />
-        <DetailRow term="Unit" value={invite.unitLabel} />
-        <DetailRow term="Address" value={invite.addressLine} />
+        <DetailRow term={t('Property')} value={invite.propertyName} />
+        <DetailRow term={t('Unit')} value={invite.unitLabel} />
+        <DetailRow term={t('Address')} value={invite.addressLine} />
       </RowGroup>
       {status === 'needs-invite' && (
         <FormField
           form={form}
           name="fullName"
-          label="Full name"
+          label={t('Full name')}
           autoComplete="name"
           autoCapitalize="words"
           onSubmit={handleConfirm}

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { BrandScreen } from '../../components/BrandScreen';
 import { Button } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
@@ -19,12 +20,12 @@ export default function ConnectingScreen({ isOffline, hasFailed }) {
   return (
     <BrandScreen {...(problemText || CONNECTING_TEXT)}>
       <Button
-        label={problemText ? 'Try again' : 'Connecting'}
+        label={problemText ? t('Try again') : t('Connecting')}
         variant="accent"
         isBusy={!problemText}
         onPress={session.retryPendingOperations}
       />
-      <Button label="Sign out" variant="brandOutline" onPress={() => session.signOut('interrupted')} />
+      <Button label={t('Sign out')} variant="brandOutline" onPress={() => session.signOut('interrupted')} />
     </BrandScreen>
   );
 }

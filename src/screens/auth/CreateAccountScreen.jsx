@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { fullNameSchema } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -36,8 +37,8 @@ export default function CreateAccountScreen({ route }) {
 
   return (
     <Screen
-      title="Create account"
-      footer={<Button label="Create account" isBusy={createAction.isPending} onPress={submitForm} />}
+      title={t('Create account')}
+      footer={<Button label={t('Create account')} isBusy={createAction.isPending} onPress={submitForm} />}
     >
       <Banner
         tone="accent"
@@ -51,7 +52,7 @@ export default function CreateAccountScreen({ route }) {
           form={form}
           name="fullName"
           nextName="email"
-          label="Full name"
+          label={t('Full name')}
           autoComplete="name"
           autoCapitalize="words"
         />
@@ -59,15 +60,15 @@ export default function CreateAccountScreen({ route }) {
         <FormField
           form={form}
           name="password"
-          label="Password"
-          hint="At least 8 characters."
+          label={t('Password')}
+          hint={t('At least 8 characters.')}
           isSecret
           autoComplete="new-password"
           onSubmit={submitForm}
         />
       </Column>
       <Button
-        label="I already have an account"
+        label={t('I already have an account')}
         variant="plain"
         onPress={() => openSignIn({ isEmailInUse: false })}
       />

@@ -1,10 +1,11 @@
+import { t } from '../../../functions/domain/translation';
 import { FormField } from '../../components/ui';
 
 export function EmailField(props) {
   return (
     <FormField
       name="email"
-      label="Email"
+      label={t('Email')}
       inputMode="email"
       autoComplete="email"
       textContentType="username"

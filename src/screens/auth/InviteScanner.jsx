@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Intro } from '../../components/Intro';
 import { Text } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
@@ -18,14 +19,19 @@ export function InviteScanner({ onScan }) {
     return (
       <Intro
         icon="keypad-outline"
-        title="Type your code"
-        message="It’s printed beside the QR code on your invite."
+        title={t('Type your code')}
+        message={t('It’s printed beside the QR code on your invite.')}
       />
     );
   }
   return (
     <>
-      <View accessible role="img" aria-label="Camera view for scanning the invite" style={styles.viewfinder}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('Camera view for scanning the invite')}
+        style={styles.viewfinder}
+      >
         {isFocused && (
           <CameraView
             barcodeScannerSettings={SCANNER_SETTINGS}
@@ -36,7 +42,7 @@ export function InviteScanner({ onScan }) {
         <View style={styles.target} />
       </View>
       <Text color="textSecondary" isCentered>
-        Point your camera at the invite’s QR code, or type the code below.
+        {t('Point your camera at the invite’s QR code, or type the code below.')}
       </Text>
     </>
   );

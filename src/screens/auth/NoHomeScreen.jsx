@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
 import { useAppStores, useSession } from '../../context/AppContext';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -11,11 +12,11 @@ export default function NoHomeScreen({ navigation }) {
   return (
     <Screen
       isRoot
-      title="Join your home"
+      title={t('Join your home')}
       subtitle={email}
       footer={
         <Button
-          label="Enter an invite code"
+          label={t('Enter an invite code')}
           icon="qr-code-outline"
           onPress={() => navigation.navigate('ScanInvite')}
         />
@@ -24,12 +25,14 @@ export default function NoHomeScreen({ navigation }) {
       <ErrorBanner message={joinError && getErrorMessage(joinError, JOIN_MESSAGES)} />
       <EmptyView
         icon="key-outline"
-        title="You’re one step from home"
-        message="Your account isn’t linked to a home yet. Your landlord or manager can send you an invite."
+        title={t('You’re one step from home')}
+        message={t(
+          'Your account isn’t linked to a home yet. Your landlord or manager can send you an invite.',
+        )}
       >
-        <Button label="Sign out" variant="outline" onPress={session.signOut} />
+        <Button label={t('Sign out')} variant="outline" onPress={session.signOut} />
         <Button
-          label="Delete account"
+          label={t('Delete account')}
           variant="plainDanger"
           onPress={() => navigation.navigate('DeleteAccount')}
         />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import * as v from 'valibot';
+import { t } from '../../../functions/domain/translation';
 import { Intro } from '../../components/Intro';
 import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
@@ -25,11 +26,14 @@ export default function ResetPasswordScreen({ navigation, route }) {
 
   if (sentEmail) {
     return (
-      <Screen title="Reset password" footer={<Button label="Back to sign in" onPress={navigation.goBack} />}>
+      <Screen
+        title={t('Reset password')}
+        footer={<Button label={t('Back to sign in')} onPress={navigation.goBack} />}
+      >
         <EmptyView
           icon="mail-unread-outline"
           tone="success"
-          title="Check your email"
+          title={t('Check your email')}
           message={`If ${sentEmail} has an account, a link to choose a new password is on its way.`}
         />
       </Screen>
@@ -37,13 +41,13 @@ export default function ResetPasswordScreen({ navigation, route }) {
   }
   return (
     <Screen
-      title="Reset password"
-      footer={<Button label="Send reset link" isBusy={sendAction.isPending} onPress={submitForm} />}
+      title={t('Reset password')}
+      footer={<Button label={t('Send reset link')} isBusy={sendAction.isPending} onPress={submitForm} />}
     >
       <Intro
         icon="mail-outline"
-        title="Forgot it?"
-        message="We’ll email you a link to choose a new password."
+        title={t('Forgot it?')}
+        message={t('We’ll email you a link to choose a new password.')}
       />
       <ErrorBanner message={sendAction.errorMessage} />
       <EmailField form={form} onSubmit={submitForm} />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppError } from '../../../functions/domain/errors';
 import { findInviteCodes } from '../../../functions/domain/inviteMessage';
+import { t } from '../../../functions/domain/translation';
 import { Button, ErrorBanner, Screen, TextField } from '../../components/ui';
 import { useApi, useDevice, useServices } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -73,10 +74,10 @@ export default function ScanInviteScreen({ route }) {
 
   return (
     <Screen
-      title="Join with an invite"
+      title={t('Join with an invite')}
       footer={
         <Button
-          label="Continue"
+          label={t('Continue')}
           isBusy={validateAction.isPending}
           isDisabled={!typedCode.trim()}
           onPress={() => validateAction.run(typedCode)}
@@ -85,8 +86,8 @@ export default function ScanInviteScreen({ route }) {
     >
       {!linkedCode && <InviteScanner onScan={handleScan} />}
       <TextField
-        label="Invite code"
-        hint="8 letters and numbers, from your landlord or manager. You can paste their whole message."
+        label={t('Invite code')}
+        hint={t('8 letters and numbers, from your landlord or manager. You can paste their whole message.')}
         error={validateAction.errorMessage}
         value={typedCode}
         onChangeText={handleChange}
@@ -98,7 +99,7 @@ export default function ScanInviteScreen({ route }) {
         style={{ fontSize: 20, fontWeight: '700', letterSpacing: 3 }}
       />
       <Button
-        label="Choose a screenshot"
+        label={t('Choose a screenshot')}
         icon="image-outline"
         variant="outline"
         isBusy={scanImageAction.isPending}

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { t } from '../../../functions/domain/translation';
 import { Intro } from '../../components/Intro';
 import { Banner, Button, Column, ErrorBanner, FormField, Screen } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
@@ -21,21 +22,21 @@ export default function SignInScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="Sign in"
+      title={t('Sign in')}
       footer={
         <Button
-          label={signInAction.error?.code === 'timeout' ? 'Try again' : 'Sign in'}
+          label={signInAction.error?.code === 'timeout' ? t('Try again') : t('Sign in')}
           isBusy={signInAction.isPending}
           onPress={submitForm}
         />
       }
     >
-      <Intro icon="home-outline" title="Welcome back" message="Use the email you joined with." />
+      <Intro icon="home-outline" title={t('Welcome back')} message={t('Use the email you joined with.')} />
       {invite && (
         <Banner
           tone="accent"
           icon="home-outline"
-          title={isEmailInUse && 'That email already has an account'}
+          title={isEmailInUse && t('That email already has an account')}
           message={`Sign in and we’ll add ${invite.unitLabel} to it.`}
         />
       )}
@@ -45,14 +46,14 @@ export default function SignInScreen({ navigation, route }) {
         <FormField
           form={form}
           name="password"
-          label="Password"
+          label={t('Password')}
           isSecret
           autoComplete="current-password"
           onSubmit={submitForm}
         />
       </Column>
       <Button
-        label="Forgot password?"
+        label={t('Forgot password?')}
         variant="plain"
         onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />

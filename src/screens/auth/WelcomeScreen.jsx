@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { BrandScreen } from '../../components/BrandScreen';
 import { Banner, Button } from '../../components/ui';
 import { useSession } from '../../context/AppContext';
@@ -15,17 +16,17 @@ export default function WelcomeScreen({ navigation }) {
   const signOutMessage = SIGN_OUT_MESSAGES[useSession((state) => state.signOutReason)];
   return (
     <BrandScreen
-      title="Rent, repairs and paperwork, sorted."
-      message="Your landlord sends the invite. Free for tenants, with no ads."
+      title={t('Rent, repairs and paperwork, sorted.')}
+      message={t('Your landlord sends the invite. Free for tenants, with no ads.')}
     >
       {signOutMessage && <Banner tone="brand" message={signOutMessage} />}
       <Button
-        label="Join with an invite"
+        label={t('Join with an invite')}
         icon="qr-code-outline"
         variant="accent"
         onPress={() => navigation.navigate('ScanInvite')}
       />
-      <Button label="Sign in" variant="brandOutline" onPress={() => navigation.navigate('SignIn')} />
+      <Button label={t('Sign in')} variant="brandOutline" onPress={() => navigation.navigate('SignIn')} />
     </BrandScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { formatFullDate, toCalendarDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { Button, Field, Icon, Sheet, Text, Touchable, useInputStyle } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useColors } from '../../context/AppearanceContext';
@@ -11,7 +12,7 @@ function PickerSheet({ title, onClose, onDone, children }) {
   return (
     <Sheet isOpen title={title} onClose={onClose}>
       {children}
-      <Button label="Use this date" onPress={onDone} />
+      <Button label={t('Use this date')} onPress={onDone} />
     </Sheet>
   );
 }
@@ -31,7 +32,7 @@ export function DateField({ form, name, dependentName, label, suggestedDate }) {
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = useCallback(() => setIsOpen(false), []);
   const selectDate = useCallback((date) => onChange(toCalendarDate(date)), [onChange]);
-  const text = value ? formatFullDate(value) : 'Choose a date';
+  const text = value ? formatFullDate(value) : t('Choose a date');
   const shownDate = value || suggestedDate;
 
   function openPicker() {

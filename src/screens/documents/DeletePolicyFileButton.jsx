@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { HeaderButton } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -13,20 +14,20 @@ export function DeletePolicyFileButton({ documentId, onDeleted }) {
 
   const deleteAction = useAction(async () => {
     const isConfirmed = await askConfirmation({
-      title: 'Delete this file?',
-      message: 'It’s deleted from Porchlight and from this phone. This can’t be undone.',
-      confirmLabel: 'Yes, delete it',
-      cancelLabel: 'Keep it',
+      title: t('Delete this file?'),
+      message: t('It’s deleted from Porchlight and from this phone. This can’t be undone.'),
+      confirmLabel: t('Yes, delete it'),
+      cancelLabel: t('Keep it'),
     });
     if (!isConfirmed) return;
     await removePolicy(documentId);
-    showToast('File deleted');
+    showToast(t('File deleted'));
     onDeleted();
   });
 
   return (
     <HeaderButton
-      label="Delete file"
+      label={t('Delete file')}
       icon="trash-outline"
       isDisabled={isOffline}
       isBusy={deleteAction.isPending}

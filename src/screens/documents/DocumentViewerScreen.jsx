@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
   Button,
@@ -42,23 +43,26 @@ const DISPLAY_PROBLEMS = {
 
 function describeDownloadError(error, isOffline) {
   if (error.code === 'provider-not-configured') {
-    return { title: 'Files aren’t available yet', message: 'Ask your landlord for a copy of this document.' };
-  }
-  if (isBug(error)) return { title: 'This didn’t open', message: getErrorMessage(error) };
-  if (isOffline) {
     return {
-      title: "You're offline",
-      message: 'Open this once while you’re connected and it will be here offline too.',
+      title: t('Files aren’t available yet'),
+      message: t('Ask your landlord for a copy of this document.'),
     };
   }
-  return { title: 'This didn’t download', message: 'Check your connection and try again.' };
+  if (isBug(error)) return { title: t('This didn’t open'), message: getErrorMessage(error) };
+  if (isOffline) {
+    return {
+      title: t("You're offline"),
+      message: t('Open this once while you’re connected and it will be here offline too.'),
+    };
+  }
+  return { title: t('This didn’t download'), message: t('Check your connection and try again.') };
 }
 
 /** Covers the viewer that is starting behind it. */
 function DownloadProgress({ fraction }) {
   return (
     <Column style={[StyleSheet.absoluteFill, { padding: SPACING.lg, backgroundColor: useColors().page }]}>
-      <ProgressBar label="Downloading" fraction={fraction} />
+      <ProgressBar label={t('Downloading')} fraction={fraction} />
       <Skeleton shapes={['page']} />
     </Column>
   );
@@ -76,7 +80,7 @@ function PaymentLink({ paymentId }) {
   const navigation = useNavigation();
   // A tenant who came from the payment returns to it, so the two screens do not stack up.
   const openPayment = () => navigation.navigate('PaymentDetail', { paymentId }, { pop: true });
-  return <Button label="View payment" icon="card-outline" variant="outline" onPress={openPayment} />;
+  return <Button label={t('View payment')} icon="card-outline" variant="outline" onPress={openPayment} />;
 }
 
 function DocumentView({ document, onDeleted }) {
@@ -117,7 +121,7 @@ function DocumentView({ document, onDeleted }) {
   const canDelete = document.kind === 'insurance' && (document.isArchived || documentId === supersededId);
   const shareProps = {
     icon: 'share-outline',
-    label: 'Share',
+    label: t('Share'),
     isBusy: shareAction.isPending,
     onPress: shareAction.run,
   };
@@ -126,7 +130,7 @@ function DocumentView({ document, onDeleted }) {
     if (error) {
       return (
         <ProblemView icon="cloud-offline-outline" tone="neutral" {...describeDownloadError(error, isOffline)}>
-          <Button label="Retry" icon="refresh" variant="outline" onPress={reload} />
+          <Button label={t('Retry')} icon="refresh" variant="outline" onPress={reload} />
         </ProblemView>
       );
     }
@@ -135,7 +139,7 @@ function DocumentView({ document, onDeleted }) {
         <ProblemView
           tone="warning"
           {...problem}
-          message="You can still share it, or open it in another app."
+          message={t('You can still share it, or open it in another app.')}
         />
       );
     }
@@ -144,10 +148,10 @@ function DocumentView({ document, onDeleted }) {
         <ProblemView
           icon="alert-circle-outline"
           tone="warning"
-          title="This document keeps closing"
-          message="Your phone may be low on memory. Try again, or share it to open it in another app."
+          title={t('This document keeps closing')}
+          message={t('Your phone may be low on memory. Try again, or share it to open it in another app.')}
         >
-          <Button label="Retry" icon="refresh" variant="outline" onPress={recovery.reset} />
+          <Button label={t('Retry')} icon="refresh" variant="outline" onPress={recovery.reset} />
         </ProblemView>
       );
     }
@@ -156,7 +160,7 @@ function DocumentView({ document, onDeleted }) {
         {contentType === 'receipt' && (
           <IsolatedWebView
             key={recovery.viewerKey}
-            aria-label="Receipt"
+            aria-label={t('Receipt')}
             html={content.html}
             onProcessEnd={recovery.recordProcessEnd}
           />
@@ -217,7 +221,7 @@ export default function DocumentViewerScreen({ route }) {
   return (
     <RecordPlaceholder
       result={result}
-      title="Document"
+      title={t('Document')}
       recordName="document"
       tabName="Documents"
       shapes={['page']}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { LeaseDocumentRow, LeaseRow } from '../../components/LeaseRows';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
@@ -75,8 +76,8 @@ function EmptyDocuments({ filter, isSearching }) {
       <EmptyView
         icon="search-outline"
         tone="neutral"
-        title="No matches"
-        message="Try another word, or another filter."
+        title={t('No matches')}
+        message={t('Try another word, or another filter.')}
       />
     );
   }
@@ -89,8 +90,8 @@ function IncompleteResult({ result, isOffline }) {
     <EmptyView
       icon="cloud-offline-outline"
       tone="neutral"
-      title="No matches on this phone"
-      message="Older documents will load when you’re connected."
+      title={t('No matches on this phone')}
+      message={t('Older documents will load when you’re connected.')}
     />
   );
 }
@@ -112,7 +113,7 @@ export default function DocumentsTab() {
     const matches = searchDocuments(documents ?? [], searchText, leaseDocument?.id);
     return groupRows(
       matches.filter(({ id }) => id !== pinnedDocument?.id),
-      () => 'Newest first',
+      () => t('Newest first'),
     );
   }, [documents, searchText, leaseDocument, pinnedDocument]);
   // Once every document is on the phone, a filter needs no answer of its own.
@@ -121,7 +122,7 @@ export default function DocumentsTab() {
   const isOffline = useIsOffline();
 
   return (
-    <ScreenFrame title="Documents" subtitle="Receipts, lease and insurance">
+    <ScreenFrame title={t('Documents')} subtitle={t('Receipts, lease and insurance')}>
       <ScreenList
         data={rows}
         renderItem={renderRow}
@@ -131,17 +132,17 @@ export default function DocumentsTab() {
           <>
             <StaleBanner result={result} />
             <TextField
-              label="Search documents"
+              label={t('Search documents')}
               isLabelHidden
               icon="search-outline"
-              placeholder="Search by title or type"
+              placeholder={t('Search by title or type')}
               value={searchText}
               onChangeText={setSearchText}
               autoCorrect={false}
               returnKeyType="search"
               clearButtonMode="while-editing"
             />
-            <Chips label="Document type" options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
+            <Chips label={t('Document type')} options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
             {isLeaseShown && (
               <RowGroup>
                 <LeaseRow />

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { Banner, Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
@@ -14,11 +15,11 @@ function PolicyList({ policies, hasTenancyEnded }) {
     return (
       <EmptyView
         icon="shield-checkmark-outline"
-        title="No policy on file"
+        title={t('No policy on file')}
         message={
           hasTenancyEnded
-            ? 'This tenancy has ended, so a policy can’t be added to it.'
-            : 'Add a PDF or a photo of your policy, and we’ll remind you before it expires.'
+            ? t('This tenancy has ended, so a policy can’t be added to it.')
+            : t('Add a PDF or a photo of your policy, and we’ll remind you before it expires.')
         }
       />
     );
@@ -42,13 +43,15 @@ function PolicyList({ policies, hasTenancyEnded }) {
 function AddPolicyButtons({ policies: { current, renewal }, navigation }) {
   const today = useToday();
   const openForm = (params) => navigation.navigate('PolicyForm', params);
-  if (!current) return <Button label="Add policy" icon="add" onPress={() => openForm()} />;
+  if (!current) return <Button label={t('Add policy')} icon="add" onPress={() => openForm()} />;
   const canRenew = !renewal && current.startDate <= today && current.expiryDate >= today;
   return (
     <>
-      {canRenew && <Button label="Add renewal" icon="add" onPress={() => openForm({ isRenewal: true })} />}
+      {canRenew && (
+        <Button label={t('Add renewal')} icon="add" onPress={() => openForm({ isRenewal: true })} />
+      )}
       <Button
-        label="Replace policy"
+        label={t('Replace policy')}
         icon="swap-horizontal"
         variant={canRenew ? 'plain' : 'primary'}
         onPress={() => openForm()}
@@ -64,7 +67,7 @@ export default function InsuranceScreen({ navigation }) {
   useMarkRead(({ path }) => path === 'insurance');
   return (
     <Screen
-      title="Renters insurance"
+      title={t('Renters insurance')}
       footer={
         policies && !hasTenancyEnded && <AddPolicyButtons policies={policies} navigation={navigation} />
       }

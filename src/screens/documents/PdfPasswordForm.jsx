@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Button, Text, TextField } from '../../components/ui';
 import { useColors } from '../../context/AppearanceContext';
 import { SPACING } from '../../theme/tokens';
@@ -19,12 +20,12 @@ export function PdfPasswordForm({ isIncorrect, isPending, onSubmit }) {
       contentContainerStyle={{ padding: SPACING.lg, gap: SPACING.lg }}
     >
       <Text variant="strong" isBold role="heading">
-        This PDF is password-protected
+        {t('This PDF is password-protected')}
       </Text>
       <TextField
-        label="PDF password"
-        hint="Ask whoever sent the file. Porchlight doesn’t keep it."
-        error={isIncorrect ? 'That password isn’t right. Check it and try again.' : null}
+        label={t('PDF password')}
+        hint={t('Ask whoever sent the file. Porchlight doesn’t keep it.')}
+        error={isIncorrect ? t('That password isn’t right. Check it and try again.') : null}
         isSecret
         autoComplete="off"
         returnKeyType="go"
@@ -33,7 +34,7 @@ export function PdfPasswordForm({ isIncorrect, isPending, onSubmit }) {
         onSubmitEditing={submitPassword}
       />
       <Button
-        label="Open PDF"
+        label={t('Open PDF')}
         icon="lock-open-outline"
         isDisabled={!password}
         isBusy={isPending}

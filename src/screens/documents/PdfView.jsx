@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../../functions/domain/translation';
 import { IconButton, Row, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
@@ -85,16 +86,16 @@ export function PdfView({ base64, title, initialPageNumber, onPageChange, onErro
         <Row isSpread style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + SPACING.xs }]}>
           <IconButton
             icon="remove"
-            label="Zoom out"
+            label={t('Zoom out')}
             isDisabled={!position || zoomIndex === 0}
             onPress={() => selectZoom(zoomIndex - 1)}
           />
           <Text variant="amount">
-            {position ? `Page ${position.pageNumber} of ${position.pageCount}` : 'Opening…'}
+            {position ? `Page ${position.pageNumber} of ${position.pageCount}` : t('Opening…')}
           </Text>
           <IconButton
             icon="add"
-            label="Zoom in"
+            label={t('Zoom in')}
             isDisabled={!position || zoomIndex === ZOOM_LEVELS.length - 1}
             onPress={() => selectZoom(zoomIndex + 1)}
           />

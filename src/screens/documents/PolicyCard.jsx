@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { Button, ListRow, RowGroup } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
@@ -11,20 +12,20 @@ import { usePolicyWrites } from './usePolicyWrites';
 function getCardText(isRenewal) {
   return isRenewal
     ? {
-        subtitle: 'Your renewal',
-        fileTitle: 'Renewal file',
-        editTitle: 'Edit renewal',
-        removeLabel: 'Remove renewal',
-        removeTitle: 'Remove this renewal?',
-        removedMessage: 'Renewal removed',
+        subtitle: t('Your renewal'),
+        fileTitle: t('Renewal file'),
+        editTitle: t('Edit renewal'),
+        removeLabel: t('Remove renewal'),
+        removeTitle: t('Remove this renewal?'),
+        removedMessage: t('Renewal removed'),
       }
     : {
-        subtitle: 'Your policy on file',
-        fileTitle: 'Policy file',
-        editTitle: 'Edit details',
-        removeLabel: 'Remove policy',
-        removeTitle: 'Remove this policy?',
-        removedMessage: 'Policy removed',
+        subtitle: t('Your policy on file'),
+        fileTitle: t('Policy file'),
+        editTitle: t('Edit details'),
+        removeLabel: t('Remove policy'),
+        removeTitle: t('Remove this policy?'),
+        removedMessage: t('Policy removed'),
       };
 }
 
@@ -40,9 +41,9 @@ export function PolicyCard({ policy, status, isRenewal, canEdit }) {
   const removeAction = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: text.removeTitle,
-      message: 'Its details and its file are deleted. This doesn’t cancel your insurance.',
-      confirmLabel: 'Yes, remove it',
-      cancelLabel: 'Keep it',
+      message: t('Its details and its file are deleted. This doesn’t cancel your insurance.'),
+      confirmLabel: t('Yes, remove it'),
+      cancelLabel: t('Keep it'),
     });
     if (!isConfirmed) return;
     await removePolicy(documentId);
@@ -59,15 +60,15 @@ export function PolicyCard({ policy, status, isRenewal, canEdit }) {
           subtitle={text.subtitle}
           badge={status}
         />
-        <DetailRow term="Policy number" value={policy.policyNumber} />
-        {policy.startDate && <DetailRow term="Start date" value={formatFullDate(policy.startDate)} />}
-        {policy.expiryDate && <DetailRow term="Expiry date" value={formatFullDate(policy.expiryDate)} />}
+        <DetailRow term={t('Policy number')} value={policy.policyNumber} />
+        {policy.startDate && <DetailRow term={t('Start date')} value={formatFullDate(policy.startDate)} />}
+        {policy.expiryDate && <DetailRow term={t('Expiry date')} value={formatFullDate(policy.expiryDate)} />}
         {documentId && (
           <ListRow
             icon="document-text-outline"
             tone="info"
             title={text.fileTitle}
-            subtitle="View or share"
+            subtitle={t('View or share')}
             onPress={() => navigation.navigate('DocumentViewer', { documentId })}
           />
         )}
@@ -75,7 +76,7 @@ export function PolicyCard({ policy, status, isRenewal, canEdit }) {
           <ListRow
             icon="create-outline"
             title={text.editTitle}
-            subtitle="Keeps the same file"
+            subtitle={t('Keeps the same file')}
             onPress={() => navigation.navigate('PolicyEdit', { policy })}
           />
         )}

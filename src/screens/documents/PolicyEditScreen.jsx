@@ -1,5 +1,6 @@
 import { POLICY_FIELD_NAMES } from '../../../functions/domain/insurance';
 import { createPolicySchema } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, ErrorBanner, Screen, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
@@ -30,7 +31,7 @@ export default function PolicyEditScreen({ route }) {
     async (fields) => {
       if (fields.expiryDate !== policy.expiryDate && !(await confirmExpiry(fields.expiryDate))) return;
       await editPolicy(policy.documentId, fields);
-      showToast('Changes saved');
+      showToast(t('Changes saved'));
       leaveScreen();
     },
     { isErrorInline: true },
@@ -40,20 +41,20 @@ export default function PolicyEditScreen({ route }) {
     <>
       <ErrorBanner message={saveAction.errorMessage} />
       <Button
-        label="Save changes"
+        label={t('Save changes')}
         isBusy={saveAction.isPending}
         isDisabled={isOffline}
         onPress={form.handleSubmit(saveAction.run)}
       />
       {isOffline && (
         <Text variant="secondary" isCentered>
-          You need a connection to save.
+          {t('You need a connection to save.')}
         </Text>
       )}
     </>
   );
   return (
-    <Screen title="Edit details" footer={footer}>
+    <Screen title={t('Edit details')} footer={footer}>
       <Column gap="lg">
         <PolicyFields form={form} suggestedStartDate={today} />
       </Column>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Field, ListRow, RowGroup } from '../../components/ui';
@@ -11,19 +12,19 @@ export function PolicyFileField({ draftKey, attachment, error }) {
     ? { leading: <Thumbnail photo={attachment} width={SIZES.iconTile} /> }
     : { icon: attachment ? 'document-text-outline' : 'cloud-upload-outline' };
   return (
-    <Field label="Policy file" error={error}>
+    <Field label={t('Policy file')} error={error}>
       <RowGroup>
         <ListRow
           {...preview}
-          title={attachment ? (attachment.displayName ?? 'Photo of your policy') : 'Add a PDF or photo'}
-          subtitle={attachment ? 'Tap to choose another' : 'PDF, JPEG or PNG, up to 15 MB'}
+          title={attachment ? (attachment.displayName ?? t('Photo of your policy')) : t('Add a PDF or photo')}
+          subtitle={attachment ? t('Tap to choose another') : t('PDF, JPEG or PNG, up to 15 MB')}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
       <AttachmentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title="Add your policy"
+        title={t('Add your policy')}
         draftKey={draftKey}
         maxCount={1}
         allowsFiles

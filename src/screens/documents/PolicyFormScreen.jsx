@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { addCalendarDays } from '../../../functions/domain/calendarDate';
 import { isRenewalStart } from '../../../functions/domain/insurance';
 import { createPolicySchema } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, ProgressBar, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -27,13 +28,13 @@ const SAVE_MESSAGES = {
 
 function describeSaveEffect({ current, renewal }, startDate, today) {
   if (!current) return null;
-  if (!startDate) return 'Your old policy stays in Documents.';
+  if (!startDate) return t('Your old policy stays in Documents.');
   if (!isRenewalStart(current, startDate, today)) {
-    return 'This replaces your policy now. The old one stays in Documents.';
+    return t('This replaces your policy now. The old one stays in Documents.');
   }
   return renewal
-    ? 'This replaces the renewal you added earlier.'
-    : 'Your current policy stays on file until this one starts.';
+    ? t('This replaces the renewal you added earlier.')
+    : t('Your current policy stays on file until this one starts.');
 }
 
 /** `route.params.isRenewal` sets the title and the suggested start date. The start date decides what is stored. */
@@ -66,7 +67,7 @@ export default function PolicyFormScreen({ route }) {
       setProgress(0);
       await addPolicy(fields, attachment, setProgress).finally(() => setProgress(null));
       haptics.playSuccess();
-      showToast('Policy saved');
+      showToast(t('Policy saved'));
       closeScreen();
       // The tenant may have reopened the form and edited it while the save was in flight.
       if (drafts.getDraft(draftKey) === savedDraft) await drafts.discardDraft(draftKey);
@@ -75,13 +76,13 @@ export default function PolicyFormScreen({ route }) {
   );
 
   const note = isOffline
-    ? 'You need a connection to upload. What you enter is kept.'
+    ? t('You need a connection to upload. What you enter is kept.')
     : describeSaveEffect(policies, startDate, today);
   const footer = (
     <>
-      {progress !== null && <ProgressBar label="Uploading policy" fraction={progress} />}
+      {progress !== null && <ProgressBar label={t('Uploading policy')} fraction={progress} />}
       <Button
-        label="Save policy"
+        label={t('Save policy')}
         isBusy={saveAction.isPending}
         isDisabled={isOffline}
         onPress={form.handleSubmit(saveAction.run)}
@@ -93,14 +94,14 @@ export default function PolicyFormScreen({ route }) {
       )}
     </>
   );
-  const defaultTitle = current ? 'Replace policy' : 'Add policy';
+  const defaultTitle = current ? t('Replace policy') : t('Add policy');
   return (
-    <Screen title={isRenewal ? 'Add renewal' : defaultTitle} footer={footer}>
+    <Screen title={isRenewal ? t('Add renewal') : defaultTitle} footer={footer}>
       <Column gap="lg">
         <PolicyFileField
           draftKey={draftKey}
           attachment={attachment}
-          error={form.formState.isSubmitted && !attachment ? 'Add a PDF or a photo of your policy.' : null}
+          error={form.formState.isSubmitted && !attachment ? t('Add a PDF or a photo of your policy.') : null}
         />
         <PolicyFields
           form={form}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import {
   Banner,
@@ -47,7 +48,7 @@ function ShareButton({ statement }) {
   return (
     <HeaderButton
       icon="share-outline"
-      label="Share as PDF"
+      label={t('Share as PDF')}
       isBusy={shareAction.isPending}
       onPress={shareAction.run}
     />
@@ -56,15 +57,15 @@ function ShareButton({ statement }) {
 
 function StaleNotice({ error, onRetry }) {
   if (useIsOffline()) {
-    return <Banner icon="cloud-offline-outline" message="Offline · this may be out of date" />;
+    return <Banner icon="cloud-offline-outline" message={t('Offline · this may be out of date')} />;
   }
   if (!error) return null;
   return (
     <Banner
       tone="warning"
       icon="refresh"
-      message="This may be out of date."
-      actionLabel="Retry"
+      message={t('This may be out of date.')}
+      actionLabel={t('Retry')}
       onPress={onRetry}
     />
   );
@@ -74,15 +75,20 @@ function StatementHeader({ statement: { ledger, periodOptions, periodOption, row
   const warning = describeInvalidCharges(ledger.invalidCharges);
   return (
     <>
-      <Chips label="Period" options={periodOptions} value={periodOption.value} onChange={onChangePeriod} />
+      <Chips
+        label={t('Period')}
+        options={periodOptions}
+        value={periodOption.value}
+        onChange={onChangePeriod}
+      />
       {warning && <Banner tone="warning" icon="alert-circle-outline" message={warning} />}
       {rows.length > 0 ? (
         <StatementSummary ledger={ledger} period={periodOption.period} />
       ) : (
         <EmptyView
           icon="reader-outline"
-          title={periodOption.period ? 'Nothing in this period' : 'Nothing here yet'}
-          message="Every charge and payment appears here with a running balance, ready to share."
+          title={periodOption.period ? t('Nothing in this period') : t('Nothing here yet')}
+          message={t('Every charge and payment appears here with a running balance, ready to share.')}
         />
       )}
     </>
@@ -102,7 +108,7 @@ export default function RentStatementScreen() {
   const hasFigures = statement && (statement.rows.length > 0 || statement.ledger.openingCents !== 0);
 
   return (
-    <ScreenFrame title="Rent statement" action={hasFigures && <ShareButton statement={statement} />}>
+    <ScreenFrame title={t('Rent statement')} action={hasFigures && <ShareButton statement={statement} />}>
       <ScreenList
         data={statement?.rows}
         renderItem={renderRow}
@@ -120,7 +126,7 @@ export default function RentStatementScreen() {
           hasFigures ? (
             <RowGroup>
               <DetailRow
-                term="Opening balance"
+                term={t('Opening balance')}
                 value={formatMoney(statement.ledger.openingCents, tenancy.currency)}
               />
             </RowGroup>

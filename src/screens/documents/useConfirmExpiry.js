@@ -1,4 +1,5 @@
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { useToday } from '../../hooks/useClock';
 import { useConfirm } from '../../hooks/useConfirm';
 
@@ -10,13 +11,13 @@ export function useConfirmExpiry() {
     if (expiryDate >= today) return true;
     const date = formatFullDate(expiryDate);
     return askConfirmation({
-      title: 'This policy has expired',
+      title: t('This policy has expired'),
       message:
         replacedPolicy?.expiryDate >= today
           ? `It ended ${date}. Saving it replaces your ${replacedPolicy.insurer} policy, which hasn’t expired.`
           : `It ended ${date}, so your insurance will show as expired.`,
-      confirmLabel: 'Save anyway',
-      cancelLabel: 'Check the dates',
+      confirmLabel: t('Save anyway'),
+      cancelLabel: t('Check the dates'),
     });
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, Card, Column, IconTile, Row, RowContent, Screen, Text } from '../../components/ui';
 import { EMERGENCY_SERVICES_PHONE } from '../../config/constants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -43,9 +44,11 @@ function LandlordPhones({ contact }) {
   if (!emergencyPhone && !phone) return null;
   return (
     <Card>
-      {emergencyPhone && <RowContent icon="call-outline" title="Emergency line" subtitle={emergencyPhone} />}
+      {emergencyPhone && (
+        <RowContent icon="call-outline" title={t('Emergency line')} subtitle={emergencyPhone} />
+      )}
       {!findPhoneNumber(emergencyPhone) && phone && (
-        <RowContent icon="business-outline" title="Your landlord" subtitle={phone} />
+        <RowContent icon="business-outline" title={t('Your landlord')} subtitle={phone} />
       )}
     </Card>
   );
@@ -57,7 +60,7 @@ export default function EmergencyScreen() {
   const landlordPhone = findEmergencyPhoneNumber(contact);
   return (
     <Screen
-      title="Emergency help"
+      title={t('Emergency help')}
       footer={
         <>
           <Button
@@ -78,7 +81,7 @@ export default function EmergencyScreen() {
       }
     >
       <Text color="textSecondary">
-        If anyone is in danger, call first. A repair request may not be read right away.
+        {t('If anyone is in danger, call first. A repair request may not be read right away.')}
       </Text>
       <LandlordPhones contact={contact} />
       {GUIDANCE.map(({ icon, tone, title, steps }) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatCount } from '../../../functions/domain/text';
+import { t } from '../../../functions/domain/translation';
 import { AutopaySummary } from '../../components/AutopaySummary';
 import { EmergencyRow } from '../../components/EmergencyRow';
 import { HomeList } from '../../components/HomeList';
@@ -36,7 +37,7 @@ function InboxButton({ onPress }) {
   return (
     <HeaderButton
       icon="notifications-outline"
-      label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
+      label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : t('Inbox')}
       onPress={onPress}
     >
       <CountBadge count={unreadCount} style={{ position: 'absolute', top: -5, right: -5 }} />
@@ -48,7 +49,7 @@ function OpenRequests({ requests, navigation }) {
   const isActive = useTenancy().status === 'active';
   const newRequestButton = isActive && (
     <Button
-      label="New request"
+      label={t('New request')}
       icon="add"
       variant="plain"
       onPress={() => navigation.navigate('NewRequest')}
@@ -57,7 +58,7 @@ function OpenRequests({ requests, navigation }) {
   return (
     <>
       <SectionHeading
-        title={requests.length > 0 ? formatCount(requests.length, 'open request') : 'Repairs'}
+        title={requests.length > 0 ? formatCount(requests.length, t('open request')) : t('Repairs')}
         action={newRequestButton}
       />
       {requests.length === 0 && (
@@ -65,8 +66,8 @@ function OpenRequests({ requests, navigation }) {
           <ListRow
             icon="checkmark"
             tone="success"
-            title="No open requests"
-            subtitle={isActive && 'If something breaks, tell your manager here.'}
+            title={t('No open requests')}
+            subtitle={isActive && t('If something breaks, tell your manager here.')}
           />
         </RowGroup>
       )}
@@ -83,8 +84,8 @@ function OpenRequests({ requests, navigation }) {
       <RowGroup>
         <ListRow
           icon="chatbubble-ellipses-outline"
-          title="Ask a question"
-          subtitle="Anything that isn’t a repair"
+          title={t('Ask a question')}
+          subtitle={t('Anything that isn’t a repair')}
           onPress={() => navigation.navigate('AskQuestion')}
         />
       </RowGroup>
@@ -108,7 +109,7 @@ export default function HomeTab({ navigation }) {
 
   return (
     <Screen
-      title={unit?.label ?? 'Home'}
+      title={unit?.label ?? t('Home')}
       subtitle={unit?.addressLine ?? ' '}
       titleMenu={
         hasOtherHomes
@@ -123,9 +124,11 @@ export default function HomeTab({ navigation }) {
           <StaleBanner result={balance} />
           {tenancy.status === 'ended' && (
             <Banner
-              title="This tenancy has ended"
-              message="Your receipts, documents and repairs stay here, and you can still message your manager."
-              actionLabel="Switch or join a home"
+              title={t('This tenancy has ended')}
+              message={t(
+                'Your receipts, documents and repairs stay here, and you can still message your manager.',
+              )}
+              actionLabel={t('Switch or join a home')}
               onPress={() => navigation.navigate('Homes')}
             />
           )}
@@ -138,7 +141,7 @@ export default function HomeTab({ navigation }) {
             <LeaseRow />
           </RowGroup>
           <InsuranceRow />
-          <SectionHeading title="Your landlord" />
+          <SectionHeading title={t('Your landlord')} />
           <LandlordCard contact={contact.data} />
         </>
       ) : (
@@ -147,7 +150,7 @@ export default function HomeTab({ navigation }) {
       <RowGroup>
         <EmergencyRow />
       </RowGroup>
-      <Sheet isOpen={isSwitcherOpen} title="Your homes" onClose={closeSwitcher}>
+      <Sheet isOpen={isSwitcherOpen} title={t('Your homes')} onClose={closeSwitcher}>
         <HomeList onChoose={closeSwitcher} />
       </Sheet>
     </Screen>

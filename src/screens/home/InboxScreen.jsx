@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
@@ -31,11 +32,11 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
   const { openLink } = useAppStores();
   const homeName = useHomeName(record.tenancyId);
   const isHomeRemoved = useTenancies().data.every(({ id }) => record.tenancyId && id !== record.tenancyId);
-  const details = [formatTimeOfDay(record.createdAt), isHomeRemoved ? 'Former home' : homeName];
+  const details = [formatTimeOfDay(record.createdAt), isHomeRemoved ? t('Former home') : homeName];
 
   function openNotification() {
     inbox.markRead([record]);
-    if (isHomeRemoved) showToast('That home is no longer on your account.', { isError: true });
+    if (isHomeRemoved) showToast(t('That home is no longer on your account.'), { isError: true });
     else openLink(record);
   }
 
@@ -45,7 +46,7 @@ const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLa
         {...(KIND_ICONS[record.kind] ?? KIND_ICONS.contact)}
         title={record.title}
         subtitle={[record.body, details.filter(Boolean).join(' · ')].filter(Boolean).join('\n')}
-        badge={isRead ? undefined : { label: 'New', tone: 'gold' }}
+        badge={isRead ? undefined : { label: t('New'), tone: 'gold' }}
         onPress={openNotification}
       />
     </GroupedRow>
@@ -61,12 +62,12 @@ export default function InboxScreen() {
   const markAllButton = useTotalUnreadCount() > 0 && (
     <HeaderButton
       icon="checkmark-done"
-      label="Mark all as read"
+      label={t('Mark all as read')}
       onPress={() => inbox.markAllRead().catch(showErrorToast)}
     />
   );
   return (
-    <ScreenFrame title="Inbox" action={markAllButton}>
+    <ScreenFrame title={t('Inbox')} action={markAllButton}>
       <ScreenList
         data={groupRows(notifications.data ?? [], ({ createdAt }) => formatDay(createdAt, now))}
         renderItem={renderRow}
@@ -75,15 +76,15 @@ export default function InboxScreen() {
         header={
           <>
             <StaleBanner result={notifications} />
-            <NotificationBanner reason="See these on your lock screen as they happen." />
+            <NotificationBanner reason={t('See these on your lock screen as they happen.')} />
           </>
         }
         ListEmptyComponent={
           notifications.data ? (
             <EmptyView
               icon="notifications-outline"
-              title="Nothing new"
-              message="Repair updates, payments and shared documents will appear here."
+              title={t('Nothing new')}
+              message={t('Repair updates, payments and shared documents will appear here.')}
             />
           ) : (
             <QueryPlaceholder results={[notifications]} />

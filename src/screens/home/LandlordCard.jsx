@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { Button, Card, Row, RowContent } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { findEmailAddress, findPhoneNumber } from '../../utils/contactLinks';
@@ -14,13 +15,13 @@ export const LandlordCard = memo(function LandlordCard({ contact }) {
   return (
     <Card>
       {details ? (
-        <RowContent icon="business-outline" title={name ?? 'Your landlord'} subtitle={details} />
+        <RowContent icon="business-outline" title={name ?? t('Your landlord')} subtitle={details} />
       ) : (
         <RowContent
           icon="business-outline"
           tone="neutral"
-          title="Contact details not provided yet"
-          subtitle={name ?? 'You can message your manager inside any request.'}
+          title={t('Contact details not provided yet')}
+          subtitle={name ?? t('You can message your manager inside any request.')}
         />
       )}
       {(phoneNumber || emailAddress) && (
@@ -36,7 +37,7 @@ export const LandlordCard = memo(function LandlordCard({ contact }) {
           )}
           {emailAddress && (
             <Button
-              label="Email"
+              label={t('Email')}
               icon="mail-outline"
               variant="outline"
               onPress={() => sendEmail(emailAddress)}

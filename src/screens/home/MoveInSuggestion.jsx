@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { Button, Card, Column, RowContent } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock, useToday } from '../../hooks/useClock';
@@ -20,17 +21,17 @@ function SuggestionCard({ onDismiss }) {
       <RowContent
         icon="camera-outline"
         tone="success"
-        title="Just moved in?"
-        subtitle="Photograph each room now. A dated record helps you get your deposit back."
+        title={t('Just moved in?')}
+        subtitle={t('Photograph each room now. A dated record helps you get your deposit back.')}
       />
       <Column gap="xs">
         <Button
-          label={hasDraft ? 'Continue your move-in report' : 'Start your move-in report'}
+          label={hasDraft ? t('Continue your move-in report') : t('Start your move-in report')}
           variant="outline"
           isCompact
           onPress={() => navigation.navigate('ReportEditor', { kind: 'move_in' })}
         />
-        <Button label="Don’t show this again" variant="plain" onPress={onDismiss} />
+        <Button label={t('Don’t show this again')} variant="plain" onPress={onDismiss} />
       </Column>
     </Card>
   );
@@ -48,7 +49,7 @@ export function MoveInSuggestion() {
 
   function dismissSuggestion() {
     reportSuggestions.dismissSuggestion(tenancy.id);
-    showToast('You can still make the report from Your lease');
+    showToast(t('You can still make the report from Your lease'));
   }
   return <SuggestionCard onDismiss={dismissSuggestion} />;
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { allocatePayment } from '../../../functions/domain/paymentQuote';
+import { t } from '../../../functions/domain/translation';
 import { BalanceCard } from '../../components/BalanceCard';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { PayButton } from '../../components/PayButton';
@@ -19,7 +20,7 @@ export const RentCard = memo(function RentCard({ balance, isOnlineEnabled }) {
   const isPaidDirectly = !isOnlineEnabled && !invalidData.isPaymentBlocked;
   return (
     <>
-      <BalanceCard {...card} notes={isPaidDirectly ? [...notes, 'Pay your landlord directly'] : notes}>
+      <BalanceCard {...card} notes={isPaidDirectly ? [...notes, t('Pay your landlord directly')] : notes}>
         {isOnlineEnabled && !invalidData.isPaymentBlocked && owedCents > 0 && (
           <PayButton
             owedCents={owedCents}

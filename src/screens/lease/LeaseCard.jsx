@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Column, ProgressBar, Row, Text } from '../../components/ui';
 import { useColors } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -26,7 +27,7 @@ export function LeaseCard({ caption, headline, details, fraction }) {
       </Column>
       {fraction !== undefined && (
         <ProgressBar
-          label="Lease term"
+          label={t('Lease term')}
           fraction={fraction}
           style={{ backgroundColor: colors.brandControl }}
         />

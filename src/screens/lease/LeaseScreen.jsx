@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { LeaseDocumentRow } from '../../components/LeaseRows';
 import { StaleBanner } from '../../components/QueryStates';
 import { ListRow, RowGroup, Screen } from '../../components/ui';
@@ -22,7 +23,7 @@ export default function LeaseScreen() {
   useMarkRead(({ path }) => path === 'lease');
 
   return (
-    <Screen title="Your lease" onRefresh={retryPendingOperations}>
+    <Screen title={t('Your lease')} onRefresh={retryPendingOperations}>
       <StaleBanner result={tenancies} />
       <LeaseCard
         caption={[unit?.label, unit?.addressLine].filter(Boolean).join(' · ')}

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
@@ -12,7 +13,7 @@ import { INVALID_DATA_TITLE } from '../../utils/invalidDataMessages';
 import { AutopayForm } from './autopay/AutopayForm';
 
 function findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings }) {
-  if (tenancy.status !== 'active') return 'This tenancy has ended';
+  if (tenancy.status !== 'active') return t('This tenancy has ended');
   if (isPaymentBlocked) return INVALID_DATA_TITLE;
   return paymentSettings?.onlineEnabled ? null : ERROR_MESSAGES['online-payments-off'];
 }
@@ -29,7 +30,7 @@ export default function AutopayScreen({ navigation, route }) {
 
   if (!isLoaded(...results)) {
     return (
-      <Screen title="Autopay">
+      <Screen title={t('Autopay')}>
         <QueryPlaceholder results={results} shapes={['row', 'balance', 'heading', 'row']} />
       </Screen>
     );
@@ -37,18 +38,18 @@ export default function AutopayScreen({ navigation, route }) {
   const reason = findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings: paymentSettings.data });
   if (reason && !autopay.data?.enabled) {
     return (
-      <Screen title="Autopay">
-        <EmptyView icon="repeat" tone="neutral" title="Autopay is off" message={`${reason}.`} />
+      <Screen title={t('Autopay')}>
+        <EmptyView icon="repeat" tone="neutral" title={t('Autopay is off')} message={`${reason}.`} />
       </Screen>
     );
   }
   if (methods.data.length === 0) {
     return (
       <Screen
-        title="Autopay"
+        title={t('Autopay')}
         footer={
           <Button
-            label="Add a payment method"
+            label={t('Add a payment method')}
             icon="add"
             onPress={() => navigation.navigate('PaymentMethods')}
           />
@@ -56,8 +57,8 @@ export default function AutopayScreen({ navigation, route }) {
       >
         <EmptyView
           icon="repeat"
-          title="Autopay is off"
-          message="Autopay needs a bank account or a card. Add one and never miss a due date."
+          title={t('Autopay is off')}
+          message={t('Autopay needs a bank account or a card. Add one and never miss a due date.')}
         />
       </Screen>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Children, useState } from 'react';
 import { allocatePayment } from '../../../functions/domain/paymentQuote';
 import { LIMITS } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { AutopaySummary } from '../../components/AutopaySummary';
 import { BalanceCard } from '../../components/BalanceCard';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
@@ -73,18 +74,18 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
         <Banner
           tone="info"
           title={ERROR_MESSAGES['online-payments-off']}
-          message="Ask them how they’d like to be paid."
+          message={t('Ask them how they’d like to be paid.')}
         />
       )}
       <AutopaySummary isOffered={canPay} isPauseExplained />
-      <LineGroup title={balance.due.length > 0 ? 'Due' : 'Credit'}>
+      <LineGroup title={balance.due.length > 0 ? t('Due') : t('Credit')}>
         {balance.due.map(renderCharge)}
         {balance.credits.map((line) => (
           <CreditRow key={line.charge.id} line={line} isApplied={isPaying} />
         ))}
       </LineGroup>
-      <LineGroup title="Upcoming">{balance.upcoming.map(renderCharge)}</LineGroup>
-      <LineGroup title="Processing">
+      <LineGroup title={t('Upcoming')}>{balance.upcoming.map(renderCharge)}</LineGroup>
+      <LineGroup title={t('Processing')}>
         {balance.processing.map((line) => (
           <ProcessingRow key={line.charge.id} line={line} />
         ))}

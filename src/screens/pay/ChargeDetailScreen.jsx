@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isChargeValid } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
@@ -65,8 +66,10 @@ function ChargeHeading({ charge, payment }) {
       <Banner
         tone="warning"
         icon="alert-circle-outline"
-        title="Your landlord needs to fix this charge"
-        message="It can’t be paid here until they do, and autopay won’t take it. Ask them what is left to pay."
+        title={t('Your landlord needs to fix this charge')}
+        message={t(
+          'It can’t be paid here until they do, and autopay won’t take it. Ask them what is left to pay.',
+        )}
       />
     );
   }
@@ -99,7 +102,7 @@ function PayFooter({ payment }) {
       />
       {isOffline && (
         <Text variant="secondary" isCentered>
-          You need a connection to pay.
+          {t('You need a connection to pay.')}
         </Text>
       )}
     </>
@@ -119,7 +122,7 @@ export default function ChargeDetailScreen({ route }) {
     return (
       <RecordPlaceholder
         result={result}
-        title="Charge"
+        title={t('Charge')}
         recordName="charge"
         tabName="Pay"
         shapes={['balance', 'row']}
@@ -136,7 +139,7 @@ export default function ChargeDetailScreen({ route }) {
       {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
       <ChargeHeading charge={charge} payment={payment} />
       <ChargeRows charge={charge} />
-      <SectionHeading title="Something wrong?" />
+      <SectionHeading title={t('Something wrong?')} />
       <ChargeQuestions charge={charge} />
       {payment && <ChargeExclusion chargeId={chargeId} />}
     </Screen>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CLOSED_REQUEST_STATUSES } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { ListRow, RowGroup } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useHomeClock, useNow } from '../../hooks/useClock';
@@ -33,7 +34,7 @@ function EarlierQuestionRow({ question, onPress }) {
   return (
     <ListRow
       {...describeRequestIcon(question)}
-      title="Your earlier question"
+      title={t('Your earlier question')}
       subtitle={describeRequestActivity(question, now, clock)}
       badge={badge}
       onPress={onPress}
@@ -55,8 +56,8 @@ export function ChargeQuestions({ charge }) {
     <RowGroup>
       <ListRow
         icon="chatbubble-ellipses-outline"
-        title="Ask about this charge"
-        subtitle={openQuestion ? 'Continue your open question' : 'Send your manager a question'}
+        title={t('Ask about this charge')}
+        subtitle={openQuestion ? t('Continue your open question') : t('Send your manager a question')}
         badge={openQuestionState}
         onPress={() => (openQuestion ? openThread(openQuestion) : openForm())}
       />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../functions/domain/money';
 import { getCreditLabel } from '../../../functions/domain/paymentQuote';
+import { t } from '../../../functions/domain/translation';
 import { Icon, IconButton, ListRow, Row } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
@@ -72,7 +73,7 @@ export function CreditRow({ line: { charge, amountCents }, isApplied }) {
       charge={charge}
       leading={<Icon name="pricetag-outline" size={24} tone="success" />}
       title={getCreditLabel(charge)}
-      subtitle={isApplied ? 'Applied to this payment' : 'Comes off what you owe'}
+      subtitle={isApplied ? t('Applied to this payment') : t('Comes off what you owe')}
       amount={formatMoney(-amountCents, currency)}
       amountTone="success"
     />
@@ -87,7 +88,7 @@ export function ProcessingRow({ line: { charge, amountCents } }) {
       charge={charge}
       leading={<Icon name="time-outline" size={24} tone="info" />}
       title={isCredit ? getCreditLabel(charge) : charge.label}
-      subtitle={isCredit ? 'Used by a payment in progress' : 'Payment processing'}
+      subtitle={isCredit ? t('Used by a payment in progress') : t('Payment processing')}
       subtitleTone="info"
       amount={formatMoney(amountCents, currency)}
     />

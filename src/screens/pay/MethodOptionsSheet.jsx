@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatPaymentMethod } from '../../../functions/domain/payments';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, ErrorBanner, Sheet } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -9,7 +10,7 @@ import { showToast } from '../../services/toasts';
 
 function AutopayWarning({ tenancyId }) {
   const homeName = useHomeName(tenancyId);
-  const subject = homeName ? `Autopay for ${homeName}` : 'Autopay';
+  const subject = homeName ? `Autopay for ${homeName}` : t('Autopay');
   return (
     <Banner
       tone="warning"
@@ -21,14 +22,14 @@ function AutopayWarning({ tenancyId }) {
 
 function RemovalWarnings({ autopayTenancyIds }) {
   if (!autopayTenancyIds) {
-    return <Banner icon="time-outline" message="Checking whether autopay uses this method…" />;
+    return <Banner icon="time-outline" message={t('Checking whether autopay uses this method…')} />;
   }
   if (autopayTenancyIds.length === 0) {
     return (
       <Banner
         tone="warning"
         icon="warning-outline"
-        message="You can add it again later. Your receipts stay."
+        message={t('You can add it again later. Your receipts stay.')}
       />
     );
   }
@@ -55,26 +56,26 @@ function MethodOptions({ method, onClose }) {
         <>
           <RemovalWarnings autopayTenancyIds={autopayTenancyIds} />
           <Button
-            label="Yes, remove it"
+            label={t('Yes, remove it')}
             variant="danger"
             isDisabled={!autopayTenancyIds}
             isBusy={updateAction.isPending}
-            onPress={() => updateAction.run(api.removePaymentMethod, 'Payment method removed')}
+            onPress={() => updateAction.run(api.removePaymentMethod, t('Payment method removed'))}
           />
-          <Button label="Keep it" variant="outline" onPress={onClose} />
+          <Button label={t('Keep it')} variant="outline" onPress={onClose} />
         </>
       ) : (
         <>
           {!method.isDefault && (
             <Button
-              label="Make default"
+              label={t('Make default')}
               icon="star-outline"
               isBusy={updateAction.isPending}
-              onPress={() => updateAction.run(api.setDefaultPaymentMethod, 'Default method changed')}
+              onPress={() => updateAction.run(api.setDefaultPaymentMethod, t('Default method changed'))}
             />
           )}
           <Button
-            label="Remove"
+            label={t('Remove')}
             icon="trash-outline"
             variant="outline"
             onPress={() => setIsConfirming(true)}

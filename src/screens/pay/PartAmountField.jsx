@@ -1,4 +1,5 @@
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, TextField } from '../../components/ui';
 
 /** Switches between the full amount and a typed part. `onChange` receives the text, or null for the full amount. */
@@ -7,14 +8,19 @@ export function PartAmountField({ review, onChange }) {
   if (partText === null) {
     if (!partPaymentsEnabled) return null;
     return (
-      <Button label="Pay part of this" icon="create-outline" variant="outline" onPress={() => onChange('')} />
+      <Button
+        label={t('Pay part of this')}
+        icon="create-outline"
+        variant="outline"
+        onPress={() => onChange('')}
+      />
     );
   }
   const owedAmount = formatMoney(owedCents, currency);
   return (
     <Column gap="xs">
       <TextField
-        label="Amount to pay"
+        label={t('Amount to pay')}
         hint={`Up to ${owedAmount}. It goes to the oldest charge first.`}
         error={partError}
         value={partText}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels } from '../../../functions/domain/payments';
+import { t } from '../../../functions/domain/translation';
 import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RentStatementRow } from '../../components/RentStatementRow';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
@@ -66,20 +67,20 @@ export default function PayTab({ navigation }) {
 
   return (
     <ScreenFrame
-      title="Pay"
-      subtitle={unit?.label ?? 'Your home'}
+      title={t('Pay')}
+      subtitle={unit?.label ?? t('Your home')}
       action={
         (isOnlineEnabled || hasMethods) && (
           <HeaderButton
             icon="wallet-outline"
-            label="Payment methods"
+            label={t('Payment methods')}
             onPress={() => navigation.navigate('PaymentMethods')}
           />
         )
       }
     >
       <ScreenList
-        data={isReady ? groupRows(payments.data, () => 'History') : []}
+        data={isReady ? groupRows(payments.data, () => t('History')) : []}
         renderItem={renderRow}
         onRefresh={retryPendingOperations}
         onEndReached={payments.loadMore}
@@ -88,8 +89,8 @@ export default function PayTab({ navigation }) {
           isReady ? (
             <EmptyView
               icon="receipt-outline"
-              title="No payments yet"
-              message="Payments you make here, and those your landlord records, will be listed."
+              title={t('No payments yet')}
+              message={t('Payments you make here, and those your landlord records, will be listed.')}
             />
           ) : null
         }

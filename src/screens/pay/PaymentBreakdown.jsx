@@ -1,4 +1,5 @@
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { Column, RowGroup, Text } from '../../components/ui';
 import { SPACING } from '../../theme/tokens';
@@ -18,7 +19,7 @@ export function AmountHeading({ caption, amount, children }) {
 /** A payment that the landlord recorded has no surcharge, and its negative items are not credit that it used. */
 export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCents, currency, isRecorded }) {
   const surchargeTerm =
-    surchargeCents > 0 ? `Card surcharge${surchargeRate ? ` (${surchargeRate})` : ''}` : 'Surcharge';
+    surchargeCents > 0 ? `Card surcharge${surchargeRate ? ` (${surchargeRate})` : ''}` : t('Surcharge');
   return (
     <RowGroup>
       {items.map(({ chargeId, label, amountCents }) => (
@@ -30,7 +31,7 @@ export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCe
         />
       ))}
       {!isRecorded && <DetailRow term={surchargeTerm} value={formatMoney(surchargeCents, currency)} />}
-      <DetailRow term="Total" value={formatMoney(totalCents, currency)} isTotal />
+      <DetailRow term={t('Total')} value={formatMoney(totalCents, currency)} isTotal />
     </RowGroup>
   );
 }

@@ -1,5 +1,6 @@
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels, isRecordedPayment } from '../../../functions/domain/payments';
+import { t } from '../../../functions/domain/translation';
 import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Badge, Banner, Screen } from '../../components/ui';
@@ -14,7 +15,9 @@ import { ReceiptButton } from './ReceiptButton';
 
 function describeRecordedPayment(payment) {
   if (isAdjustment(payment)) {
-    return 'Your landlord corrected an earlier payment or closed a credit. No money was taken through Porchlight.';
+    return t(
+      'Your landlord corrected an earlier payment or closed a credit. No money was taken through Porchlight.',
+    );
   }
   const dateNote = payment.isPaidDateEstimated
     ? ' They didn’t give the day you paid, so the date is when it was recorded or due.'
@@ -26,8 +29,12 @@ function describeStatus(payment) {
   const { status, failureReason } = payment;
   if (status === 'succeeded') return null;
   if (status === 'failed') return `${failureReason} The charges went back to your balance.`;
-  if (status === 'refunded') return 'This payment was refunded, and its charges went back to your balance.';
-  return ['We’ll tell you as soon as this clears.', describeClearingTime(payment)].filter(Boolean).join(' ');
+  if (status === 'refunded') {
+    return t('This payment was refunded, and its charges went back to your balance.');
+  }
+  return [t('We’ll tell you as soon as this clears.'), describeClearingTime(payment)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export default function PaymentDetailScreen({ route }) {
@@ -41,7 +48,7 @@ export default function PaymentDetailScreen({ route }) {
     return (
       <RecordPlaceholder
         result={result}
-        title="Payment details"
+        title={t('Payment details')}
         recordName="payment"
         tabName="Pay"
         shapes={['balance', 'row', 'row']}
@@ -53,7 +60,7 @@ export default function PaymentDetailScreen({ route }) {
   const statusMessage = isRecorded ? describeRecordedPayment(payment) : describeStatus(payment);
   return (
     <Screen
-      title="Payment details"
+      title={t('Payment details')}
       footer={!isRecorded && payment.paidAt && <ReceiptButton payment={payment} />}
     >
       <StaleBanner result={result} />

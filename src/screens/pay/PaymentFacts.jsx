@@ -1,5 +1,6 @@
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { isRecordedPayment } from '../../../functions/domain/payments';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { RowGroup } from '../../components/ui';
 import { useHomeClock } from '../../hooks/useClock';
@@ -11,18 +12,18 @@ const formatDate = (date) => date && preventLineBreaks(formatFullDate(date));
 function listRecordedFacts(payment) {
   const isDayPaid = !payment.isPaidDateEstimated && !isAdjustment(payment);
   return [
-    ['Method', !isAdjustment(payment) && payment.method.brand],
-    [isDayPaid ? 'Paid on' : 'Date on record', formatDate(payment.paidDate)],
+    [t('Method'), !isAdjustment(payment) && payment.method.brand],
+    [isDayPaid ? t('Paid on') : t('Date on record'), formatDate(payment.paidDate)],
   ];
 }
 
 function listOnlineFacts(payment, startDate) {
   return [
-    ['Method', formatMethodName(payment.method)],
-    [payment.source === 'autopay' ? 'Started by autopay' : 'Started', formatDate(startDate)],
-    ['Cleared', formatDate(payment.paidDate)],
+    [t('Method'), formatMethodName(payment.method)],
+    [payment.source === 'autopay' ? t('Started by autopay') : t('Started'), formatDate(startDate)],
+    [t('Cleared'), formatDate(payment.paidDate)],
     [getPaymentState(payment).label, formatDate(payment.reversedDate)],
-    ['Reference', payment.providerIntentId],
+    [t('Reference'), payment.providerIntentId],
   ];
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatMoney, parseMoney } from '../../../functions/domain/money';
 import { quotePayment } from '../../../functions/domain/paymentQuote';
 import { LIMITS } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { isLoaded, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import {
   Banner,
@@ -47,7 +48,7 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
   const content = {
     icon: getMethodIcon(method),
     title,
-    badge: method.isDefault ? { label: 'Default', tone: 'accent' } : undefined,
+    badge: method.isDefault ? { label: t('Default'), tone: 'accent' } : undefined,
   };
   const subtitle = quote
     ? `${formatMoney(quote.totalCents, currency)} · ${describeSurcharge(quote.surchargeCents, currency)}`
@@ -104,14 +105,14 @@ export default function PaymentMethodsScreen({ route }) {
       if (!result) return;
       const { methodId } = await api.addPaymentMethod(result.providerRef);
       if (chargeIds) setAddedMethodId(methodId);
-      else showToast('Payment method added');
+      else showToast(t('Payment method added'));
     },
     { isErrorInline: true, messages: ADD_MESSAGES },
   );
 
   if (!isLoaded(methods, balance, settings)) {
     return (
-      <Screen title="Payment method">
+      <Screen title={t('Payment method')}>
         <QueryPlaceholder results={[methods, balance, settings]} />
       </Screen>
     );
@@ -128,17 +129,17 @@ export default function PaymentMethodsScreen({ route }) {
   const isAtLimit = sortedMethods.length >= LIMITS.paymentMethodCount;
 
   return (
-    <Screen title="Payment method">
+    <Screen title={t('Payment method')}>
       <StaleBanner result={methods} />
       {sortedMethods.length === 0 ? (
         <EmptyView
           icon="wallet-outline"
-          title="No payment method yet"
-          message="Add a bank account or a card. Paying by bank is always free."
+          title={t('No payment method yet')}
+          message={t('Add a bank account or a card. Paying by bank is always free.')}
         />
       ) : (
         <>
-          <SectionHeading title={chargeIds ? 'Choose how to pay' : 'Saved'} />
+          <SectionHeading title={chargeIds ? t('Choose how to pay') : t('Saved')} />
           <RowGroup>
             {sortedMethods.map((method) => (
               <MethodRow
@@ -152,7 +153,7 @@ export default function PaymentMethodsScreen({ route }) {
           </RowGroup>
         </>
       )}
-      <SectionHeading title={isOffline ? 'Connect to add a method' : 'Add a method'} />
+      <SectionHeading title={isOffline ? t('Connect to add a method') : t('Add a method')} />
       {isAtLimit ? (
         <Banner message={ERROR_MESSAGES['too-many-methods']} />
       ) : (
@@ -165,19 +166,19 @@ export default function PaymentMethodsScreen({ route }) {
           <ListRow
             icon="business-outline"
             tone="success"
-            title="Add a bank account"
-            subtitle="No surcharge. Clears in a few days."
+            title={t('Add a bank account')}
+            subtitle={t('No surcharge. Clears in a few days.')}
             isDisabled={isOffline || isAtLimit}
             onPress={() => addAction.run(paymentGateway.linkBank)}
           />
           <ListRow
             icon="card-outline"
             tone="info"
-            title="Add a card"
+            title={t('Add a card')}
             subtitle={
               surchargeRate
                 ? `Credit cards cost ${surchargeRate} extra. Debit cards are free.`
-                : 'No surcharge. Clears at once.'
+                : t('No surcharge. Clears at once.')
             }
             isDisabled={isOffline || isAtLimit}
             onPress={() => addAction.run(paymentGateway.addCard)}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { Button, Column, FadeIn, Icon, RowGroup, Screen, Text } from '../../components/ui';
 import { useServices, useTenantStores } from '../../context/AppContext';
@@ -49,20 +50,25 @@ export default function PaymentResultScreen({ navigation, route }) {
       {payment?.status === 'succeeded' && <ReceiptButton payment={payment} />}
       {status === 'failed' && payment && (
         <Button
-          label="Try another method"
+          label={t('Try another method')}
           onPress={() =>
             navigation.replace('PaymentMethods', { chargeIds: chargeIds ?? payment.chargeIds, partText })
           }
         />
       )}
       {status === 'unknown' && (
-        <Button label="Check again" icon="refresh" isBusy={checkAction.isPending} onPress={checkAction.run} />
+        <Button
+          label={t('Check again')}
+          icon="refresh"
+          isBusy={checkAction.isPending}
+          onPress={checkAction.run}
+        />
       )}
-      <Button label="Done" variant="outline" onPress={navigation.goBack} />
+      <Button label={t('Done')} variant="outline" onPress={navigation.goBack} />
     </>
   );
   return (
-    <Screen title="Payment" footer={footer}>
+    <Screen title={t('Payment')} footer={footer}>
       <Column style={{ alignItems: 'center', paddingVertical: SPACING.xl }}>
         <ResultMark key={status} icon={icon} tone={tone} />
         <Text variant="title" role="heading" isCentered>
@@ -78,7 +84,7 @@ export default function PaymentResultScreen({ navigation, route }) {
           {payment.remainingCents > 0 && ['succeeded', 'processing'].includes(status) && (
             <RowGroup>
               <DetailRow
-                term="Left after this payment"
+                term={t('Left after this payment')}
                 value={formatMoney(payment.remainingCents, payment.currency)}
               />
             </RowGroup>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getReceiptId } from '../../../functions/domain/payments';
+import { t } from '../../../functions/domain/translation';
 import { Button } from '../../components/ui';
 import { LIST_PAGE_SIZE } from '../../config/constants';
 import { useTenancy } from '../../context/AppContext';
@@ -20,7 +21,7 @@ export function ReceiptButton({ payment }) {
   const isPreparing = !isOffline && isRecent && !documents.some(({ id }) => id === documentId);
   return (
     <Button
-      label={isPreparing ? 'Preparing your receipt' : 'View receipt'}
+      label={isPreparing ? t('Preparing your receipt') : t('View receipt')}
       icon="receipt-outline"
       isBusy={isPreparing}
       onPress={() => navigation.navigate('DocumentViewer', { documentId })}

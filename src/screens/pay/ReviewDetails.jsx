@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { sumLines } from '../../../functions/domain/balance';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeading } from '../../components/ui';
 import { useParties } from '../../hooks/useParties';
@@ -16,12 +17,14 @@ function ChangeBanner({ review: { quote, owedCents, partText, currency }, errorM
   const describeChange = (subject, cents) =>
     `${subject} changed from ${formatMoney(cents, currency)}. Check it before you confirm.`;
   const owedMessage =
-    partText !== null && owedCents !== initial.owedCents && describeChange('What you owe', initial.owedCents);
+    partText !== null &&
+    owedCents !== initial.owedCents &&
+    describeChange(t('What you owe'), initial.owedCents);
   const totalMessage =
     quote &&
     initial.totalCents &&
     quote.totalCents !== initial.totalCents &&
-    describeChange('The total', initial.totalCents);
+    describeChange(t('The total'), initial.totalCents);
   return <ErrorBanner message={errorMessage || owedMessage || totalMessage} />;
 }
 
@@ -29,13 +32,13 @@ function Remainders({ remainders, currency }) {
   if (remainders.length === 0) return null;
   return (
     <>
-      <SectionHeading title="Left after this payment" />
+      <SectionHeading title={t('Left after this payment')} />
       <RowGroup>
         {remainders.map(({ chargeId, label, amountCents }) => (
           <DetailRow key={chargeId} term={label} value={formatMoney(amountCents, currency)} />
         ))}
         {remainders.length > 1 && (
-          <DetailRow term="Left to pay" value={formatMoney(sumLines(remainders), currency)} isTotal />
+          <DetailRow term={t('Left to pay')} value={formatMoney(sumLines(remainders), currency)} isTotal />
         )}
       </RowGroup>
     </>
@@ -45,7 +48,7 @@ function Remainders({ remainders, currency }) {
 export function ReviewDetails({ review, errorMessage, onChangePartText, onChangeMethod, onSelectMethod }) {
   const { quote, owedCents, partText, currency, paymentMethod, bankAccount } = review;
   const { landlordName } = useParties();
-  const payee = landlordName || 'your landlord';
+  const payee = landlordName || t('your landlord');
   return (
     <>
       <ChangeBanner key={`${paymentMethod.id}/${partText}`} review={review} errorMessage={errorMessage} />
@@ -56,7 +59,7 @@ export function ReviewDetails({ review, errorMessage, onChangePartText, onChange
       <PartAmountField review={review} onChange={onChangePartText} />
       {quote && <PaymentBreakdown {...quote} surchargeRate={review.surchargeRate} currency={currency} />}
       <Remainders remainders={review.remainders} currency={currency} />
-      <SectionHeading title="Paying with" />
+      <SectionHeading title={t('Paying with')} />
       <RowGroup>
         <View>
           <ListRow
@@ -65,8 +68,8 @@ export function ReviewDetails({ review, errorMessage, onChangePartText, onChange
             subtitle={getMethodTypeLabel(paymentMethod)}
             trailing={
               <Button
-                label="Change"
-                aria-label="Change payment method"
+                label={t('Change')}
+                aria-label={t('Change payment method')}
                 variant="plain"
                 onPress={onChangeMethod}
               />
@@ -80,7 +83,7 @@ export function ReviewDetails({ review, errorMessage, onChangePartText, onChange
           tone="success"
           icon="business-outline"
           title={`Save ${formatMoney(quote.surchargeCents, currency)} by paying from your bank`}
-          actionLabel={bankAccount ? `Use ${formatMethodName(bankAccount)}` : 'Add a bank account'}
+          actionLabel={bankAccount ? `Use ${formatMethodName(bankAccount)}` : t('Add a bank account')}
           onPress={bankAccount ? () => onSelectMethod(bankAccount.id) : onChangeMethod}
         />
       )}

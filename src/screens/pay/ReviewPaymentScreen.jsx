@@ -1,6 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { isLoaded, QueryPlaceholder } from '../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -114,13 +115,15 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     return (
       <Screen
         title={TITLE}
-        footer={<Button label="Back to Pay" onPress={() => navigation.popTo('Tabs', { screen: 'Pay' })} />}
+        footer={
+          <Button label={t('Back to Pay')} onPress={() => navigation.popTo('Tabs', { screen: 'Pay' })} />
+        }
       >
         <EmptyView
           icon="card-outline"
           tone="neutral"
           title={review.unavailableReason}
-          message="Nothing was charged from this screen."
+          message={t('Nothing was charged from this screen.')}
         />
       </Screen>
     );
@@ -128,13 +131,15 @@ export default function ReviewPaymentScreen({ navigation, route }) {
 
   const settlementNote =
     review.paymentMethod.kind === 'bank'
-      ? 'Bank payments take a few days to clear.'
-      : 'Your receipt will be in Documents.';
-  const readinessNote = isOffline ? 'You need a connection to pay.' : settlementNote;
+      ? t('Bank payments take a few days to clear.')
+      : t('Your receipt will be in Documents.');
+  const readinessNote = isOffline ? t('You need a connection to pay.') : settlementNote;
   const footer = (
     <>
       <Button
-        label={review.quote ? `Confirm ${formatMoney(review.quote.totalCents, currency)}` : 'Enter an amount'}
+        label={
+          review.quote ? `Confirm ${formatMoney(review.quote.totalCents, currency)}` : t('Enter an amount')
+        }
         icon="lock-closed"
         variant="accent"
         isBusy={confirmedReview !== null}
@@ -144,7 +149,9 @@ export default function ReviewPaymentScreen({ navigation, route }) {
       <Text variant="secondary" isCentered>
         {isSlow ? SLOW_PAYMENT_NOTE : readinessNote}
       </Text>
-      {isSlow && <Button label="Leave this screen" variant="outline" onPress={() => navigation.popToTop()} />}
+      {isSlow && (
+        <Button label={t('Leave this screen')} variant="outline" onPress={() => navigation.popToTop()} />
+      )}
     </>
   );
   return (

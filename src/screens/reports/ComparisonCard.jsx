@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Badge, Card, Column, Row, Text } from '../../components/ui';
 import { SPACING } from '../../theme/tokens';
 import { PhotoButton } from './PhotoButton';
@@ -14,7 +15,7 @@ function ReportSide({ title, date, entry, photoLabel }) {
           {title}
         </Text>
         <Text variant="secondary">{date}</Text>
-        <Text>{entry ? entry.state.label : 'Not in this report'}</Text>
+        <Text>{entry ? entry.state.label : t('Not in this report')}</Text>
       </Column>
       {entry?.photos.length > 0 && (
         <PhotoButton
@@ -44,13 +45,13 @@ export function ComparisonCard({ pair: { name, note, badge, moveIn, moveOut }, m
       {note && <Text variant="secondary">{note}</Text>}
       <Row style={styles.sides}>
         <ReportSide
-          title="Move-in"
+          title={t('Move-in')}
           date={moveInDate}
           entry={moveIn}
           photoLabel={`${name}, open move-in photos`}
         />
         <ReportSide
-          title="Move-out"
+          title={t('Move-out')}
           date={moveOutDate}
           entry={moveOut}
           photoLabel={`${name}, open move-out photos`}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
 import { selectComparedReports } from '../../../functions/domain/conditionReports';
+import { t } from '../../../functions/domain/translation';
 import { QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import {
   Button,
@@ -32,8 +33,8 @@ import { ShareFooter } from './ShareFooter';
 
 const EMPTY_SECTION = { entries: [] };
 
-const getScreenTitle = () => 'Move-in and move-out';
-const getRepairsTitle = () => 'Repairs during the tenancy';
+const getScreenTitle = () => t('Move-in and move-out');
+const getRepairsTitle = () => t('Repairs during the tenancy');
 const getRowType = (row) => (row.record ? 'repair' : 'pair');
 
 function RepairRow({ record: repair, groupTitle, isLastInGroup }) {
@@ -57,7 +58,7 @@ function RepairsPlaceholder({ result }) {
     <Column>
       <SectionHeading title={getRepairsTitle()} />
       {result.data ? (
-        <Text color="textSecondary">No repairs were reported through Porchlight.</Text>
+        <Text color="textSecondary">{t('No repairs were reported through Porchlight.')}</Text>
       ) : (
         <QueryPlaceholder results={[result]} shapes={['row']} />
       )}
@@ -86,13 +87,13 @@ function Comparison({ moveIn, moveOut, reportsResult }) {
     <>
       <StaleBanner result={reportsResult} />
       <Chips
-        label="Room"
+        label={t('Room')}
         options={sections.map(({ id, title }) => ({ value: id, label: title }))}
         value={section.id}
         onChange={setSectionId}
       />
       {section.note && <Text color="textSecondary">{section.note}</Text>}
-      {section.entries.length === 0 && <Text color="textSecondary">No items were listed.</Text>}
+      {section.entries.length === 0 && <Text color="textSecondary">{t('No items were listed.')}</Text>}
     </>
   );
 
@@ -120,10 +121,10 @@ export default function ComparisonScreen({ navigation }) {
       {reportsResult.data ? (
         <EmptyView
           icon="git-compare-outline"
-          title="Nothing to compare yet"
-          message="Once you’ve sent a move-in and a move-out report, they appear here side by side."
+          title={t('Nothing to compare yet')}
+          message={t('Once you’ve sent a move-in and a move-out report, they appear here side by side.')}
         >
-          <Button label="Go back" variant="outline" onPress={navigation.goBack} />
+          <Button label={t('Go back')} variant="outline" onPress={navigation.goBack} />
         </EmptyView>
       ) : (
         <QueryPlaceholder results={[reportsResult]} shapes={['heading', 'page']} />

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { StaleBanner } from '../../components/QueryStates';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
@@ -72,7 +73,11 @@ function renderRow({ item: { entry, groupTitle, isLastInGroup } }) {
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <Column gap="sm" style={styles.entry}>
-        {entry ? <EntryDetails entry={entry} /> : <Text color="textSecondary">No items were listed.</Text>}
+        {entry ? (
+          <EntryDetails entry={entry} />
+        ) : (
+          <Text color="textSecondary">{t('No items were listed.')}</Text>
+        )}
       </Column>
     </GroupedRow>
   );
@@ -90,7 +95,9 @@ function SentReport({ result }) {
           icon="lock-closed"
           tone="success"
           title={`Dated ${formatFullDate(clock.getDate(report.createdAt))} at ${clock.formatTime(report.createdAt)}`}
-          subtitle="This is your own record, and nobody can edit it in the app. Share the PDF to give your manager a copy."
+          subtitle={t(
+            'This is your own record, and nobody can edit it in the app. Share the PDF to give your manager a copy.',
+          )}
         />
       </Card>
     </>
@@ -108,7 +115,7 @@ export default function ReportScreen({ route }) {
   return (
     <RecordPlaceholder
       result={result}
-      title="Report"
+      title={t('Report')}
       recordName="report"
       tabName="Documents"
       shapes={['row', 'heading', 'page']}

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { MissingPhotosSheet } from '../../components/MissingPhotosSheet';
 import { Button } from '../../components/ui';
 
@@ -6,7 +7,7 @@ export function ShareFooter({ recordShare }) {
   return (
     <>
       <Button
-        label="Share as PDF"
+        label={t('Share as PDF')}
         icon="share-outline"
         isBusy={recordShare.isPending}
         onPress={recordShare.startShare}

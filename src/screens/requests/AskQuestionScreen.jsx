@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Card, FormField, RowContent } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useBalance } from '../../hooks/useBalance';
@@ -43,13 +44,13 @@ export default function AskQuestionScreen({ route }) {
   const { form, draftKey } = requestForm;
 
   return (
-    <RequestFormFrame requestForm={requestForm} title="Ask a question" sendLabel="Send question">
+    <RequestFormFrame requestForm={requestForm} title={t('Ask a question')} sendLabel={t('Send question')}>
       {chargeId ? (
         <Card>
           <RowContent
             icon="receipt-outline"
             title={chargeSubject}
-            subtitle="Your manager sees this subject"
+            subtitle={t('Your manager sees this subject')}
           />
         </Card>
       ) : (
@@ -57,15 +58,15 @@ export default function AskQuestionScreen({ route }) {
           form={form}
           name="title"
           nextName="description"
-          label="Subject"
-          placeholder="For example, pets or parking"
+          label={t('Subject')}
+          placeholder={t('For example, pets or parking')}
         />
       )}
       <FormField
         form={form}
         name="description"
-        label="Message"
-        placeholder="What would you like to know?"
+        label={t('Message')}
+        placeholder={t('What would you like to know?')}
         multiline
       />
       {chargeId && <AutopayOffer chargeId={chargeId} />}

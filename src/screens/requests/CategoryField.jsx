@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { REQUEST_CATEGORIES } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { Field, Icon, Row, Text, Touchable } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -19,8 +20,8 @@ export function CategoryField({ form }) {
     fieldState,
   } = useController({ control: form.control, name: 'category' });
   return (
-    <Field label="What needs fixing?" error={fieldState.error?.message}>
-      <Row role="radiogroup" aria-label="What needs fixing?" gap="sm" isWrapping style={styles.grid}>
+    <Field label={t('What needs fixing?')} error={fieldState.error?.message}>
+      <Row role="radiogroup" aria-label={t('What needs fixing?')} gap="sm" isWrapping style={styles.grid}>
         {REQUEST_CATEGORIES.map((category) => {
           const { label, icon } = describeCategory(category);
           const isSelected = category === value;

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, ErrorBanner, Text } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
@@ -10,7 +11,7 @@ export function ChangeFooter({ label, action, onSubmit }) {
       <Button label={label} isDisabled={isOffline} isBusy={action.isPending} onPress={onSubmit} />
       {isOffline && (
         <Text variant="secondary" isCentered>
-          You’re offline. Connect to send this to your manager.
+          {t('You’re offline. Connect to send this to your manager.')}
         </Text>
       )}
     </>

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../../functions/domain/translation';
 import { Banner, ListRow, RowGroup } from '../../components/ui';
 import { useLinkedCharge } from './useLinkedCharge';
 
 export function ChargeLink({ chargeId }) {
   const navigation = useNavigation();
   const { charge, isRemoved } = useLinkedCharge(chargeId);
-  if (isRemoved) return <Banner message="Your landlord has removed this charge." />;
+  if (isRemoved) return <Banner message={t('Your landlord has removed this charge.')} />;
   return (
     <RowGroup>
       <ListRow
         icon="receipt-outline"
-        title="See the charge"
+        title={t('See the charge')}
         subtitle={charge?.label}
         onPress={() => navigation.navigate('ChargeDetail', { chargeId }, { pop: true })}
       />

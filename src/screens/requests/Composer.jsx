@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -54,21 +55,21 @@ export const Composer = memo(function Composer({ requestId }) {
           key={attachment.id}
           draftKey={draftKey}
           attachment={attachment}
-          removeLabel="Remove photo"
+          removeLabel={t('Remove photo')}
         />
       ))}
       {isImporting && <ImportIndicator />}
       <Row gap="sm" style={styles.row}>
         <IconButton
           icon="camera-outline"
-          label="Attach a photo"
+          label={t('Attach a photo')}
           size={26}
           onPress={() => setIsSheetOpen(true)}
           style={styles.attachButton}
         />
         <TextInput
-          aria-label="Message your manager"
-          placeholder="Write a message"
+          aria-label={t('Message your manager')}
+          placeholder={t('Write a message')}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
           multiline
@@ -78,7 +79,7 @@ export const Composer = memo(function Composer({ requestId }) {
         />
         <IconButton
           icon="arrow-up"
-          label="Send message"
+          label={t('Send message')}
           color="onAccent"
           size={22}
           isDisabled={!isSendable || (isImporting && sendAction.isPending)}
@@ -89,7 +90,7 @@ export const Composer = memo(function Composer({ requestId }) {
       <AttachmentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title="Attach a photo"
+        title={t('Attach a photo')}
         draftKey={draftKey}
         maxCount={1}
       />

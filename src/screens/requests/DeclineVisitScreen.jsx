@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getVisitTime } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Banner, Column, FormField, Screen, Text } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
@@ -29,7 +30,7 @@ function DeclineVisitForm({ request, initialVisitTime }) {
       declinedVisit?.scheduledFor === change.scheduledFor &&
       declinedVisit.availableTimes === change.availableTimes,
     onApplied() {
-      showToast('We’ve asked your manager for a new time');
+      showToast(t('We’ve asked your manager for a new time'));
       leaveScreen();
     },
   });
@@ -44,7 +45,7 @@ function DeclineVisitForm({ request, initialVisitTime }) {
     <Screen
       title={TITLE}
       subtitle={request.title}
-      footer={<ChangeFooter label="Send to manager" action={declineAction} onSubmit={submitForm} />}
+      footer={<ChangeFooter label={t('Send to manager')} action={declineAction} onSubmit={submitForm} />}
     >
       <Column gap="lg">
         {currentVisitTime && currentVisitTime !== scheduledFor && (
@@ -52,19 +53,19 @@ function DeclineVisitForm({ request, initialVisitTime }) {
             tone="info"
             icon="calendar-outline"
             message={`Your manager moved the visit to ${clock.formatVisitTime(currentVisitTime)}.`}
-            actionLabel="I can’t make that either"
+            actionLabel={t('I can’t make that either')}
             onPress={selectCurrentVisit}
           />
         )}
         <Column gap="xs">
           <Text variant="heading">{`Can’t make ${clock.formatVisitTime(scheduledFor)}?`}</Text>
-          <Text color="textSecondary">The visit stays booked until your manager moves it.</Text>
+          <Text color="textSecondary">{t('The visit stays booked until your manager moves it.')}</Text>
         </Column>
         <FormField
           form={form}
           name="availableTimes"
-          label="Times that suit you"
-          placeholder="For example, Thursday after 3 or Friday morning"
+          label={t('Times that suit you')}
+          placeholder={t('For example, Thursday after 3 or Friday morning')}
           multiline
         />
       </Column>

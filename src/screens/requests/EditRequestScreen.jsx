@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Column, FormField, RowGroup, Screen, Text } from '../../components/ui';
 import { useApi } from '../../context/AppContext';
@@ -30,7 +31,7 @@ function EditRequestForm({ request }) {
     sendChange: (changes, changeId) => api.changeRequest({ requestId: request.id, changeId, changes }),
     isApplied: (record, changes) => Object.entries(changes).every(([name, value]) => record[name] === value),
     onApplied() {
-      showToast('Changes sent to your manager');
+      showToast(t('Changes sent to your manager'));
       leaveScreen();
     },
   });
@@ -48,26 +49,30 @@ function EditRequestForm({ request }) {
       title={TITLE}
       subtitle={request.title}
       footer={
-        <ChangeFooter label="Save changes" action={saveAction} onSubmit={form.handleSubmit(saveChanges)} />
+        <ChangeFooter
+          label={t('Save changes')}
+          action={saveAction}
+          onSubmit={form.handleSubmit(saveChanges)}
+        />
       }
     >
       <Column gap="lg">
         <RowGroup>
-          <SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
+          <SwitchField form={form} name="entryAllowed" title={t('OK to enter if I’m out')} />
           <SwitchField
             form={form}
             name="isUrgent"
-            title="Urgent"
-            subtitle="No heat, no water, or damage that’s spreading"
+            title={t('Urgent')}
+            subtitle={t('No heat, no water, or damage that’s spreading')}
           />
         </RowGroup>
         <FormField
           form={form}
           name="preferredTime"
-          label="Preferred time (optional)"
-          placeholder="For example, weekday mornings"
+          label={t('Preferred time (optional)')}
+          placeholder={t('For example, weekday mornings')}
         />
-        <Text variant="secondary">Your manager sees what you change as a message from you.</Text>
+        <Text variant="secondary">{t('Your manager sees what you change as a message from you.')}</Text>
       </Column>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Row, Text } from '../../components/ui';
 import { useColors } from '../../context/AppearanceContext';
 
@@ -6,7 +7,7 @@ export function ImportIndicator() {
   return (
     <Row gap="sm">
       <ActivityIndicator color={useColors().textSecondary} />
-      <Text variant="secondary">Preparing photos…</Text>
+      <Text variant="secondary">{t('Preparing photos…')}</Text>
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../functions/domain/schemas';
 import { truncateText } from '../../../functions/domain/text';
+import { t } from '../../../functions/domain/translation';
 import { EmergencyRow } from '../../components/EmergencyRow';
 import { Banner, FormField, RowGroup } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
@@ -53,14 +54,14 @@ export default function NewRequestScreen({ route, navigation }) {
   return (
     <RequestFormFrame
       requestForm={requestForm}
-      title={previousRequest ? 'Follow-up request' : 'New request'}
-      sendLabel="Send request"
+      title={previousRequest ? t('Follow-up request') : t('New request')}
+      sendLabel={t('Send request')}
       isSendDisabled={hasTenancyEnded}
     >
       {hasTenancyEnded && (
         <Banner
-          message="This tenancy has ended, so you can’t report repairs."
-          actionLabel="Ask a question instead"
+          message={t('This tenancy has ended, so you can’t report repairs.')}
+          actionLabel={t('Ask a question instead')}
           onPress={() => navigation.navigate('AskQuestion')}
         />
       )}
@@ -74,8 +75,8 @@ export default function NewRequestScreen({ route, navigation }) {
           form={form}
           name="isUrgent"
           icon="alarm-outline"
-          title="Urgent"
-          subtitle="No heat, no water, or damage that’s spreading"
+          title={t('Urgent')}
+          subtitle={t('No heat, no water, or damage that’s spreading')}
         />
         <EmergencyRow />
       </RowGroup>
@@ -83,25 +84,25 @@ export default function NewRequestScreen({ route, navigation }) {
         form={form}
         name="title"
         nextName="description"
-        label="Title"
-        placeholder="A few words about the problem"
+        label={t('Title')}
+        placeholder={t('A few words about the problem')}
       />
       <FormField
         form={form}
         name="description"
-        label="Description"
-        placeholder="Where is it, and when did it start?"
+        label={t('Description')}
+        placeholder={t('Where is it, and when did it start?')}
         multiline
       />
       <PhotosField draftKey={draftKey} />
       <RowGroup>
-        <SwitchField form={form} name="entryAllowed" title="OK to enter if I’m out" />
+        <SwitchField form={form} name="entryAllowed" title={t('OK to enter if I’m out')} />
       </RowGroup>
       <FormField
         form={form}
         name="preferredTime"
-        label="Preferred time (optional)"
-        placeholder="For example, weekday mornings"
+        label={t('Preferred time (optional)')}
+        placeholder={t('For example, weekday mornings')}
       />
     </RequestFormFrame>
   );

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Banner } from '../../components/ui';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { findOpenRequest } from '../../utils/repairChain';
@@ -13,8 +14,8 @@ export function OpenFollowUpBanner({ previousRequest }) {
     <Banner
       tone="warning"
       icon="alert-circle-outline"
-      message="This repair already has an open request."
-      actionLabel="Open it"
+      message={t('This repair already has an open request.')}
+      actionLabel={t('Open it')}
       onPress={() => replaceScreen('RequestDetail', { requestId: openRequest.id })}
     />
   );

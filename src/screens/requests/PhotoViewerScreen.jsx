@@ -2,6 +2,7 @@ import { Portal, PortalHost } from '@gorhom/portal';
 import { useId, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, HeaderButton, Row, ScreenFrame, Text } from '../../components/ui';
 import { FittedImage, MAX_ZOOM } from '../../components/ZoomableImage';
 import { useColors } from '../../context/AppearanceContext';
@@ -20,14 +21,14 @@ function PhotoPage({ photo, label, bounds, isCurrent, errorHostName }) {
   return (
     <View aria-hidden={!isCurrent}>
       {uri && <FittedImage uri={uri} label={label} bounds={bounds} />}
-      {!uri && !error && <ActivityIndicator aria-label="Loading" color={colors.onBrand} />}
+      {!uri && !error && <ActivityIndicator aria-label={t('Loading')} color={colors.onBrand} />}
       {error && isCurrent && (
         <Portal hostName={errorHostName}>
           <Column key={photo.fileUrl} style={ERROR_STYLE}>
             <Text color="onBrand" isCentered>
-              This photo didn’t load. {isBug(error) ? getErrorMessage(error) : 'Check your connection.'}
+              This photo didn’t load. {isBug(error) ? getErrorMessage(error) : t('Check your connection.')}
             </Text>
-            <Button label="Retry" variant="brandOutline" onPress={reload} />
+            <Button label={t('Retry')} variant="brandOutline" onPress={reload} />
           </Column>
         </Portal>
       )}
@@ -43,19 +44,19 @@ export default function PhotoViewerScreen({ route }) {
   const [bounds, handleLayout] = useLayoutSize();
   const [index, setIndex] = useState(initialIndex);
   const getLabel = (photoIndex) =>
-    photos.length > 1 ? `Photo ${photoIndex + 1} of ${photos.length}` : 'Photo';
+    photos.length > 1 ? `Photo ${photoIndex + 1} of ${photos.length}` : t('Photo');
   const showPhoto = (nextIndex) => galleryRef.current.setIndex(nextIndex);
   const pageButtons = photos.length > 1 && (
     <Row gap="sm">
       <HeaderButton
         icon="arrow-back"
-        label="Previous photo"
+        label={t('Previous photo')}
         isDisabled={index === 0}
         onPress={() => showPhoto(index - 1)}
       />
       <HeaderButton
         icon="arrow-forward"
-        label="Next photo"
+        label={t('Next photo')}
         isDisabled={index === photos.length - 1}
         onPress={() => showPhoto(index + 1)}
       />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { LIMITS } from '../../../functions/domain/schemas';
+import { t } from '../../../functions/domain/translation';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
@@ -27,7 +28,7 @@ export function PhotosField({ draftKey }) {
         {attachments.length < LIMITS.photoCount && (
           <IconButton
             icon="camera-outline"
-            label="Add photos"
+            label={t('Add photos')}
             onPress={() => setIsSheetOpen(true)}
             style={styles.addButton}
           />
@@ -37,7 +38,7 @@ export function PhotosField({ draftKey }) {
       <AttachmentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title="Add photos"
+        title={t('Add photos')}
         draftKey={draftKey}
         maxCount={LIMITS.photoCount}
       />

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, Row } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useDiscardItem } from '../../hooks/useDiscardItem';
@@ -15,28 +16,28 @@ export function QueuedMessage({ record }) {
   // A write normally ends within a second, but an upload can take minutes.
   const hasActions = !isSending || Boolean(attachment) || discardAction.isPending;
   return (
-    <Bubble isOwn body={record.fields.body} caption={isSending ? 'Sending…' : `${label} · ${detail}`}>
+    <Bubble isOwn body={record.fields.body} caption={isSending ? t('Sending…') : `${label} · ${detail}`}>
       {attachment && (
         <QueuedPhoto
           itemId={record.id}
           requestId={record.requestId}
           attachment={attachment}
-          name="message photo"
+          name={t('message photo')}
         />
       )}
       {hasActions && (
         <Row gap="xl">
           {!isSending && (
             <Button
-              label="Retry"
-              aria-label="Retry message"
+              label={t('Retry')}
+              aria-label={t('Retry message')}
               variant="plain"
               onPress={() => outbox.retryQueue(record.requestId)}
             />
           )}
           <Button
-            label="Discard"
-            aria-label="Discard this message"
+            label={t('Discard')}
+            aria-label={t('Discard this message')}
             variant="plainDanger"
             isBusy={discardAction.isPending}
             onPress={discardAction.run}

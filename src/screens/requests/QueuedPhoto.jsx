@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Button, Column, Icon, ProgressBar, Text, Touchable } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
@@ -25,14 +26,14 @@ export function QueuedPhoto({ itemId, requestId, attachment, name }) {
           >
             <Icon name="refresh" tone="danger" />
             <Text variant="caption" tone="danger" isBold>
-              Retry
+              {t('Retry')}
             </Text>
           </Touchable>
         )}
       </Thumbnail>
       {upload?.errorCode && (
         <Button
-          label="Remove"
+          label={t('Remove')}
           aria-label={`Remove ${name}`}
           variant="plainDanger"
           onPress={() => outbox.removeAttachment(itemId, attachment)}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, Card, Row, RowContent } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useDiscardItem } from '../../hooks/useDiscardItem';
@@ -19,8 +20,8 @@ function UrgentCallBanner() {
     <Banner
       tone="danger"
       icon="call-outline"
-      title="This urgent request hasn’t reached your manager"
-      actionLabel={phone ? `Call ${phone.label}` : 'Get emergency help'}
+      title={t('This urgent request hasn’t reached your manager')}
+      actionLabel={phone ? `Call ${phone.label}` : t('Get emergency help')}
       onPress={() => (phone ? callPhone(phone) : navigation.navigate('Emergency'))}
     />
   );
@@ -46,14 +47,14 @@ export function QueuedRequestCard({ request }) {
       {request.isUrgent && <UrgentCallBanner />}
       <Row isWrapping>
         <Button
-          label="Try again"
+          label={t('Try again')}
           variant="outline"
           isBusy={isSending}
           onPress={() => outbox.retryQueue(request.id)}
           style={{ flexGrow: 1 }}
         />
         <Button
-          label="Discard"
+          label={t('Discard')}
           variant="outline"
           isBusy={discardAction.isPending}
           onPress={discardAction.run}

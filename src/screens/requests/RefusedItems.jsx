@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { formatCount } from '../../../functions/domain/text';
+import { t } from '../../../functions/domain/translation';
 import { Button, Card, Row, RowContent, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -25,7 +26,7 @@ function RefusedQueueCard({ items }) {
   const discardAction = useDiscardItem(headId, { prompt: DISCARD_PROMPT, includesQueue: true });
   const copyAction = useAction(async () => {
     await sharing.copyText(text);
-    showToast('Text copied');
+    showToast(t('Text copied'));
   });
   return (
     <Card>
@@ -35,11 +36,11 @@ function RefusedQueueCard({ items }) {
       {photoCount > 0 && <Text variant="secondary">{formatCount(photoCount, 'photo')}</Text>}
       <Row isWrapping>
         {text ? (
-          <Button label="Copy text" variant="outline" onPress={copyAction.run} style={BUTTON_STYLE} />
+          <Button label={t('Copy text')} variant="outline" onPress={copyAction.run} style={BUTTON_STYLE} />
         ) : null}
         <Button
-          label="Discard"
-          aria-label="Discard what wasn’t sent"
+          label={t('Discard')}
+          aria-label={t('Discard what wasn’t sent')}
           variant="outline"
           isBusy={discardAction.isPending}
           onPress={discardAction.run}

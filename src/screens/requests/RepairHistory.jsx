@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, ListRow, RowGroup, SectionHeading, Text } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
@@ -28,7 +29,7 @@ function StillNotFixedButton({ chain, isDisabled }) {
   function openFollowUp() {
     const openRequest = findOpenRequest(chain);
     if (openRequest) {
-      showToast('You’ve already reported this. Add any news here.');
+      showToast(t('You’ve already reported this. Add any news here.'));
       navigation.push('RequestDetail', { requestId: openRequest.id });
     } else {
       // Every request of the chain leads to the same link, and therefore to the same draft.
@@ -39,7 +40,7 @@ function StillNotFixedButton({ chain, isDisabled }) {
 
   return (
     <Button
-      label="Still not fixed"
+      label={t('Still not fixed')}
       icon="refresh"
       variant="outline"
       isDisabled={isDisabled}
@@ -59,9 +60,9 @@ export function RepairHistory({ request }) {
       {isActive && request.status === 'resolved' && (
         <StillNotFixedButton chain={chain} isDisabled={isLoading} />
       )}
-      {(otherRequests.length > 0 || hasDeletedRequest) && <SectionHeading title="Repair history" />}
+      {(otherRequests.length > 0 || hasDeletedRequest) && <SectionHeading title={t('Repair history')} />}
       {hasDeletedRequest && (
-        <Text variant="secondary">Your manager removed an earlier request for this repair.</Text>
+        <Text variant="secondary">{t('Your manager removed an earlier request for this repair.')}</Text>
       )}
       {otherRequests.length > 0 && (
         <RowGroup>
@@ -74,8 +75,8 @@ export function RepairHistory({ request }) {
         <Banner
           tone="warning"
           icon="refresh"
-          message="This repair’s history didn’t load."
-          actionLabel="Reload history"
+          message={t('This repair’s history didn’t load.')}
+          actionLabel={t('Reload history')}
           onPress={retryPendingOperations}
         />
       )}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../functions/domain/translation';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScreenFrame } from '../../components/ui';
 import { useHomeRecord } from '../../hooks/useHomeRecord';
@@ -42,7 +43,7 @@ export default function RequestDetailScreen({ route }) {
     return (
       <RecordPlaceholder
         result={result}
-        title="Request"
+        title={t('Request')}
         recordName="request"
         tabName="Requests"
         shapes={['row', 'balance', 'bubble']}

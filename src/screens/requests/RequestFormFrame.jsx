@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, Column, HeaderButton, Screen, Text } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
@@ -8,16 +9,18 @@ export function RequestFormFrame({ requestForm, title, sendLabel, isSendDisabled
   return (
     <Screen
       title={title}
-      subtitle={hasDraft ? 'Draft saved on this phone' : 'Saves as you type'}
+      subtitle={hasDraft ? t('Draft saved on this phone') : t('Saves as you type')}
       action={
-        hasDraft && <HeaderButton icon="trash-outline" label="Discard this draft" onPress={discardDraft} />
+        hasDraft && (
+          <HeaderButton icon="trash-outline" label={t('Discard this draft')} onPress={discardDraft} />
+        )
       }
       footer={
         <>
           <Button label={sendLabel} isBusy={isSending} isDisabled={isSendDisabled} onPress={submitForm} />
           {isOffline && !isSendDisabled && (
             <Text variant="secondary" isCentered>
-              You’re offline. It will send when you’re connected.
+              {t('You’re offline. It will send when you’re connected.')}
             </Text>
           )}
         </>

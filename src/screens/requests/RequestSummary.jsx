@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { StaleBanner } from '../../components/QueryStates';
 import { ChargeLink } from './ChargeLink';
@@ -19,8 +20,8 @@ export function RequestSummary({ request, result }) {
         <NotificationBanner
           reason={
             request.isQuestion
-              ? 'Know the moment your manager replies.'
-              : 'Know the moment your manager replies or books a visit.'
+              ? t('Know the moment your manager replies.')
+              : t('Know the moment your manager replies or books a visit.')
           }
         />
       )}

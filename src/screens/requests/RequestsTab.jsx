@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { RequestCard } from '../../components/RequestCard';
 import { Banner, Button, Chips, EmptyView, FadeIn, Row, ScreenFrame, ScreenList } from '../../components/ui';
@@ -44,9 +45,9 @@ function UnreadableItemsBanner() {
     <Banner
       tone="danger"
       icon="alert-circle-outline"
-      title="Something wasn’t sent"
-      message="A request or message saved on this phone was damaged. Please send it again."
-      actionLabel="Dismiss"
+      title={t('Something wasn’t sent')}
+      message={t('A request or message saved on this phone was damaged. Please send it again.')}
+      actionLabel={t('Dismiss')}
       onPress={outbox.discardUnreadableItems}
     />
   );
@@ -65,25 +66,25 @@ export default function RequestsTab({ navigation }) {
   };
   const result = results[filter];
   const options = [
-    { value: 'open', label: formatFilterLabel('Open', results.open) },
-    { value: 'closed', label: formatFilterLabel('Closed', results.closed) },
+    { value: 'open', label: formatFilterLabel(t('Open'), results.open) },
+    { value: 'closed', label: formatFilterLabel(t('Closed'), results.closed) },
   ];
 
   return (
     <ScreenFrame
-      title="Requests"
+      title={t('Requests')}
       subtitle={`Repairs and questions at ${unit?.label ?? 'your home'}`}
       footer={
         <Row gap="sm" isWrapping>
           <Button
-            label="Ask a question"
+            label={t('Ask a question')}
             variant={isActive ? 'outline' : 'primary'}
             onPress={() => navigation.navigate('AskQuestion')}
             style={FOOTER_BUTTON_STYLE}
           />
           {isActive && (
             <Button
-              label="New request"
+              label={t('New request')}
               onPress={() => navigation.navigate('NewRequest')}
               style={FOOTER_BUTTON_STYLE}
             />
@@ -102,9 +103,13 @@ export default function RequestsTab({ navigation }) {
             <UnreadableItemsBanner />
             <RefusedItems />
             {tenancy.status === 'ended' && (
-              <Banner message="This tenancy has ended. You can still reply and ask questions, but not report repairs." />
+              <Banner
+                message={t(
+                  'This tenancy has ended. You can still reply and ask questions, but not report repairs.',
+                )}
+              />
             )}
-            <Chips label="Show requests" options={options} value={filter} onChange={setFilter} />
+            <Chips label={t('Show requests')} options={options} value={filter} onChange={setFilter} />
           </>
         }
         ListEmptyComponent={

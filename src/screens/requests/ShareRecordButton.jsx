@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { MissingPhotosSheet } from '../../components/MissingPhotosSheet';
 import { HeaderButton } from '../../components/ui';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
@@ -18,7 +19,7 @@ export function ShareRecordButton({ request }) {
     <>
       <HeaderButton
         icon="share-outline"
-        label={request.isQuestion ? 'Share question record' : 'Share repair record'}
+        label={request.isQuestion ? t('Share question record') : t('Share repair record')}
         isBusy={recordShare.isPending}
         onPress={recordShare.startShare}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CLOSED_REQUEST_STATUSES, getVisitTime } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { Badge, Button, Card, Column, Row, Text } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -10,7 +11,9 @@ import { StatusTimeline } from './StatusTimeline';
 import { VisitActions } from './VisitActions';
 
 function formatEntryDetails({ entryAllowed, preferredTime }) {
-  return [entryAllowed ? 'OK to enter' : 'Only when I’m home', preferredTime].filter(Boolean).join(' · ');
+  return [entryAllowed ? t('OK to enter') : t('Only when I’m home'), preferredTime]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function StatusCard({ request }) {
@@ -31,14 +34,14 @@ export function StatusCard({ request }) {
             {visitTime ? `Visit ${clock.formatVisitTime(visitTime)}` : status.nextStep}
           </Text>
           <Row gap="sm" isWrapping>
-            {request.isUrgent && <Badge label="Urgent" tone="danger" />}
+            {request.isUrgent && <Badge label={t('Urgent')} tone="danger" />}
             <Text variant="secondary">{formatEntryDetails(request)}</Text>
           </Row>
         </Column>
         {isActive && isOpen && (
           <Button
-            label="Edit"
-            aria-label="Edit request"
+            label={t('Edit')}
+            aria-label={t('Edit request')}
             variant="plain"
             onPress={() => navigation.navigate('EditRequest', { requestId: request.id })}
           />

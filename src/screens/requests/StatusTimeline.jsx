@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { getRequestStatusLabel, REQUEST_STAGES } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { Icon, Text } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -67,7 +68,7 @@ function Stage({ status, label, state, isFirst, isLast, isVertical }) {
       </Text>
       {state === 'skipped' && (
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          Skipped
+          {t('Skipped')}
         </Text>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { createContext, memo, use, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
 import { useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
@@ -35,7 +36,7 @@ function PageButton({ label, isLoading, onPress }) {
 
 function GapRow() {
   const { isLoadingMore, loadMore } = use(LaterPageContext);
-  return <PageButton label="Show later messages" isLoading={isLoadingMore} onPress={loadMore} />;
+  return <PageButton label={t('Show later messages')} isLoading={isLoadingMore} onPress={loadMore} />;
 }
 
 const renderRow = ({ item }) =>
@@ -64,12 +65,16 @@ const ThreadStart = memo(function ThreadStart({ request, firstMessage, hasMore, 
       <DayDivider record={request} />
       <ReportBubble request={request} />
       {hasMore && (
-        <PageButton label="Show earlier messages" isLoading={isLoadingMore} onPress={showEarlierMessages} />
+        <PageButton
+          label={t('Show earlier messages')}
+          isLoading={isLoadingMore}
+          onPress={showEarlierMessages}
+        />
       )}
       {!hasMore && hasPaged && (
         <View style={styles.pageControl}>
           <Text variant="secondary" isCentered>
-            No earlier messages
+            {t('No earlier messages')}
           </Text>
         </View>
       )}
@@ -83,15 +88,19 @@ function ThreadPlaceholder({ isLoading, hasFailed }) {
   const isOffline = useIsOffline();
   if (isLoading && hasFailed) {
     return (
-      <ErrorBanner message="The messages didn’t load." actionLabel="Retry" onPress={retryPendingOperations} />
+      <ErrorBanner
+        message={t('The messages didn’t load.')}
+        actionLabel={t('Retry')}
+        onPress={retryPendingOperations}
+      />
     );
   }
   if (isLoading && !isOffline) return <Skeleton shapes={['bubble']} />;
   return (
     <Text variant="secondary" isCentered>
       {isLoading
-        ? 'Messages will load when you’re online.'
-        : 'No replies yet. Your manager’s messages will appear here.'}
+        ? t('Messages will load when you’re online.')
+        : t('No replies yet. Your manager’s messages will appear here.')}
     </Text>
   );
 }
@@ -147,7 +156,7 @@ export function Thread({ request, summary }) {
       />
       {unseenCount > 0 && (
         <Button
-          label={unseenCount === 1 ? '1 new message' : `${unseenCount} new messages`}
+          label={unseenCount === 1 ? t('1 new message') : `${unseenCount} new messages`}
           icon="chatbubble-outline"
           variant="accent"
           onPress={scrollToUnseenMessage}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Text, Touchable } from '../../components/ui';
 import { useHomeClock } from '../../hooks/useClock';
@@ -25,7 +26,7 @@ function ConfirmedMessage({ record, hasReceipt }) {
   const photo = { fileUrl: record.photoUrl };
   const photoButton = record.photoUrl && (
     <Touchable
-      label="Open photo"
+      label={t('Open photo')}
       onPress={() => navigation.navigate('PhotoViewer', { photos: [photo], index: 0 })}
     >
       <Thumbnail photo={photo} width={200} height={150} />

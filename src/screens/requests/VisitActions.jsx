@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { formatHomeName } from '../../../functions/domain/homeName';
 import { isVisitDeclined } from '../../../functions/domain/requests';
+import { t } from '../../../functions/domain/translation';
 import { Banner, Button, Row } from '../../components/ui';
 import { useServices, useTenancy } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -30,7 +31,7 @@ export function VisitActions({ request }) {
       <Banner
         tone="warning"
         icon="time-outline"
-        title="You asked for a new time"
+        title={t('You asked for a new time')}
         message={`Times that suit you: ${request.declinedVisit.availableTimes}`}
       />
     );
@@ -38,7 +39,7 @@ export function VisitActions({ request }) {
   return (
     <Row gap="sm" isWrapping>
       <Button
-        label="Add to calendar"
+        label={t('Add to calendar')}
         icon="calendar-outline"
         variant="outline"
         isCompact
@@ -47,7 +48,7 @@ export function VisitActions({ request }) {
       />
       {isActive && (
         <Button
-          label="Can’t make it"
+          label={t('Can’t make it')}
           icon="close-circle-outline"
           variant="outline"
           isCompact

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatMonthDay } from '../../../functions/domain/calendarDate';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { GroupedRow } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { describeEntry, isEntryUndated } from '../../utils/ledgerPresentation';
@@ -19,7 +20,7 @@ export const EntryRow = memo(function EntryRow({ record: entry, groupTitle, isLa
   const tenancy = useTenancy();
   const { title, detail, dueNote, icon, tone } = describeEntry(entry, tenancy);
   const deltaCents = entry.chargedCents - entry.paidCents;
-  const dateText = isEntryUndated(entry) ? 'Not dated' : formatMonthDay(entry.date);
+  const dateText = isEntryUndated(entry) ? t('Not dated') : formatMonthDay(entry.date);
   const route = getEntryRoute(entry);
   return (
     <GroupedRow groupTitle={groupTitle && formatMonthYear(groupTitle)} isLastInGroup={isLastInGroup}>

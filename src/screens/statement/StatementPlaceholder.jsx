@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, EmptyView, Skeleton } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -9,8 +10,8 @@ export function StatementPlaceholder({ error, onRetry }) {
       <EmptyView
         icon="cloud-offline-outline"
         tone="neutral"
-        title="You're offline"
-        message="Your statement needs your full history. It will load as soon as you’re connected."
+        title={t("You're offline")}
+        message={t('Your statement needs your full history. It will load as soon as you’re connected.')}
       />
     );
   }
@@ -19,10 +20,10 @@ export function StatementPlaceholder({ error, onRetry }) {
     <EmptyView
       icon="alert-circle-outline"
       tone="danger"
-      title="This didn’t load"
+      title={t('This didn’t load')}
       message={getErrorMessage(error)}
     >
-      <Button label="Retry" icon="refresh" variant="outline" onPress={onRetry} />
+      <Button label={t('Retry')} icon="refresh" variant="outline" onPress={onRetry} />
     </EmptyView>
   );
 }

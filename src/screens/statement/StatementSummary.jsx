@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../../functions/domain/translation';
 import { Card, Row, Text } from '../../components/ui';
 import { useTenancy } from '../../context/AppContext';
 import { describeRentMonths } from '../../utils/ledgerPresentation';
@@ -22,10 +23,10 @@ export function StatementSummary({ ledger, period }) {
   return (
     <Card>
       <Row isWrapping>
-        <Figure value={figure} caption="Rent on time" />
+        <Figure value={figure} caption={t('Rent on time')} />
         <Row isWrapping style={styles.totals}>
-          <Figure value={formatMoney(ledger.chargedCents, currency)} caption="Charged" />
-          <Figure value={formatMoney(ledger.paidCents, currency)} caption="Paid" />
+          <Figure value={formatMoney(ledger.chargedCents, currency)} caption={t('Charged')} />
+          <Figure value={formatMoney(ledger.paidCents, currency)} caption={t('Paid')} />
         </Row>
       </Row>
       {ledger.rentMonths.length > 0 && <MonthStrip period={period} rentMonths={ledger.rentMonths} />}
@@ -36,7 +37,7 @@ export function StatementSummary({ ledger, period }) {
         isSpread
         isWrapping
       >
-        <Text variant="strong">Closing balance</Text>
+        <Text variant="strong">{t('Closing balance')}</Text>
         <Text variant="heading">{formatMoney(ledger.closingCents, currency)}</Text>
       </Row>
     </Card>

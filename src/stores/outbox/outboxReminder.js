@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { OUTBOX_KINDS } from './outboxKinds';
 
 const SELF_RETRYING_DELIVERIES = [undefined, 'sending', 'waiting'];
@@ -15,7 +16,7 @@ function createReminder(uid, [item], text) {
 export const createFailureReminder = (uid, items) =>
   createReminder(uid, items, {
     title: `${describeItems(items)} couldn’t be sent`,
-    body: 'Nothing is lost. Open Porchlight to see what to do.',
+    body: t('Nothing is lost. Open Porchlight to see what to do.'),
   });
 
 /** Returns the content of the notification for an outbox's state, or null if it has no items. */
@@ -25,6 +26,6 @@ export function getOutboxReminder(uid, { items, deliveries }) {
   if (failedItems.length > 0) return createFailureReminder(uid, failedItems);
   return createReminder(uid, items, {
     title: `${describeItems(items)} ${items.length === 1 ? 'is' : 'are'} waiting to send`,
-    body: 'Saved on this phone. Porchlight will try again, or you can open it once you’re online.',
+    body: t('Saved on this phone. Porchlight will try again, or you can open it once you’re online.'),
   });
 }

@@ -1,3 +1,4 @@
+import { t } from '../../../../functions/domain/translation';
 import { DetailRow } from '../../../components/DetailRow';
 import { Banner, Button, ErrorBanner, RowGroup, Skeleton, Text } from '../../../components/ui';
 import { useApi, useScreenHomeName, useTenancy } from '../../../context/AppContext';
@@ -47,17 +48,17 @@ export function AutopayConsent({ settings, isEnabled, onSaved }) {
 
   if (schedule.error) {
     const message = getErrorMessage(schedule.error, SAVE_ERROR_MESSAGES);
-    return <ErrorBanner message={message} actionLabel="Retry" onPress={schedule.reload} />;
+    return <ErrorBanner message={message} actionLabel={t('Retry')} onPress={schedule.reload} />;
   }
   if (!forecast) return <Skeleton shapes={['balance', 'row']} />;
   return (
     <>
       {homeName && (
         <RowGroup>
-          <DetailRow term="Home" value={homeName} />
+          <DetailRow term={t('Home')} value={homeName} />
         </RowGroup>
       )}
-      <NextDebitCard title={isEnabled ? 'Next payment' : 'First payment'} forecast={forecast} />
+      <NextDebitCard title={isEnabled ? t('Next payment') : t('First payment')} forecast={forecast} />
       {listConsentNotices(state, dueDay).map(({ tone, icon, title, message }) => (
         <Banner key={title} tone={tone} icon={icon} title={title} message={message} />
       ))}
@@ -67,7 +68,7 @@ export function AutopayConsent({ settings, isEnabled, onSaved }) {
       </Text>
       <ErrorBanner message={saveAction.errorMessage} />
       <Button
-        label={isEnabled ? 'Agree and save' : 'Agree and turn on'}
+        label={isEnabled ? t('Agree and save') : t('Agree and turn on')}
         variant="accent"
         isBusy={saveAction.isPending}
         onPress={() => saveAction.run(settings)}

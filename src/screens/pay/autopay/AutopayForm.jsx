@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { getMonth } from '../../../../functions/domain/autopayPlan';
+import { t } from '../../../../functions/domain/translation';
 import { AutopayNotices } from '../../../components/AutopayNotices';
 import { InvalidDataBanner } from '../../../components/InvalidDataBanner';
 import { StaleBanner } from '../../../components/QueryStates';
@@ -52,18 +53,18 @@ export function AutopayForm({ result, methods, initialSetting = null }) {
     setIsConsentOpen(false);
     setEdits({});
     haptics.playSuccess();
-    showToast('Autopay saved');
+    showToast(t('Autopay saved'));
   }
 
   const reviewButton = isEnabled && hasChanges && (
     <Button
-      label="Review changes"
+      label={t('Review changes')}
       isDisabled={isOffline || invalidData.isPaymentBlocked}
       onPress={() => setIsConsentOpen(true)}
     />
   );
   return (
-    <Screen title="Autopay" footer={reviewButton}>
+    <Screen title={t('Autopay')} footer={reviewButton}>
       <StaleBanner result={result} />
       {invalidData.isPaymentBlocked && <InvalidDataBanner {...invalidData} />}
       <AutopayToggle
@@ -71,10 +72,10 @@ export function AutopayForm({ result, methods, initialSetting = null }) {
         onRequestTurnOn={() => setIsConsentOpen(true)}
         onTurnedOff={() => setEdits({})}
       />
-      {forecast && <NextDebitCard title="Next payment" forecast={forecast} />}
+      {forecast && <NextDebitCard title={t('Next payment')} forecast={forecast} />}
       <AutopayNotices notices={listAutopayNotices(state)} state={state} onEditSetting={setOpenSetting} />
       {canSkip && <SkipControl runDate={forecast.runDate} />}
-      <SectionHeading title="Settings" />
+      <SectionHeading title={t('Settings')} />
       <AutopaySettings
         settings={settings}
         methods={methods}
@@ -84,9 +85,9 @@ export function AutopayForm({ result, methods, initialSetting = null }) {
       />
       {lateDayNotice && <Banner {...lateDayNotice} />}
       <Text variant="secondary" isCentered>
-        We’ll tell you the amount 3 days ahead, and sooner if it changes.
+        {t('We’ll tell you the amount 3 days ahead, and sooner if it changes.')}
       </Text>
-      <Sheet isOpen={isConsentOpen} title="Review autopay" onClose={() => setIsConsentOpen(false)}>
+      <Sheet isOpen={isConsentOpen} title={t('Review autopay')} onClose={() => setIsConsentOpen(false)}>
         <AutopayConsent settings={settings} isEnabled={isEnabled} onSaved={handleSaved} />
       </Sheet>
     </Screen>

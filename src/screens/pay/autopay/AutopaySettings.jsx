@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatMoney, parseMoney } from '../../../../functions/domain/money';
 import { LIMITS } from '../../../../functions/domain/schemas';
+import { t } from '../../../../functions/domain/translation';
 import { Button, Chips, ListRow, RadioRow, RowGroup, Sheet, Text, TextField } from '../../../components/ui';
 import { useTenancy } from '../../../context/AppContext';
 import { useToday } from '../../../hooks/useClock';
@@ -25,7 +26,7 @@ function LimitForm({ maxAmountCents, onSave }) {
 
   function saveLimit() {
     const cents = parseMoney(text, currency);
-    if (text.trim() && !cents) setError('Enter an amount above zero, like 1,400 or 1400.50.');
+    if (text.trim() && !cents) setError(t('Enter an amount above zero, like 1,400 or 1400.50.'));
     else if (cents > LIMITS.amountCents) {
       setError(
         `That’s above the highest limit, ${formatMoney(LIMITS.amountCents, currency)}. Leave it empty for no limit.`,
@@ -36,8 +37,10 @@ function LimitForm({ maxAmountCents, onSave }) {
   return (
     <>
       <TextField
-        label="Limit"
-        hint="Above this, including any surcharge, we take nothing and tell you. Leave it empty for no limit."
+        label={t('Limit')}
+        hint={t(
+          'Above this, including any surcharge, we take nothing and tell you. Leave it empty for no limit.',
+        )}
         error={error}
         value={text}
         onChangeText={setText}
@@ -45,7 +48,7 @@ function LimitForm({ maxAmountCents, onSave }) {
         returnKeyType="done"
         onSubmitEditing={saveLimit}
       />
-      <Button label="Use this limit" onPress={saveLimit} />
+      <Button label={t('Use this limit')} onPress={saveLimit} />
     </>
   );
 }
@@ -74,24 +77,24 @@ export function AutopaySettings({ settings, methods, openSetting, onOpenSetting,
       <RowGroup>
         <ListRow
           icon={getMethodIcon(selectedMethod)}
-          title="Method"
+          title={t('Method')}
           subtitle={formatMethodName(selectedMethod)}
           onPress={() => onOpenSetting('method')}
         />
         <ListRow
           icon="calendar-outline"
-          title="Day of the month"
+          title={t('Day of the month')}
           subtitle={describeAutopayDay(dayOfMonth)}
           onPress={() => onOpenSetting('day')}
         />
         <ListRow
           icon="hand-left-outline"
-          title="Never take more than"
-          subtitle={maxAmountCents === null ? 'No limit' : formatMoney(maxAmountCents, currency)}
+          title={t('Never take more than')}
+          subtitle={maxAmountCents === null ? t('No limit') : formatMoney(maxAmountCents, currency)}
           onPress={() => onOpenSetting('limit')}
         />
       </RowGroup>
-      <Sheet title="Method" {...getSheetProps('method')}>
+      <Sheet title={t('Method')} {...getSheetProps('method')}>
         <RowGroup role="radiogroup">
           {methods.map((method) => (
             <RadioRow
@@ -106,9 +109,9 @@ export function AutopaySettings({ settings, methods, openSetting, onOpenSetting,
             />
           ))}
         </RowGroup>
-        <Button label="Add a method" icon="add" variant="plain" onPress={openPaymentMethods} />
+        <Button label={t('Add a method')} icon="add" variant="plain" onPress={openPaymentMethods} />
       </Sheet>
-      <Sheet title="Day of the month" {...getSheetProps('day')}>
+      <Sheet title={t('Day of the month')} {...getSheetProps('day')}>
         <RowGroup>
           <RadioRow
             title={describeAutopayDay(null)}
@@ -117,16 +120,16 @@ export function AutopaySettings({ settings, methods, openSetting, onOpenSetting,
             onPress={() => applyChange({ dayOfMonth: null })}
           />
         </RowGroup>
-        <Text variant="label">Or choose a day</Text>
+        <Text variant="label">{t('Or choose a day')}</Text>
         <Chips
-          label="Day of the month"
+          label={t('Day of the month')}
           isGrid
           options={DAY_OPTIONS}
           value={dayOfMonth}
           onChange={(day) => applyChange({ dayOfMonth: day })}
         />
       </Sheet>
-      <Sheet title="Never take more than" {...getSheetProps('limit')}>
+      <Sheet title={t('Never take more than')} {...getSheetProps('limit')}>
         <LimitForm
           maxAmountCents={maxAmountCents}
           onSave={(cents) => applyChange({ maxAmountCents: cents })}

@@ -1,3 +1,4 @@
+import { t } from '../../../../functions/domain/translation';
 import { ErrorBanner, RowGroup, SwitchRow } from '../../../components/ui';
 import { useApi, useTenancy } from '../../../context/AppContext';
 import { useAutopayChange } from '../../../hooks/useAutopayChange';
@@ -27,13 +28,13 @@ export function AutopayToggle({ isEnabled, onRequestTurnOn, onTurnedOff }) {
     if (await askConfirmation(TURN_OFF_PROMPT)) turnOffAction.run();
   }
 
-  const hint = !isEnabled && 'You’ll see the first payment before you agree.';
+  const hint = !isEnabled && t('You’ll see the first payment before you agree.');
   return (
     <>
       <RowGroup>
         <SwitchRow
-          title={isEnabled ? 'Autopay is on' : 'Autopay is off'}
-          subtitle={isOffline ? 'You need a connection to change autopay.' : hint}
+          title={isEnabled ? t('Autopay is on') : t('Autopay is off')}
+          subtitle={isOffline ? t('You need a connection to change autopay.') : hint}
           value={isEnabled}
           isDisabled={isOffline}
           isBusy={turnOffAction.isPending}

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../../functions/domain/schemas';
+import { t } from '../../../../functions/domain/translation';
 import { Banner, ErrorBanner, RowGroup, SwitchRow } from '../../../components/ui';
 import { useApi, useTenancy } from '../../../context/AppContext';
 import { useAutopayChange } from '../../../hooks/useAutopayChange';
@@ -29,8 +30,10 @@ export function ChargeExclusion({ chargeId }) {
       <RowGroup>
         <SwitchRow
           icon="repeat"
-          title="Leave out of autopay"
-          subtitle={isOffline ? 'You need a connection to change this' : 'It stays due until you pay it'}
+          title={t('Leave out of autopay')}
+          subtitle={
+            isOffline ? t('You need a connection to change this') : t('It stays due until you pay it')
+          }
           value={autopay.excludedChargeIds.includes(chargeId)}
           isDisabled={isOffline}
           isBusy={excludeAction.isPending}

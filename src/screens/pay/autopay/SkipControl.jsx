@@ -1,3 +1,4 @@
+import { t } from '../../../../functions/domain/translation';
 import { Button, ErrorBanner } from '../../../components/ui';
 import { useAutopaySkip } from '../../../hooks/useAutopaySkip';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -13,9 +14,10 @@ export function SkipControl({ runDate }) {
   async function skipPayment() {
     const isConfirmed = await askConfirmation({
       title: `Skip ${formatRunDate(runDate)}?`,
-      message:
+      message: t(
         'Nothing will be taken that month. Your rent is still due, and anything left unpaid goes into the next autopay.',
-      confirmLabel: 'Skip this payment',
+      ),
+      confirmLabel: t('Skip this payment'),
       isDestructive: false,
     });
     if (isConfirmed) skipAction.run({ runDate, isSkipped: true });
@@ -24,7 +26,7 @@ export function SkipControl({ runDate }) {
   return (
     <>
       <Button
-        label="Skip the next payment"
+        label={t('Skip the next payment')}
         variant="outline"
         isDisabled={isOffline}
         isBusy={skipAction.isPending}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../../functions/domain/translation';
 import { Card, IconButton, Row, Text } from '../../../components/ui';
 import { SPACING } from '../../../theme/tokens';
 import { removeById, updateById } from '../../../utils/reportContent';
@@ -40,9 +41,9 @@ export function EntryCard({ entry, actions, children }) {
       {children}
       <NameSheet
         isOpen={isSheetOpen}
-        title="Rename or remove"
+        title={t('Rename or remove')}
         name={entry.name}
-        removeLabel="Remove from the report"
+        removeLabel={t('Remove from the report')}
         onClose={() => setIsSheetOpen(false)}
         onSave={(name) => actions.updateEntry({ name })}
         onRemove={actions.removeEntry}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { REPORT_LIMITS } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { AttachmentSheet } from '../../../components/AttachmentSheet';
 import { Button, Row } from '../../../components/ui';
 import { showToast } from '../../../services/toasts';
@@ -39,7 +40,7 @@ export function EntryPhotos({ draft, entry, children }) {
       )}
       <Row gap="xl" isWrapping>
         <Button
-          label="Add photos"
+          label={t('Add photos')}
           aria-label={`Add photos of ${entry.name}`}
           icon="camera-outline"
           variant="plain"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { t } from '../../../../functions/domain/translation';
 import { Banner, Button, Chips, TextField } from '../../../components/ui';
 import { getNoteError, updateById } from '../../../utils/reportContent';
 import {
@@ -21,7 +22,7 @@ function MoveInFinding({ item: { condition, note, photos } }) {
     <Banner
       icon="time-outline"
       message={`At move-in: ${summary}`}
-      {...(canOpenPhotos && { actionLabel: 'See photos', onPress: openPhotos })}
+      {...(canOpenPhotos && { actionLabel: t('See photos'), onPress: openPhotos })}
     />
   );
 }
@@ -52,9 +53,9 @@ export function ItemCard({ draft, roomId, item }) {
       />
       {isNoteOpen && (
         <TextField
-          label="Note"
+          label={t('Note')}
           aria-label={`Note for ${item.name}`}
-          placeholder="What you see, and where"
+          placeholder={t('What you see, and where')}
           multiline
           value={item.note}
           error={getNoteError(item)}
@@ -64,7 +65,7 @@ export function ItemCard({ draft, roomId, item }) {
       <EntryPhotos draft={draft} entry={item}>
         {!isNoteOpen && (
           <Button
-            label="Add a note"
+            label={t('Add a note')}
             aria-label={`Add a note for ${item.name}`}
             icon="create-outline"
             variant="plain"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { reportNameSchema } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { Button, FormField, ListRow, Sheet } from '../../../components/ui';
 import { useServices } from '../../../context/AppContext';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -21,8 +22,8 @@ function NameForm({ name = '', removeLabel, onSave, onRemove, onClose }) {
   }
   return (
     <>
-      <FormField form={form} name="name" label="Name" autoCapitalize="sentences" onSubmit={submitForm} />
-      <Button label="Save" onPress={submitForm} />
+      <FormField form={form} name="name" label={t('Name')} autoCapitalize="sentences" onSubmit={submitForm} />
+      <Button label={t('Save')} onPress={submitForm} />
       {onRemove && <Button label={removeLabel} variant="plainDanger" onPress={handleRemove} />}
     </>
   );

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { t } from '../../../../functions/domain/translation';
 import { Button, Card, ProgressBar, Row, RowContent, Text } from '../../../components/ui';
 import { useTenantStores } from '../../../context/AppContext';
 import { useDiscardItem } from '../../../hooks/useDiscardItem';
@@ -33,7 +34,7 @@ export function QueuedReportCard({ item, onDiscarded }) {
   const { outbox } = useTenantStores();
   const { label, detail, needsAttention, isSending } = useDelivery(item.id);
   const discardAction = useDiscardItem(item.id, {
-    prompt: { title: 'Discard this report?', confirmLabel: 'Discard report' },
+    prompt: { title: t('Discard this report?'), confirmLabel: t('Discard report') },
     onRemoved: onDiscarded,
   });
   const photoCount = item.attachments.length;
@@ -49,21 +50,21 @@ export function QueuedReportCard({ item, onDiscarded }) {
         />
         {photoCount > 0 && (
           <>
-            <ProgressBar label="Uploading photos" fraction={uploadedCount / photoCount} />
+            <ProgressBar label={t('Uploading photos')} fraction={uploadedCount / photoCount} />
             <Text variant="secondary">{describeUploads(uploadedCount, photoCount)}</Text>
           </>
         )}
-        <Text>Your report is saved on this phone. It gets its date when it arrives.</Text>
+        <Text>{t('Your report is saved on this phone. It gets its date when it arrives.')}</Text>
         <Row isWrapping>
           <Button
-            label="Retry"
+            label={t('Retry')}
             variant="outline"
             isBusy={isSending}
             onPress={() => outbox.retryQueue(item.id)}
             style={BUTTON_STYLE}
           />
           <Button
-            label="Discard"
+            label={t('Discard')}
             variant="outline"
             isBusy={discardAction.isPending}
             onPress={discardAction.run}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../../functions/domain/translation';
 import { QueryPlaceholder } from '../../../components/QueryStates';
 import { Button, EmptyView, Screen, Text } from '../../../components/ui';
 import { useConditionReports } from '../../../hooks/useConditionReports';
@@ -18,10 +19,10 @@ function SentView({ reportId }) {
     <EmptyView
       icon="checkmark"
       tone="success"
-      title="Report sent"
-      message="It’s dated and can’t be edited in the app. You can share it as a PDF."
+      title={t('Report sent')}
+      message={t('It’s dated and can’t be edited in the app. You can share it as a PDF.')}
     >
-      <Button label="View report" onPress={() => replaceScreen('Report', { reportId })} />
+      <Button label={t('View report')} onPress={() => replaceScreen(t('Report'), { reportId })} />
     </EmptyView>
   );
 }
@@ -34,11 +35,12 @@ function MissingMoveInView({ result, draft }) {
       {(isOffline || result.hasFailed) && (
         <>
           <Text variant="secondary" isCentered>
-            A move-out report starts from your move-in report’s rooms. If you start without it, rooms that you
-            added then won’t be matched in the comparison.
+            {t(
+              'A move-out report starts from your move-in report’s rooms. If you start without it, rooms that you added then won’t be matched in the comparison.',
+            )}
           </Text>
           <Button
-            label="Start from the standard rooms"
+            label={t('Start from the standard rooms')}
             variant="outline"
             onPress={() => draft.updateContent(createDefaultContent)}
           />

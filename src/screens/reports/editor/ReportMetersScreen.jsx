@@ -1,4 +1,5 @@
 import { REPORT_LIMITS } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { RowGroup, SectionHeading, TextField } from '../../../components/ui';
 import { createKey, createMeter, getKeyCountError, getReadingError } from '../../../utils/reportContent';
 import { createEntryActions, EntryCard } from './EntryCard';
@@ -15,7 +16,7 @@ function MeterCard({ draft, meter }) {
   return (
     <EntryCard entry={meter} actions={actions}>
       <TextField
-        label="Reading"
+        label={t('Reading')}
         aria-label={`Reading for ${meter.name}`}
         keyboardType="decimal-pad"
         value={meter.reading}
@@ -34,7 +35,7 @@ function KeyCard({ draft, entry }) {
   return (
     <EntryCard entry={entry} actions={actions}>
       <TextField
-        label="Number of keys"
+        label={t('Number of keys')}
         aria-label={`Number of keys for ${entry.name}`}
         keyboardType="number-pad"
         value={entry.count}
@@ -51,26 +52,26 @@ export default function ReportMetersScreen({ route }) {
   const draft = useReportDraft(kind);
   const { meters, keys } = draft.content;
   return (
-    <SectionScreen kind={kind} draftKey={draft.draftKey} title="Meters and keys">
-      <SectionHeading title="Meters" />
+    <SectionScreen kind={kind} draftKey={draft.draftKey} title={t('Meters and keys')}>
+      <SectionHeading title={t('Meters')} />
       {meters.map((meter) => (
         <MeterCard key={meter.id} draft={draft} meter={meter} />
       ))}
       <RowGroup>
         <AddRow
-          title="Add a meter"
+          title={t('Add a meter')}
           isFull={meters.length >= REPORT_LIMITS.meterCount}
           limitCode="too-many-meters"
           onAdd={(entry) => draft.updateContent(() => ({ meters: [...meters, createMeter(entry)] }))}
         />
       </RowGroup>
-      <SectionHeading title="Keys" />
+      <SectionHeading title={t('Keys')} />
       {keys.map((entry) => (
         <KeyCard key={entry.id} draft={draft} entry={entry} />
       ))}
       <RowGroup>
         <AddRow
-          title="Add a key"
+          title={t('Add a key')}
           isFull={keys.length >= REPORT_LIMITS.keyCount}
           limitCode="too-many-keys"
           onAdd={(entry) => draft.updateContent(() => ({ keys: [...keys, createKey(entry)] }))}

@@ -1,3 +1,4 @@
+import { t } from '../../../../functions/domain/translation';
 import {
   Banner,
   Button,
@@ -39,7 +40,7 @@ function ReviewContent({ content, attachments }) {
   const uncheckedCount = rooms.flatMap(({ items }) => items).filter(({ condition }) => !condition).length;
   const uncheckedMessage =
     uncheckedCount === 1
-      ? '1 item will be sent as not checked.'
+      ? t('1 item will be sent as not checked.')
       : `${uncheckedCount} items will be sent as not checked.`;
   return (
     <>
@@ -57,14 +58,14 @@ function ReviewContent({ content, attachments }) {
         />
       ))}
       <ReviewSection
-        title="Meters"
+        title={t('Meters')}
         entries={meters}
         getRowProps={({ reading, photos }) => ({
           subtitle: joinDetails([reading, describePhotoCount(photos.length)]),
         })}
       />
       <ReviewSection
-        title="Keys"
+        title={t('Keys')}
         entries={keys}
         getRowProps={({ id }) => ({ amount: content.keys.find((key) => key.id === id).count })}
       />
@@ -94,16 +95,16 @@ export default function ReportReviewScreen({ route }) {
 
   return (
     <Screen
-      title="Review and send"
+      title={t('Review and send')}
       subtitle={getReportTitle(kind)}
       footer={
         <>
           {isImporting && <ImportIndicator />}
-          <Button label="Send report" isBusy={sendAction.isPending} onPress={sendAction.run} />
+          <Button label={t('Send report')} isBusy={sendAction.isPending} onPress={sendAction.run} />
           <Text variant="secondary" isCentered>
             {isOffline
-              ? 'You’re offline. It will be sent and dated when you’re connected.'
-              : 'Once sent, it is dated and nobody can edit it in the app.'}
+              ? t('You’re offline. It will be sent and dated when you’re connected.')
+              : t('Once sent, it is dated and nobody can edit it in the app.')}
           </Text>
         </>
       }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { REPORT_LIMITS } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { Button, HeaderButton, RowGroup } from '../../../components/ui';
 import { useScreenNavigation } from '../../../hooks/useScreenNavigation';
 import { createItem, removeById, updateById } from '../../../utils/reportContent';
@@ -15,7 +16,7 @@ export default function ReportRoomScreen({ route }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const room = draft.content?.rooms.find(({ id }) => id === roomId);
   // The screen stays mounted during its closing transition after the room is removed.
-  if (!room) return <SectionScreen kind={kind} draftKey={draft.draftKey} title="Room removed" />;
+  if (!room) return <SectionScreen kind={kind} draftKey={draft.draftKey} title={t('Room removed')} />;
 
   const { name, items } = room;
   const uncheckedCount = items.filter(({ condition }) => !condition).length;
@@ -37,7 +38,7 @@ export default function ReportRoomScreen({ route }) {
       action={
         <HeaderButton
           icon="create-outline"
-          label="Rename or remove this room"
+          label={t('Rename or remove this room')}
           onPress={() => setIsSheetOpen(true)}
         />
       }
@@ -47,7 +48,7 @@ export default function ReportRoomScreen({ route }) {
       ))}
       {uncheckedCount > 0 && (
         <Button
-          label={uncheckedCount === items.length ? 'Mark all as good' : 'Mark the rest as good'}
+          label={uncheckedCount === items.length ? t('Mark all as good') : t('Mark the rest as good')}
           icon="checkmark-done"
           variant="outline"
           onPress={markRestGood}
@@ -55,7 +56,7 @@ export default function ReportRoomScreen({ route }) {
       )}
       <RowGroup>
         <AddRow
-          title="Add an item"
+          title={t('Add an item')}
           isFull={items.length >= REPORT_LIMITS.itemCountPerRoom}
           limitCode="too-many-items"
           onAdd={(entry) => updateRoom({ items: [...items, createItem(roomId, entry)] })}
@@ -63,9 +64,9 @@ export default function ReportRoomScreen({ route }) {
       </RowGroup>
       <NameSheet
         isOpen={isSheetOpen}
-        title="Rename or remove"
+        title={t('Rename or remove')}
         name={name}
-        removeLabel="Remove this room"
+        removeLabel={t('Remove this room')}
         onClose={() => setIsSheetOpen(false)}
         onSave={(newName) => updateRoom({ name: newName })}
         onRemove={removeRoom}

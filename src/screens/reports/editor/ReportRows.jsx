@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { listReportPhotos } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { Button, ListRow, RowGroup, SectionHeading } from '../../../components/ui';
 import { useTenantStores } from '../../../context/AppContext';
 import { useHomeClock, useToday } from '../../../hooks/useClock';
@@ -50,7 +51,7 @@ function QueuedRow({ item, ...rowProps }) {
       />
       {needsAttention && !item.refusalCode && (
         <Button
-          label="Retry"
+          label={t('Retry')}
           icon="refresh"
           variant="outline"
           isCompact
@@ -63,8 +64,10 @@ function QueuedRow({ item, ...rowProps }) {
 }
 
 function describeNotStarted(kind, result, isOffline) {
-  if (result.data) return kind === 'move_in' ? 'Record how your home looks now' : 'Do this on your last day';
-  return isOffline || result.hasFailed ? 'Couldn’t check whether you’ve sent one' : 'Loading…';
+  if (result.data) {
+    return kind === 'move_in' ? t('Record how your home looks now') : t('Do this on your last day');
+  }
+  return isOffline || result.hasFailed ? t('Couldn’t check whether you’ve sent one') : t('Loading…');
 }
 
 /** Returns the rows of `kind`: each sent report, then the queued report, the draft or the invitation to start. */
@@ -84,7 +87,7 @@ function useKindRows(kind, result) {
     return [...sentRows, <QueuedRow key={kind} item={queuedItem} {...rowProps} />];
   }
   if (hasDraft) {
-    const subtitle = joinDetails(['Not sent yet', describeProgress(content.rooms)]);
+    const subtitle = joinDetails([t('Not sent yet'), describeProgress(content.rooms)]);
     return [...sentRows, <ListRow key={kind} icon="create-outline" subtitle={subtitle} {...rowProps} />];
   }
   if (sentRows.length > 0) {
@@ -96,8 +99,8 @@ function useKindRows(kind, result) {
         key={kind}
         icon="add"
         tone="neutral"
-        title="Make another move-out report"
-        subtitle="The comparison uses the latest one"
+        title={t('Make another move-out report')}
+        subtitle={t('The comparison uses the latest one')}
         onPress={rowProps.onPress}
       />,
     ];
@@ -116,7 +119,7 @@ export function ReportRows() {
   );
   return (
     <>
-      <SectionHeading title="Protect your deposit" />
+      <SectionHeading title={t('Protect your deposit')} />
       <RowGroup>
         {moveInRows}
         {moveOutRows}
@@ -124,8 +127,8 @@ export function ReportRows() {
           <ListRow
             icon="git-compare-outline"
             tone="info"
-            title="Compare"
-            subtitle="Move-in and move-out, side by side"
+            title={t('Compare')}
+            subtitle={t('Move-in and move-out, side by side')}
             onPress={() => navigation.navigate('ReportComparison')}
           />
         )}

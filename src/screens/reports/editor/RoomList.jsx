@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { REPORT_LIMITS } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import {
   Banner,
   Button,
@@ -36,7 +37,7 @@ function ProgressCard({ rooms, hasDraft }) {
     <Card>
       <Row isSpread isWrapping>
         <Text variant="strong">{describeProgress(rooms)}</Text>
-        <Text variant="secondary">{hasDraft ? 'Saved on this phone' : 'Saves as you go'}</Text>
+        <Text variant="secondary">{hasDraft ? t('Saved on this phone') : t('Saves as you go')}</Text>
       </Row>
       <Row gap="xs" aria-hidden>
         {rooms.map(({ id }, index) => (
@@ -56,10 +57,10 @@ export function RoomList({ kind, draft }) {
   const { content, attachments, hasDraft } = draft;
   const discardAction = useAction(async () => {
     const isConfirmed = await askConfirmation({
-      title: 'Discard this report?',
-      message: 'What you noted and its photos will be removed.',
-      confirmLabel: 'Discard report',
-      cancelLabel: 'Keep editing',
+      title: t('Discard this report?'),
+      message: t('What you noted and its photos will be removed.'),
+      confirmLabel: t('Discard report'),
+      cancelLabel: t('Keep editing'),
     });
     if (!isConfirmed) return;
     await drafts.discardDraft(draft.draftKey);
@@ -71,20 +72,25 @@ export function RoomList({ kind, draft }) {
       title={getReportTitle(kind)}
       action={
         hasDraft && (
-          <HeaderButton icon="trash-outline" label="Discard this draft" onPress={discardAction.run} />
+          <HeaderButton icon="trash-outline" label={t('Discard this draft')} onPress={discardAction.run} />
         )
       }
       footer={
         <>
-          <Button label="Review and send" onPress={() => navigation.navigate('ReportReview', { kind })} />
+          <Button
+            label={t('Review and send')}
+            onPress={() => navigation.navigate('ReportReview', { kind })}
+          />
           <Text variant="secondary" isCentered>
-            Once sent, it is dated and nobody can edit it in the app.
+            {t('Once sent, it is dated and nobody can edit it in the app.')}
           </Text>
         </>
       }
     >
       {kind === 'move_out' && !draft.moveInReport && (
-        <Banner message="There’s no move-in report on this phone, so this started from the standard rooms." />
+        <Banner
+          message={t('There’s no move-in report on this phone, so this started from the standard rooms.')}
+        />
       )}
       <ProgressCard rooms={content.rooms} hasDraft={hasDraft} />
       <RowGroup>
@@ -97,7 +103,7 @@ export function RoomList({ kind, draft }) {
           />
         ))}
         <AddRow
-          title="Add a room"
+          title={t('Add a room')}
           isFull={content.rooms.length >= REPORT_LIMITS.roomCount}
           limitCode="too-many-rooms"
           onAdd={(entry) => draft.updateContent(({ rooms }) => ({ rooms: [...rooms, createRoom(entry)] }))}
@@ -106,7 +112,7 @@ export function RoomList({ kind, draft }) {
       <RowGroup>
         <ListRow
           icon="speedometer-outline"
-          title="Meters and keys"
+          title={t('Meters and keys')}
           subtitle={describeMetersAndKeys(content, attachments)}
           onPress={() => navigation.navigate('ReportMeters', { kind })}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../../../functions/domain/translation';
 import { Button, Screen } from '../../../components/ui';
 import { useIsImportingPhotos } from '../../../hooks/useDraft';
 import { getReportTitle } from '../../../utils/sentReportPresentation';
@@ -14,7 +15,7 @@ export function SectionScreen({ kind, draftKey, ...screenProps }) {
       footer={
         <>
           {isImporting && <ImportIndicator />}
-          <Button label="Done" onPress={() => navigation.popTo('ReportEditor', { kind })} />
+          <Button label={t('Done')} onPress={() => navigation.popTo('ReportEditor', { kind })} />
         </>
       }
       {...screenProps}

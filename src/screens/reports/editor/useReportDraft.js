@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { selectComparedReports } from '../../../../functions/domain/conditionReports';
+import { t } from '../../../../functions/domain/translation';
 import { useTenancy, useTenantStores } from '../../../context/AppContext';
 import { useConditionReports } from '../../../hooks/useConditionReports';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -58,9 +59,9 @@ export function useReportDraft(kind) {
     const latestAttachments = drafts.getDraft(draftKey).attachments;
     const prompt = {
       title: `Remove ${name}?`,
-      message: 'What you noted for it and its photos will be removed too.',
-      confirmLabel: 'Remove it',
-      cancelLabel: 'Keep it',
+      message: t('What you noted for it and its photos will be removed too.'),
+      confirmLabel: t('Remove it'),
+      cancelLabel: t('Keep it'),
     };
     if (hasFindings(entries, latestAttachments) && !(await askConfirmation(prompt))) return false;
     const photos = listEntryPhotos(latestAttachments, entries);

@@ -1,0 +1,58 @@
+import i18next from 'i18next';
+import en from './catalogues/en.js';
+import es from './catalogues/es.js';
+
+// The key of a message is its English text, so a text that a catalogue lacks stays in English.
+
+export const CATALOGUES = { en, es };
+
+/** The language of the source text, and of everything that the server stores for the manager console. */
+export const DEFAULT_LANGUAGE = 'en';
+
+export const isLanguage = (value) => Object.keys(CATALOGUES).includes(value);
+
+const translator = i18next.createInstance({
+  resources: Object.fromEntries(
+    Object.entries(CATALOGUES).map(([language, { messages }]) => [language, { translation: messages }]),
+  ),
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: false,
+  keySeparator: false,
+  nsSeparator: false,
+  initAsync: false,
+  // React and `renderMarkup` escape the result.
+  interpolation: { escapeValue: false },
+});
+translator.init();
+
+let currentLanguage = DEFAULT_LANGUAGE;
+
+export const getLanguage = () => currentLanguage;
+
+export const getCatalogue = () => CATALOGUES[currentLanguage];
+
+/** For the app, which has one reader. An unknown `language` means the default. */
+export function setLanguage(language) {
+  currentLanguage = isLanguage(language) ? language : DEFAULT_LANGUAGE;
+}
+
+/** For the server, which has many readers at once. `createText` must be synchronous. */
+export function withLanguage(language, createText) {
+  const previousLanguage = currentLanguage;
+  setLanguage(language);
+  try {
+    return createText();
+  } finally {
+    currentLanguage = previousLanguage;
+  }
+}
+
+/**
+ * Translates `text`, a string literal, and fills each `{{name}}` from `values`. `values.count` selects the plural
+ * form, and `values.context` tells apart two meanings of one English text.
+ */
+export const t = (text, values = {}) =>
+  translator.t(text, { lng: currentLanguage, count: values.count, context: values.context, replace: values });
+
+/** Joins `items` as in "a, b, and c". */
+export const formatList = (items) => new Intl.ListFormat(getCatalogue().intlLocale).format(items);
