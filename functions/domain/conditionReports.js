@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { AppError } from './errors.js';
 import { MAX_PHOTO_EDGE_PIXELS } from './media.js';
 import { createTextSchema } from './schemas.js';
+import { t } from './translation.js';
 
 export const REPORT_KINDS = ['move_in', 'move_out'];
 export const ITEM_CONDITIONS = ['good', 'worn', 'damaged'];
@@ -31,7 +32,7 @@ const createEntryListSchema = (entries) =>
 export const reportNameSchema = createTextSchema({
   minLength: 1,
   maxLength: REPORT_LIMITS.nameLength,
-  tooShortMessage: 'Enter a name.',
+  tooShortMessage: () => t('Enter a name.'),
 });
 export const reportNoteSchema = createTextSchema({ maxLength: REPORT_LIMITS.noteLength });
 export const meterReadingSchema = createTextSchema({ maxLength: REPORT_LIMITS.readingLength });

@@ -1,14 +1,16 @@
-/** The kinds that a tenant can switch off, with their labels. Each is also an Android channel. */
+import { t } from './translation.js';
+
+/** The kinds that a tenant can switch off, each with a function that returns its label. Each is also an Android channel. */
 export const OPTIONAL_NOTIFICATION_KINDS = {
-  repairs: 'Repair updates',
-  messages: 'Messages',
-  payments: 'Rent and payments',
-  documents: 'Documents',
-  lease: 'Lease reminders',
-  insurance: 'Insurance reminders',
-  contact: 'Landlord details',
+  repairs: () => t('Repair updates'),
+  messages: () => t('Messages'),
+  payments: () => t('Rent and payments'),
+  documents: () => t('Documents'),
+  lease: () => t('Lease reminders'),
+  insurance: () => t('Insurance reminders'),
+  contact: () => t('Landlord details'),
 };
 
-export const NOTIFICATION_KINDS = { ...OPTIONAL_NOTIFICATION_KINDS, security: 'Security alerts' };
+export const NOTIFICATION_KINDS = { ...OPTIONAL_NOTIFICATION_KINDS, security: () => t('Security alerts') };
 
 export const isPushEnabled = (preferences, kind) => preferences?.[kind] !== false;

@@ -16,6 +16,7 @@ export const LIMITS = {
   amountCents: 100_000_000_000,
 };
 
+/** `tooShortMessage` is a function, so that a schema at module scope follows the language. */
 export function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) {
   return v.pipe(
     v.string(),
@@ -23,7 +24,11 @@ export function createTextSchema({ minLength = 0, maxLength, tooShortMessage }) 
     v.check((text) => countCharacters(text) >= minLength, tooShortMessage),
     v.check(
       (text) => countCharacters(text) <= maxLength,
-      ({ input }) => `Keep this to ${maxLength} characters. You have ${countCharacters(input)}.`,
+      ({ input }) =>
+        t('Keep this to {{maxLength}} characters. You have {{length}}.', {
+          maxLength,
+          length: countCharacters(input),
+        }),
     ),
   );
 }
@@ -33,7 +38,7 @@ export const createDateSchema = (message) => v.pipe(v.string(message), v.check(i
 export const fullNameSchema = createTextSchema({
   minLength: 1,
   maxLength: 100,
-  tooShortMessage: 'Enter your name.',
+  tooShortMessage: () => t('Enter your name.'),
 });
 
 /** The fields that a tenant can change on an open repair. An empty `preferredTime` becomes null. */
@@ -49,7 +54,7 @@ export const REQUEST_CHANGE_ENTRIES = {
 export const availableTimesSchema = createTextSchema({
   minLength: 1,
   maxLength: LIMITS.preferredTimeLength,
-  tooShortMessage: 'Tell your manager which times suit you.',
+  tooShortMessage: () => t('Tell your manager which times suit you.'),
 });
 
 export function createPolicySchema(extraEntries = {}) {
@@ -58,22 +63,22 @@ export function createPolicySchema(extraEntries = {}) {
       insurer: createTextSchema({
         minLength: 1,
         maxLength: 100,
-        tooShortMessage: t('Enter your insurer’s name.'),
+        tooShortMessage: () => t('Enter your insurer’s name.'),
       }),
       policyNumber: createTextSchema({
         minLength: 1,
         maxLength: 60,
-        tooShortMessage: t('Enter the policy number.'),
+        tooShortMessage: () => t('Enter the policy number.'),
       }),
-      startDate: createDateSchema(t('Choose the start date.')),
-      expiryDate: createDateSchema(t('Choose the expiry date.')),
+      startDate: createDateSchema(() => t('Choose the start date.')),
+      expiryDate: createDateSchema(() => t('Choose the expiry date.')),
       ...extraEntries,
     }),
     v.forward(
       v.partialCheck(
         [['startDate'], ['expiryDate']],
         ({ startDate, expiryDate }) => expiryDate > startDate,
-        t('Choose an expiry date after the start date.'),
+        () => t('Choose an expiry date after the start date.'),
       ),
       ['expiryDate'],
     ),

@@ -1,5 +1,5 @@
 import { t } from '../../functions/domain/translation';
-import { INVALID_DATA_TITLE } from '../utils/invalidDataMessages';
+import { getInvalidDataTitle } from '../utils/invalidDataMessages';
 import { Banner } from './ui';
 
 const MAX_MESSAGE_COUNT = 4;
@@ -17,7 +17,7 @@ export function InvalidDataBanner({ messages, isPaymentBlocked }) {
     <Banner
       tone="warning"
       icon="alert-circle-outline"
-      title={INVALID_DATA_TITLE}
+      title={getInvalidDataTitle()}
       message={paragraphs.filter(Boolean).join('\n')}
     />
   );

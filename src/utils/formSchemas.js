@@ -7,6 +7,7 @@ import {
   LIMITS,
   REQUEST_CHANGE_ENTRIES,
 } from '../../functions/domain/schemas';
+import { t } from '../../functions/domain/translation';
 
 // The rules of forms that no callable receives. firestore.rules repeats the limits of direct writes.
 
@@ -14,16 +15,19 @@ export const emailSchema = v.pipe(
   v.string(),
   v.trim(),
   v.toLowerCase(),
-  v.rfcEmail('Enter an email address, like name@example.com.'),
+  v.rfcEmail(() => t('Enter an email address, like name@example.com.')),
 );
 
 export const newPasswordSchema = v.pipe(
   v.string(),
-  v.minLength(8, 'Use at least 8 characters.'),
-  v.maxLength(256, 'Use at most 256 characters.'),
+  v.minLength(8, () => t('Use at least 8 characters.')),
+  v.maxLength(256, () => t('Use at most 256 characters.')),
 );
 
-export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
+export const currentPasswordSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(() => t('Enter your password.')),
+);
 
 export const profileSchema = v.object({
   fullName: fullNameSchema,
@@ -33,7 +37,7 @@ export const profileSchema = v.object({
       (phone) =>
         phone === '' ||
         /^\+?\d{7,15}((x|ext)\d+)?$/i.test(phone.replace(/[\s()./\u2010-\u2015\u202a-\u202e-]/g, '')),
-      'Enter a phone number with its area code.',
+      () => t('Enter a phone number with its area code.'),
     ),
   ),
 });
@@ -45,14 +49,14 @@ const createDescriptionSchema = (tooShortMessage) =>
   createTextSchema({ minLength: 10, maxLength: LIMITS.descriptionLength, tooShortMessage });
 
 export const questionFormSchema = v.object({
-  title: createTitleSchema('Give it a subject of at least 3 characters.'),
-  description: createDescriptionSchema('Write a message of at least 10 characters.'),
+  title: createTitleSchema(() => t('Give it a subject of at least 3 characters.')),
+  description: createDescriptionSchema(() => t('Write a message of at least 10 characters.')),
 });
 
 export const requestFormSchema = v.object({
-  category: v.picklist(REQUEST_CATEGORIES, 'Choose what needs fixing.'),
-  title: createTitleSchema('Give it a title of at least 3 characters.'),
-  description: createDescriptionSchema('Describe the problem in at least 10 characters.'),
+  category: v.picklist(REQUEST_CATEGORIES, () => t('Choose what needs fixing.')),
+  title: createTitleSchema(() => t('Give it a title of at least 3 characters.')),
+  description: createDescriptionSchema(() => t('Describe the problem in at least 10 characters.')),
   preferredTime: createTextSchema({ maxLength: LIMITS.preferredTimeLength }),
   entryAllowed: v.boolean(),
   isUrgent: v.boolean(),

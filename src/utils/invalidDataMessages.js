@@ -14,7 +14,7 @@ const CHARGE_FIELD_NAMES = {
   tenancyId: 'tenancy',
 };
 
-export const INVALID_DATA_TITLE = 'Your landlord needs to fix your rent details';
+export const getInvalidDataTitle = () => t('Your landlord needs to fix your rent details');
 
 function describeInvalidCharge({ label, status, invalidFields }) {
   if (status === 'partially_paid' && invalidFields.join() === 'paidCents') {

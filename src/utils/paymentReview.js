@@ -2,7 +2,7 @@ import { formatMoney, parseMoney } from '../../functions/domain/money';
 import { allocatePayment, quotePayment } from '../../functions/domain/paymentQuote';
 import { t } from '../../functions/domain/translation';
 import { ERROR_MESSAGES } from './errorMessages';
-import { INVALID_DATA_TITLE } from './invalidDataMessages';
+import { getInvalidDataTitle } from './invalidDataMessages';
 import { describeSurchargeRate } from './paymentPresentation';
 
 // Digits and separators, with an optional currency mark.
@@ -29,8 +29,8 @@ export function parsePartAmount(text, { owedCents, currency }) {
 }
 
 function findUnavailableReason({ isPaymentBlocked, paymentSettings, lines, owedCents, paymentMethod }) {
-  if (isPaymentBlocked) return INVALID_DATA_TITLE;
-  if (!paymentSettings?.onlineEnabled) return ERROR_MESSAGES['online-payments-off'];
+  if (isPaymentBlocked) return getInvalidDataTitle();
+  if (!paymentSettings?.onlineEnabled) return ERROR_MESSAGES['online-payments-off']();
   if (lines.length === 0) return t('These charges are already paid, being paid or have changed');
   if (owedCents === 0) return t('Your credit covers these charges');
   return paymentMethod ? null : t('That payment method isn’t available');
@@ -68,7 +68,7 @@ export function buildReview({ balance, methods, paymentSettings, isPaymentBlocke
   const { partPaymentsEnabled } = paymentSettings;
   const { partCents, error } = partPaymentsEnabled
     ? parsePartAmount(partText ?? '', { owedCents, currency })
-    : { partCents: null, error: ERROR_MESSAGES['part-payments-off'] };
+    : { partCents: null, error: ERROR_MESSAGES['part-payments-off']() };
   const quote =
     partText === null || partCents !== null
       ? quotePayment({ balance, chargeIds, partCents, paymentMethod, paymentSettings })

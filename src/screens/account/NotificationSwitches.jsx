@@ -11,10 +11,10 @@ export function NotificationSwitches({ profile }) {
     api.setPushEnabled(profile.id, kind, isEnabled).catch(showErrorToast);
   return (
     <RowGroup>
-      {Object.entries(OPTIONAL_NOTIFICATION_KINDS).map(([kind, label]) => (
+      {Object.entries(OPTIONAL_NOTIFICATION_KINDS).map(([kind, getLabel]) => (
         <SwitchRow
           key={kind}
-          title={label}
+          title={getLabel()}
           value={isPushEnabled(profile.notificationPreferences, kind)}
           isDisabled={isOffline}
           onChange={(isEnabled) => setPreference(kind, isEnabled)}

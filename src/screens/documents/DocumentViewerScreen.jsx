@@ -218,13 +218,5 @@ export default function DocumentViewerScreen({ route }) {
   if (result.data) {
     return <DocumentView key={getDownloadKey(result.data)} document={result.data} onDeleted={closeScreen} />;
   }
-  return (
-    <RecordPlaceholder
-      result={result}
-      title={t('Document')}
-      recordName="document"
-      tabName="Documents"
-      shapes={['page']}
-    />
-  );
+  return <RecordPlaceholder result={result} title={t('Document')} recordKind="document" shapes={['page']} />;
 }

@@ -9,13 +9,13 @@ import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { usePaymentSettings } from '../../hooks/useProperty';
 import { useMarkRead } from '../../hooks/useUnread';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
-import { INVALID_DATA_TITLE } from '../../utils/invalidDataMessages';
+import { getInvalidDataTitle } from '../../utils/invalidDataMessages';
 import { AutopayForm } from './autopay/AutopayForm';
 
 function findUnavailableReason({ tenancy, isPaymentBlocked, paymentSettings }) {
   if (tenancy.status !== 'active') return t('This tenancy has ended');
-  if (isPaymentBlocked) return INVALID_DATA_TITLE;
-  return paymentSettings?.onlineEnabled ? null : ERROR_MESSAGES['online-payments-off'];
+  if (isPaymentBlocked) return getInvalidDataTitle();
+  return paymentSettings?.onlineEnabled ? null : ERROR_MESSAGES['online-payments-off']();
 }
 
 export default function AutopayScreen({ navigation, route }) {

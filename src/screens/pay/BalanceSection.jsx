@@ -73,7 +73,7 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
       {!isOnlineEnabled && !invalidData.isPaymentBlocked && (
         <Banner
           tone="info"
-          title={ERROR_MESSAGES['online-payments-off']}
+          title={ERROR_MESSAGES['online-payments-off']()}
           message={t('Ask them how they’d like to be paid.')}
         />
       )}

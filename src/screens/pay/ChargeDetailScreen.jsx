@@ -90,7 +90,7 @@ function PayFooter({ payment }) {
   const startPayment = useStartPayment();
   const paymentSettings = usePaymentSettings().data;
   if (paymentSettings !== undefined && !paymentSettings?.onlineEnabled) {
-    return <Banner tone="info" message={ERROR_MESSAGES['online-payments-off']} />;
+    return <Banner tone="info" message={ERROR_MESSAGES['online-payments-off']()} />;
   }
   return (
     <>
@@ -123,8 +123,7 @@ export default function ChargeDetailScreen({ route }) {
       <RecordPlaceholder
         result={result}
         title={t('Charge')}
-        recordName="charge"
-        tabName="Pay"
+        recordKind="charge"
         shapes={['balance', 'row']}
       />
     );

@@ -49,8 +49,7 @@ export default function PaymentDetailScreen({ route }) {
       <RecordPlaceholder
         result={result}
         title={t('Payment details')}
-        recordName="payment"
-        tabName="Pay"
+        recordKind="payment"
         shapes={['balance', 'row', 'row']}
       />
     );

@@ -155,7 +155,7 @@ export default function PaymentMethodsScreen({ route }) {
       )}
       <SectionHeading title={isOffline ? t('Connect to add a method') : t('Add a method')} />
       {isAtLimit ? (
-        <Banner message={ERROR_MESSAGES['too-many-methods']} />
+        <Banner message={ERROR_MESSAGES['too-many-methods']()} />
       ) : (
         <ErrorBanner message={addAction.errorMessage} />
       )}

@@ -116,8 +116,7 @@ export default function ReportScreen({ route }) {
     <RecordPlaceholder
       result={result}
       title={t('Report')}
-      recordName="report"
-      tabName="Documents"
+      recordKind="report"
       shapes={['row', 'heading', 'page']}
     />
   );

@@ -77,13 +77,5 @@ export default function DeclineVisitScreen({ route }) {
   const { requestId, scheduledFor } = route.params;
   const result = useHomeRecord('maintenanceRequests', requestId);
   if (result.data) return <DeclineVisitForm request={result.data} initialVisitTime={scheduledFor} />;
-  return (
-    <RecordPlaceholder
-      result={result}
-      title={TITLE}
-      recordName="request"
-      tabName="Requests"
-      shapes={['row', 'row']}
-    />
-  );
+  return <RecordPlaceholder result={result} title={TITLE} recordKind="request" shapes={['row', 'row']} />;
 }

@@ -81,13 +81,5 @@ function EditRequestForm({ request }) {
 export default function EditRequestScreen({ route }) {
   const result = useHomeRecord('maintenanceRequests', route.params.requestId);
   if (result.data) return <EditRequestForm request={result.data} />;
-  return (
-    <RecordPlaceholder
-      result={result}
-      title={TITLE}
-      recordName="request"
-      tabName="Requests"
-      shapes={['row', 'row']}
-    />
-  );
+  return <RecordPlaceholder result={result} title={TITLE} recordKind="request" shapes={['row', 'row']} />;
 }

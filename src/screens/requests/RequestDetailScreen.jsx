@@ -44,8 +44,7 @@ export default function RequestDetailScreen({ route }) {
       <RecordPlaceholder
         result={result}
         title={t('Request')}
-        recordName="request"
-        tabName="Requests"
+        recordKind="request"
         shapes={['row', 'balance', 'bubble']}
       />
     );

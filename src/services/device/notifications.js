@@ -1,8 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { NOTIFICATION_KINDS } from '../../../functions/domain/notificationKinds';
+import { t } from '../../../functions/domain/translation';
 
 const OUTBOX_REMINDER_ID = 'outbox';
-const CHANNEL_NAMES = { ...NOTIFICATION_KINDS, [OUTBOX_REMINDER_ID]: 'Unsent requests and messages' };
+const CHANNEL_NAMES = {
+  ...NOTIFICATION_KINDS,
+  [OUTBOX_REMINDER_ID]: () => t('Unsent requests and messages'),
+};
 // A send that is about to finish, or a short visit to the camera, cancels the reminder before it shows.
 const OUTBOX_REMINDER_DELAY_SECONDS = 60;
 
@@ -25,9 +29,9 @@ export const notifications = {
     });
     // Expo Go on Android rejects these calls. A notification whose channel is missing uses the fallback channel.
     await Promise.allSettled(
-      Object.entries(CHANNEL_NAMES).map(([kind, name]) =>
+      Object.entries(CHANNEL_NAMES).map(([kind, getName]) =>
         Notifications.setNotificationChannelAsync(kind, {
-          name,
+          name: getName(),
           importance: Notifications.AndroidImportance.HIGH,
           lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
         }),

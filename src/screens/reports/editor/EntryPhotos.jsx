@@ -16,7 +16,7 @@ export function EntryPhotos({ draft, entry, children }) {
 
   function openSheet() {
     if (attachments.length >= REPORT_LIMITS.photoCount) {
-      showToast(ERROR_MESSAGES['too-many-photos'], { isError: true });
+      showToast(ERROR_MESSAGES['too-many-photos'](), { isError: true });
       return;
     }
     // Stores the starting content, so that the entry exists if the app is killed behind the picker.

@@ -48,7 +48,7 @@ export function AddRow({ title, isFull, limitCode, onAdd }) {
         icon="add"
         title={title}
         trailing={null}
-        onPress={() => (isFull ? showToast(ERROR_MESSAGES[limitCode], { isError: true }) : setIsOpen(true))}
+        onPress={() => (isFull ? showToast(ERROR_MESSAGES[limitCode](), { isError: true }) : setIsOpen(true))}
       />
       <NameSheet
         isOpen={isOpen}
