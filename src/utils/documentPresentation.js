@@ -2,18 +2,24 @@ import { formatMoney } from '../../functions/domain/money';
 import { t } from '../../functions/domain/translation';
 import { formatShortDate } from './dates';
 
-const FILE_TYPE_LABELS = { 'application/pdf': 'PDF', 'image/jpeg': 'Photo', 'image/png': 'Image' };
-const REVERSAL_BADGES = {
-  returned: { label: 'Returned', tone: 'danger' },
-  refunded: { label: 'Refunded', tone: 'warning' },
-};
+const getFileTypeLabels = () => ({
+  'application/pdf': 'PDF',
+  'image/jpeg': t('Photo'),
+  'image/png': t('Image'),
+});
+const getReversalBadges = () => ({
+  returned: { label: t('Returned'), tone: 'danger' },
+  refunded: { label: t('Refunded'), tone: 'warning' },
+});
 
-const getFileTypeLabel = (mimeType) => FILE_TYPE_LABELS[mimeType] ?? t('File');
+const getFileTypeLabel = (mimeType) => getFileTypeLabels()[mimeType] ?? t('File');
 
 export const isNewDocument = (document) => document.kind === 'shared' && !document.openedAt;
 
 function describeSharedDocument(document, subtitle) {
-  const badge = isNewDocument(document) ? { label: t('New'), tone: 'gold' } : undefined;
+  const badge = isNewDocument(document)
+    ? { label: t('New', { context: 'document' }), tone: 'gold' }
+    : undefined;
   return { icon: 'document-text-outline', tone: 'info', subtitle, badge };
 }
 
@@ -21,7 +27,9 @@ export function describeLeaseDocument(document, isSaved) {
   const fileType = getFileTypeLabel(document.mimeType);
   return describeSharedDocument(
     document,
-    isSaved ? `${fileType} · saved on this phone` : `${fileType} · not saved on this phone yet`,
+    isSaved
+      ? t('{{fileType}} · saved on this phone', { fileType })
+      : t('{{fileType}} · not saved on this phone yet', { fileType }),
   );
 }
 
@@ -29,19 +37,24 @@ export function describeDocument(document, { currency, clock, today }) {
   const date = formatShortDate(clock.getDate(document.createdAt), today);
   const fileType = getFileTypeLabel(document.mimeType);
   if (document.kind === 'receipt') {
-    const subtitle = `Receipt · ${date} · ${formatMoney(document.totalCents, currency)}`;
-    return { icon: 'receipt-outline', tone: 'success', subtitle, badge: REVERSAL_BADGES[document.reversal] };
+    const subtitle = [t('Receipt'), date, formatMoney(document.totalCents, currency)].join(' · ');
+    return {
+      icon: 'receipt-outline',
+      tone: 'success',
+      subtitle,
+      badge: getReversalBadges()[document.reversal],
+    };
   }
   if (document.kind === 'insurance') {
     const badge = document.isArchived ? { label: t('Replaced'), tone: 'neutral' } : undefined;
     return {
       icon: 'shield-checkmark-outline',
       tone: 'accent',
-      subtitle: `Added ${date} · ${fileType}`,
+      subtitle: `${t('Added {{date}}', { date })} · ${fileType}`,
       badge,
     };
   }
-  return describeSharedDocument(document, `Shared ${date} · ${fileType}`);
+  return describeSharedDocument(document, `${t('Shared {{date}}', { date })} · ${fileType}`);
 }
 
 const foldText = (text) =>
@@ -51,9 +64,14 @@ const foldText = (text) =>
     .replace(/[‘’]/g, "'")
     .toLowerCase();
 
+/** Returns the space-separated search words for a document's kind. A typed word matches the start of one. */
 function getKindKeywords({ id, kind }, leaseDocumentId) {
-  if (id === leaseDocumentId) return t('shared lease');
-  return { receipt: 'receipts', insurance: t('insurance policy'), shared: 'shared' }[kind];
+  if (id === leaseDocumentId) return t('shared lease', { context: 'search' });
+  return {
+    receipt: t('receipts', { context: 'search' }),
+    insurance: t('insurance policy', { context: 'search' }),
+    shared: t('shared', { context: 'search' }),
+  }[kind];
 }
 
 /** Matches every typed word against the title and the kind, in any order, whatever its case or accents. */
@@ -61,7 +79,7 @@ export function searchDocuments(documents, searchText, leaseDocumentId = null) {
   const words = foldText(searchText).split(/\s+/);
   return documents.filter((document) => {
     const titleText = foldText(document.title);
-    const keywords = getKindKeywords(document, leaseDocumentId)?.split(' ') ?? [];
+    const keywords = foldText(getKindKeywords(document, leaseDocumentId) ?? '').split(' ');
     return words.every(
       (word) => titleText.includes(word) || keywords.some((keyword) => keyword.startsWith(word)),
     );

@@ -1,9 +1,4 @@
-import {
-  countDaysBetween,
-  formatDayCount,
-  formatFullDate,
-  formatMonthDay,
-} from '../../functions/domain/calendarDate';
+import { countDaysBetween, formatFullDate, formatMonthDay } from '../../functions/domain/calendarDate';
 import { getCoverageGap } from '../../functions/domain/insurance';
 import { t } from '../../functions/domain/translation';
 
@@ -12,14 +7,18 @@ const EXPIRING_SOON_DAYS = 30;
 export function getInsuranceStatus(policy, today) {
   if (!policy?.expiryDate) return { label: t('None on file'), tone: 'neutral', detail: t('Add your policy') };
   const daysLeft = countDaysBetween(today, policy.expiryDate);
-  const detail = `${daysLeft < 0 ? 'Ended' : 'Until'} ${formatFullDate(policy.expiryDate)}`;
-  if (daysLeft < 0) return { label: t('Expired'), tone: 'danger', detail };
+  const date = formatFullDate(policy.expiryDate);
+  const detail = daysLeft < 0 ? t('Ended {{date}}', { date }) : t('Until {{date}}', { date });
+  if (daysLeft < 0) return { label: t('Expired', { context: 'policy' }), tone: 'danger', detail };
   if (policy.startDate > today) {
-    return { label: `Starts ${formatMonthDay(policy.startDate)}`, tone: 'info', detail };
+    return { label: t('Starts {{date}}', { date: formatMonthDay(policy.startDate) }), tone: 'info', detail };
   }
-  if (daysLeft > EXPIRING_SOON_DAYS) return { label: t('Active'), tone: 'success', detail };
+  if (daysLeft > EXPIRING_SOON_DAYS) {
+    return { label: t('Active', { context: 'policy' }), tone: 'success', detail };
+  }
   return {
-    label: daysLeft === 0 ? t('Ends today') : `${formatDayCount(daysLeft)} left`,
+    label:
+      daysLeft === 0 ? t('Ends today', { context: 'policy' }) : t('{{count}} days left', { count: daysLeft }),
     tone: 'warning',
     detail,
   };
@@ -33,15 +32,18 @@ export function getCoverageStatus(policies, today) {
   const gap = getCoverageGap(policies);
   if (!gap) {
     return {
-      label: t('Renewed'),
+      label: t('Renewed', { context: 'policy' }),
       tone: 'success',
-      detail: `Covered until ${formatFullDate(renewal.expiryDate)}`,
+      detail: t('Covered until {{date}}', { date: formatFullDate(renewal.expiryDate) }),
     };
   }
   const detail =
     gap.firstDate === gap.lastDate
-      ? `No cover on ${formatMonthDay(gap.firstDate)}`
-      : `No cover from ${formatMonthDay(gap.firstDate)} to ${formatMonthDay(gap.lastDate)}`;
+      ? t('No cover on {{date}}', { date: formatMonthDay(gap.firstDate) })
+      : t('No cover from {{firstDate}} to {{lastDate}}', {
+          firstDate: formatMonthDay(gap.firstDate),
+          lastDate: formatMonthDay(gap.lastDate),
+        });
   return current.expiryDate < today
     ? { ...status, detail }
     : { label: t('Gap in cover'), tone: 'warning', detail };
@@ -54,11 +56,16 @@ export function getCoverageNotice(policies, today, hasTenancyEnded) {
     return { message: t('This tenancy has ended, so we no longer send insurance reminders for it.') };
   }
   if (getCoverageGap(policies)) {
-    const message = `There’s a gap in your cover. This policy’s last day is ${formatFullDate(current.expiryDate)}, and your renewal starts ${formatFullDate(renewal.startDate)}.`;
+    const message = t(
+      'There’s a gap in your cover. This policy’s last day is {{expiryDate}}, and your renewal starts {{startDate}}.',
+      { expiryDate: formatFullDate(current.expiryDate), startDate: formatFullDate(renewal.startDate) },
+    );
     return { tone: 'warning', icon: 'warning-outline', message };
   }
   if (renewal) {
-    const message = `Your renewal takes over on ${formatFullDate(renewal.startDate)}, with no gap in your cover.`;
+    const message = t('Your renewal takes over on {{date}}, with no gap in your cover.', {
+      date: formatFullDate(renewal.startDate),
+    });
     return { tone: 'success', icon: 'checkmark-circle-outline', message };
   }
   if (current.expiryDate < today) {

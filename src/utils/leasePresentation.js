@@ -1,7 +1,11 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, formatDayCount, formatFullDate } from '../../functions/domain/calendarDate';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDayCount,
+  formatFullDate,
+} from '../../functions/domain/calendarDate';
 import { getNoticeDeadline } from '../../functions/domain/lease';
 import { formatMoney } from '../../functions/domain/money';
 import { t } from '../../functions/domain/translation';
@@ -11,8 +15,10 @@ const NOTICE_HIGHLIGHT_DAYS = 14;
 
 function formatTimeLeft(endDate, today) {
   const monthCount = differenceInMonths(parseISO(endDate), parseISO(today));
-  if (monthCount >= 2) return `${monthCount} months left`;
-  return endDate === today ? t('Last day') : `${formatDayCount(countDaysBetween(today, endDate))} left`;
+  if (monthCount >= 2) return t('{{count}} months left', { count: monthCount });
+  return endDate === today
+    ? t('Last day')
+    : t('{{count}} days left', { count: countDaysBetween(today, endDate) });
 }
 
 /** Returns the lease card's `headline`, its `details`, and the elapsed `fraction` while a fixed term runs. */
@@ -21,28 +27,28 @@ export function describeLeaseTerm({ status, startDate, endDate }, today) {
   if (status === 'ended') {
     // `endDate` is the agreed end of the term, which may not be the day on which the tenancy ended.
     const details = [
-      ...formatDetail(startDate, (date) => `Lease start: ${date}`),
-      ...formatDetail(endDate, (date) => `Lease end: ${date}`),
+      ...formatDetail(startDate, (date) => t('Lease start: {{date}}', { date })),
+      ...formatDetail(endDate, (date) => t('Lease end: {{date}}', { date })),
     ];
     return { headline: t('This tenancy has ended'), details };
   }
   if (startDate && today < startDate) {
     return {
-      headline: `Starts ${formatFullDate(startDate)}`,
-      details: formatDetail(endDate, (date) => `Ends ${date}`),
+      headline: t('Starts {{date}}', { date: formatFullDate(startDate) }),
+      details: formatDetail(endDate, (date) => t('Ends {{date}}', { date })),
     };
   }
-  const startDetails = formatDetail(startDate, (date) => `Since ${date}`);
+  const startDetails = formatDetail(startDate, (date) => t('Since {{date}}', { date }));
   if (!endDate) return { headline: startDetails[0] ?? t('Your current home'), details: [] };
   if (today > endDate) {
     return {
-      headline: `Term ended ${formatFullDate(endDate)}`,
+      headline: t('Term ended {{date}}', { date: formatFullDate(endDate) }),
       details: [...startDetails, t('Your tenancy is still active')],
     };
   }
   const hasDuration = startDate && startDate < endDate;
   return {
-    headline: `Ends ${formatFullDate(endDate)}`,
+    headline: t('Ends {{date}}', { date: formatFullDate(endDate) }),
     details: [...startDetails, formatTimeLeft(endDate, today)],
     fraction: hasDuration
       ? countDaysBetween(startDate, today) / countDaysBetween(startDate, endDate)
@@ -56,12 +62,12 @@ export function summarizeLease(tenancy, today) {
   const isDeadlineNear =
     deadline && today <= deadline && countDaysBetween(today, deadline) <= NOTICE_HIGHLIGHT_DAYS;
   return isDeadlineNear
-    ? `Moving out? Give notice by ${formatShortDate(deadline, today)}`
+    ? t('Moving out? Give notice by {{date}}', { date: formatShortDate(deadline, today) })
     : describeLeaseTerm(tenancy, today).headline;
 }
 
 function describeRent({ rentAmountCents, currency, dueDay }) {
-  const dueText = dueDay && `Due on the ${format(new Date(2000, 0, dueDay), 'do')}`;
+  const dueText = dueDay && t('Due on the {{day}}', { day: formatDate(new Date(2000, 0, dueDay), t('do')) });
   if (rentAmountCents === null || !currency) return dueText && { title: t('Rent'), subtitle: dueText };
   return { title: t('Rent'), subtitle: dueText, amount: formatMoney(rentAmountCents, currency) };
 }
@@ -82,8 +88,8 @@ function describeNotice(tenancy, today) {
   const deadline = getNoticeDeadline(tenancy);
   if (!deadline || today > tenancy.endDate) return { title, amount: period };
   const date = formatShortDate(deadline, today);
-  if (today > deadline) return { title, subtitle: `The last day was ${date}`, amount: period };
-  return { title, subtitle: period, amount: today === deadline ? t('By today') : `By ${date}` };
+  if (today > deadline) return { title, subtitle: t('The last day was {{date}}', { date }), amount: period };
+  return { title, subtitle: period, amount: today === deadline ? t('By today') : t('By {{date}}', { date }) };
 }
 
 /** Returns the props of one row for each term that the tenancy has. */

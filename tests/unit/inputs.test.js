@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { validateInsuranceFile } from '../../functions/domain/media';
+import { withLanguage } from '../../functions/domain/translation';
 import { searchDocuments } from '../../src/utils/documentPresentation';
 import { toFileName } from '../../src/utils/fileName';
 import { emailSchema, profileSchema, requestFormSchema } from '../../src/utils/formSchemas';
@@ -51,4 +52,22 @@ test.each([
 test('search ignores case, accents, spacing and word order', () => {
   const documents = [{ title: 'Résumé of the lease' }, { title: 'Lease' }];
   expect(searchDocuments(documents, '  LEASE  resume ')).toEqual([documents[0]]);
+});
+
+test.each([
+  ['RECIBO', ['receipt']],
+  ['poliza', ['insurance']],
+  ['PÓLIZA de seguro', ['insurance']],
+  ['contrato', ['lease']],
+  ['compartido', ['notice', 'lease']],
+  ['receipt', []],
+])('in Spanish, a search for "%s" matches the kinds %j', (searchText, expectedIds) => {
+  const documents = [
+    { id: 'receipt', kind: 'receipt', title: '2026' },
+    { id: 'insurance', kind: 'insurance', title: '2026' },
+    { id: 'notice', kind: 'shared', title: '2026' },
+    { id: 'lease', kind: 'shared', title: '2026' },
+  ];
+  const matches = withLanguage('es', () => searchDocuments(documents, searchText, 'lease'));
+  expect(matches.map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -40,7 +40,11 @@ export default function AccountTab({ navigation }) {
             <ListRow
               icon="key-outline"
               title={t('Two-factor authentication')}
-              badge={profile.twoFactorEnabled ? { label: t('On'), tone: 'success' } : { label: t('Off') }}
+              badge={
+                profile.twoFactorEnabled
+                  ? { label: t('On', { context: 'twoFactor' }), tone: 'success' }
+                  : { label: t('Off', { context: 'twoFactor' }) }
+              }
               onPress={() => navigation.navigate('TwoFactor')}
             />
             <ListRow
@@ -76,7 +80,7 @@ export default function AccountTab({ navigation }) {
         onPress={() => navigation.navigate('DeleteAccount')}
       />
       <Text variant="secondary" isCentered>
-        Porchlight {appVersion}
+        {t('Porchlight {{appVersion}}', { appVersion })}
       </Text>
     </Screen>
   );

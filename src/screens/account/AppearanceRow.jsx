@@ -3,7 +3,11 @@ import { t } from '../../../functions/domain/translation';
 import { ListRow, RadioRow, RowGroup, Sheet } from '../../components/ui';
 import { useAppStores, useDevice } from '../../context/AppContext';
 
-const APPEARANCE_LABELS = { system: 'Match my phone', light: 'Light', dark: 'Dark' };
+const getAppearanceLabels = () => ({
+  system: t('Match my phone'),
+  light: t('Light', { context: 'appearance' }),
+  dark: t('Dark'),
+});
 
 export function AppearanceRow() {
   const { setAppearance } = useAppStores();
@@ -14,12 +18,12 @@ export function AppearanceRow() {
       <ListRow
         icon="contrast-outline"
         title={t('Appearance')}
-        subtitle={APPEARANCE_LABELS[appearance]}
+        subtitle={getAppearanceLabels()[appearance]}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t('Appearance')} onClose={() => setIsOpen(false)}>
         <RowGroup role="radiogroup">
-          {Object.entries(APPEARANCE_LABELS).map(([value, label]) => (
+          {Object.entries(getAppearanceLabels()).map(([value, label]) => (
             <RadioRow
               key={value}
               title={label}

@@ -13,8 +13,6 @@ import { useQuery } from '../../hooks/useQuery';
 import { getUnpaidChargesQuery, getUnreconciledChargesQuery } from '../../services/queries';
 import { ReportExportRows } from './ReportExportRows';
 
-const CONFIRMATION_WORD = 'DELETE';
-
 function MoneyWarnings({ tenancy }) {
   const unpaid = useQuery(getUnpaidChargesQuery(tenancy.id)).data ?? [];
   const unreconciled = useQuery(getUnreconciledChargesQuery(tenancy.id)).data ?? [];
@@ -23,15 +21,19 @@ function MoneyWarnings({ tenancy }) {
     useToday(),
   );
   const homeName = useHomeName(tenancy.id);
-  const suffix = homeName ? ` at ${homeName}` : '';
   const owedCents = dueCents + upcomingCents - creditCents;
+  const formatAmount = (cents) => formatMoney(cents, tenancy.currency);
   return (
     <>
       {owedCents > 0 && (
         <Banner
           tone="warning"
           icon="warning-outline"
-          title={`You have ${formatMoney(owedCents, tenancy.currency)} unpaid${suffix}`}
+          title={
+            homeName
+              ? t('You have {{amount}} unpaid at {{homeName}}', { amount: formatAmount(owedCents), homeName })
+              : t('You have {{amount}} unpaid', { amount: formatAmount(owedCents) })
+          }
           message={t('Deleting your account doesn’t cancel it.')}
         />
       )}
@@ -39,7 +41,14 @@ function MoneyWarnings({ tenancy }) {
         <Banner
           tone="info"
           icon="pricetag-outline"
-          title={`You have ${formatMoney(-owedCents, tenancy.currency)} of credit${suffix}`}
+          title={
+            homeName
+              ? t('You have {{amount}} of credit at {{homeName}}', {
+                  amount: formatAmount(-owedCents),
+                  homeName,
+                })
+              : t('You have {{amount}} of credit', { amount: formatAmount(-owedCents) })
+          }
           message={t('Ask your landlord about it before you go.')}
         />
       )}
@@ -47,7 +56,14 @@ function MoneyWarnings({ tenancy }) {
         <Banner
           tone="info"
           icon="time-outline"
-          title={`${formatMoney(processingCents, tenancy.currency)} is processing${suffix}`}
+          title={
+            homeName
+              ? t('{{amount}} is processing at {{homeName}}', {
+                  amount: formatAmount(processingCents),
+                  homeName,
+                })
+              : t('{{amount}} is processing', { amount: formatAmount(processingCents) })
+          }
           message={t('That payment will still go through.')}
         />
       )}
@@ -60,7 +76,11 @@ function StatementRow({ tenancyId, onPress }) {
   return (
     <ListRow
       icon="download-outline"
-      title={homeName ? `Save the rent statement for ${homeName}` : t('Save your rent statement first')}
+      title={
+        homeName
+          ? t('Save the rent statement for {{homeName}}', { homeName })
+          : t('Save your rent statement first')
+      }
       subtitle={t('You won’t be able to get it afterwards.')}
       onPress={onPress}
     />
@@ -71,7 +91,8 @@ function DeletionForm({ isOffline, children }) {
   const { security } = useAppStores();
   const [typedWord, setTypedWord] = useState('');
   const deletionAction = useAction(security.deleteAccount);
-  const isConfirmed = typedWord.trim().toUpperCase() === CONFIRMATION_WORD;
+  const confirmationWord = t('DELETE');
+  const isConfirmed = typedWord.trim().toUpperCase() === confirmationWord;
   const footer = (
     <>
       <Button
@@ -93,7 +114,7 @@ function DeletionForm({ isOffline, children }) {
       <Text color="textSecondary">{t('This signs you out everywhere and can’t be undone.')}</Text>
       {children}
       <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        label={t('Type {{confirmationWord}} to confirm', { confirmationWord })}
         value={typedWord}
         onChangeText={setTypedWord}
         autoCapitalize="characters"

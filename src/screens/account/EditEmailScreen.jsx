@@ -20,8 +20,6 @@ import { currentPasswordSchema, emailSchema } from '../../utils/formSchemas';
 import { EmailField } from '../auth/EmailField';
 import { ConfirmCodeSheet } from './ConfirmCodeSheet';
 
-const TITLE = 'Change email';
-
 const createEmailChangeSchema = (currentEmail) =>
   v.object({
     email: v.pipe(emailSchema, v.notValue(currentEmail, t('That’s already your email.'))),
@@ -41,12 +39,15 @@ export default function EditEmailScreen() {
 
   if (sentEmail) {
     return (
-      <Screen title={TITLE} footer={<Button label={t('Done')} onPress={leaveScreen} />}>
+      <Screen title={t('Change email')} footer={<Button label={t('Done')} onPress={leaveScreen} />}>
         <EmptyView
           icon="mail-unread-outline"
           tone="success"
           title={t('Check your new inbox')}
-          message={`Open the link sent to ${sentEmail}. You’ll then sign in again on each phone with that address. Until then, keep using ${currentEmail}.`}
+          message={t(
+            'Open the link sent to {{sentEmail}}. You’ll then sign in again on each phone with that address. Until then, keep using {{currentEmail}}.',
+            { sentEmail, currentEmail },
+          )}
         />
         <Text variant="secondary" isCentered>
           {t(
@@ -58,7 +59,10 @@ export default function EditEmailScreen() {
     );
   }
   return (
-    <Screen title={TITLE} footer={<Button label={t('Send link')} isBusy={isPending} onPress={submitForm} />}>
+    <Screen
+      title={t('Change email')}
+      footer={<Button label={t('Send link')} isBusy={isPending} onPress={submitForm} />}
+    >
       <ErrorBanner message={errorMessage} />
       <Column gap="lg">
         <Text color="textSecondary">

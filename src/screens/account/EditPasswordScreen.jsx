@@ -14,7 +14,7 @@ const passwordsSchema = v.pipe(
   v.forward(
     v.check(
       ({ currentPassword, newPassword }) => newPassword !== currentPassword,
-      'Choose a password that’s different from your current one.',
+      () => t('Choose a password that’s different from your current one.'),
     ),
     ['newPassword'],
   ),

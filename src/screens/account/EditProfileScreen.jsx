@@ -12,18 +12,16 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showToast } from '../../services/toasts';
 import { profileSchema } from '../../utils/formSchemas';
 
-const UNCONFIRMED_MESSAGE = 'We couldn’t confirm that this was saved. Check your connection and save again.';
-const SAVE_MESSAGES = {
-  timeout: UNCONFIRMED_MESSAGE,
-  unavailable: UNCONFIRMED_MESSAGE,
-  'deadline-exceeded': UNCONFIRMED_MESSAGE,
-};
-const UNCONFIRMED_PROMPT = {
-  title: 'Leave without saving again?',
-  message: 'Your changes may have reached us. We won’t send them again, and Account shows what’s saved.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Keep editing',
-};
+function getSaveMessages() {
+  const message = t('We couldn’t confirm that this was saved. Check your connection and save again.');
+  return { timeout: message, unavailable: message, 'deadline-exceeded': message };
+}
+const getUnconfirmedPrompt = () => ({
+  title: t('Leave without saving again?'),
+  message: t('Your changes may have reached us. We won’t send them again, and Account shows what’s saved.'),
+  confirmLabel: t('Leave'),
+  cancelLabel: t('Keep editing'),
+});
 
 export default function EditProfileScreen() {
   const result = useProfile();
@@ -43,7 +41,7 @@ function ProfileForm({ profile }) {
   const form = useValidatedForm(profileSchema, values, { values, resetOptions: { keepDirtyValues: true } });
   const { isDirty, dirtyFields } = form.formState;
   const [isSaveSent, setIsSaveSent] = useState(false);
-  const leaveScreen = useLeaveGuard(isDirty, isSaveSent ? UNCONFIRMED_PROMPT : undefined);
+  const leaveScreen = useLeaveGuard(isDirty, isSaveSent ? getUnconfirmedPrompt() : undefined);
 
   const saveAction = useAction(
     async ({ fullName, phone }) => {
@@ -55,7 +53,7 @@ function ProfileForm({ profile }) {
       showToast(t('Profile saved'));
       leaveScreen();
     },
-    { isErrorInline: true, messages: SAVE_MESSAGES },
+    { isErrorInline: true, messages: getSaveMessages() },
   );
   const submitForm = form.handleSubmit(saveAction.run);
 

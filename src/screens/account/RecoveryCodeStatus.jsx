@@ -11,7 +11,7 @@ import { getErrorMessage } from '../../utils/errorMessages';
 const LOW_CODE_COUNT = 2;
 
 function describeCount(count) {
-  return `${count || 'No'} recovery ${count === 1 ? 'code' : 'codes'} left`;
+  return count === 0 ? t('No recovery codes left') : t('{{count}} recovery codes left', { count });
 }
 
 /** Shows the count of unused recovery codes, and passes new or unseen ones to `onCodesIssued`. */

@@ -8,7 +8,7 @@ import { showToast } from '../../services/toasts';
 export function RecoveryCodes({ codes, isRoot, onDone }) {
   const { sharing } = useServices();
   const { twoFactor, reportError } = useAppStores();
-  const text = `Porchlight recovery codes\n${codes.join('\n')}`;
+  const text = [t('Porchlight recovery codes'), ...codes].join('\n');
   const shareAction = useAction(() => sharing.shareText(text));
   const copyAction = useAction(async () => {
     await sharing.copyText(text);

@@ -15,9 +15,13 @@ import { HomeNameScope } from '../../navigation/HomeNameScope';
 
 function getReportRowTitle(kind, homeName) {
   if (kind === 'move_in') {
-    return homeName ? `Save the move-in report for ${homeName}` : t('Save your move-in report first');
+    return homeName
+      ? t('Save the move-in report for {{homeName}}', { homeName })
+      : t('Save your move-in report first');
   }
-  return homeName ? `Save the move-out report for ${homeName}` : t('Save your move-out report first');
+  return homeName
+    ? t('Save the move-out report for {{homeName}}', { homeName })
+    : t('Save your move-out report first');
 }
 
 /** `recordShare` is the result of `useRecordShare`. */
@@ -42,7 +46,11 @@ function ReportRow({ report }) {
   const title = getReportRowTitle(report.kind, useScreenHomeName());
   const recordShare = useShareReport({ report, parties: useParties() });
   return (
-    <ExportRow title={title} subtitle={`A PDF dated ${date}, with its photos.`} recordShare={recordShare} />
+    <ExportRow
+      title={title}
+      subtitle={t('A PDF dated {{date}}, with its photos.', { date })}
+      recordShare={recordShare}
+    />
   );
 }
 
@@ -51,7 +59,9 @@ function ComparisonRow({ moveIn, moveOut }) {
   const recordShare = useShareComparison({ moveIn, moveOut, parties: useParties() });
   return (
     <ExportRow
-      title={homeName ? `Save the comparison for ${homeName}` : t('Save your comparison first')}
+      title={
+        homeName ? t('Save the comparison for {{homeName}}', { homeName }) : t('Save your comparison first')
+      }
       subtitle={t('A PDF of move-in and move-out, side by side.')}
       recordShare={recordShare}
     />

@@ -1,4 +1,3 @@
-import { formatCount } from '../../../functions/domain/text';
 import { t } from '../../../functions/domain/translation';
 import { Button } from '../../components/ui';
 import { useAppStores, useTenantStores } from '../../context/AppContext';
@@ -14,7 +13,7 @@ export function SignOutButton() {
     const prompt =
       unsentCount > 0
         ? {
-            title: `You have ${formatCount(unsentCount, 'unsent item')}`,
+            title: t('You have {{count}} unsent items', { count: unsentCount }),
             message: t('Signing out removes drafts and anything that hasn’t been sent from this phone.'),
             confirmLabel: t('Sign out and discard'),
           }

@@ -5,19 +5,20 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { showToast } from '../../services/toasts';
 
-const PROMPT = {
-  title: 'Sign out other phones?',
-  message:
+const getSignOutPrompt = () => ({
+  title: t('Sign out other phones?'),
+  message: t(
     'They’ll lose access and stop getting notifications. You’ll stay signed in here. If someone else knows your password, change it too.',
-  confirmLabel: 'Sign them out',
-  cancelLabel: 'Cancel',
-};
+  ),
+  confirmLabel: t('Sign them out'),
+  cancelLabel: t('Cancel'),
+});
 
 export function SignOutOtherPhonesRow() {
   const api = useApi();
   const askConfirmation = useConfirm();
   const signOutAction = useAction(async () => {
-    if (!(await askConfirmation(PROMPT))) return;
+    if (!(await askConfirmation(getSignOutPrompt()))) return;
     await api.signOutOtherPhones();
     showToast(t('Other phones signed out'));
   });

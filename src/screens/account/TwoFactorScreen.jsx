@@ -10,13 +10,12 @@ import { RecoveryCodes } from './RecoveryCodes';
 import { TwoFactorSettings } from './TwoFactorSettings';
 import { TwoFactorSetup } from './TwoFactorSetup';
 
-const TITLE = 'Two-factor authentication';
-const LEAVE_PROMPT = {
-  title: 'Have you saved your codes?',
-  message: 'They won’t be shown again. Without them, losing your phone locks you out.',
-  confirmLabel: 'Leave anyway',
-  cancelLabel: 'Go back to them',
-};
+const getLeavePrompt = () => ({
+  title: t('Have you saved your codes?'),
+  message: t('They won’t be shown again. Without them, losing your phone locks you out.'),
+  confirmLabel: t('Leave anyway'),
+  cancelLabel: t('Go back to them'),
+});
 
 export default function TwoFactorScreen() {
   const { twoFactor } = useAppStores();
@@ -25,13 +24,14 @@ export default function TwoFactorScreen() {
   const isOffline = useIsOffline();
   const [setup, setSetup] = useState(null);
   const [recoveryCodes, setRecoveryCodes] = useState(null);
-  const leaveScreen = useLeaveGuard(recoveryCodes !== null, LEAVE_PROMPT);
+  const leaveScreen = useLeaveGuard(recoveryCodes !== null, getLeavePrompt());
   const startSetupAction = useAction(async () => setSetup(await api.startTwoFactorSetup()));
+  const title = t('Two-factor authentication');
 
   if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} onDone={leaveScreen} />;
   if (setup) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={title}>
         <TwoFactorSetup
           {...setup}
           onConfirm={async (code) => setRecoveryCodes(await twoFactor.enableTwoFactor(code))}
@@ -39,10 +39,10 @@ export default function TwoFactorScreen() {
       </Screen>
     );
   }
-  if (isEnabled) return <TwoFactorSettings title={TITLE} onCodesIssued={setRecoveryCodes} />;
+  if (isEnabled) return <TwoFactorSettings title={title} onCodesIssued={setRecoveryCodes} />;
   return (
     <Screen
-      title={TITLE}
+      title={title}
       footer={
         <Button
           label={isOffline ? t('Connect to change this') : t('Set up')}

@@ -22,7 +22,7 @@ export default function ConfirmInviteScreen({ navigation, route }) {
   const joinAction = useAction(
     async ({ fullName } = {}) => {
       const tenancyId = await session.joinHome({ code: invite.code, fullName });
-      showToast(`Welcome to ${invite.unitLabel}`);
+      showToast(t('Welcome to {{unitLabel}}', { unitLabel: invite.unitLabel }));
       if (isInView()) openLink({ tenancyId, path: 'home' });
     },
     { isErrorInline: true },

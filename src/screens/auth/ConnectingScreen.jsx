@@ -3,22 +3,22 @@ import { BrandScreen } from '../../components/BrandScreen';
 import { Button } from '../../components/ui';
 import { useAppStores } from '../../context/AppContext';
 
-const CONNECTING_TEXT = { title: 'Opening your home', message: 'This only takes a moment.' };
-const OFFLINE_TEXT = {
-  title: 'We can’t reach Porchlight',
-  message: 'You’re signed in. We’ll finish as soon as you’re connected.',
-};
-const FAILURE_TEXT = {
-  title: 'Your home didn’t open',
-  message: 'Something went wrong on our side. We’ve been told about it, and nothing of yours is lost.',
-};
+const getConnectingText = () => ({ title: t('Opening your home'), message: t('This only takes a moment.') });
+const getOfflineText = () => ({
+  title: t('We can’t reach Porchlight'),
+  message: t('You’re signed in. We’ll finish as soon as you’re connected.'),
+});
+const getFailureText = () => ({
+  title: t('Your home didn’t open'),
+  message: t('Something went wrong on our side. We’ve been told about it, and nothing of yours is lost.'),
+});
 
 /** Shown between sign-in and the first sight of a home. */
 export default function ConnectingScreen({ isOffline, hasFailed }) {
   const { session } = useAppStores();
-  const problemText = (isOffline && OFFLINE_TEXT) || (hasFailed && FAILURE_TEXT);
+  const problemText = (isOffline && getOfflineText()) || (hasFailed && getFailureText());
   return (
-    <BrandScreen {...(problemText || CONNECTING_TEXT)}>
+    <BrandScreen {...(problemText || getConnectingText())}>
       <Button
         label={problemText ? t('Try again') : t('Connecting')}
         variant="accent"

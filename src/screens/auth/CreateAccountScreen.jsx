@@ -43,7 +43,7 @@ export default function CreateAccountScreen({ route }) {
       <Banner
         tone="accent"
         icon="home-outline"
-        title={`Joining ${invite.unitLabel}`}
+        title={t('Joining {{unitLabel}}', { unitLabel: invite.unitLabel })}
         message={invite.addressLine}
       />
       <ErrorBanner message={createAction.errorMessage} />

@@ -3,7 +3,9 @@ import { Button, EmptyView, ErrorBanner, Screen } from '../../components/ui';
 import { useAppStores, useSession } from '../../context/AppContext';
 import { getErrorMessage } from '../../utils/errorMessages';
 
-const JOIN_MESSAGES = { 'invalid-input': 'We need your name to finish. Open your invite once more.' };
+const getJoinMessages = () => ({
+  'invalid-input': t('We need your name to finish. Open your invite once more.'),
+});
 
 export default function NoHomeScreen({ navigation }) {
   const { session } = useAppStores();
@@ -22,7 +24,7 @@ export default function NoHomeScreen({ navigation }) {
         />
       }
     >
-      <ErrorBanner message={joinError && getErrorMessage(joinError, JOIN_MESSAGES)} />
+      <ErrorBanner message={joinError && getErrorMessage(joinError, getJoinMessages())} />
       <EmptyView
         icon="key-outline"
         title={t('You’re one step from home')}

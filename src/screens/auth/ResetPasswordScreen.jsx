@@ -34,7 +34,9 @@ export default function ResetPasswordScreen({ navigation, route }) {
           icon="mail-unread-outline"
           tone="success"
           title={t('Check your email')}
-          message={`If ${sentEmail} has an account, a link to choose a new password is on its way.`}
+          message={t('If {{sentEmail}} has an account, a link to choose a new password is on its way.', {
+            sentEmail,
+          })}
         />
       </Screen>
     );

@@ -37,7 +37,7 @@ export default function SignInScreen({ navigation, route }) {
           tone="accent"
           icon="home-outline"
           title={isEmailInUse && t('That email already has an account')}
-          message={`Sign in and we’ll add ${invite.unitLabel} to it.`}
+          message={t('Sign in and we’ll add {{unitLabel}} to it.', { unitLabel: invite.unitLabel })}
         />
       )}
       <ErrorBanner message={signInAction.errorMessage} />

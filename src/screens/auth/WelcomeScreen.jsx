@@ -3,17 +3,18 @@ import { BrandScreen } from '../../components/BrandScreen';
 import { Banner, Button } from '../../components/ui';
 import { useSession } from '../../context/AppContext';
 
-const SIGN_OUT_MESSAGES = {
-  expired: 'You were signed out. Sign in again to pick up where you left off.',
-  'other-phone': 'This phone was signed out from another phone. Sign in again to continue.',
-  'password-changed':
+const getSignOutMessages = () => ({
+  expired: t('You were signed out. Sign in again to pick up where you left off.'),
+  'other-phone': t('This phone was signed out from another phone. Sign in again to continue.'),
+  'password-changed': t(
     'Your password was changed, so this phone was signed out. Sign in with the new password.',
-  'email-changed': 'Your email was changed, so this phone was signed out. Sign in with the new email.',
-  deleted: 'Your account has been deleted.',
-};
+  ),
+  'email-changed': t('Your email was changed, so this phone was signed out. Sign in with the new email.'),
+  deleted: t('Your account has been deleted.'),
+});
 
 export default function WelcomeScreen({ navigation }) {
-  const signOutMessage = SIGN_OUT_MESSAGES[useSession((state) => state.signOutReason)];
+  const signOutMessage = getSignOutMessages()[useSession((state) => state.signOutReason)];
   return (
     <BrandScreen
       title={t('Rent, repairs and paperwork, sorted.')}

@@ -17,7 +17,7 @@ export function DeletePolicyFileButton({ documentId, onDeleted }) {
       title: t('Delete this file?'),
       message: t('It’s deleted from Porchlight and from this phone. This can’t be undone.'),
       confirmLabel: t('Yes, delete it'),
-      cancelLabel: t('Keep it'),
+      cancelLabel: t('Keep it', { context: 'file' }),
     });
     if (!isConfirmed) return;
     await removePolicy(documentId);

@@ -35,11 +35,11 @@ import { PdfView } from './PdfView';
 import { useDocumentContent } from './useDocumentContent';
 import { useViewerRecovery } from './useViewerRecovery';
 
-const DISPLAY_PROBLEMS = {
-  damaged: { icon: 'alert-circle-outline', title: 'This file is damaged' },
-  unsupported: { icon: 'document-outline', title: 'This kind of file can’t be shown here' },
-  'too-large': { icon: 'document-outline', title: 'This file is too large to show here' },
-};
+const getDisplayProblems = () => ({
+  damaged: { icon: 'alert-circle-outline', title: t('This file is damaged') },
+  unsupported: { icon: 'document-outline', title: t('This kind of file can’t be shown here') },
+  'too-large': { icon: 'document-outline', title: t('This file is too large to show here') },
+});
 
 function describeDownloadError(error, isOffline) {
   if (error.code === 'provider-not-configured') {
@@ -103,7 +103,7 @@ function DocumentView({ document, onDeleted }) {
     content.type === 'receipt'
       ? userFiles.shareHtmlAsPdf({
           html: content.html,
-          title: `Receipt - ${title}`,
+          title: t('Receipt - {{title}}', { title }),
           signal: getFocusSignal(),
         })
       : userFiles.shareFile({
@@ -115,7 +115,7 @@ function DocumentView({ document, onDeleted }) {
   );
 
   const contentType = content?.type ?? (document.mimeType === 'application/pdf' ? 'pdf' : null);
-  const problem = content && DISPLAY_PROBLEMS[renderProblem ?? contentType];
+  const problem = content && getDisplayProblems()[renderProblem ?? contentType];
   const isShareInFooter = Boolean(problem) || recovery.hasFailed;
   const supersededId = useSupersededDocumentId();
   const canDelete = document.kind === 'insurance' && (document.isArchived || documentId === supersededId);

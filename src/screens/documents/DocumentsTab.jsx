@@ -25,30 +25,30 @@ import { getDocumentsQuery } from '../../services/queries';
 import { describeDocument, searchDocuments } from '../../utils/documentPresentation';
 import { groupRows } from '../../utils/groupedRows';
 
-const DOCUMENT_FILTERS = [
+const getDocumentFilters = () => [
   {
     value: null,
-    label: 'All',
-    emptyTitle: 'No documents yet',
-    emptyMessage: 'Receipts, and anything your landlord shares, will appear here.',
+    label: t('All', { context: 'documents' }),
+    emptyTitle: t('No documents yet'),
+    emptyMessage: t('Receipts, and anything your landlord shares, will appear here.'),
   },
   {
     value: 'receipt',
-    label: 'Receipts',
-    emptyTitle: 'No receipts yet',
-    emptyMessage: 'You get a receipt each time a payment clears.',
+    label: t('Receipts'),
+    emptyTitle: t('No receipts yet'),
+    emptyMessage: t('You get a receipt each time a payment clears.'),
   },
   {
     value: 'shared',
-    label: 'Shared',
-    emptyTitle: 'Nothing shared yet',
-    emptyMessage: 'Your lease and notices appear here when your landlord shares them.',
+    label: t('Shared', { context: 'documents' }),
+    emptyTitle: t('Nothing shared yet'),
+    emptyMessage: t('Your lease and notices appear here when your landlord shares them.'),
   },
   {
     value: 'insurance',
-    label: 'Insurance',
-    emptyTitle: 'No policy yet',
-    emptyMessage: 'Your insurance files for this home appear here.',
+    label: t('Insurance'),
+    emptyTitle: t('No policy yet'),
+    emptyMessage: t('Your insurance files for this home appear here.'),
   },
 ];
 
@@ -108,7 +108,7 @@ export default function DocumentsTab() {
   const documents = useArchiveState(result.data);
   const isLeaseShown = !isSearching && (kind === null || kind === 'shared');
   const pinnedDocument = isLeaseShown ? leaseDocument : null;
-  const filter = DOCUMENT_FILTERS.find(({ value }) => value === kind);
+  const filter = getDocumentFilters().find(({ value }) => value === kind);
   const rows = useMemo(() => {
     const matches = searchDocuments(documents ?? [], searchText, leaseDocument?.id);
     return groupRows(
@@ -142,7 +142,12 @@ export default function DocumentsTab() {
               returnKeyType="search"
               clearButtonMode="while-editing"
             />
-            <Chips label={t('Document type')} options={DOCUMENT_FILTERS} value={kind} onChange={setKind} />
+            <Chips
+              label={t('Document type')}
+              options={getDocumentFilters()}
+              value={kind}
+              onChange={setKind}
+            />
             {isLeaseShown && (
               <RowGroup>
                 <LeaseRow />

@@ -91,7 +91,12 @@ export function PdfView({ base64, title, initialPageNumber, onPageChange, onErro
             onPress={() => selectZoom(zoomIndex - 1)}
           />
           <Text variant="amount">
-            {position ? `Page ${position.pageNumber} of ${position.pageCount}` : t('Opening…')}
+            {position
+              ? t('Page {{pageNumber}} of {{pageCount}}', {
+                  pageNumber: position.pageNumber,
+                  pageCount: position.pageCount,
+                })
+              : t('Opening…')}
           </Text>
           <IconButton
             icon="add"

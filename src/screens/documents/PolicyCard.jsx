@@ -42,8 +42,8 @@ export function PolicyCard({ policy, status, isRenewal, canEdit }) {
     const isConfirmed = await askConfirmation({
       title: text.removeTitle,
       message: t('Its details and its file are deleted. This doesn’t cancel your insurance.'),
-      confirmLabel: t('Yes, remove it'),
-      cancelLabel: t('Keep it'),
+      confirmLabel: t('Yes, remove it', { context: 'policy' }),
+      cancelLabel: t('Keep it', { context: 'policy' }),
     });
     if (!isConfirmed) return;
     await removePolicy(documentId);

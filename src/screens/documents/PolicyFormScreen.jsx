@@ -20,11 +20,14 @@ import { usePolicyWrites } from './usePolicyWrites';
 
 const policySchema = createPolicySchema();
 
-const SAVE_MESSAGES = {
-  'provider-not-configured': 'File uploads aren’t available yet. Send your policy to your landlord directly.',
-  'policy-replaced':
+const getSaveMessages = () => ({
+  'provider-not-configured': t(
+    'File uploads aren’t available yet. Send your policy to your landlord directly.',
+  ),
+  'policy-replaced': t(
     'That file was saved earlier and has since been replaced. Choose it again to add it as a new policy.',
-};
+  ),
+});
 
 function describeSaveEffect({ current, renewal }, startDate, today) {
   if (!current) return null;
@@ -72,7 +75,7 @@ export default function PolicyFormScreen({ route }) {
       // The tenant may have reopened the form and edited it while the save was in flight.
       if (drafts.getDraft(draftKey) === savedDraft) await drafts.discardDraft(draftKey);
     },
-    { messages: SAVE_MESSAGES },
+    { messages: getSaveMessages() },
   );
 
   const note = isOffline

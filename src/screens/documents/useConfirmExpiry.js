@@ -14,8 +14,11 @@ export function useConfirmExpiry() {
       title: t('This policy has expired'),
       message:
         replacedPolicy?.expiryDate >= today
-          ? `It ended ${date}. Saving it replaces your ${replacedPolicy.insurer} policy, which hasn’t expired.`
-          : `It ended ${date}, so your insurance will show as expired.`,
+          ? t('It ended {{date}}. Saving it replaces your {{insurer}} policy, which hasn’t expired.', {
+              date,
+              insurer: replacedPolicy.insurer,
+            })
+          : t('It ended {{date}}, so your insurance will show as expired.', { date }),
       confirmLabel: t('Save anyway'),
       cancelLabel: t('Check the dates'),
     });
