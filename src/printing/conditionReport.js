@@ -60,7 +60,7 @@ const renderHeading = (sectionTitle, name) =>
 function renderSections(sections, renderSectionEntry) {
   return sections.map(
     ({ title, note, entries }) =>
-      renderMarkup`<h2 class="section"><bdi>${title}</bdi></h2>${renderRemark(note)}${entries.length > 0 ? entries.map((entry) => renderSectionEntry({ ...entry, name: renderHeading(title, entry.name) })) : renderRemark('No items were listed.')}`,
+      renderMarkup`<h2 class="section"><bdi>${title}</bdi></h2>${renderRemark(note)}${entries.length > 0 ? entries.map((entry) => renderSectionEntry({ ...entry, name: renderHeading(title, entry.name) })) : renderRemark(t('No items were listed.'))}`,
   );
 }
 
@@ -71,14 +71,14 @@ function renderRepairs(repairs, clock) {
       renderNote(repair.description),
     ]),
   );
-  return renderMarkup`<h2 class="section">Repairs reported during the tenancy</h2>
-${entries.length > 0 ? entries : renderRemark('No repairs were reported through Porchlight.')}`;
+  return renderMarkup`<h2 class="section">${t('Repairs reported during the tenancy')}</h2>
+${entries.length > 0 ? entries : renderRemark(t('No repairs were reported through Porchlight.'))}`;
 }
 
 function renderReportPage({ missingPhotoCount, parties, clock, now }, { title, facts, content }) {
   return renderPage({
     title,
-    subtitle: `Prepared ${formatInstant(now, clock)}`,
+    subtitle: t('Prepared {{date}}', { date: formatInstant(now, clock) }),
     warning: describeMissingPhotos(missingPhotoCount),
     facts: [...listPartyFacts(parties), ...facts],
     note: t(
@@ -110,12 +110,12 @@ export function renderReportComparison(record) {
   const { moveIn, moveOut, repairs, photoDataUris, clock } = record;
   const renderSide = (label, report, entry) =>
     renderMarkup`<div><div class="secondary">${label} · ${formatFullDate(clock.getDate(report.createdAt))}</div>
-${entry ? renderMarkup`<div><b>${entry.state.label}</b></div>${renderEvidence(entry, photoDataUris)}` : 'Not in this report'}</div>`;
+${entry ? renderMarkup`<div><b>${entry.state.label}</b></div>${renderEvidence(entry, photoDataUris)}` : t('Not in this report')}</div>`;
   const renderPair = (pair) =>
     renderEntry(
       pair.name,
       pair.badge,
-      renderMarkup`${renderRemark(pair.note)}<div class="sides">${renderSide('Move-in', moveIn, pair.moveIn)}${renderSide('Move-out', moveOut, pair.moveOut)}</div>`,
+      renderMarkup`${renderRemark(pair.note)}<div class="sides">${renderSide(t('Move-in'), moveIn, pair.moveIn)}${renderSide(t('Move-out'), moveOut, pair.moveOut)}</div>`,
     );
   return renderReportPage(record, {
     title: t('Move-in and move-out'),

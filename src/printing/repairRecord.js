@@ -17,14 +17,16 @@ import { describeMissingPhotos, formatInstant, renderPhoto } from './recordParts
  * @property {number} now
  */
 
-const SENDER_LABELS = { tenant: 'Tenant', manager: 'Manager', system: 'Status' };
+const getSenderLabels = () => ({ tenant: t('Tenant'), manager: t('Manager'), system: t('Status') });
 
 function describeTimeOpen(request, { now, clock }) {
   const isClosed = CLOSED_REQUEST_STATUSES.includes(request.status);
   const endTime = isClosed ? (request.statusTimes[request.status] ?? request.updatedAt) : now;
   const dayCount = countDaysBetween(clock.getDate(request.createdAt), clock.getDate(endTime));
   if (isClosed) return dayCount === 0 ? t('Closed the same day') : formatDayCount(dayCount);
-  return dayCount === 0 ? t('Reported today, still open') : `${formatDayCount(dayCount)}, still open`;
+  return dayCount === 0
+    ? t('Reported today, still open')
+    : t('{{count}} days, still open', { count: dayCount });
 }
 
 function describeOmissions({ chain, missingPhotoCount }) {
@@ -40,7 +42,10 @@ function describeOmissions({ chain, missingPhotoCount }) {
 function listRepairFacts(request, record) {
   const categoryLabel = describeCategory(request.category).label;
   return [
-    [t('Category'), request.isUrgent ? `${categoryLabel}, marked urgent` : categoryLabel],
+    [
+      t('Category'),
+      request.isUrgent ? t('{{category}}, marked urgent', { category: categoryLabel }) : categoryLabel,
+    ],
     [t('Reported'), formatInstant(request.createdAt, record.clock)],
     [t('Status'), getRequestStatusLabel(request.status)],
     [t('Time open'), describeTimeOpen(request, record)],
@@ -53,17 +58,17 @@ function listRepairFacts(request, record) {
 /** Renders a request's description, photos and messages. `firstEntry` is the text of its creation. */
 function renderThread(request, firstEntry, { photoDataUris, clock }) {
   const renderEntry = ({ createdAt, senderRole, body, photoUrl }) =>
-    renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt, clock)}</td><td class="nowrap">${SENDER_LABELS[senderRole]}</td>
+    renderMarkup`<tr><td class="nowrap">${formatInstant(createdAt, clock)}</td><td class="nowrap">${getSenderLabels()[senderRole]}</td>
 <td><p class="text" dir="auto">${senderRole === 'system' ? renderMarkup`<b>${body}</b>` : body}</p>${photoUrl && renderPhoto(photoDataUris[photoUrl])}</td></tr>`;
   const renderFigure = (photo, index) =>
-    renderMarkup`<figure>${renderPhoto(photoDataUris[photo.fileUrl])}<figcaption class="secondary">Photo ${index + 1}</figcaption></figure>`;
+    renderMarkup`<figure>${renderPhoto(photoDataUris[photo.fileUrl])}<figcaption class="secondary">${t('Photo {{number}}', { number: index + 1 })}</figcaption></figure>`;
   const entries = [
     { createdAt: request.createdAt, senderRole: 'system', body: firstEntry },
     ...request.messages,
   ];
   return renderMarkup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
-${request.photos.length > 0 && renderMarkup`<h2>Photos</h2>${request.photos.map(renderFigure)}`}
-<h2>History</h2><table><thead><tr><th>Time</th><th>From</th><th>Entry</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`;
+${request.photos.length > 0 && renderMarkup`<h2>${t('Photos')}</h2>${request.photos.map(renderFigure)}`}
+<h2>${t('History')}</h2><table><thead><tr><th>${t('Time', { context: 'thread' })}</th><th>${t('From', { context: 'thread' })}</th><th>${t('Entry', { context: 'thread' })}</th></tr></thead><tbody>${entries.map(renderEntry)}</tbody></table>`;
 }
 
 /** Renders a table of the chain's requests, followed by a section for each. */
@@ -74,15 +79,15 @@ function renderChain(record) {
 <td>${getRequestStatusLabel(request.status)}</td><td>${describeTimeOpen(request, record)}</td></tr>`;
   const renderSection = (request) =>
     renderMarkup`<h2 class="section">${getChainLabel(chain, request)}</h2>${renderFacts(listRepairFacts(request, record))}
-${renderThread(request, 'Reported', record)}`;
-  return renderMarkup`<table><thead><tr><th>Request</th><th>Reported</th><th>Status</th><th>Time open</th></tr></thead>
+${renderThread(request, t('Reported'), record)}`;
+  return renderMarkup`<table><thead><tr><th>${t('Request')}</th><th>${t('Reported')}</th><th>${t('Status')}</th><th>${t('Time open')}</th></tr></thead>
 <tbody>${chain.map(renderRow)}</tbody></table>${chain.map(renderSection)}`;
 }
 
 function renderRecordPage(record, { title, facts, content }) {
   return renderPage({
     title,
-    subtitle: `Prepared ${formatInstant(record.now, record.clock)}`,
+    subtitle: t('Prepared {{date}}', { date: formatInstant(record.now, record.clock) }),
     warning: describeOmissions(record),
     facts: [...listPartyFacts(record.parties), ...facts],
     content,

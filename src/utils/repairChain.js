@@ -37,5 +37,7 @@ export const findOpenRequest = (chain) =>
 export function getChainLabel(chain, request) {
   if (!request.previousRequestId) return t('Original request');
   const followUps = chain.filter(({ previousRequestId }) => previousRequestId);
-  return followUps.length === 1 ? t('Follow-up') : `Follow-up ${followUps.indexOf(request) + 1}`;
+  return followUps.length === 1
+    ? t('Follow-up')
+    : t('Follow-up {{number}}', { number: followUps.indexOf(request) + 1 });
 }

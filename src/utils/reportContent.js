@@ -35,20 +35,23 @@ export function createRoom({ id, name }, extraNamesById = {}) {
   return { id, name, items: listNamedEntries(namesById).map((entry) => createItem(id, entry)) };
 }
 
-/** The ids are constant, so two reports that start from this content pair in the comparison. */
+/**
+ * The names are in the current language, and are stored like typed text. The ids are constant, so two reports that
+ * start from this content pair in the comparison, whatever their languages.
+ */
 export const createDefaultContent = () => ({
   rooms: [
-    createRoom({ id: 'living-room', name: 'Living room' }),
+    createRoom({ id: 'living-room', name: t('Living room') }),
     createRoom(
-      { id: 'kitchen', name: 'Kitchen' },
+      { id: 'kitchen', name: t('Kitchen') },
       { countertop: t('Countertop'), cabinets: t('Cabinets'), sink: t('Sink'), appliances: t('Appliances') },
     ),
-    createRoom({ id: 'bedroom', name: 'Bedroom' }, { closet: t('Closet') }),
+    createRoom({ id: 'bedroom', name: t('Bedroom') }, { closet: t('Closet') }),
     createRoom(
-      { id: 'bathroom', name: 'Bathroom' },
-      { sink: t('Sink'), toilet: t('Toilet'), tub: t('Tub or shower') },
+      { id: 'bathroom', name: t('Bathroom') },
+      { sink: t('Sink', { context: 'bathroom' }), toilet: t('Toilet'), tub: t('Tub or shower') },
     ),
-    createRoom({ id: 'hall', name: 'Hall' }, { alarm: t('Smoke alarm') }),
+    createRoom({ id: 'hall', name: t('Hall') }, { alarm: t('Smoke alarm') }),
   ],
   meters: listNamedEntries({ electricity: t('Electricity'), gas: t('Gas'), water: t('Water') }).map(
     createMeter,
@@ -91,7 +94,7 @@ export const getReadingError = ({ reading }) => getSchemaError(meterReadingSchem
 export const getKeyCountError = ({ count }) =>
   /^\d*$/.test(count.trim()) && Number(count) <= REPORT_LIMITS.copiesPerKey
     ? undefined
-    : `Enter a number from 0 to ${REPORT_LIMITS.copiesPerKey}.`;
+    : t('Enter a number from 0 to {{maxCount}}.', { maxCount: REPORT_LIMITS.copiesPerKey });
 
 /** Returns the message for the first reason that the content cannot be sent, or undefined. */
 export function getContentError({ rooms, meters, keys }, attachments) {
@@ -99,11 +102,22 @@ export function getContentError({ rooms, meters, keys }, attachments) {
     return t('Check at least one item in a room before you send.');
   }
   const room = rooms.find(({ items }) => items.some(getNoteError));
-  if (room) return `Shorten the note for ${room.items.find(getNoteError).name} in ${room.name}.`;
+  if (room) {
+    return t('Shorten the note for {{item}} in {{room}}.', {
+      item: room.items.find(getNoteError).name,
+      room: room.name,
+    });
+  }
   const meter = meters.find(getReadingError);
-  if (meter) return `Shorten the meter reading for ${meter.name}.`;
+  if (meter) return t('Shorten the meter reading for {{name}}.', { name: meter.name });
   const key = keys.find(getKeyCountError);
-  return key && `Enter a number from 0 to ${REPORT_LIMITS.copiesPerKey} for the ${key.name} keys.`;
+  return (
+    key &&
+    t('Enter a number from 0 to {{maxCount}} for the {{name}} keys.', {
+      maxCount: REPORT_LIMITS.copiesPerKey,
+      name: key.name,
+    })
+  );
 }
 
 /** Returns the `rooms`, `meters` and `keys` of the stored report, without the meters and keys that were left blank. */

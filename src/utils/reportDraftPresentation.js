@@ -1,5 +1,4 @@
 import { ITEM_CONDITIONS } from '../../functions/domain/conditionReports';
-import { formatCount } from '../../functions/domain/text';
 import { t } from '../../functions/domain/translation';
 import { hasFindings, isRoomDone, listEntryPhotos } from './reportContent';
 import { describeCondition, getReportTitle } from './sentReportPresentation';
@@ -13,10 +12,14 @@ export const isProblem = ({ condition }) => condition === 'worn' || condition ==
 
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
-export const describePhotoCount = (photoCount) => (photoCount > 0 ? formatCount(photoCount, 'photo') : '');
+export const describePhotoCount = (photoCount) =>
+  photoCount > 0 ? t('{{count}} photos', { count: photoCount }) : '';
 
 export const describeProgress = (rooms) =>
-  `${rooms.filter(isRoomDone).length} of ${formatCount(rooms.length, 'room')} done`;
+  t('{{doneCount}} of {{count}} rooms done', {
+    doneCount: rooms.filter(isRoomDone).length,
+    count: rooms.length,
+  });
 
 /** Returns the `icon`, `tone` and `subtitle` of a room's row. */
 export function describeRoom(room, attachments) {
@@ -28,12 +31,18 @@ export function describeRoom(room, attachments) {
     joinDetails([describePhotoCount(listEntryPhotos(attachments, items).length), detail]);
   if (!isRoomDone(room)) {
     const checkedCount = items.filter(({ condition }) => condition).length;
-    const subtitle = describeWithPhotos(`${checkedCount} of ${items.length} checked`);
+    const subtitle = describeWithPhotos(
+      t('{{checkedCount}} of {{total}} checked', { checkedCount, total: items.length }),
+    );
     return { icon: 'ellipsis-horizontal', tone: 'info', subtitle };
   }
   const problemCount = items.filter(isProblem).length;
   return problemCount > 0
-    ? { icon: 'alert', tone: 'warning', subtitle: describeWithPhotos(formatCount(problemCount, 'problem')) }
+    ? {
+        icon: 'alert',
+        tone: 'warning',
+        subtitle: describeWithPhotos(t('{{count}} problems', { count: problemCount })),
+      }
     : { icon: 'checkmark', tone: 'success', subtitle: describeWithPhotos(t('All good')) };
 }
 
@@ -41,8 +50,8 @@ export function describeMetersAndKeys({ meters, keys }, attachments) {
   const meterCount = meters.filter((meter) => hasFindings([meter], attachments)).length;
   const keyCount = keys.reduce((total, { count }) => total + (Number(count) || 0), 0);
   const summary = joinDetails([
-    meterCount > 0 && formatCount(meterCount, 'meter'),
-    keyCount > 0 && formatCount(keyCount, 'key'),
+    meterCount > 0 && t('{{count}} meters', { count: meterCount }),
+    keyCount > 0 && t('{{count}} keys', { count: keyCount }),
   ]);
   return summary || t('Optional');
 }
@@ -58,10 +67,10 @@ export function formatReportText({ kind, rooms, meters, keys }) {
           `${room.name}, ${name}: ${joinDetails([getConditionLabel(condition), note])}`,
       ),
     ),
-    ...listFilled(meters).map(({ name, reading }) => `${name} meter: ${reading}`),
-    ...listFilled(keys).map(({ name, count }) => `${name} keys: ${count}`),
+    ...listFilled(meters).map(({ name, reading }) => t('{{name}} meter: {{reading}}', { name, reading })),
+    ...listFilled(keys).map(({ name, count }) => t('{{name}} keys: {{keyCount}}', { name, keyCount: count })),
   ].join('\n');
 }
 
 export const describeUploads = (uploadedCount, photoCount) =>
-  `${uploadedCount} of ${formatCount(photoCount, 'photo')} uploaded`;
+  t('{{uploadedCount}} of {{count}} photos uploaded', { uploadedCount, count: photoCount });

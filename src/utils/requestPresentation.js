@@ -11,56 +11,54 @@ import { truncateText } from '../../functions/domain/text';
 import { t } from '../../functions/domain/translation';
 import { formatTimeAgo } from './dates';
 
-const CATEGORY_PRESENTATIONS = {
-  plumbing: { label: 'Plumbing', icon: 'water', tone: 'info' },
-  electrical: { label: 'Electrical', icon: 'flash', tone: 'warning' },
-  appliance: { label: 'Appliance', icon: 'cube', tone: 'accent' },
-  heating_cooling: { label: 'Heating/cooling', icon: 'thermometer', tone: 'danger' },
-  pest: { label: 'Pest', icon: 'bug', tone: 'success' },
-  other: { label: 'Other', icon: 'ellipsis-horizontal', tone: 'neutral' },
-};
+const getCategoryPresentations = () => ({
+  plumbing: { label: t('Plumbing'), icon: 'water', tone: 'info' },
+  electrical: { label: t('Electrical'), icon: 'flash', tone: 'warning' },
+  appliance: { label: t('Appliance'), icon: 'cube', tone: 'accent' },
+  heating_cooling: { label: t('Heating/cooling'), icon: 'thermometer', tone: 'danger' },
+  pest: { label: t('Pest'), icon: 'bug', tone: 'success' },
+  other: { label: t('Other'), icon: 'ellipsis-horizontal', tone: 'neutral' },
+});
 
-const STATUS_PRESENTATIONS = {
-  reported: { tone: 'warning', nextStep: 'Your manager has your request and will review it next.' },
-  acknowledged: { tone: 'accent', nextStep: 'Your manager has seen this and is arranging the repair.' },
-  scheduled: { tone: 'info', nextStep: 'A visit is booked. Send a message if the time doesn’t work.' },
-  in_progress: { tone: 'info', nextStep: 'Work has started. We’ll tell you when it’s finished.' },
-  resolved: { tone: 'success', nextStep: 'Your manager marked this as fixed. If it isn’t, tell them.' },
-  cancelled: { tone: 'neutral', nextStep: 'This request was cancelled, so no one will visit.' },
-};
+const getStatusPresentations = () => ({
+  reported: { tone: 'warning', nextStep: t('Your manager has your request and will review it next.') },
+  acknowledged: { tone: 'accent', nextStep: t('Your manager has seen this and is arranging the repair.') },
+  scheduled: { tone: 'info', nextStep: t('A visit is booked. Send a message if the time doesn’t work.') },
+  in_progress: { tone: 'info', nextStep: t('Work has started. We’ll tell you when it’s finished.') },
+  resolved: { tone: 'success', nextStep: t('Your manager marked this as fixed. If it isn’t, tell them.') },
+  cancelled: { tone: 'neutral', nextStep: t('This request was cancelled, so no one will visit.') },
+});
 
-const UNKNOWN_STATUS = {
+const getUnknownStatus = () => ({
   tone: 'neutral',
-  nextStep: 'Your manager updated this request. Message them for details.',
-};
+  nextStep: t('Your manager updated this request. Message them for details.'),
+});
 
 const QUESTION_ICON = { icon: 'chatbubble-ellipses', tone: 'accent' };
 
-const QUESTION_STATUS_PRESENTATIONS = {
+const getQuestionStatusPresentations = () => ({
   reported: {
     tone: 'warning',
-    nextStep: 'Your manager has your question and will reply here.',
+    nextStep: t('Your manager has your question and will reply here.'),
   },
-  resolved: { tone: 'success', nextStep: 'Your manager closed this. You can still reply.' },
+  resolved: { tone: 'success', nextStep: t('Your manager closed this. You can still reply.') },
   cancelled: {
     tone: 'neutral',
-    nextStep: 'This question was withdrawn. You can still reply.',
+    nextStep: t('This question was withdrawn. You can still reply.'),
   },
-};
+});
 
-const SEEN_QUESTION_STATUS = {
+const getSeenQuestionStatus = () => ({
   tone: 'accent',
-  nextStep: 'Your manager has seen your question.',
-};
-
-const MAX_SUBJECT_LABEL_LENGTH = LIMITS.titleLength - 'Question about  (due Jan 31)'.length;
+  nextStep: t('Your manager has seen your question.'),
+});
 
 export const describeCategory = (category) =>
-  CATEGORY_PRESENTATIONS[category] ?? CATEGORY_PRESENTATIONS.other;
+  getCategoryPresentations()[category] ?? getCategoryPresentations().other;
 
 export const describeRequestStatus = (status) => ({
   label: getRequestStatusLabel(status),
-  ...(STATUS_PRESENTATIONS[status] ?? UNKNOWN_STATUS),
+  ...(getStatusPresentations()[status] ?? getUnknownStatus()),
 });
 
 /** The `icon` and `tone` of a repair or a question. */
@@ -72,24 +70,25 @@ export function describeRequestState({ isQuestion, status }) {
   if (!isQuestion) return describeRequestStatus(status);
   return {
     label: getStatusLabel({ isQuestion, status }),
-    ...(QUESTION_STATUS_PRESENTATIONS[status] ?? SEEN_QUESTION_STATUS),
+    ...(getQuestionStatusPresentations()[status] ?? getSeenQuestionStatus()),
   };
 }
 
 /** The stored `title` of a question about `charge`, which identifies it in a console that ignores `chargeId`. */
 export function formatChargeSubject(charge) {
-  const label = truncateText(charge.label, MAX_SUBJECT_LABEL_LENGTH);
-  return isChargeValid(charge)
-    ? `Question about ${label} (due ${formatMonthDay(charge.dueDate)})`
-    : `Question about ${label}`;
+  const formatSubject = (label) =>
+    isChargeValid(charge)
+      ? t('Question about {{label}} (due {{date}})', { label, date: formatMonthDay(charge.dueDate) })
+      : t('Question about {{label}}', { label });
+  return formatSubject(truncateText(charge.label, LIMITS.titleLength - formatSubject('').length));
 }
 
 export function describeRequestActivity(request, now, clock) {
   if (isVisitDeclined(request)) return t('You asked for a new time');
   const visitTime = getVisitTime(request);
   return visitTime
-    ? `Visit ${clock.formatVisitTime(visitTime)}`
-    : `Updated ${formatTimeAgo(request.updatedAt, now, clock)}`;
+    ? t('Visit {{time}}', { time: clock.formatVisitTime(visitTime) })
+    : t('Updated {{time}}', { time: formatTimeAgo(request.updatedAt, now, clock) });
 }
 
 /** Gives a queued request the shape of a stored one, so that it appears in place. */

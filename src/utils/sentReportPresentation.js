@@ -40,13 +40,16 @@ const describeItem = (item) => ({ ...item, state: describeCondition(item.conditi
 
 const describeMeter = (meter) => ({
   ...meter,
-  state: { label: meter.reading ? `Reading: ${meter.reading}` : t('No reading'), tone: 'neutral' },
+  state: {
+    label: meter.reading ? t('Reading: {{reading}}', { reading: meter.reading }) : t('No reading'),
+    tone: 'neutral',
+  },
 });
 
 const describeKey = (key) => ({
   ...key,
   photos: [],
-  state: { label: key.count === 1 ? '1 key' : `${key.count} keys`, tone: 'neutral' },
+  state: { label: t('{{count}} keys', { count: key.count }), tone: 'neutral' },
 });
 
 /** `viewEntry(entry, describeEntry)` maps each entry. A room is a section even when it has no items. */
@@ -67,7 +70,7 @@ function listSections({ rooms, meters, keys }, viewEntry) {
 }
 
 function describeRename({ moveIn, name }) {
-  return moveIn && moveIn.name !== name ? `Called “${moveIn.name}” at move-in.` : null;
+  return moveIn && moveIn.name !== name ? t('Called “{{name}}” at move-in.', { name: moveIn.name }) : null;
 }
 
 function describeRoomDifference(room) {
@@ -94,8 +97,8 @@ export function listComparisonSections(moveIn, moveOut) {
 
 export function describeRepairDates({ status, statusTimes, createdAt }, clock) {
   const formatDate = (instant) => formatFullDate(clock.getDate(instant));
-  const reportedText = `Reported ${formatDate(createdAt)}`;
-  if (status === 'reported') return `${reportedText} · Still open`;
+  const reportedText = t('Reported {{date}}', { date: formatDate(createdAt) });
+  if (status === 'reported') return `${reportedText} · ${t('Still open')}`;
   const isResolutionDated = status === 'resolved' && statusTimes.resolved;
-  return `${reportedText} · ${isResolutionDated ? `Resolved ${formatDate(statusTimes.resolved)}` : getRequestStatusLabel(status)}`;
+  return `${reportedText} · ${isResolutionDated ? t('Resolved {{date}}', { date: formatDate(statusTimes.resolved) }) : getRequestStatusLabel(status)}`;
 }

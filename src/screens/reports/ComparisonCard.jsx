@@ -48,13 +48,13 @@ export function ComparisonCard({ pair: { name, note, badge, moveIn, moveOut }, m
           title={t('Move-in')}
           date={moveInDate}
           entry={moveIn}
-          photoLabel={`${name}, open move-in photos`}
+          photoLabel={t('{{name}}, open move-in photos', { name })}
         />
         <ReportSide
           title={t('Move-out')}
           date={moveOutDate}
           entry={moveOut}
-          photoLabel={`${name}, open move-out photos`}
+          photoLabel={t('{{name}}, open move-out photos', { name })}
         />
       </Row>
     </Card>

@@ -59,7 +59,11 @@ function EntryDetails({ entry: { name, state, note, photos } }) {
               photos={photos}
               index={index}
               hiddenCount={index === MAX_THUMBNAIL_COUNT - 1 ? photos.length - MAX_THUMBNAIL_COUNT : 0}
-              label={`${name}, open photo ${index + 1} of ${photos.length}`}
+              label={t('{{name}}, open photo {{number}} of {{total}}', {
+                name,
+                number: index + 1,
+                total: photos.length,
+              })}
               width={THUMBNAIL_SIZE}
             />
           ))}
@@ -94,7 +98,10 @@ function SentReport({ result }) {
         <RowContent
           icon="lock-closed"
           tone="success"
-          title={`Dated ${formatFullDate(clock.getDate(report.createdAt))} at ${clock.formatTime(report.createdAt)}`}
+          title={t('Dated {{date}} at {{time}}', {
+            date: formatFullDate(clock.getDate(report.createdAt)),
+            time: clock.formatTime(report.createdAt),
+          })}
           subtitle={t(
             'This is your own record, and nobody can edit it in the app. Share the PDF to give your manager a copy.',
           )}

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Button, ErrorBanner } from '../../components/ui';
 import { useApi, useTenancy } from '../../context/AppContext';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -6,33 +7,34 @@ import { showToast } from '../../services/toasts';
 import { SPACING } from '../../theme/tokens';
 import { useRequestChange } from './useRequestChange';
 
-const REPAIR_TEXTS = {
-  label: 'Cancel request',
-  offlineLabel: 'Connect to cancel',
-  result: 'Request cancelled',
+const getRepairTexts = () => ({
+  label: t('Cancel request'),
+  offlineLabel: t('Connect to cancel'),
+  result: t('Request cancelled'),
   prompt: {
-    title: 'Cancel this request?',
-    message: 'Your manager will see that it’s no longer needed.',
-    confirmLabel: 'Yes, cancel it',
-    cancelLabel: 'Keep it',
+    title: t('Cancel this request?'),
+    message: t('Your manager will see that it’s no longer needed.'),
+    confirmLabel: t('Yes, cancel it'),
+    cancelLabel: t('Keep it'),
   },
-};
+});
 
-const QUESTION_TEXTS = {
-  label: 'Withdraw question',
-  offlineLabel: 'Connect to withdraw',
-  result: 'Question withdrawn',
+const getQuestionTexts = () => ({
+  label: t('Withdraw question'),
+  offlineLabel: t('Connect to withdraw'),
+  result: t('Question withdrawn'),
   prompt: {
-    title: 'Withdraw this question?',
-    message: 'Your manager will see that you no longer need an answer.',
-    confirmLabel: 'Yes, withdraw it',
-    cancelLabel: 'Keep it',
+    title: t('Withdraw this question?'),
+    message: t('Your manager will see that you no longer need an answer.'),
+    confirmLabel: t('Yes, withdraw it'),
+    cancelLabel: t('Keep it'),
   },
   errorMessages: {
-    'invalid-transition':
+    'invalid-transition': t(
       'Your manager has just picked this up, so it wasn’t withdrawn. Send them a message instead.',
+    ),
   },
-};
+});
 
 /** Shows the button while `request` is reported. Mount it in every status, because a refusal follows a status change. */
 export function CancelRequestButton({ request }) {
@@ -40,7 +42,7 @@ export function CancelRequestButton({ request }) {
   const askConfirmation = useConfirm();
   const isActive = useTenancy().status === 'active';
   const isOffline = useIsOffline();
-  const texts = request.isQuestion ? QUESTION_TEXTS : REPAIR_TEXTS;
+  const texts = request.isQuestion ? getQuestionTexts() : getRepairTexts();
   const cancelAction = useRequestChange(request, {
     sendChange: () => api.cancelRequest(request.id),
     isApplied: ({ status }) => status === 'cancelled',

@@ -13,7 +13,7 @@ import { declineVisitFormSchema } from '../../utils/formSchemas';
 import { ChangeFooter } from './ChangeFooter';
 import { useRequestChange } from './useRequestChange';
 
-const TITLE = 'Ask for a new time';
+const getTitle = () => t('Ask for a new time');
 
 /** The form refers to `initialVisitTime` until the tenant selects the rescheduled visit. */
 function DeclineVisitForm({ request, initialVisitTime }) {
@@ -43,7 +43,7 @@ function DeclineVisitForm({ request, initialVisitTime }) {
 
   return (
     <Screen
-      title={TITLE}
+      title={getTitle()}
       subtitle={request.title}
       footer={<ChangeFooter label={t('Send to manager')} action={declineAction} onSubmit={submitForm} />}
     >
@@ -52,13 +52,17 @@ function DeclineVisitForm({ request, initialVisitTime }) {
           <Banner
             tone="info"
             icon="calendar-outline"
-            message={`Your manager moved the visit to ${clock.formatVisitTime(currentVisitTime)}.`}
+            message={t('Your manager moved the visit to {{time}}.', {
+              time: clock.formatVisitTime(currentVisitTime),
+            })}
             actionLabel={t('I can’t make that either')}
             onPress={selectCurrentVisit}
           />
         )}
         <Column gap="xs">
-          <Text variant="heading">{`Can’t make ${clock.formatVisitTime(scheduledFor)}?`}</Text>
+          <Text variant="heading">
+            {t('Can’t make {{time}}?', { time: clock.formatVisitTime(scheduledFor) })}
+          </Text>
           <Text color="textSecondary">{t('The visit stays booked until your manager moves it.')}</Text>
         </Column>
         <FormField
@@ -77,5 +81,7 @@ export default function DeclineVisitScreen({ route }) {
   const { requestId, scheduledFor } = route.params;
   const result = useHomeRecord('maintenanceRequests', requestId);
   if (result.data) return <DeclineVisitForm request={result.data} initialVisitTime={scheduledFor} />;
-  return <RecordPlaceholder result={result} title={TITLE} recordKind="request" shapes={['row', 'row']} />;
+  return (
+    <RecordPlaceholder result={result} title={getTitle()} recordKind="request" shapes={['row', 'row']} />
+  );
 }

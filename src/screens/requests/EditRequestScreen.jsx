@@ -12,7 +12,7 @@ import { ChangeFooter } from './ChangeFooter';
 import { SwitchField } from './SwitchField';
 import { useRequestChange } from './useRequestChange';
 
-const TITLE = 'Edit request';
+const getTitle = () => t('Edit request');
 
 function EditRequestForm({ request }) {
   const api = useApi();
@@ -46,7 +46,7 @@ function EditRequestForm({ request }) {
 
   return (
     <Screen
-      title={TITLE}
+      title={getTitle()}
       subtitle={request.title}
       footer={
         <ChangeFooter
@@ -81,5 +81,7 @@ function EditRequestForm({ request }) {
 export default function EditRequestScreen({ route }) {
   const result = useHomeRecord('maintenanceRequests', route.params.requestId);
   if (result.data) return <EditRequestForm request={result.data} />;
-  return <RecordPlaceholder result={result} title={TITLE} recordKind="request" shapes={['row', 'row']} />;
+  return (
+    <RecordPlaceholder result={result} title={getTitle()} recordKind="request" shapes={['row', 'row']} />
+  );
 }

@@ -21,14 +21,16 @@ const BLANK_FIELDS = {
   isUrgent: false,
 };
 
-function getFollowUpFields({ category, title, description, entryAllowed, preferredTime }) {
+function getFollowUpFields({ category, title, description, entryAllowed, preferredTime, previousRequestId }) {
+  // The title of a follow-up already has the prefix, possibly in another language.
+  const followUpTitle = previousRequestId ? title : t('Still not fixed: {{title}}', { title });
   return {
     ...BLANK_FIELDS,
     category,
     entryAllowed,
-    title: truncateText(`Still not fixed: ${title.replace(/^Still not fixed: /, '')}`, LIMITS.titleLength),
+    title: truncateText(followUpTitle, LIMITS.titleLength),
     description: truncateText(
-      `The problem is still there. I first reported: ${description}`,
+      t('The problem is still there. I first reported: {{description}}', { description }),
       LIMITS.descriptionLength,
     ),
     preferredTime: preferredTime ?? '',
@@ -66,7 +68,11 @@ export default function NewRequestScreen({ route, navigation }) {
         />
       )}
       {previousRequest && (
-        <Banner tone="info" icon="link-outline" message={`Linked to “${previousRequest.title}”`} />
+        <Banner
+          tone="info"
+          icon="link-outline"
+          message={t('Linked to “{{title}}”', { title: previousRequest.title })}
+        />
       )}
       {previousRequest && <OpenFollowUpBanner previousRequest={previousRequest} />}
       <CategoryField form={form} />

@@ -26,7 +26,8 @@ function PhotoPage({ photo, label, bounds, isCurrent, errorHostName }) {
         <Portal hostName={errorHostName}>
           <Column key={photo.fileUrl} style={ERROR_STYLE}>
             <Text color="onBrand" isCentered>
-              This photo didn’t load. {isBug(error) ? getErrorMessage(error) : t('Check your connection.')}
+              {t('This photo didn’t load.')}{' '}
+              {isBug(error) ? getErrorMessage(error) : t('Check your connection.')}
             </Text>
             <Button label={t('Retry')} variant="brandOutline" onPress={reload} />
           </Column>
@@ -44,7 +45,9 @@ export default function PhotoViewerScreen({ route }) {
   const [bounds, handleLayout] = useLayoutSize();
   const [index, setIndex] = useState(initialIndex);
   const getLabel = (photoIndex) =>
-    photos.length > 1 ? `Photo ${photoIndex + 1} of ${photos.length}` : t('Photo');
+    photos.length > 1
+      ? t('Photo {{number}} of {{total}}', { number: photoIndex + 1, total: photos.length })
+      : t('Photo');
   const showPhoto = (nextIndex) => galleryRef.current.setIndex(nextIndex);
   const pageButtons = photos.length > 1 && (
     <Row gap="sm">

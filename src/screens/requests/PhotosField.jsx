@@ -15,14 +15,19 @@ export function PhotosField({ draftKey }) {
   const isImporting = useIsImportingPhotos(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Field label={`Photos · ${attachments.length} of ${LIMITS.photoCount}`}>
+    <Field
+      label={t('Photos · {{photoCount}} of {{maxCount}}', {
+        photoCount: attachments.length,
+        maxCount: LIMITS.photoCount,
+      })}
+    >
       <Row gap="sm" isWrapping>
         {attachments.map((attachment, index) => (
           <DraftPhoto
             key={attachment.id}
             draftKey={draftKey}
             attachment={attachment}
-            removeLabel={`Remove photo ${index + 1}`}
+            removeLabel={t('Remove photo {{number}}', { number: index + 1 })}
           />
         ))}
         {attachments.length < LIMITS.photoCount && (

@@ -1,3 +1,4 @@
+import { t } from '../../../functions/domain/translation';
 import { Card, RowContent } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeRequestIcon, describeRequestState } from '../../utils/requestPresentation';
@@ -5,7 +6,7 @@ import { CancelRequestButton } from './CancelRequestButton';
 
 export function QuestionCard({ request }) {
   const { label, nextStep } = describeRequestState(request);
-  useAnnouncement(`Status: ${label}`);
+  useAnnouncement(t('Status: {{status}}', { status: label }));
 
   return (
     <Card>

@@ -6,25 +6,18 @@ import { useDelivery } from '../../hooks/useOutbox';
 import { Bubble } from './Bubble';
 import { QueuedPhoto } from './QueuedPhoto';
 
-const DISCARD_PROMPT = { title: 'Discard this message?', confirmLabel: 'Discard message' };
+const getDiscardPrompt = () => ({ title: t('Discard this message?'), confirmLabel: t('Discard message') });
 
 export function QueuedMessage({ record }) {
   const { outbox } = useTenantStores();
   const { isSending, label, detail } = useDelivery(record.id);
-  const discardAction = useDiscardItem(record.id, { prompt: DISCARD_PROMPT });
+  const discardAction = useDiscardItem(record.id, { prompt: getDiscardPrompt() });
   const [attachment] = record.attachments;
   // A write normally ends within a second, but an upload can take minutes.
   const hasActions = !isSending || Boolean(attachment) || discardAction.isPending;
   return (
     <Bubble isOwn body={record.fields.body} caption={isSending ? t('Sending…') : `${label} · ${detail}`}>
-      {attachment && (
-        <QueuedPhoto
-          itemId={record.id}
-          requestId={record.requestId}
-          attachment={attachment}
-          name={t('message photo')}
-        />
-      )}
+      {attachment && <QueuedPhoto itemId={record.id} requestId={record.requestId} attachment={attachment} />}
       {hasActions && (
         <Row gap="xl">
           {!isSending && (

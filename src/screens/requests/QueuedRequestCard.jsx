@@ -9,8 +9,8 @@ import { useLandlordContact } from '../../hooks/useProperty';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { findEmergencyPhoneNumber } from '../../utils/contactLinks';
 
-const REQUEST_PROMPT = { title: 'Discard this request?', confirmLabel: 'Discard request' };
-const QUESTION_PROMPT = { title: 'Discard this question?', confirmLabel: 'Discard question' };
+const getRequestPrompt = () => ({ title: t('Discard this request?'), confirmLabel: t('Discard request') });
+const getQuestionPrompt = () => ({ title: t('Discard this question?'), confirmLabel: t('Discard question') });
 
 function UrgentCallBanner() {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ function UrgentCallBanner() {
       tone="danger"
       icon="call-outline"
       title={t('This urgent request hasn’t reached your manager')}
-      actionLabel={phone ? `Call ${phone.label}` : t('Get emergency help')}
+      actionLabel={phone ? t('Call {{phone}}', { phone: phone.label }) : t('Get emergency help')}
       onPress={() => (phone ? callPhone(phone) : navigation.navigate('Emergency'))}
     />
   );
@@ -32,7 +32,7 @@ export function QueuedRequestCard({ request }) {
   const { outbox } = useTenantStores();
   const { label, detail, needsAttention, isSending } = useDelivery(request.id);
   const discardAction = useDiscardItem(request.id, {
-    prompt: request.isQuestion ? QUESTION_PROMPT : REQUEST_PROMPT,
+    prompt: request.isQuestion ? getQuestionPrompt() : getRequestPrompt(),
     onRemoved: closeScreen,
   });
 
@@ -42,7 +42,7 @@ export function QueuedRequestCard({ request }) {
         icon="cloud-upload-outline"
         tone={needsAttention ? 'danger' : 'neutral'}
         title={label}
-        subtitle={`${detail}. It’s saved on this phone.`}
+        subtitle={`${detail}. ${t('It’s saved on this phone.')}`}
       />
       {request.isUrgent && <UrgentCallBanner />}
       <Row isWrapping>

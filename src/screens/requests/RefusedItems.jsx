@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-import { formatCount } from '../../../functions/domain/text';
 import { t } from '../../../functions/domain/translation';
 import { Button, Card, Row, RowContent, Text } from '../../components/ui';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
@@ -11,7 +10,7 @@ import { showToast } from '../../services/toasts';
 import { OUTBOX_KINDS } from '../../stores/outbox/outboxKinds';
 import { listRefusedQueues } from '../../stores/outbox/outboxSelectors';
 
-const DISCARD_PROMPT = { title: 'Discard what you wrote?', confirmLabel: 'Discard it' };
+const getDiscardPrompt = () => ({ title: t('Discard what you wrote?'), confirmLabel: t('Discard it') });
 const BUTTON_STYLE = { flexGrow: 1 };
 
 function RefusedQueueCard({ items }) {
@@ -23,7 +22,7 @@ function RefusedQueueCard({ items }) {
     .filter(Boolean)
     .join('\n\n');
   const photoCount = items.flatMap(({ attachments }) => attachments).length;
-  const discardAction = useDiscardItem(headId, { prompt: DISCARD_PROMPT, includesQueue: true });
+  const discardAction = useDiscardItem(headId, { prompt: getDiscardPrompt(), includesQueue: true });
   const copyAction = useAction(async () => {
     await sharing.copyText(text);
     showToast(t('Text copied'));
@@ -33,7 +32,7 @@ function RefusedQueueCard({ items }) {
       <RowContent icon="alert-circle-outline" tone="danger" title={label} />
       <Text tone="danger">{detail}</Text>
       {text ? <Text selectable>{text}</Text> : null}
-      {photoCount > 0 && <Text variant="secondary">{formatCount(photoCount, 'photo')}</Text>}
+      {photoCount > 0 && <Text variant="secondary">{t('{{count}} photos', { count: photoCount })}</Text>}
       <Row isWrapping>
         {text ? (
           <Button label={t('Copy text')} variant="outline" onPress={copyAction.run} style={BUTTON_STYLE} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Row, Touchable } from '../../components/ui';
 import { useHomeClock } from '../../hooks/useClock';
@@ -18,7 +19,7 @@ export const ReportBubble = memo(function ReportBubble({ request }) {
       {photos.map((photo, index) => (
         <Touchable
           key={photo.fileUrl}
-          label={`Open photo ${index + 1} of ${photos.length}`}
+          label={t('Open photo {{number}} of {{total}}', { number: index + 1, total: photos.length })}
           onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
         >
           <Thumbnail photo={photo} />
@@ -41,7 +42,7 @@ export const ReportBubble = memo(function ReportBubble({ request }) {
               itemId={id}
               requestId={id}
               attachment={attachment}
-              name={`photo ${index + 1}`}
+              number={index + 1}
             />
           ))}
         </Row>

@@ -12,18 +12,18 @@ import { getClosedRequestsQuery } from '../../services/queries';
 import { SPACING } from '../../theme/tokens';
 import { RefusedItems } from './RefusedItems';
 
-const EMPTY_STATES = {
+const getEmptyStates = () => ({
   open: {
     icon: 'construct-outline',
-    title: 'No open requests',
-    message: 'Repairs and questions that you send stay here until they’re closed.',
+    title: t('No open requests'),
+    message: t('Repairs and questions that you send stay here until they’re closed.'),
   },
   closed: {
     icon: 'archive-outline',
-    title: 'No closed requests',
-    message: 'Finished repairs and closed questions stay here for your records.',
+    title: t('No closed requests'),
+    message: t('Finished repairs and closed questions stay here for your records.'),
   },
-};
+});
 
 const CARD_STYLE = { marginBottom: SPACING.md };
 const FOOTER_BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: SPACING.md };
@@ -66,14 +66,18 @@ export default function RequestsTab({ navigation }) {
   };
   const result = results[filter];
   const options = [
-    { value: 'open', label: formatFilterLabel(t('Open'), results.open) },
-    { value: 'closed', label: formatFilterLabel(t('Closed'), results.closed) },
+    { value: 'open', label: formatFilterLabel(t('Open', { context: 'requests' }), results.open) },
+    { value: 'closed', label: formatFilterLabel(t('Closed', { context: 'requests' }), results.closed) },
   ];
 
   return (
     <ScreenFrame
       title={t('Requests')}
-      subtitle={`Repairs and questions at ${unit?.label ?? 'your home'}`}
+      subtitle={
+        unit?.label
+          ? t('Repairs and questions at {{unit}}', { unit: unit.label })
+          : t('Repairs and questions at your home')
+      }
       footer={
         <Row gap="sm" isWrapping>
           <Button
@@ -113,7 +117,7 @@ export default function RequestsTab({ navigation }) {
           </>
         }
         ListEmptyComponent={
-          result.data ? <EmptyView {...EMPTY_STATES[filter]} /> : <QueryPlaceholder results={[result]} />
+          result.data ? <EmptyView {...getEmptyStates()[filter]} /> : <QueryPlaceholder results={[result]} />
         }
         ListFooterComponent={<NextPageIndicator result={result} />}
       />

@@ -23,7 +23,7 @@ export function StatusCard({ request }) {
   const isOpen = !CLOSED_REQUEST_STATUSES.includes(request.status);
   const status = describeRequestStatus(request.status);
   const visitTime = getVisitTime(request);
-  useAnnouncement(`Status: ${status.label}`);
+  useAnnouncement(t('Status: {{status}}', { status: status.label }));
 
   return (
     <Card>
@@ -31,7 +31,7 @@ export function StatusCard({ request }) {
       <Row>
         <Column gap="xs" isFlexible>
           <Text variant={visitTime ? 'strong' : 'body'}>
-            {visitTime ? `Visit ${clock.formatVisitTime(visitTime)}` : status.nextStep}
+            {visitTime ? t('Visit {{time}}', { time: clock.formatVisitTime(visitTime) }) : status.nextStep}
           </Text>
           <Row gap="sm" isWrapping>
             {request.isUrgent && <Badge label={t('Urgent')} tone="danger" />}

@@ -9,7 +9,13 @@ import { RADII, SPACING } from '../../theme/tokens';
 const DOT_SIZE = 24;
 const LABEL_GAP = 6;
 const CURRENT_STAGE_ICONS = { scheduled: 'calendar', in_progress: 'construct', cancelled: 'close' };
-const STATE_LABELS = { done: 'done', skipped: 'skipped', current: 'current stage', pending: 'not yet' };
+
+const getStateLabels = () => ({
+  done: t('done', { context: 'stage' }),
+  skipped: t('skipped', { context: 'stage' }),
+  current: t('current stage'),
+  pending: t('not yet'),
+});
 
 /** An earlier stage was skipped if `statusTimes` has no entry for it. Every request starts as reported. */
 function listStages({ status: currentStatus, statusTimes }) {
@@ -55,7 +61,7 @@ function Stage({ status, label, state, isFirst, isLast, isVertical }) {
   return (
     <View
       accessible
-      aria-label={`${label}, ${STATE_LABELS[state]}`}
+      aria-label={`${label}, ${getStateLabels()[state]}`}
       style={isVertical ? styles.verticalStage : styles.horizontalStage}
     >
       <View style={isVertical ? styles.verticalTrack : styles.horizontalTrack}>
@@ -68,7 +74,7 @@ function Stage({ status, label, state, isFirst, isLast, isVertical }) {
       </Text>
       {state === 'skipped' && (
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          {t('Skipped')}
+          {t('Skipped', { context: 'stage' })}
         </Text>
       )}
     </View>

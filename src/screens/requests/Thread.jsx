@@ -156,7 +156,7 @@ export function Thread({ request, summary }) {
       />
       {unseenCount > 0 && (
         <Button
-          label={unseenCount === 1 ? t('1 new message') : `${unseenCount} new messages`}
+          label={t('{{count}} new messages', { count: unseenCount })}
           icon="chatbubble-outline"
           variant="accent"
           onPress={scrollToUnseenMessage}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { Row, Text } from '../../components/ui';
 import { useStyles } from '../../context/AppearanceContext';
 import { useHomeClock, useNow } from '../../hooks/useClock';
@@ -19,7 +20,7 @@ export function UnreadDivider({ record: { count, hasMore } }) {
     <Row style={styles.divider}>
       <View style={styles.rule} />
       <Text variant="label" tone="accent" role="heading">
-        {hasMore ? `${count}+ new` : `${count} new`}
+        {hasMore ? t('{{count}}+ new', { count }) : t('{{count}} new', { count, context: 'messages' })}
       </Text>
       <View style={styles.rule} />
     </Row>

@@ -22,7 +22,8 @@ function ConfirmedMessage({ record, hasReceipt }) {
   const navigation = useNavigation();
   const isOwn = record.senderRole === 'tenant';
   const time = useHomeClock().formatTime(record.createdAt);
-  const ownCaption = hasReceipt ? `${time} · ${record.readAt ? 'Seen' : 'Sent'}` : time;
+  const receipt = record.readAt ? t('Seen', { context: 'message' }) : t('Sent', { context: 'message' });
+  const ownCaption = hasReceipt ? `${time} · ${receipt}` : time;
   const photo = { fileUrl: record.photoUrl };
   const photoButton = record.photoUrl && (
     <Touchable
@@ -37,7 +38,7 @@ function ConfirmedMessage({ record, hasReceipt }) {
       isOwn={isOwn}
       body={record.body}
       photo={photoButton}
-      caption={isOwn ? ownCaption : `Manager · ${time}`}
+      caption={isOwn ? ownCaption : `${t('Manager')} · ${time}`}
     />
   );
 }

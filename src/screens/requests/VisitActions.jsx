@@ -19,7 +19,7 @@ export function VisitActions({ request }) {
   const { id, title, scheduledFor } = request;
   const addToCalendarAction = useAction(() =>
     calendar.addEvent({
-      title: `Repair visit: ${title}`,
+      title: t('Repair visit: {{title}}', { title }),
       location: unit ? formatHomeName(unit) : '',
       startDate: new Date(scheduledFor),
       endDate: new Date(scheduledFor + VISIT_DURATION_MS),
@@ -32,7 +32,7 @@ export function VisitActions({ request }) {
         tone="warning"
         icon="time-outline"
         title={t('You asked for a new time')}
-        message={`Times that suit you: ${request.declinedVisit.availableTimes}`}
+        message={t('Times that suit you: {{times}}', { times: request.declinedVisit.availableTimes })}
       />
     );
   }

@@ -1,16 +1,17 @@
 import { useStore } from 'zustand';
+import { t } from '../../../functions/domain/translation';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDraftForm, useSendDraft } from '../../hooks/useDraft';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { showToast } from '../../services/toasts';
 
-const DISCARD_PROMPT = {
-  title: 'Discard this draft?',
-  message: 'What you wrote and its photos will be removed.',
-  confirmLabel: 'Discard draft',
-  cancelLabel: 'Keep editing',
-};
+const getDiscardPrompt = () => ({
+  title: t('Discard this draft?'),
+  message: t('What you wrote and its photos will be removed.'),
+  confirmLabel: t('Discard draft'),
+  cancelLabel: t('Keep editing'),
+});
 
 /**
  * The draft-backed form of a repair or a question. Submitting queues the request and opens its thread.
@@ -53,7 +54,7 @@ export function useRequestForm({ draftKey, schema, defaultValues, toRequestField
   const sendAction = useSendDraft(draftKey, form.handleSubmit(queueRequest, showFirstError));
 
   async function discardDraft() {
-    if (!(await askConfirmation(DISCARD_PROMPT))) return;
+    if (!(await askConfirmation(getDiscardPrompt()))) return;
     await drafts.discardDraft(draftKey);
     closeScreen();
   }

@@ -34,7 +34,7 @@ export function EntryCard({ entry, actions, children }) {
         </Text>
         <IconButton
           icon="ellipsis-horizontal"
-          label={`Rename or remove ${entry.name}`}
+          label={t('Rename or remove {{name}}', { name: entry.name })}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>

@@ -33,7 +33,7 @@ export function EntryPhotos({ draft, entry, children }) {
               key={photo.id}
               draftKey={draftKey}
               attachment={photo}
-              removeLabel={`Remove photo ${index + 1} of ${entry.name}`}
+              removeLabel={t('Remove photo {{number}} of {{name}}', { number: index + 1, name: entry.name })}
             />
           ))}
         </Row>
@@ -41,7 +41,7 @@ export function EntryPhotos({ draft, entry, children }) {
       <Row gap="xl" isWrapping>
         <Button
           label={t('Add photos')}
-          aria-label={`Add photos of ${entry.name}`}
+          aria-label={t('Add photos of {{name}}', { name: entry.name })}
           icon="camera-outline"
           variant="plain"
           onPress={openSheet}
@@ -51,7 +51,7 @@ export function EntryPhotos({ draft, entry, children }) {
       <AttachmentSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={`Photos of ${entry.name}`}
+        title={t('Photos of {{name}}', { name: entry.name })}
         draftKey={draftKey}
         maxCount={REPORT_LIMITS.photoCount}
         attachmentFields={{ entryPath: entry.path }}

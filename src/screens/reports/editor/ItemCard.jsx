@@ -21,7 +21,7 @@ function MoveInFinding({ item: { condition, note, photos } }) {
   return (
     <Banner
       icon="time-outline"
-      message={`At move-in: ${summary}`}
+      message={t('At move-in: {{finding}}', { finding: summary })}
       {...(canOpenPhotos && { actionLabel: t('See photos'), onPress: openPhotos })}
     />
   );
@@ -45,7 +45,7 @@ export function ItemCard({ draft, roomId, item }) {
     <EntryCard entry={item} actions={actions}>
       {moveInItem && <MoveInFinding item={moveInItem} />}
       <Chips
-        label={`Condition of ${item.name}`}
+        label={t('Condition of {{name}}', { name: item.name })}
         options={listConditionOptions()}
         value={item.condition}
         onChange={handleConditionChange}
@@ -54,7 +54,7 @@ export function ItemCard({ draft, roomId, item }) {
       {isNoteOpen && (
         <TextField
           label={t('Note')}
-          aria-label={`Note for ${item.name}`}
+          aria-label={t('Note for {{name}}', { name: item.name })}
           placeholder={t('What you see, and where')}
           multiline
           value={item.note}
@@ -66,7 +66,7 @@ export function ItemCard({ draft, roomId, item }) {
         {!isNoteOpen && (
           <Button
             label={t('Add a note')}
-            aria-label={`Add a note for ${item.name}`}
+            aria-label={t('Add a note for {{name}}', { name: item.name })}
             icon="create-outline"
             variant="plain"
             onPress={() => setIsNoteOpen(true)}

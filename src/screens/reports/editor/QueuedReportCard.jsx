@@ -22,7 +22,7 @@ function FailedPhotos({ item }) {
           itemId={item.id}
           requestId={item.id}
           attachment={photo}
-          name={`photo ${index + 1}`}
+          number={index + 1}
         />
       ))}
     </Row>

@@ -22,7 +22,7 @@ function SentView({ reportId }) {
       title={t('Report sent')}
       message={t('It’s dated and can’t be edited in the app. You can share it as a PDF.')}
     >
-      <Button label={t('View report')} onPress={() => replaceScreen(t('Report'), { reportId })} />
+      <Button label={t('View report')} onPress={() => replaceScreen('Report', { reportId })} />
     </EmptyView>
   );
 }

@@ -17,10 +17,10 @@ function MeterCard({ draft, meter }) {
     <EntryCard entry={meter} actions={actions}>
       <TextField
         label={t('Reading')}
-        aria-label={`Reading for ${meter.name}`}
+        aria-label={t('Reading for {{name}}', { name: meter.name })}
         keyboardType="decimal-pad"
         value={meter.reading}
-        hint={moveInReading && `At move-in: ${moveInReading}`}
+        hint={moveInReading && t('At move-in: {{finding}}', { finding: moveInReading })}
         error={getReadingError(meter)}
         onChangeText={(reading) => actions.updateEntry({ reading })}
       />
@@ -36,10 +36,10 @@ function KeyCard({ draft, entry }) {
     <EntryCard entry={entry} actions={actions}>
       <TextField
         label={t('Number of keys')}
-        aria-label={`Number of keys for ${entry.name}`}
+        aria-label={t('Number of keys for {{name}}', { name: entry.name })}
         keyboardType="number-pad"
         value={entry.count}
-        hint={moveInKey && `At move-in: ${moveInKey.count}`}
+        hint={moveInKey && t('At move-in: {{finding}}', { finding: moveInKey.count })}
         error={getKeyCountError(entry)}
         onChangeText={(count) => actions.updateEntry({ count })}
       />

@@ -38,10 +38,7 @@ function ReviewContent({ content, attachments }) {
   const { rooms, meters, keys } = toReportFields(content, attachments);
   const contentError = getContentError(content, attachments);
   const uncheckedCount = rooms.flatMap(({ items }) => items).filter(({ condition }) => !condition).length;
-  const uncheckedMessage =
-    uncheckedCount === 1
-      ? t('1 item will be sent as not checked.')
-      : `${uncheckedCount} items will be sent as not checked.`;
+  const uncheckedMessage = t('{{count}} items will be sent as not checked.', { count: uncheckedCount });
   return (
     <>
       <ErrorBanner message={contentError} />

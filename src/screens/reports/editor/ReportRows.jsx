@@ -29,7 +29,10 @@ function SentRow({ report }) {
       icon="camera-outline"
       tone="success"
       title={getReportTitle(report.kind)}
-      subtitle={joinDetails([`Sent ${date}`, describePhotoCount(listReportPhotos(report).length)])}
+      subtitle={joinDetails([
+        t('Sent {{date}}', { date, context: 'report' }),
+        describePhotoCount(listReportPhotos(report).length),
+      ])}
       onPress={() => navigation.navigate('Report', { reportId: report.id })}
     />
   );

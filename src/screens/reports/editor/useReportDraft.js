@@ -58,7 +58,7 @@ export function useReportDraft(kind) {
     await drafts.waitForImport(draftKey);
     const latestAttachments = drafts.getDraft(draftKey).attachments;
     const prompt = {
-      title: `Remove ${name}?`,
+      title: t('Remove {{name}}?', { name }),
       message: t('What you noted for it and its photos will be removed too.'),
       confirmLabel: t('Remove it'),
       cancelLabel: t('Keep it'),
