@@ -13,6 +13,7 @@ const TECHNICAL_TEXT = [
   'CallExpression[callee.object.name=/^(logger|console)$/] *',
   'CallExpression[callee.type="Super"] *',
   'CallExpression[callee.property.name=/^(navigate|push|replace|popTo)$/] > Literal[value=/^\\w+$/]:first-child',
+  'CallExpression[callee.name="replaceScreen"] > Literal:first-child',
   'Property[key.name=/^(screen|routeName)$/] > .value',
   'JSXAttribute[name.name=/^(d|tabName)$/] *',
   'Property > .key',

@@ -35,7 +35,7 @@ test('reports that started in different languages pair every entry', () => {
 test.each(['en', 'es'])(
   'in %s, the subject for a charge with a long label fits a title and keeps its date',
   (language) => {
-    const charge = { label: 'x'.repeat(200), type: 'rent', amountCents: 1000, dueDate: '2026-12-13' };
+    const charge = { label: 'x'.repeat(200), dueDate: '2026-12-13', invalidFields: [] };
     const subject = withLanguage(language, () => formatChargeSubject(charge));
     expect(subject).toHaveLength(LIMITS.titleLength);
     expect(subject).toContain('13');

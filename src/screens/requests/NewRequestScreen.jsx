@@ -22,7 +22,7 @@ const BLANK_FIELDS = {
 };
 
 function getFollowUpFields({ category, title, description, entryAllowed, preferredTime, previousRequestId }) {
-  // The title of a follow-up already has the prefix, possibly in another language.
+  // A follow-up's title is reused as is, so that prefixes do not accumulate along a chain.
   const followUpTitle = previousRequestId ? title : t('Still not fixed: {{title}}', { title });
   return {
     ...BLANK_FIELDS,
