@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from '../../functions/domain/translation';
 import { useTenancy } from '../context/AppContext';
 import { useAutopayState } from '../hooks/useAutopayState';
-import { listAutopayNotices, PAUSED_NOTICE } from '../utils/autopayNotices';
+import { listAutopayNotices } from '../utils/autopayNotices';
 import { describeAutopayRow } from '../utils/autopayPresentation';
 import { AutopayNotices } from './AutopayNotices';
 import { ListRow, RowGroup } from './ui';
@@ -16,9 +16,7 @@ export function AutopaySummary({ isOffered = false, isPauseExplained = false }) 
   const isActive = useTenancy().status === 'active';
   const state = useAutopayState();
   if (!isActive) return null;
-  const notices = listAutopayNotices(state).filter(
-    (notice) => !(isPauseExplained && notice === PAUSED_NOTICE),
-  );
+  const notices = listAutopayNotices(state).filter((notice) => !(isPauseExplained && notice.isPauseNotice));
   return (
     <>
       <AutopayNotices

@@ -14,7 +14,7 @@ import { formatMonthYear } from '../utils/statementPeriods';
 function renderEntry(entry, tenancy, formatAmount) {
   const { title, subject, detail, dueNote, clearedNote } = describeEntry(entry, tenancy);
   const details = [subject, detail, dueNote, clearedNote].filter(Boolean).join(' · ');
-  return renderMarkup`<tr><td class="nowrap">${isEntryUndated(entry) ? 'Not dated' : formatFullDate(entry.date)}</td>
+  return renderMarkup`<tr><td class="nowrap">${isEntryUndated(entry) ? t('Not dated') : formatFullDate(entry.date)}</td>
 <td><bdi>${title}</bdi>${details && renderMarkup`<div class="secondary"><bdi>${details}</bdi></div>`}</td>
 <td class="amount">${entry.chargedCents !== 0 && formatAmount(entry.chargedCents)}</td>
 <td class="amount">${entry.paidCents !== 0 && formatAmount(entry.paidCents)}</td>
@@ -23,7 +23,10 @@ function renderEntry(entry, tenancy, formatAmount) {
 
 function formatPeriod(period, today) {
   if (!period) return t('Whole tenancy');
-  return `${formatFullDate(period.startDate)} to ${formatFullDate(period.endDate < today ? period.endDate : today)}`;
+  return t('{{startDate}} to {{endDate}}', {
+    startDate: formatFullDate(period.startDate),
+    endDate: formatFullDate(period.endDate < today ? period.endDate : today),
+  });
 }
 
 /** Prints the `ledger` that the statement screen shows. `contact` is the landlord's, and may be missing. */
@@ -32,13 +35,16 @@ export function renderRentStatement({ ledger, periodOption, tenancy, parties, co
   const { figure, unknownNote } = describeRentMonths(ledger.rentMonths);
   const lateMonths = ledger.rentMonths.filter(({ status }) => status === 'late');
   const notes = [
-    `Prepared from the tenant’s Porchlight account. Amounts are in ${tenancy.currency}. A charge appears once it is due within 7 days or has a payment, and a payment on the day the tenant paid. A negative balance is credit. Rent is on time if the tenant paid it by its due date, however long the payment took to clear.`,
+    t(
+      'Prepared from the tenant’s Porchlight account. Amounts are in {{currency}}. A charge appears once it is due within 7 days or has a payment, and a payment on the day the tenant paid. A negative balance is credit. Rent is on time if the tenant paid it by its due date, however long the payment took to clear.',
+      { currency: tenancy.currency },
+    ),
     unknownNote,
   ];
 
   return renderPage({
     title: t('Rent statement'),
-    subtitle: `Prepared ${formatFullDate(today)}`,
+    subtitle: t('Prepared {{date}}', { date: formatFullDate(today) }),
     warning: describeInvalidCharges(ledger.invalidCharges),
     facts: [
       ...listPartyFacts(parties),
@@ -49,12 +55,12 @@ export function renderRentStatement({ ledger, periodOption, tenancy, parties, co
       [t('Paid'), formatAmount(ledger.paidCents)],
       [t('Closing balance'), formatAmount(ledger.closingCents)],
       [t('Months of rent on time'), figure],
-      [t('Late'), lateMonths.map(({ month }) => formatMonthYear(month)).join(', ')],
+      [t('Late', { context: 'rent' }), lateMonths.map(({ month }) => formatMonthYear(month)).join(', ')],
     ],
-    content: renderMarkup`<table><thead><tr><th>Date</th><th>Entry</th><th class="amount">Charged</th><th class="amount">Paid</th><th class="amount">Balance</th></tr></thead><tbody>
-<tr><td colspan="4">Opening balance</td><td class="amount">${formatAmount(ledger.openingCents)}</td></tr>
+    content: renderMarkup`<table><thead><tr><th>${t('Date')}</th><th>${t('Entry', { context: 'ledger' })}</th><th class="amount">${t('Charged')}</th><th class="amount">${t('Paid')}</th><th class="amount">${t('Balance')}</th></tr></thead><tbody>
+<tr><td colspan="4">${t('Opening balance')}</td><td class="amount">${formatAmount(ledger.openingCents)}</td></tr>
 ${ledger.entries.map((entry) => renderEntry(entry, tenancy, formatAmount))}
-<tr class="total"><td colspan="2">Totals and closing balance</td>${[ledger.chargedCents, ledger.paidCents, ledger.closingCents].map((cents) => renderMarkup`<td class="amount">${formatAmount(cents)}</td>`)}</tr></tbody></table>`,
+<tr class="total"><td colspan="2">${t('Totals and closing balance')}</td>${[ledger.chargedCents, ledger.paidCents, ledger.closingCents].map((cents) => renderMarkup`<td class="amount">${formatAmount(cents)}</td>`)}</tr></tbody></table>`,
     note: notes.filter(Boolean).join(' '),
   });
 }

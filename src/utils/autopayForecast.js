@@ -3,6 +3,7 @@ import { getNextUnbilledDueDate } from '../../functions/domain/balance';
 import { addCalendarDays, formatMonthDay, getNextMonthlyDate } from '../../functions/domain/calendarDate';
 import { formatChargeLabels } from '../../functions/domain/payments';
 import { parseRecord } from '../../functions/domain/records';
+import { t } from '../../functions/domain/translation';
 
 /**
  * The plan of a run. `estimate` is the same plan with the rent that is not billed yet, or null if there is none.
@@ -20,7 +21,7 @@ function listUnbilledRents({ tenancy, charges, runDate, today }) {
       parseRecord('charges', {
         id: `unbilled-${dueDate}`,
         tenancyId: tenancy.id,
-        label: `${formatMonthDay(dueDate)} rent`,
+        label: t('{{date}} rent', { date: formatMonthDay(dueDate) }),
         amountCents: tenancy.rentAmountCents,
         dueDate,
         status: 'open',

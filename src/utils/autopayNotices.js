@@ -2,7 +2,7 @@ import { getMonth } from '../../functions/domain/autopayPlan';
 import { getNextMonthlyDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { t } from '../../functions/domain/translation';
-import { formatDaysLate, formatLineLabels, formatRunDate } from './autopayPresentation';
+import { formatDelay, formatLineLabels, formatRunDate } from './autopayPresentation';
 import { describeCardExpiry, formatMethodName } from './paymentPresentation';
 
 /**
@@ -11,37 +11,62 @@ import { describeCardExpiry, formatMethodName } from './paymentPresentation';
  * @property {string} icon
  * @property {string} title Unique within a list.
  * @property {string} message
+ * @property {boolean} [isPauseNotice]
  * @property {{type: 'pay', label: string, chargeIds: string[]}
  *   | {type: 'undo-skip', label: string}
  *   | {type: 'edit', label: string, setting: 'limit' | 'method'}} [action]
  */
 
-const RAISE_LIMIT = { type: 'edit', label: 'Raise limit', setting: 'limit' };
-const CHANGE_METHOD = { type: 'edit', label: 'Change method', setting: 'method' };
-const UNDO_SKIP = { type: 'undo-skip', label: 'Undo skip' };
-
-// The outcomes that leave a run's charges unpaid. `event` completes "The payment on <date> …".
+// The outcomes that leave a run's charges unpaid.
 const UNPAID_OUTCOMES = {
-  failed: { tone: 'danger', title: 'Autopay didn’t go through', event: 'failed' },
-  missed: { tone: 'danger', title: 'Autopay didn’t run', event: 'was missed, so nothing was taken' },
-  'over-limit': { tone: 'danger', title: 'Autopay took nothing', event: 'was above your limit' },
-  cancelled: { tone: 'warning', title: 'Autopay took nothing', event: 'was cancelled before it was taken' },
-  refunded: { tone: 'warning', title: 'Autopay was refunded', event: 'was refunded' },
-  paused: { tone: 'warning', title: 'Autopay took nothing', event: 'fell while online payments were off' },
-  skipped: { tone: 'warning', title: 'Autopay took nothing', event: 'was skipped' },
+  failed: (date) => ({
+    tone: 'danger',
+    title: t('Autopay didn’t go through'),
+    summary: t('The payment on {{date}} failed.', { date }),
+  }),
+  missed: (date) => ({
+    tone: 'danger',
+    title: t('Autopay didn’t run'),
+    summary: t('The payment on {{date}} was missed, so nothing was taken.', { date }),
+  }),
+  'over-limit': (date) => ({
+    tone: 'danger',
+    title: t('Autopay took nothing'),
+    summary: t('The payment on {{date}} was above your limit.', { date }),
+  }),
+  cancelled: (date) => ({
+    tone: 'warning',
+    title: t('Autopay took nothing'),
+    summary: t('The payment on {{date}} was cancelled before it was taken.', { date }),
+  }),
+  refunded: (date) => ({
+    tone: 'warning',
+    title: t('Autopay was refunded'),
+    summary: t('The payment on {{date}} was refunded.', { date }),
+  }),
+  paused: (date) => ({
+    tone: 'warning',
+    title: t('Autopay took nothing'),
+    summary: t('The payment on {{date}} fell while online payments were off.', { date }),
+  }),
+  skipped: (date) => ({
+    tone: 'warning',
+    title: t('Autopay took nothing'),
+    summary: t('The payment on {{date}} was skipped.', { date }),
+  }),
 };
 
-export const PAUSED_NOTICE = {
+const describePause = () => ({
+  isPauseNotice: true,
   tone: 'warning',
   icon: 'pause-circle-outline',
-  title: 'Autopay is paused',
-  message: 'Your landlord turned off online payments. Pay them directly until it resumes.',
-};
+  title: t('Autopay is paused'),
+  message: t('Your landlord turned off online payments. Pay them directly until it resumes.'),
+});
 
 const listChargeIds = (lines) => lines.map(({ charge }) => charge.id);
 const createPayAction = (lines) => ({ type: 'pay', label: t('Pay now'), chargeIds: listChargeIds(lines) });
-const formatSubject = (lines) => `${formatLineLabels(lines)} ${lines.length === 1 ? 'is' : 'are'}`;
-const formatPronoun = (lines) => (lines.length === 1 ? 'this' : 'these');
+const createMethodAction = () => ({ type: 'edit', label: t('Change method'), setting: 'method' });
 
 function listLastRunLines({ autopay, balance }) {
   if (!balance || !UNPAID_OUTCOMES[autopay.lastRun?.outcome]) return [];
@@ -51,12 +76,13 @@ function listLastRunLines({ autopay, balance }) {
 }
 
 function describeLastRun({ outcome, runDate }, lines) {
-  const { tone, title, event } = UNPAID_OUTCOMES[outcome];
+  const { tone, title, summary } = UNPAID_OUTCOMES[outcome](formatRunDate(runDate));
+  const reminder = t('{{charges}} are still due.', { charges: formatLineLabels(lines), count: lines.length });
   return {
     tone,
     icon: 'alert-circle-outline',
     title,
-    message: `The payment on ${formatRunDate(runDate)} ${event}. ${formatSubject(lines)} still due.`,
+    message: `${summary} ${reminder}`,
     action: createPayAction(lines),
   };
 }
@@ -69,8 +95,11 @@ function describeExpiredCard(paymentMethod, date, today) {
     tone: isExpired ? 'danger' : 'warning',
     icon: 'card-outline',
     title: isExpired ? t('Your autopay card has expired') : t('Your autopay card expires too soon'),
-    message: `${formatMethodName(paymentMethod)} won’t be valid for the payment on ${formatRunDate(date)}.`,
-    action: CHANGE_METHOD,
+    message: t('{{method}} won’t be valid for the payment on {{date}}.', {
+      method: formatMethodName(paymentMethod),
+      date: formatRunDate(date),
+    }),
+    action: createMethodAction(),
   };
 }
 
@@ -80,37 +109,53 @@ function describeExpiringCard(paymentMethod, today) {
     tone: 'info',
     icon: 'card-outline',
     title: t('Your autopay card expires soon'),
-    message: `${formatMethodName(paymentMethod)} works for the next payment. Choose another method for later ones.`,
-    action: CHANGE_METHOD,
+    message: t('{{method}} works for the next payment. Choose another method for later ones.', {
+      method: formatMethodName(paymentMethod),
+    }),
+    action: createMethodAction(),
   };
 }
 
 function describeLimit({ runDate, blocker, quote, estimate }, currency) {
-  const notice = { tone: 'warning', icon: 'hand-left-outline', action: RAISE_LIMIT };
+  const notice = {
+    tone: 'warning',
+    icon: 'hand-left-outline',
+    action: { type: 'edit', label: t('Raise limit'), setting: 'limit' },
+  };
   const date = formatRunDate(runDate);
   if (blocker === 'over-limit') {
     return {
       ...notice,
       title: t('Autopay is over your limit'),
-      message: `The total is ${formatMoney(quote.totalCents, currency)}, so nothing will be taken on ${date}.`,
+      message: t('The total is {{amount}}, so nothing will be taken on {{date}}.', {
+        amount: formatMoney(quote.totalCents, currency),
+        date,
+      }),
     };
   }
   if (estimate?.blocker !== 'over-limit') return null;
   return {
     ...notice,
     title: t('Rent will go over your limit'),
-    message: `We expect about ${formatMoney(estimate.quote.totalCents, currency)}, so nothing would be taken on ${date}.`,
+    message: t('We expect about {{amount}}, so nothing would be taken on {{date}}.', {
+      amount: formatMoney(estimate.quote.totalCents, currency),
+      date,
+    }),
   };
 }
+
+const formatUnpaidReminder = (lines) =>
+  t('{{charges}} are still yours to pay.', { charges: formatLineLabels(lines), count: lines.length });
 
 function describeSkip({ runDate, unpaidLines }, skippedMonth) {
   if (skippedMonth !== getMonth(runDate)) return null;
   return {
     tone: 'info',
     icon: 'play-skip-forward-outline',
-    title: `Autopay skips ${formatRunDate(runDate)}`,
-    message: `${unpaidLines.length > 0 ? formatSubject(unpaidLines) : 'Your rent is'} still yours to pay.`,
-    action: UNDO_SKIP,
+    title: t('Autopay skips {{date}}', { date: formatRunDate(runDate) }),
+    message:
+      unpaidLines.length > 0 ? formatUnpaidReminder(unpaidLines) : t('Your rent is still yours to pay.'),
+    action: { type: 'undo-skip', label: t('Undo skip') },
   };
 }
 
@@ -119,19 +164,28 @@ function describeLateLines(lines, runDate, today) {
   const notice = { tone: 'warning', icon: 'time-outline', action: createPayAction(lines) };
   const { dueDate } = lines[0].charge;
   const date = formatRunDate(runDate);
-  const pronoun = formatPronoun(lines);
+  const charges = formatLineLabels(lines);
+  const count = lines.length;
   if (dueDate <= today && runDate > today) {
-    const timing = dueDate < today ? 'overdue' : t('due today');
+    const singleChargeMessage =
+      dueDate < today
+        ? t('{{charges}} is overdue.', { charges })
+        : t('{{charges}} is due today.', { charges });
     return {
       ...notice,
-      title: `Autopay won’t pay ${pronoun} until ${date}`,
-      message: `${formatSubject(lines)} ${lines.length === 1 ? timing : 'due before then'}.`,
+      title: t('Autopay won’t pay these until {{date}}', { date, count }),
+      message: count > 1 ? t('{{charges}} are due before then.', { charges }) : singleChargeMessage,
     };
   }
   return {
     ...notice,
-    title: `Autopay will pay ${pronoun} late`,
-    message: `${formatLineLabels(lines)} would be paid ${date}, ${lines.length > 1 ? 'up to ' : ''}${formatDaysLate(dueDate, runDate)}.`,
+    title: t('Autopay will pay these late', { count }),
+    message: t('{{charges}} would be paid {{date}}, up to {{delay}} late.', {
+      charges,
+      date,
+      delay: formatDelay(dueDate, runDate),
+      count,
+    }),
   };
 }
 
@@ -142,8 +196,13 @@ function describeUnpaidLines(lines, excludedChargeIds) {
   return {
     tone: 'info',
     icon: 'remove-circle-outline',
-    title: `Autopay won’t pay ${formatPronoun(lines)}`,
-    message: `${formatSubject(lines)} ${isExcluded ? 'left out, and ' : ''}still yours to pay.`,
+    title: t('Autopay won’t pay these', { count: lines.length }),
+    message: isExcluded
+      ? t('{{charges}} are left out, and still yours to pay.', {
+          charges: formatLineLabels(lines),
+          count: lines.length,
+        })
+      : formatUnpaidReminder(lines),
     action: createPayAction(lines),
   };
 }
@@ -155,7 +214,7 @@ function describeUnpaidLines(lines, excludedChargeIds) {
 function listForecastNotices({ autopay, forecast, paymentMethod, today, currency }, reportedChargeIds = []) {
   const { runDate, blocker, lateLines, unpaidLines } = forecast;
   const skipNotice = describeSkip(forecast, autopay.skippedMonth);
-  if (blocker === 'paused') return [PAUSED_NOTICE, skipNotice].filter(Boolean);
+  if (blocker === 'paused') return [describePause(), skipNotice].filter(Boolean);
   const omitReported = (lines) => lines.filter(({ charge }) => !reportedChargeIds.includes(charge.id));
   const expiredCardNotice = describeExpiredCard(paymentMethod, runDate, today);
   return [
@@ -180,7 +239,7 @@ export function listAutopayNotices(state) {
   const lines = listLastRunLines(state);
   const notices = lines.length > 0 ? [describeLastRun(autopay.lastRun, lines)] : [];
   if (forecast) return [...notices, ...listForecastNotices(state, listChargeIds(lines))];
-  return isPaused ? [...notices, PAUSED_NOTICE] : notices;
+  return isPaused ? [...notices, describePause()] : notices;
 }
 
 /** Autopay takes only charges that are already due, so any day other than the due day pays rent late. */
@@ -192,7 +251,11 @@ export function describeLateDay({ dayOfMonth, dueDay, today }) {
     tone: 'warning',
     icon: 'warning-outline',
     title: t('This day pays rent late'),
-    message: `Rent due ${formatRunDate(dueDate)} would be paid ${formatRunDate(payDate)}, ${formatDaysLate(dueDate, payDate)}.`,
+    message: t('Rent due {{dueDate}} would be paid {{payDate}}, {{delay}} late.', {
+      dueDate: formatRunDate(dueDate),
+      payDate: formatRunDate(payDate),
+      delay: formatDelay(dueDate, payDate),
+    }),
   };
 }
 

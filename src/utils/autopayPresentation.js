@@ -3,12 +3,22 @@ import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels } from '../../functions/domain/payments';
 import { t } from '../../functions/domain/translation';
 import { preventLineBreaks } from './lineBreaks';
-import { describeSurcharge } from './paymentPresentation';
 
 const BLOCKERS = {
-  paused: { badge: { label: 'Paused', tone: 'warning' }, reason: 'online payments are off' },
-  skipped: { badge: { label: 'Skipped', tone: 'info' }, reason: 'you skipped it' },
-  'over-limit': { badge: { label: 'Over limit', tone: 'warning' }, reason: 'the total is above your limit' },
+  paused: {
+    getBadge: () => ({ label: t('Paused'), tone: 'warning' }),
+    formatReason: (date) =>
+      t('Autopay will take nothing on {{date}}, because online payments are off.', { date }),
+  },
+  skipped: {
+    getBadge: () => ({ label: t('Skipped'), tone: 'info' }),
+    formatReason: (date) => t('Autopay will take nothing on {{date}}, because you skipped it.', { date }),
+  },
+  'over-limit': {
+    getBadge: () => ({ label: t('Over limit'), tone: 'warning' }),
+    formatReason: (date) =>
+      t('Autopay will take nothing on {{date}}, because the total is above your limit.', { date }),
+  },
 };
 
 export const formatRunDate = (date) => preventLineBreaks(formatWeekdayDate(date));
@@ -16,35 +26,46 @@ export const formatRunDate = (date) => preventLineBreaks(formatWeekdayDate(date)
 export const formatLineLabels = (lines) =>
   formatChargeLabels(lines.map(({ charge, amountCents }) => ({ label: charge.label, amountCents })));
 
-export const formatDaysLate = (dueDate, payDate) =>
-  preventLineBreaks(`${formatDayCount(countDaysBetween(dueDate, payDate))} late`);
+export const formatDelay = (dueDate, payDate) =>
+  preventLineBreaks(formatDayCount(countDaysBetween(dueDate, payDate)));
+
+const formatDaysLate = (dueDate, payDate) =>
+  preventLineBreaks(t('{{delay}} late', { delay: formatDelay(dueDate, payDate) }));
 
 export const describeAutopayDay = (dayOfMonth) =>
-  dayOfMonth === null ? t('On the due date') : `Day ${dayOfMonth} of each month`;
+  dayOfMonth === null ? t('On the due date') : t('Day {{day}} of each month', { day: dayOfMonth });
 
 function describeNextDebit({ runDate, debitCents, estimate }, currency) {
   const date = formatRunDate(runDate);
   if (estimate?.debitCents > 0) {
-    return `About ${formatMoney(estimate.debitCents, currency)} on ${date}, once rent is billed`;
+    return t('About {{amount}} on {{date}}, once rent is billed', {
+      amount: formatMoney(estimate.debitCents, currency),
+      date,
+    });
   }
-  return debitCents > 0 ? `${formatMoney(debitCents, currency)} on ${date}` : `Next on ${date}`;
+  return debitCents > 0
+    ? t('{{amount}} on {{date}}', { amount: formatMoney(debitCents, currency), date })
+    : t('Next on {{date}}', { date });
 }
 
 /** Returns the subtitle and badge of the Autopay row. @param {import('../hooks/useAutopayState').AutopayState} state */
 export function describeAutopayRow({ autopay, forecast, isPaused, currency }) {
   if (!autopay?.enabled) {
-    return { subtitle: t('Never miss a due date'), badge: { label: t('Off'), tone: 'neutral' } };
+    return {
+      subtitle: t('Never miss a due date'),
+      badge: { label: t('Off', { context: 'autopay' }), tone: 'neutral' },
+    };
   }
-  if (isPaused) return { subtitle: t('Online payments are off'), badge: BLOCKERS.paused.badge };
+  if (isPaused) return { subtitle: t('Online payments are off'), badge: BLOCKERS.paused.getBadge() };
   if (forecast?.blocker) {
     return {
-      subtitle: `Nothing on ${formatRunDate(forecast.runDate)}`,
-      badge: BLOCKERS[forecast.blocker].badge,
+      subtitle: t('Nothing on {{date}}', { date: formatRunDate(forecast.runDate) }),
+      badge: BLOCKERS[forecast.blocker].getBadge(),
     };
   }
   return {
     subtitle: forecast ? describeNextDebit(forecast, currency) : describeAutopayDay(autopay.dayOfMonth),
-    badge: { label: t('On'), tone: 'success' },
+    badge: { label: t('On', { context: 'autopay' }), tone: 'success' },
   };
 }
 
@@ -61,9 +82,12 @@ function listDebitParts({ runDate, quote, lateLines }, currency) {
 
 function describeEstimate({ quote, rentLabel }, currency) {
   return {
-    label: `Estimate with ${rentLabel}`,
+    label: t('Estimate with {{charges}}', { charges: rentLabel }),
     amount: formatMoney(quote.totalCents, currency),
-    detail: `Includes ${describeSurcharge(quote.surchargeCents, currency)}`,
+    detail:
+      quote.surchargeCents > 0
+        ? t('Includes {{amount}} surcharge', { amount: formatMoney(quote.surchargeCents, currency) })
+        : t('Includes no surcharge'),
   };
 }
 
@@ -74,13 +98,16 @@ export function describeDebitCard(forecast, currency) {
   if (blocker) {
     const note =
       quote.totalCents > 0
-        ? `Not taken: ${formatChargeLabels(quote.items)}, ${formatMoney(quote.totalCents, currency)}`
+        ? t('Not taken: {{charges}}, {{amount}}', {
+            charges: formatChargeLabels(quote.items),
+            amount: formatMoney(quote.totalCents, currency),
+          })
         : t('Nothing will be taken');
-    return { amount, badge: { label: BLOCKERS[blocker].badge.label }, notes: [note] };
+    return { amount, badge: { label: BLOCKERS[blocker].getBadge().label }, notes: [note] };
   }
   const notes = [
     debitCents === 0 && !estimate && t('Nothing to take by then'),
-    unpaidLines.length > 0 && `Left out: ${formatLineLabels(unpaidLines)}`,
+    unpaidLines.length > 0 && t('Left out: {{charges}}', { charges: formatLineLabels(unpaidLines) }),
   ];
   const unbilledHeading =
     debitCents > 0 ? { amount, badge: { label: t('Billed so far') } } : { amount: t('Not billed yet') };
@@ -99,14 +126,17 @@ export function describeDebitForCharge(
   currency,
 ) {
   const date = formatRunDate(runDate);
-  if (blocker) return `Autopay will take nothing on ${date}, because ${BLOCKERS[blocker].reason}.`;
-  const relation = quote.items.some((item) => item.chargeId === chargeId) ? 'including' : 'without';
+  if (blocker) return BLOCKERS[blocker].formatReason(date);
+  const amount = formatMoney(debitCents, currency);
+  const debitSentence = quote.items.some((item) => item.chargeId === chargeId)
+    ? t('Autopay will take {{amount}} on {{date}}, including this charge.', { amount, date })
+    : t('Autopay will take {{amount}} on {{date}}, without this charge.', { amount, date });
   const sentences = [
-    debitCents > 0
-      ? `Autopay will take ${formatMoney(debitCents, currency)} on ${date}, ${relation} this charge.`
-      : `Autopay has nothing to take on ${date} so far.`,
+    debitCents > 0 ? debitSentence : t('Autopay has nothing to take on {{date}} so far.', { date }),
     estimate?.debitCents > 0 &&
-      `Once rent is billed, expect about ${formatMoney(estimate.debitCents, currency)}.`,
+      t('Once rent is billed, expect about {{amount}}.', {
+        amount: formatMoney(estimate.debitCents, currency),
+      }),
   ];
   return sentences.filter(Boolean).join(' ');
 }

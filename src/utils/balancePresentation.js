@@ -2,14 +2,11 @@ import { sumLines } from '../../functions/domain/balance';
 import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../functions/domain/calendarDate';
 import { formatMoney } from '../../functions/domain/money';
 import { LIMITS } from '../../functions/domain/schemas';
-import { formatCount } from '../../functions/domain/text';
 import { t } from '../../functions/domain/translation';
 import { describeDueDate, formatShortDate } from './dates';
 import { preventLineBreaks } from './lineBreaks';
 
 const MAX_PART_COUNT = 4;
-
-export const CHARGE_LIMIT_MESSAGE = `One payment covers up to ${LIMITS.chargeCount} charges, so the oldest ${LIMITS.chargeCount} are selected.`;
 
 /**
  * Returns the charges that Home and Pay preselect: the oldest due ones that fit in one payment and, with nothing
@@ -25,10 +22,17 @@ function listNotes(balance, currency) {
   const { processingCents, invalidCharges, due } = balance;
   const spareCreditCents = balance.creditCents - balance.dueCents;
   return [
-    processingCents > 0 && `${formatMoney(processingCents, currency)} is processing`,
-    spareCreditCents > 0 && `${formatMoney(spareCreditCents, currency)} of credit goes to your next charges`,
-    invalidCharges.length > 0 && `Not counting ${formatCount(invalidCharges.length, 'charge')} with an error`,
-    due.length > LIMITS.chargeCount && CHARGE_LIMIT_MESSAGE,
+    processingCents > 0 && t('{{amount}} is processing', { amount: formatMoney(processingCents, currency) }),
+    spareCreditCents > 0 &&
+      t('{{amount}} of credit goes to your next charges', {
+        amount: formatMoney(spareCreditCents, currency),
+      }),
+    invalidCharges.length > 0 &&
+      t('Not counting {{count}} charges with an error', { count: invalidCharges.length }),
+    due.length > LIMITS.chargeCount &&
+      t('One payment covers up to {{limit}} charges, so the oldest {{limit}} are selected.', {
+        limit: LIMITS.chargeCount,
+      }),
   ].filter(Boolean);
 }
 
@@ -36,7 +40,10 @@ const isNothingDue = (balance) => balance.balanceDueCents === 0 && balance.inval
 
 function describeBadge(balance, currency) {
   if (balance.overdueCents > 0) {
-    return { label: `${formatMoney(balance.overdueCents, currency)} overdue`, isOverdue: true };
+    return {
+      label: t('{{amount}} overdue', { amount: formatMoney(balance.overdueCents, currency) }),
+      isOverdue: true,
+    };
   }
   return isNothingDue(balance) ? { label: t('Nothing due') } : undefined;
 }
@@ -55,16 +62,17 @@ const formatRentLabel = (name, dueDate) => `${name} · ${preventLineBreaks(forma
 
 function describeDuePart({ charge, uncoveredCents }, nextRent, today) {
   const lateDayCount = countDaysBetween(charge.dueDate, today);
-  const overdueText = preventLineBreaks(`${formatDayCount(lateDayCount)} overdue`);
+  const overdueText = preventLineBreaks(t('{{delay}} overdue', { delay: formatDayCount(lateDayCount) }));
   if (charge.id === nextRent?.charge?.id) {
-    if (lateDayCount > 0) return `${formatRentLabel('Rent', charge.dueDate)} · ${overdueText}`;
+    if (lateDayCount > 0) return `${formatRentLabel(t('Rent'), charge.dueDate)} · ${overdueText}`;
     const label = formatRentLabel(t('Next rent'), charge.dueDate);
-    return lateDayCount === 0 ? `${label} · ${preventLineBreaks('due today')}` : label;
+    return lateDayCount === 0 ? `${label} · ${preventLineBreaks(t('due today'))}` : label;
   }
-  if (uncoveredCents === 0) return `${charge.label} · covered by credit`;
+  if (uncoveredCents === 0) return `${charge.label} · ${t('covered by credit')}`;
   if (lateDayCount > 0) return `${charge.label} · ${overdueText}`;
-  const dueText = lateDayCount === 0 ? 'today' : formatShortDate(charge.dueDate, today);
-  return `${charge.label} · ${preventLineBreaks(`due ${dueText}`)}`;
+  const dueText =
+    lateDayCount === 0 ? t('due today') : t('due {{date}}', { date: formatShortDate(charge.dueDate, today) });
+  return `${charge.label} · ${preventLineBreaks(dueText)}`;
 }
 
 /** Lists the amounts that add up to the balance due. The next rent is first, so it is never collapsed. */
@@ -77,7 +85,10 @@ function listParts({ due, nextRent, creditCents }, today) {
     ...lines
       .slice(0, visibleCount)
       .map((line) => ({ label: describeDuePart(line, nextRent, today), amountCents: line.amountCents })),
-    hiddenLines.length > 0 && { label: `${hiddenLines.length} more`, amountCents: sumLines(hiddenLines) },
+    hiddenLines.length > 0 && {
+      label: t('{{count}} more', { count: hiddenLines.length }),
+      amountCents: sumLines(hiddenLines),
+    },
     creditCents > 0 && { label: t('Credit'), amountCents: -creditCents },
   ].filter(Boolean);
 }

@@ -11,7 +11,7 @@ import { t } from '../../functions/domain/translation';
 import { getUnexplainedAmounts, groupItemsByCharge, isPaymentCounted, getPaymentDate } from './chargeHistory';
 import { describeDueDate, formatShortDate } from './dates';
 import { describeLandlordAmount } from './ledgerPresentation';
-import { formatMethodName, getPaymentState } from './paymentPresentation';
+import { formatMethodName, getPaymentTitles } from './paymentPresentation';
 
 /**
  * @typedef {object} ChargeRow
@@ -29,8 +29,10 @@ function describeChargedRow(charge, { today, clock }) {
   if (charge.amountCents < 0) return { ...row, title: t('Credit'), subtitle: addedDate ?? dueDate };
   return {
     ...row,
-    title: t('Charged'),
-    subtitle: addedDate ? `${addedDate} · due ${dueDate}` : `Due ${dueDate}`,
+    title: t('Charged', { context: 'row' }),
+    subtitle: addedDate
+      ? t('{{addedDate}} · due {{dueDate}}', { addedDate, dueDate })
+      : t('Due {{date}}', { date: dueDate, context: 'history' }),
   };
 }
 
@@ -43,26 +45,29 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
       isCredit: charge.amountCents < 0,
       method: payment.method.brand,
     });
-    return {
-      ...row,
-      title,
-      subtitle: `${date}${payment.isPaidDateEstimated ? ' (estimated)' : ''} · recorded by your landlord`,
-    };
+    const dateText = payment.isPaidDateEstimated ? t('{{date}} (estimated)', { date }) : date;
+    return { ...row, title, subtitle: `${dateText} · ${t('recorded by your landlord')}` };
   }
   const subtitle = `${date} · ${formatMethodName(payment.method)}`;
-  const creditSuffix =
-    amountCents > 0 && payment.items.some((item) => item.amountCents < 0) ? t(', with your credit') : '';
+  const isCreditUsed = amountCents > 0 && payment.items.some((item) => item.amountCents < 0);
+  const titles = getPaymentTitles(payment);
+  const title = isCreditUsed ? titles.titleWithCredit : titles.title;
   if (!isPaymentCounted(payment)) {
-    const title = `Payment ${getPaymentState(payment).label.toLowerCase()}${creditSuffix}`;
+    const amount = formatMoney(Math.abs(amountCents), currency);
     return {
       ...row,
       title,
-      subtitle: `${subtitle} · ${formatMoney(Math.abs(amountCents), currency)}, not counted`,
+      subtitle: `${subtitle} · ${t('{{amount}}, not counted', { amount })}`,
       deltaCents: null,
     };
   }
-  if (amountCents < 0) return { ...row, title: `Used for ${formatChargeLabels(payment.items)}`, subtitle };
-  return { ...row, title: `Payment${creditSuffix}`, subtitle };
+  if (amountCents < 0)
+    return {
+      ...row,
+      title: t('Used for {{charges}}', { charges: formatChargeLabels(payment.items) }),
+      subtitle,
+    };
+  return { ...row, title, subtitle };
 }
 
 function listUnexplainedRows(charge, items, isComplete) {
@@ -140,12 +145,15 @@ function describeOwedCharge(charge, { payment, currency, today }) {
   }
   const { label, isOverdue } = describeDueDate(charge.dueDate, today);
   const messages = [
-    processingCents > 0 && `Another ${formatAmount(processingCents)} is processing.`,
-    payment?.creditCents > 0 && `${formatAmount(payment.creditCents)} of credit comes off when you pay.`,
+    processingCents > 0 && t('Another {{amount}} is processing.', { amount: formatAmount(processingCents) }),
+    payment?.creditCents > 0 &&
+      t('{{amount}} of credit comes off when you pay.', { amount: formatAmount(payment.creditCents) }),
   ];
   return {
     ...heading,
-    badge: isOverdue ? { label, tone: 'danger' } : { label: `Due ${formatShortDate(charge.dueDate, today)}` },
+    badge: isOverdue
+      ? { label, tone: 'danger' }
+      : { label: t('Due {{date}}', { date: formatShortDate(charge.dueDate, today) }) },
     message: messages.filter(Boolean).join(' '),
   };
 }
@@ -165,7 +173,9 @@ function describeCredit(charge) {
     caption: t('Credit left'),
     amountCents: availableCents,
     badge: { label: isOverpaid ? t('Overpaid') : t('Credit'), tone: 'success' },
-    message: `${isOverpaid ? 'More was paid than was charged. The difference' : 'This'} comes off your next payment.`,
+    message: isOverpaid
+      ? t('More was paid than was charged. The difference comes off your next payment.')
+      : t('This comes off your next payment.'),
   };
 }
 

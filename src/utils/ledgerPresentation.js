@@ -2,10 +2,9 @@ import { formatMonthDay } from '../../functions/domain/calendarDate';
 import { isRentCharge } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels, getReversal, isRecordedPayment } from '../../functions/domain/payments';
-import { formatCount } from '../../functions/domain/text';
-import { t } from '../../functions/domain/translation';
+import { formatList, t } from '../../functions/domain/translation';
 import { preventLineBreaks } from './lineBreaks';
-import { formatMethodName, getPaymentState } from './paymentPresentation';
+import { formatMethodName, getPaymentState, getPaymentTitles } from './paymentPresentation';
 import { countRentMonths } from './rentMonths';
 
 /**
@@ -26,12 +25,12 @@ const CREDIT_STYLE = { icon: 'pricetag-outline', tone: 'success' };
 const CORRECTION_STYLE = { icon: 'create-outline', tone: 'warning' };
 const SURCHARGE_STYLE = { icon: 'card-outline', tone: 'neutral' };
 
-export const RENT_MONTH_STATES = {
-  onTime: { label: 'On time', icon: 'checkmark', tone: 'success' },
-  late: { label: 'Late', icon: 'time-outline', tone: 'warning' },
-  unknown: { label: 'Date not known', icon: 'help', tone: 'neutral' },
-  pending: { label: 'Not counted yet', icon: 'ellipsis-horizontal', tone: 'info' },
-};
+export const getRentMonthStates = () => ({
+  onTime: { label: t('On time'), icon: 'checkmark', tone: 'success' },
+  late: { label: t('Late', { context: 'rent' }), icon: 'time-outline', tone: 'warning' },
+  unknown: { label: t('Date not known'), icon: 'help', tone: 'neutral' },
+  pending: { label: t('Not counted yet'), icon: 'ellipsis-horizontal', tone: 'info' },
+});
 
 /** Describes an amount in the landlord's books. `method` is their own word for it, such as "Check". */
 export function describeLandlordAmount({ amountCents, isCredit, method }) {
@@ -44,14 +43,20 @@ export function describeLandlordAmount({ amountCents, isCredit, method }) {
   if (amountCents < 0) return { title: t('Payment corrected by your landlord'), ...CORRECTION_STYLE };
   // Acronyms such as ACH keep their capitals.
   const methodText = method && (/^.[^A-Z]*$/.test(method) ? method.toLowerCase() : method);
-  return { title: methodText ? `Paid by ${methodText}` : t('Paid to your landlord'), ...PAID_STYLE };
+  return {
+    title: methodText ? t('Paid by {{method}}', { method: methodText }) : t('Paid to your landlord'),
+    ...PAID_STYLE,
+  };
 }
 
 function describeChargeEntry({ charge, date }, tenancy) {
   if (charge.amountCents < 0) return { title: charge.label, detail: t('Credit'), ...CREDIT_STYLE };
   return {
     title: charge.label,
-    dueNote: charge.dueDate > date ? `Due ${formatUnbrokenDate(charge.dueDate)}` : undefined,
+    dueNote:
+      charge.dueDate > date
+        ? t('Due {{date}}', { date: formatUnbrokenDate(charge.dueDate), context: 'history' })
+        : undefined,
     icon: isRentCharge(charge, tenancy) ? 'home-outline' : 'receipt-outline',
     tone: 'neutral',
   };
@@ -66,14 +71,17 @@ function describePaymentEntry({ payment, date, paidCents }) {
         : t('Recorded by landlord'),
     };
   }
-  const clearedNote = payment.paidDate > date ? `cleared ${formatUnbrokenDate(payment.paidDate)}` : undefined;
+  const clearedNote =
+    payment.paidDate > date
+      ? t('cleared {{date}}', { date: formatUnbrokenDate(payment.paidDate) })
+      : undefined;
   return { title: t('Payment'), detail: formatMethodName(payment.method), clearedNote, ...PAID_STYLE };
 }
 
 function describeUncountedEntry({ payment }, tenancy) {
-  const { label, icon, tone } = getPaymentState(payment);
-  const detail = `${formatMoney(payment.totalCents, tenancy.currency)}, not counted`;
-  return { title: `Payment ${label.toLowerCase()}`, detail, icon, tone };
+  const { icon, tone } = getPaymentState(payment);
+  const detail = t('{{amount}}, not counted', { amount: formatMoney(payment.totalCents, tenancy.currency) });
+  return { title: getPaymentTitles(payment).title, detail, icon, tone };
 }
 
 function describeReversalEntry({ payment }) {
@@ -128,16 +136,24 @@ export const describeEntry = (entry, tenancy) => ({
 export function describeRentMonths(rentMonths) {
   const { onTimeCount, knownCount, unknownCount } = countRentMonths(rentMonths);
   return {
-    figure: knownCount > 0 ? `${onTimeCount} of ${knownCount}` : t('None counted'),
+    figure:
+      knownCount > 0
+        ? t('{{onTimeCount}} of {{knownCount}}', { onTimeCount, knownCount })
+        : t('None counted'),
     unknownNote:
       unknownCount > 0
-        ? `${formatCount(unknownCount, 'month')} left out of this count: the payment date isn’t known, or credit covered the rent.`
+        ? t(
+            '{{count}} months left out of this count: the payment date isn’t known, or credit covered the rent.',
+            { count: unknownCount },
+          )
         : null,
   };
 }
 
 export function describeInvalidCharges(invalidCharges) {
   if (invalidCharges.length === 0) return null;
-  const labels = invalidCharges.map(({ label }) => label).join(', ');
-  return `Your landlord needs to fix ${labels}. Until then, the balance leaves out anything unpaid on ${invalidCharges.length > 1 ? 'them' : 'it'}.`;
+  return t(
+    'Your landlord needs to fix {{charges}}. Until then, the balance leaves out anything unpaid on them.',
+    { charges: formatList(invalidCharges.map(({ label }) => label)), count: invalidCharges.length },
+  );
 }

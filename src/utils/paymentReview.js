@@ -1,31 +1,22 @@
-import { formatMoney, parseMoney } from '../../functions/domain/money';
+import { formatMoney } from '../../functions/domain/money';
 import { allocatePayment, quotePayment } from '../../functions/domain/paymentQuote';
 import { t } from '../../functions/domain/translation';
+import { parseAmountField } from './amountField';
 import { ERROR_MESSAGES } from './errorMessages';
 import { getInvalidDataTitle } from './invalidDataMessages';
 import { describeSurchargeRate } from './paymentPresentation';
 
-// Digits and separators, with an optional currency mark.
-const NUMERIC_PATTERN = /^(?:[a-z]{0,2}[^\w\s]\s?)?\d[\d\s.,]*\W?$/i;
-
 /** Parses a typed part payment. `partCents` is null if `text` is empty or has an `error`. */
 export function parsePartAmount(text, { owedCents, currency }) {
-  const trimmedText = text.trim();
-  const refuseAmount = (error) => ({ partCents: null, error });
-  if (!trimmedText) return refuseAmount(null);
-  const partCents = parseMoney(trimmedText, currency);
-  if (partCents === 0 || /^\D?[-−]\D?\d/.test(trimmedText)) {
-    return refuseAmount(t('Enter an amount above zero.'));
+  const { cents, error } = parseAmountField(text, currency);
+  if (cents > owedCents) {
+    const amount = formatMoney(owedCents, currency);
+    return {
+      partCents: null,
+      error: t('That’s more than the {{amount}} you owe on these charges.', { amount }),
+    };
   }
-  if (partCents > owedCents) {
-    return refuseAmount(`That’s more than the ${formatMoney(owedCents, currency)} you owe on these charges.`);
-  }
-  if (partCents !== null) return { partCents, error: null };
-  return refuseAmount(
-    NUMERIC_PATTERN.test(trimmedText)
-      ? t('That amount can be read in more than one way. Write it like 1400 or 1400.50.')
-      : t('That isn’t a number. Use digits, like 500 or 500.50.'),
-  );
+  return { partCents: cents, error };
 }
 
 function findUnavailableReason({ isPaymentBlocked, paymentSettings, lines, owedCents, paymentMethod }) {

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
-import { toCalendarDate } from '../../functions/domain/calendarDate';
+import { formatDate, toCalendarDate } from '../../functions/domain/calendarDate';
 import { t } from '../../functions/domain/translation';
 
 /** @typedef {{value: string, label: string, period: ?import('./ledger').Period}} PeriodOption */
@@ -39,6 +39,6 @@ export const listPeriodMonths = ({ startDate, endDate }) =>
     format(month, 'yyyy-MM'),
   );
 
-export const formatMonthYear = (month) => format(parseISO(month), t('MMMM yyyy'));
+export const formatMonthYear = (month) => formatDate(parseISO(month), t('MMMM yyyy'));
 
-export const formatMonthInitial = (month) => format(parseISO(month), 'MMMMM');
+export const formatMonthInitial = (month) => formatDate(parseISO(month), t('MMMMM'));

@@ -78,13 +78,15 @@ export function BalanceSection({ balance, isOnlineEnabled }) {
         />
       )}
       <AutopaySummary isOffered={canPay} isPauseExplained />
-      <LineGroup title={balance.due.length > 0 ? t('Due') : t('Credit')}>
+      <LineGroup title={balance.due.length > 0 ? t('Due', { context: 'charges' }) : t('Credit')}>
         {balance.due.map(renderCharge)}
         {balance.credits.map((line) => (
           <CreditRow key={line.charge.id} line={line} isApplied={isPaying} />
         ))}
       </LineGroup>
-      <LineGroup title={t('Upcoming')}>{balance.upcoming.map(renderCharge)}</LineGroup>
+      <LineGroup title={t('Upcoming', { context: 'charges' })}>
+        {balance.upcoming.map(renderCharge)}
+      </LineGroup>
       <LineGroup title={t('Processing')}>
         {balance.processing.map((line) => (
           <ProcessingRow key={line.charge.id} line={line} />

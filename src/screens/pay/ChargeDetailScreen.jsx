@@ -95,7 +95,7 @@ function PayFooter({ payment }) {
   return (
     <>
       <Button
-        label={`Pay ${formatMoney(payment.baseCents, currency)}`}
+        label={t('Pay {{amount}}', { amount: formatMoney(payment.baseCents, currency) })}
         variant="accent"
         isDisabled={isOffline || !paymentSettings}
         onPress={() => startPayment(payment.chargeIds)}

@@ -58,7 +58,7 @@ export function ChargeRow({ line, isCovered, isSelected, isDisabled, onToggle })
       <IconButton
         icon="chevron-forward"
         size={CHEVRON_SIZE}
-        label={`Details of ${charge.label}`}
+        label={t('Details of {{charge}}', { charge: charge.label })}
         onPress={openCharge}
         style={styles.chevronButton}
       />

@@ -10,14 +10,10 @@ import { showToast } from '../../services/toasts';
 
 function AutopayWarning({ tenancyId }) {
   const homeName = useHomeName(tenancyId);
-  const subject = homeName ? `Autopay for ${homeName}` : t('Autopay');
-  return (
-    <Banner
-      tone="warning"
-      icon="warning-outline"
-      message={`${subject} uses this method. Removing it turns autopay off.`}
-    />
-  );
+  const message = homeName
+    ? t('Autopay for {{home}} uses this method. Removing it turns autopay off.', { home: homeName })
+    : t('Autopay uses this method. Removing it turns autopay off.');
+  return <Banner tone="warning" icon="warning-outline" message={message} />;
 }
 
 function RemovalWarnings({ autopayTenancyIds }) {
@@ -56,13 +52,13 @@ function MethodOptions({ method, onClose }) {
         <>
           <RemovalWarnings autopayTenancyIds={autopayTenancyIds} />
           <Button
-            label={t('Yes, remove it')}
+            label={t('Yes, remove it', { context: 'method' })}
             variant="danger"
             isDisabled={!autopayTenancyIds}
             isBusy={updateAction.isPending}
             onPress={() => updateAction.run(api.removePaymentMethod, t('Payment method removed'))}
           />
-          <Button label={t('Keep it')} variant="outline" onPress={onClose} />
+          <Button label={t('Keep it', { context: 'method' })} variant="outline" onPress={onClose} />
         </>
       ) : (
         <>

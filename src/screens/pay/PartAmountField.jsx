@@ -21,7 +21,7 @@ export function PartAmountField({ review, onChange }) {
     <Column gap="xs">
       <TextField
         label={t('Amount to pay')}
-        hint={`Up to ${owedAmount}. It goes to the oldest charge first.`}
+        hint={t('Up to {{amount}}. It goes to the oldest charge first.', { amount: owedAmount })}
         error={partError}
         value={partText}
         onChangeText={onChange}
@@ -30,7 +30,11 @@ export function PartAmountField({ review, onChange }) {
         inputMode="decimal"
         returnKeyType="done"
       />
-      <Button label={`Pay the full ${owedAmount}`} variant="plain" onPress={() => onChange(null)} />
+      <Button
+        label={t('Pay the full {{amount}}', { amount: owedAmount })}
+        variant="plain"
+        onPress={() => onChange(null)}
+      />
     </Column>
   );
 }

@@ -18,8 +18,10 @@ export function AmountHeading({ caption, amount, children }) {
 
 /** A payment that the landlord recorded has no surcharge, and its negative items are not credit that it used. */
 export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCents, currency, isRecorded }) {
-  const surchargeTerm =
-    surchargeCents > 0 ? `Card surcharge${surchargeRate ? ` (${surchargeRate})` : ''}` : t('Surcharge');
+  const cardSurchargeTerm = surchargeRate
+    ? t('Card surcharge ({{rate}})', { rate: surchargeRate })
+    : t('Card surcharge');
+  const surchargeTerm = surchargeCents > 0 ? cardSurchargeTerm : t('Surcharge');
   return (
     <RowGroup>
       {items.map(({ chargeId, label, amountCents }) => (

@@ -19,16 +19,17 @@ function describeRecordedPayment(payment) {
       'Your landlord corrected an earlier payment or closed a credit. No money was taken through Porchlight.',
     );
   }
-  const dateNote = payment.isPaidDateEstimated
-    ? ' They didn’t give the day you paid, so the date is when it was recorded or due.'
-    : '';
-  return `Your landlord recorded this payment.${dateNote}`;
+  return payment.isPaidDateEstimated
+    ? t(
+        'Your landlord recorded this payment. They didn’t give the day you paid, so the date is when it was recorded or due.',
+      )
+    : t('Your landlord recorded this payment.');
 }
 
 function describeStatus(payment) {
   const { status, failureReason } = payment;
   if (status === 'succeeded') return null;
-  if (status === 'failed') return `${failureReason} The charges went back to your balance.`;
+  if (status === 'failed') return `${failureReason} ${t('The charges went back to your balance.')}`;
   if (status === 'refunded') {
     return t('This payment was refunded, and its charges went back to your balance.');
   }

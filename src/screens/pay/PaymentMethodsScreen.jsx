@@ -37,9 +37,9 @@ import {
 import { MethodNotes } from './MethodNotes';
 import { MethodOptionsSheet } from './MethodOptionsSheet';
 
-const ADD_MESSAGES = {
-  'provider-not-configured': 'Paying in the app isn’t available yet. Ask your landlord how to pay.',
-};
+const getAddMessages = () => ({
+  'provider-not-configured': t('Paying in the app isn’t available yet. Ask your landlord how to pay.'),
+});
 
 /** With a `quote` the row chooses the method for a payment; without one it opens the method's options. */
 function MethodRow({ method, quote, onChoose, onOpenOptions }) {
@@ -66,7 +66,7 @@ function MethodRow({ method, quote, onChoose, onOpenOptions }) {
         <IconButton
           icon="ellipsis-vertical"
           size={20}
-          label={`Options for ${title}`}
+          label={t('Options for {{method}}', { method: title })}
           onPress={onOpenOptions}
         />
       </Row>
@@ -107,7 +107,7 @@ export default function PaymentMethodsScreen({ route }) {
       if (chargeIds) setAddedMethodId(methodId);
       else showToast(t('Payment method added'));
     },
-    { isErrorInline: true, messages: ADD_MESSAGES },
+    { isErrorInline: true, messages: getAddMessages() },
   );
 
   if (!isLoaded(methods, balance, settings)) {
@@ -139,7 +139,7 @@ export default function PaymentMethodsScreen({ route }) {
         />
       ) : (
         <>
-          <SectionHeading title={chargeIds ? t('Choose how to pay') : t('Saved')} />
+          <SectionHeading title={chargeIds ? t('Choose how to pay') : t('Saved', { context: 'methods' })} />
           <RowGroup>
             {sortedMethods.map((method) => (
               <MethodRow
@@ -177,7 +177,7 @@ export default function PaymentMethodsScreen({ route }) {
             title={t('Add a card')}
             subtitle={
               surchargeRate
-                ? `Credit cards cost ${surchargeRate} extra. Debit cards are free.`
+                ? t('Credit cards cost {{rate}} extra. Debit cards are free.', { rate: surchargeRate })
                 : t('No surcharge. Clears at once.')
             }
             isDisabled={isOffline || isAtLimit}

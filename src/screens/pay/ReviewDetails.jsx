@@ -14,17 +14,19 @@ import { AmountHeading, PaymentBreakdown } from './PaymentBreakdown';
 /** Reports a difference from the amounts of its first render, so its key must change with each edit by the tenant. */
 function ChangeBanner({ review: { quote, owedCents, partText, currency }, errorMessage }) {
   const [initial] = useState({ totalCents: quote?.totalCents, owedCents });
-  const describeChange = (subject, cents) =>
-    `${subject} changed from ${formatMoney(cents, currency)}. Check it before you confirm.`;
   const owedMessage =
     partText !== null &&
     owedCents !== initial.owedCents &&
-    describeChange(t('What you owe'), initial.owedCents);
+    t('What you owe changed from {{amount}}. Check it before you confirm.', {
+      amount: formatMoney(initial.owedCents, currency),
+    });
   const totalMessage =
     quote &&
     initial.totalCents &&
     quote.totalCents !== initial.totalCents &&
-    describeChange(t('The total'), initial.totalCents);
+    t('The total changed from {{amount}}. Check it before you confirm.', {
+      amount: formatMoney(initial.totalCents, currency),
+    });
   return <ErrorBanner message={errorMessage || owedMessage || totalMessage} />;
 }
 
@@ -45,15 +47,21 @@ function Remainders({ remainders, currency }) {
   );
 }
 
+function formatCaption(quote, landlordName) {
+  if (!landlordName) return quote ? t('Total to your landlord') : t('Owed to your landlord');
+  return quote
+    ? t('Total to {{landlordName}}', { landlordName })
+    : t('Owed to {{landlordName}}', { landlordName });
+}
+
 export function ReviewDetails({ review, errorMessage, onChangePartText, onChangeMethod, onSelectMethod }) {
   const { quote, owedCents, partText, currency, paymentMethod, bankAccount } = review;
   const { landlordName } = useParties();
-  const payee = landlordName || t('your landlord');
   return (
     <>
       <ChangeBanner key={`${paymentMethod.id}/${partText}`} review={review} errorMessage={errorMessage} />
       <AmountHeading
-        caption={quote ? `Total to ${payee}` : `Owed to ${payee}`}
+        caption={formatCaption(quote, landlordName)}
         amount={formatMoney(quote?.totalCents ?? owedCents, currency)}
       />
       <PartAmountField review={review} onChange={onChangePartText} />
@@ -82,8 +90,14 @@ export function ReviewDetails({ review, errorMessage, onChangePartText, onChange
         <Banner
           tone="success"
           icon="business-outline"
-          title={`Save ${formatMoney(quote.surchargeCents, currency)} by paying from your bank`}
-          actionLabel={bankAccount ? `Use ${formatMethodName(bankAccount)}` : t('Add a bank account')}
+          title={t('Save {{amount}} by paying from your bank', {
+            amount: formatMoney(quote.surchargeCents, currency),
+          })}
+          actionLabel={
+            bankAccount
+              ? t('Use {{method}}', { method: formatMethodName(bankAccount) })
+              : t('Add a bank account')
+          }
           onPress={bankAccount ? () => onSelectMethod(bankAccount.id) : onChangeMethod}
         />
       )}

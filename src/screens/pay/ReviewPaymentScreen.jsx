@@ -16,21 +16,19 @@ import { usePaymentSettings } from '../../hooks/useProperty';
 import { buildReview, toPaymentInput } from '../../utils/paymentReview';
 import { ReviewDetails } from './ReviewDetails';
 
-const TITLE = 'Review payment';
-
-const CONFIRM_MESSAGES = {
-  'provider-not-configured': 'Paying in the app isn’t available yet. Nothing was charged.',
-};
+const getConfirmMessages = () => ({
+  'provider-not-configured': t('Paying in the app isn’t available yet. Nothing was charged.'),
+});
 
 const LEAVE_DELAY_MS = 15_000;
-const SLOW_PAYMENT_NOTE =
-  'This is taking longer than usual. You can leave: the result will be on Home and Pay.';
+const getSlowPaymentNote = () =>
+  t('This is taking longer than usual. You can leave: the result will be on Home and Pay.');
 
 /** Keeps the tenant on the screen for the first `LEAVE_DELAY_MS` of a submission. Returns true after that. */
 function useSubmissionGuard(isSubmitting) {
   const [isSlow, setIsSlow] = useState(false);
   usePreventRemove(isSubmitting && !isSlow, () => {});
-  useAnnouncement(isSlow ? SLOW_PAYMENT_NOTE : null);
+  useAnnouncement(isSlow ? getSlowPaymentNote() : null);
   useEffect(() => {
     if (!isSubmitting) return undefined;
     const timer = setTimeout(() => setIsSlow(true), LEAVE_DELAY_MS);
@@ -81,7 +79,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
         throw error;
       }
     },
-    { isErrorInline: true, messages: CONFIRM_MESSAGES },
+    { isErrorInline: true, messages: getConfirmMessages() },
   );
 
   const isSlow = useSubmissionGuard(confirmedReview !== null && paymentId === null);
@@ -96,7 +94,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
 
   if (!isLoaded(balance, methods, settings)) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t('Review payment')}>
         <QueryPlaceholder results={[balance, methods, settings]} shapes={['balance', 'heading', 'row']} />
       </Screen>
     );
@@ -114,7 +112,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
   if (review.unavailableReason) {
     return (
       <Screen
-        title={TITLE}
+        title={t('Review payment')}
         footer={
           <Button label={t('Back to Pay')} onPress={() => navigation.popTo('Tabs', { screen: 'Pay' })} />
         }
@@ -138,7 +136,9 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     <>
       <Button
         label={
-          review.quote ? `Confirm ${formatMoney(review.quote.totalCents, currency)}` : t('Enter an amount')
+          review.quote
+            ? t('Confirm {{amount}}', { amount: formatMoney(review.quote.totalCents, currency) })
+            : t('Enter an amount')
         }
         icon="lock-closed"
         variant="accent"
@@ -147,7 +147,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
         onPress={() => payAction.run(review)}
       />
       <Text variant="secondary" isCentered>
-        {isSlow ? SLOW_PAYMENT_NOTE : readinessNote}
+        {isSlow ? getSlowPaymentNote() : readinessNote}
       </Text>
       {isSlow && (
         <Button label={t('Leave this screen')} variant="outline" onPress={() => navigation.popToTop()} />
@@ -155,7 +155,7 @@ export default function ReviewPaymentScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={t('Review payment')} footer={footer}>
       <ReviewDetails
         review={review}
         errorMessage={payAction.errorMessage}

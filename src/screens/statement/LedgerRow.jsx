@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { IconTile, Row, Text, Touchable } from '../../components/ui';
 import { SPACING } from '../../theme/tokens';
 
 /** A row whose figures drop below its text when both do not fit. `isReduction` colours an amount that lowers a debt. */
 export function LedgerRow({ icon, tone, title, subtitle, amount, isReduction, balance, onPress }) {
-  const label = [title, subtitle, amount, balance && `balance ${balance}`].filter(Boolean).join(', ');
+  const label = [title, subtitle, amount, balance && t('balance {{amount}}', { amount: balance })]
+    .filter(Boolean)
+    .join(', ');
   const content = (
     <Row>
       {icon && <IconTile name={icon} tone={tone} />}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Row, Text } from '../../components/ui';
 import { useColors } from '../../context/AppearanceContext';
-import { RENT_MONTH_STATES } from '../../utils/ledgerPresentation';
+import { getRentMonthStates } from '../../utils/ledgerPresentation';
 import { formatMonthInitial, formatMonthYear, listPeriodMonths } from '../../utils/statementPeriods';
 
 /** A period is one line of 12 months, and the whole tenancy is one line for each year, newest first. */
@@ -48,7 +48,8 @@ function YearLabel({ year }) {
 }
 
 export function MonthStrip({ period, rentMonths }) {
-  const statesByMonth = new Map(rentMonths.map(({ month, status }) => [month, RENT_MONTH_STATES[status]]));
+  const states = getRentMonthStates();
+  const statesByMonth = new Map(rentMonths.map(({ month, status }) => [month, states[status]]));
   const shownStates = new Set(statesByMonth.values());
   const lines = listLines(period, rentMonths);
   return (
@@ -65,7 +66,7 @@ export function MonthStrip({ period, rentMonths }) {
         ))}
       </View>
       <Row aria-hidden isWrapping style={styles.legend}>
-        {Object.values(RENT_MONTH_STATES)
+        {Object.values(states)
           .filter((state) => shownStates.has(state))
           .map(({ label, icon, tone }) => (
             <Row key={label} gap="xs">

@@ -33,7 +33,7 @@ export function StatementSummary({ ledger, period }) {
       {unknownNote && <Text variant="secondary">{unknownNote}</Text>}
       <Row
         accessible
-        aria-label={`Closing balance: ${formatMoney(ledger.closingCents, currency)}`}
+        aria-label={`${t('Closing balance')}: ${formatMoney(ledger.closingCents, currency)}`}
         isSpread
         isWrapping
       >

@@ -10,11 +10,11 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatMethodName } from '../../../utils/paymentPresentation';
 import { NextDebitCard } from './NextDebitCard';
 
-const SAVE_ERROR_MESSAGES = {
-  'method-unavailable': 'That payment method can’t be used, so this wasn’t saved. Choose another one.',
-  'online-payments-off': 'Your landlord has turned off online payments, so autopay can’t be turned on.',
-  'landlord-data-invalid': 'Your landlord needs to correct some details first, so this wasn’t saved.',
-};
+const getSaveErrorMessages = () => ({
+  'method-unavailable': t('That payment method can’t be used, so this wasn’t saved. Choose another one.'),
+  'online-payments-off': t('Your landlord has turned off online payments, so autopay can’t be turned on.'),
+  'landlord-data-invalid': t('Your landlord needs to correct some details first, so this wasn’t saved.'),
+});
 
 function createConsent({ runDate, debitCents, quote, blocker }) {
   const { baseCents, surchargeCents } = quote;
@@ -43,11 +43,11 @@ export function AutopayConsent({ settings, isEnabled, onSaved }) {
     isApplied: (autopay, change) =>
       autopay.enabled && Object.entries(change).every(([field, value]) => autopay[field] === value),
     onApplied: onSaved,
-    messages: SAVE_ERROR_MESSAGES,
+    messages: getSaveErrorMessages(),
   });
 
   if (schedule.error) {
-    const message = getErrorMessage(schedule.error, SAVE_ERROR_MESSAGES);
+    const message = getErrorMessage(schedule.error, getSaveErrorMessages());
     return <ErrorBanner message={message} actionLabel={t('Retry')} onPress={schedule.reload} />;
   }
   if (!forecast) return <Skeleton shapes={['balance', 'row']} />;
@@ -55,7 +55,7 @@ export function AutopayConsent({ settings, isEnabled, onSaved }) {
     <>
       {homeName && (
         <RowGroup>
-          <DetailRow term={t('Home')} value={homeName} />
+          <DetailRow term={t('Home', { context: 'dwelling' })} value={homeName} />
         </RowGroup>
       )}
       <NextDebitCard title={isEnabled ? t('Next payment') : t('First payment')} forecast={forecast} />
@@ -63,8 +63,10 @@ export function AutopayConsent({ settings, isEnabled, onSaved }) {
         <Banner key={title} tone={tone} icon={icon} title={title} message={message} />
       ))}
       <Text variant="secondary">
-        You allow Porchlight to take every charge that’s due from {formatMethodName(paymentMethod)} each
-        month, until you turn autopay off. You can skip or stop at any time.
+        {t(
+          'You allow Porchlight to take every charge that’s due from {{method}} each month, until you turn autopay off. You can skip or stop at any time.',
+          { method: formatMethodName(paymentMethod) },
+        )}
       </Text>
       <ErrorBanner message={saveAction.errorMessage} />
       <Button

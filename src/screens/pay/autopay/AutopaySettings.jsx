@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatMoney, parseMoney } from '../../../../functions/domain/money';
+import { formatMoney } from '../../../../functions/domain/money';
 import { LIMITS } from '../../../../functions/domain/schemas';
 import { t } from '../../../../functions/domain/translation';
 import { Button, Chips, ListRow, RadioRow, RowGroup, Sheet, Text, TextField } from '../../../components/ui';
 import { useTenancy } from '../../../context/AppContext';
 import { useToday } from '../../../hooks/useClock';
+import { parseAmountField } from '../../../utils/amountField';
 import { describeAutopayDay } from '../../../utils/autopayPresentation';
 import {
   describeCardExpiry,
@@ -25,11 +26,13 @@ function LimitForm({ maxAmountCents, onSave }) {
   const [error, setError] = useState(null);
 
   function saveLimit() {
-    const cents = parseMoney(text, currency);
-    if (text.trim() && !cents) setError(t('Enter an amount above zero, like 1,400 or 1400.50.'));
+    const { cents, error: parseError } = parseAmountField(text, currency);
+    if (parseError) setError(parseError);
     else if (cents > LIMITS.amountCents) {
       setError(
-        `That’s above the highest limit, ${formatMoney(LIMITS.amountCents, currency)}. Leave it empty for no limit.`,
+        t('That’s above the highest limit, {{amount}}. Leave it empty for no limit.', {
+          amount: formatMoney(LIMITS.amountCents, currency),
+        }),
       );
     } else onSave(cents);
   }
@@ -115,7 +118,7 @@ export function AutopaySettings({ settings, methods, openSetting, onOpenSetting,
         <RowGroup>
           <RadioRow
             title={describeAutopayDay(null)}
-            subtitle={`Rent is due on day ${dueDay}`}
+            subtitle={t('Rent is due on day {{day}}', { day: dueDay })}
             isSelected={dayOfMonth === null}
             onPress={() => applyChange({ dayOfMonth: null })}
           />

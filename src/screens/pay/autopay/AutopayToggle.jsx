@@ -5,12 +5,12 @@ import { useAutopayChange } from '../../../hooks/useAutopayChange';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 
-const TURN_OFF_PROMPT = {
-  title: 'Turn off autopay?',
-  message: 'You’ll pay each month yourself. We’ll remind you 3 days before rent is due.',
-  confirmLabel: 'Turn off',
-  cancelLabel: 'Keep it on',
-};
+const getTurnOffPrompt = () => ({
+  title: t('Turn off autopay?'),
+  message: t('You’ll pay each month yourself. We’ll remind you 3 days before rent is due.'),
+  confirmLabel: t('Turn off'),
+  cancelLabel: t('Keep it on', { context: 'autopay' }),
+});
 
 /** The one on/off control. Turning on needs consent, which `onRequestTurnOn` opens. */
 export function AutopayToggle({ isEnabled, onRequestTurnOn, onTurnedOff }) {
@@ -25,7 +25,7 @@ export function AutopayToggle({ isEnabled, onRequestTurnOn, onTurnedOff }) {
   });
 
   async function turnOff() {
-    if (await askConfirmation(TURN_OFF_PROMPT)) turnOffAction.run();
+    if (await askConfirmation(getTurnOffPrompt())) turnOffAction.run();
   }
 
   const hint = !isEnabled && t('You’ll see the first payment before you agree.');

@@ -7,10 +7,12 @@ import { useAutopayState } from '../../../hooks/useAutopayState';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { describeDebitForCharge } from '../../../utils/autopayPresentation';
 
-const EXCLUSION_ERROR_MESSAGES = {
-  'charge-unavailable': 'Your landlord has just removed this charge.',
-  'too-many-charges': `You can leave out up to ${LIMITS.chargeCount} charges. Pay or include one first.`,
-};
+const getExclusionErrorMessages = () => ({
+  'charge-unavailable': t('Your landlord has just removed this charge.'),
+  'too-many-charges': t('You can leave out up to {{limit}} charges. Pay or include one first.', {
+    limit: LIMITS.chargeCount,
+  }),
+});
 
 /** The switch that leaves a payable charge out of autopay. It renders nothing while autopay is off. */
 export function ChargeExclusion({ chargeId }) {
@@ -21,7 +23,7 @@ export function ChargeExclusion({ chargeId }) {
   const excludeAction = useAutopayChange({
     sendChange: (isExcluded) => api.setChargeExcluded({ tenancyId, chargeId, isExcluded }),
     isApplied: ({ excludedChargeIds }, isExcluded) => excludedChargeIds.includes(chargeId) === isExcluded,
-    messages: EXCLUSION_ERROR_MESSAGES,
+    messages: getExclusionErrorMessages(),
   });
 
   if (!autopay?.enabled) return null;

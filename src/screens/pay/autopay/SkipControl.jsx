@@ -13,7 +13,7 @@ export function SkipControl({ runDate }) {
 
   async function skipPayment() {
     const isConfirmed = await askConfirmation({
-      title: `Skip ${formatRunDate(runDate)}?`,
+      title: t('Skip {{date}}?', { date: formatRunDate(runDate) }),
       message: t(
         'Nothing will be taken that month. Your rent is still due, and anything left unpaid goes into the next autopay.',
       ),
