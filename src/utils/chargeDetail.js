@@ -61,12 +61,13 @@ function describeItemRow({ payment, amountCents }, charge, { currency, today, cl
       deltaCents: null,
     };
   }
-  if (amountCents < 0)
+  if (amountCents < 0) {
     return {
       ...row,
       title: t('Used for {{charges}}', { charges: formatChargeLabels(payment.items) }),
       subtitle,
     };
+  }
   return { ...row, title, subtitle };
 }
 

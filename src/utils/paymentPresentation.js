@@ -91,8 +91,9 @@ export const getMethodTypeLabel = (method) =>
 export function describeCardExpiry({ expiryMonth }, today) {
   if (!expiryMonth) return null;
   const monthText = `${expiryMonth.slice(5)}/${expiryMonth.slice(2, 4)}`;
-  if (isExpiredOn({ expiryMonth }, today))
+  if (isExpiredOn({ expiryMonth }, today)) {
     return { label: t('Expired {{month}}', { month: monthText }), tone: 'danger' };
+  }
   return isExpiredOn({ expiryMonth }, addCalendarDays(today, EXPIRY_WARNING_DAYS))
     ? { label: t('Expires soon, {{month}}', { month: monthText }), tone: 'warning' }
     : { label: t('Expires {{month}}', { month: monthText }), tone: 'neutral' };
