@@ -7,7 +7,8 @@ const GROUP = `[A-Z0-9]{${INVITE_CODE_LENGTH / 2}}`;
 
 // The lookahead lets matches overlap: "code K7M2 QX9P" contains both "code K7M2" and "K7M2 QX9P".
 const CANDIDATE_PATTERN = new RegExp(`\\b(?=(${GROUP}[ \\u2010-\\u2015-]?${GROUP})\\b)\\w`, 'gi');
-const LABEL_PATTERN = /\b(code|invite)(\s+is)?[^\w.!?]*$/i;
+// The manager's language is independent of the app's, so the labels of every language apply.
+const LABEL_PATTERN = /\b(code|invite|c[oó]digo(\s+de\s+acceso)?|invitaci[oó]n)(\s+(is|es))?[^\w.!?]*$/i;
 const URL_OR_EMAIL_PATTERN = /\w\/|:\/\/|@/;
 
 /** Scores how much `token` resembles a code. Ordinary words, dates and phone numbers score 0 or less. */

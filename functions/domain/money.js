@@ -1,5 +1,6 @@
 import BigNumber from 'bignumber.js';
 import currencies from 'currency-codes/data.js';
+import { getCatalogue } from './translation.js';
 
 const UNKNOWN_CURRENCY_DIGITS = 2;
 
@@ -8,20 +9,22 @@ const DIGITS_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, d
 
 export const isKnownCurrency = (currency) => DIGITS_BY_CURRENCY.has(currency);
 
-const formattersByCurrency = new Map();
+const formatterCache = new Map();
 
 // Constructing Intl.NumberFormat costs far more than formatting, most of all on Hermes.
 function getCurrencyFormatter(currency) {
-  if (!formattersByCurrency.has(currency)) {
+  const { intlLocale } = getCatalogue();
+  const cacheKey = `${intlLocale}:${currency}`;
+  if (!formatterCache.has(cacheKey)) {
     const fractionDigits = DIGITS_BY_CURRENCY.get(currency) ?? UNKNOWN_CURRENCY_DIGITS;
-    const numberFormat = new Intl.NumberFormat('en-US', {
+    const numberFormat = new Intl.NumberFormat(intlLocale, {
       ...(currency && { style: 'currency', currency }),
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     });
-    formattersByCurrency.set(currency, { numberFormat, fractionDigits });
+    formatterCache.set(cacheKey, { numberFormat, fractionDigits });
   }
-  return formattersByCurrency.get(currency);
+  return formatterCache.get(cacheKey);
 }
 
 /** Formats an integer count of the currency's ISO 4217 minor unit. A null `currency` gives no symbol. */
@@ -35,8 +38,12 @@ export function formatMoney(cents, currency) {
 const AMOUNT_PATTERN =
   /^(\d+|(?=[.,]\d)|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+(?=,))(?:[.,](\d{0,2}))?$/;
 
-/** Parses a typed amount such as `1,400` or `$1400.00` to minor units. Returns null if it is ambiguous. */
+// A space between digits groups thousands. Elsewhere, as in `1400 50`, it may stand for a decimal mark.
+const AMBIGUOUS_SPACE_PATTERN = /\d\s+(?!\d{3}(?!\d))\d/;
+
+/** Parses a typed amount such as `1,400`, `$1400.00` or `1.400,50` to minor units. Returns null if it is ambiguous. */
 export function parseMoney(input, currency) {
+  if (AMBIGUOUS_SPACE_PATTERN.test(input)) return null;
   const currencyMark = `(?:${currency}\\$?|[A-Z]{0,2}[$€£¥₱₹])`;
   const match = AMOUNT_PATTERN.exec(
     input.replace(/\s/g, '').replace(new RegExp(`^${currencyMark}|${currencyMark}$`, 'gi'), ''),

@@ -1,5 +1,6 @@
 import { allocateCents, sumLines } from './balance.js';
 import { calculateSurchargeCents } from './surcharge.js';
+import { t } from './translation.js';
 
 /**
  * @typedef {object} PaymentItem
@@ -24,7 +25,7 @@ const toItems = (lines, amounts, getLabel) =>
 
 /** Credit is a charge with a negative amount, or what was paid beyond a charge. */
 export const getCreditLabel = (charge) =>
-  charge.amountCents < 0 ? charge.label : `Overpayment of ${charge.label}`;
+  charge.amountCents < 0 ? charge.label : t('Overpayment of {{label}}', { label: charge.label });
 
 /**
  * Spreads the open credit and the tenant's money over the payable charges among `chargeIds`, oldest first. Review

@@ -1,4 +1,4 @@
-import { t } from './translation.js';
+import { formatList, t } from './translation.js';
 
 /** Returns `returned` or `refunded` for a payment that succeeded and was then reversed, otherwise null. */
 export function getReversal(payment) {
@@ -13,12 +13,14 @@ export const getReceiptId = (paymentId) => `receipt-${paymentId}`;
 
 export function formatPaymentMethod({ kind, brand, last4 }) {
   if (kind === 'landlord') return brand ?? t('Paid to your landlord');
-  return `${brand ?? (kind === 'bank' ? 'Bank account' : 'Card')} ••${last4}`;
+  return `${brand ?? (kind === 'bank' ? t('Bank account') : t('Card'))} ••${last4}`;
 }
 
 /** Summarizes the labels of charges or payment items in one line. Credit is named only if there is nothing else. */
 export function formatChargeLabels(items) {
   const chargeItems = items.filter(({ amountCents }) => amountCents > 0);
   const labels = (chargeItems.length > 0 ? chargeItems : items).map((item) => item.label);
-  return labels.length <= 2 ? labels.join(' and ') : `${labels[0]} and ${labels.length - 1} more`;
+  return labels.length <= 2
+    ? formatList(labels)
+    : t('{{label}} and {{otherCount}} more', { label: labels[0], otherCount: labels.length - 1 });
 }

@@ -54,5 +54,6 @@ export function withLanguage(language, createText) {
 export const t = (text, values = {}) =>
   translator.t(text, { lng: currentLanguage, count: values.count, context: values.context, replace: values });
 
-/** Joins `items` as in "a, b, and c". */
-export const formatList = (items) => new Intl.ListFormat(getCatalogue().intlLocale).format(items);
+/** Joins `items` as in "a, b, and c", or with `type` set to `disjunction` as in "a, b, or c". */
+export const formatList = (items, type = 'conjunction') =>
+  new Intl.ListFormat(getCatalogue().intlLocale, { type }).format(items);

@@ -49,7 +49,9 @@ export function AttachmentSheet({
       // Some Android pickers ignore the selection limit.
       const uris = await pickers.choosePhotos(freeCount);
       if (uris.length > freeCount && maxCount > 1) {
-        showToast(`The limit is ${maxCount} photos, so the rest weren’t added.`, { isError: true });
+        showToast(t('The limit is {{maxCount}} photos, so the rest weren’t added.', { maxCount }), {
+          isError: true,
+        });
       }
       return uris.slice(0, freeCount);
     });

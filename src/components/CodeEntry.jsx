@@ -9,7 +9,7 @@ import { Button, Column, ErrorBanner, TextField } from './ui';
 function describeRefusal({ error, errorMessage }) {
   const attemptsLeft = error?.details?.attemptsLeft;
   return attemptsLeft
-    ? `${errorMessage} ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`
+    ? `${errorMessage} ${t('{{count}} tries left.', { count: attemptsLeft })}`
     : errorMessage;
 }
 

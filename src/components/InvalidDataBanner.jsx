@@ -10,7 +10,7 @@ export function InvalidDataBanner({ messages, isPaymentBlocked }) {
   const hiddenCount = messages.length - MAX_MESSAGE_COUNT;
   const paragraphs = [
     ...messages.slice(0, MAX_MESSAGE_COUNT),
-    hiddenCount > 0 && `And ${hiddenCount} more.`,
+    hiddenCount > 0 && t('And {{hiddenCount}} more.', { hiddenCount }),
     isPaymentBlocked && t('You can’t pay in the app until this is fixed.'),
   ];
   return (

@@ -24,7 +24,7 @@ export function LockoutBanner({ endTime, onEnd }) {
       tone="danger"
       icon="lock-closed-outline"
       title={t('Too many wrong codes')}
-      message={`You can try again in ${formatCountdown(secondsLeft)}.`}
+      message={t('You can try again in {{countdown}}.', { countdown: formatCountdown(secondsLeft) })}
     />
   );
 }

@@ -8,14 +8,12 @@ import { Button, Column, Text } from './ui';
 export function PayButton({ owedCents, isEarly, onPress }) {
   const { currency } = useTenancy();
   const isOffline = useIsOffline();
+  const amount = formatMoney(owedCents, currency);
+  const payLabel = isEarly ? t('Pay {{amount}} early', { amount }) : t('Pay {{amount}}', { amount });
   return (
     <Column gap="sm">
       <Button
-        label={
-          owedCents > 0
-            ? `Pay ${formatMoney(owedCents, currency)}${isEarly ? ' early' : ''}`
-            : t('Select a charge to pay')
-        }
+        label={owedCents > 0 ? payLabel : t('Select a charge to pay')}
         variant="accent"
         isDisabled={isOffline || owedCents === 0}
         onPress={onPress}

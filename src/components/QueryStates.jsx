@@ -3,14 +3,14 @@ import { t } from '../../functions/domain/translation';
 import { useTenantStores } from '../context/AppContext';
 import { useNow } from '../hooks/useClock';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { formatDay, formatTimeOfDay } from '../utils/dates';
+import { formatTimeOrDay } from '../utils/dates';
 import { getErrorMessage } from '../utils/errorMessages';
 import { isBug } from '../utils/errors';
 import { Banner, Button, EmptyView, Skeleton } from './ui';
 
-const LOAD_MESSAGES = {
-  'permission-denied': 'Your account can’t open this right now. Nothing of yours is lost.',
-};
+const getLoadMessages = () => ({
+  'permission-denied': t('Your account can’t open this right now. Nothing of yours is lost.'),
+});
 
 export const isLoaded = (...results) => results.every((result) => result.data !== undefined);
 
@@ -35,7 +35,7 @@ export function QueryPlaceholder({ results, shapes }) {
       icon="alert-circle-outline"
       tone="danger"
       title={t('This didn’t load')}
-      message={getErrorMessage(errors.find(isBug) ?? errors[0], LOAD_MESSAGES)}
+      message={getErrorMessage(errors.find(isBug) ?? errors[0], getLoadMessages())}
     >
       <Button label={t('Retry')} icon="refresh" variant="outline" onPress={retryPendingOperations} />
     </EmptyView>
@@ -45,11 +45,10 @@ export function QueryPlaceholder({ results, shapes }) {
 function OfflineBanner({ queryKey }) {
   const now = useNow();
   const updatedAt = useStore(useTenantStores().queries, ({ results }) => results.get(queryKey)?.updatedAt);
-  const day = updatedAt && formatDay(updatedAt, now);
-  const updatedText = updatedAt
-    ? ` · last updated ${day === 'Today' ? formatTimeOfDay(updatedAt) : day}`
-    : '';
-  return <Banner icon="cloud-offline-outline" message={`Offline${updatedText}`} />;
+  const message = updatedAt
+    ? t('Offline · last updated {{timeOrDay}}', { timeOrDay: formatTimeOrDay(updatedAt, now) })
+    : t('Offline');
+  return <Banner icon="cloud-offline-outline" message={message} />;
 }
 
 /** Marks cached content that could not be refreshed. */

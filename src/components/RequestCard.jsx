@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
-import { formatCount } from '../../functions/domain/text';
 import { t } from '../../functions/domain/translation';
 import { useStyles } from '../context/AppearanceContext';
 import { useHomeClock, useNow } from '../hooks/useClock';
@@ -26,7 +25,7 @@ function StageBar({ status }) {
 }
 
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
-  if (unsentCount > 0) return { prefix: t('Unsent'), text: formatCount(unsentCount, 'message') };
+  if (unsentCount > 0) return { prefix: t('Unsent'), text: t('{{count}} messages', { count: unsentCount }) };
   if (lastMessage) {
     return { prefix: lastMessage.senderRole === 'tenant' ? t('You') : t('Manager'), text: lastMessage.body };
   }
@@ -58,7 +57,11 @@ export const RequestCard = memo(function RequestCard({ request }) {
     (!isClosed || unreadCount + unsentCount > 0) && describePreview(request, unsentCount, unreadCount);
   return (
     <Card
-      label={`${describeRow(content)}${unreadCount > 0 ? `, ${unreadCount} unread` : ''}`}
+      label={
+        unreadCount > 0
+          ? t('{{summary}}, {{count}} unread', { summary: describeRow(content), count: unreadCount })
+          : describeRow(content)
+      }
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     >
       <RowContent icon={icon} tone={tone} {...content} />

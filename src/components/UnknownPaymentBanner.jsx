@@ -8,20 +8,22 @@ import { isUnresolved, selectUnseenPaymentIds } from '../stores/checkoutStore';
 import { describeCheckoutResult } from '../utils/checkoutPresentation';
 import { Banner } from './ui';
 
-const UNRESOLVED_CONTENT = {
+const getUnresolvedContent = () => ({
   tone: 'warning',
   icon: 'time-outline',
-  title: 'We’re checking your last payment',
-  message: 'Please don’t pay again yet.',
-  actionLabel: 'See its status',
-};
+  title: t('We’re checking your last payment'),
+  message: t('Please don’t pay again yet.'),
+  actionLabel: t('See its status'),
+});
 
 function CheckoutBanner({ paymentId }) {
   const navigation = useNavigation();
   const payment = useRecentPayments().find(({ id }) => id === paymentId);
   const checkout = useStore(useTenantStores().checkout, ({ checkouts }) => checkouts[paymentId]);
   const { status, ...result } = describeCheckoutResult(payment, checkout);
-  const content = isUnresolved(status) ? UNRESOLVED_CONTENT : { ...result, actionLabel: t('See the result') };
+  const content = isUnresolved(status)
+    ? getUnresolvedContent()
+    : { ...result, actionLabel: t('See the result') };
   return <Banner {...content} onPress={() => navigation.navigate('PaymentResult', { paymentId })} />;
 }
 

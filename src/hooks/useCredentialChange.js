@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { t } from '../../functions/domain/translation';
 import { useServices } from '../context/AppContext';
 import { getErrorMessage } from '../utils/errorMessages';
 import { useAction } from './useAction';
 import { useMountedRef } from './useMountedRef';
 import { useProfile } from './useProfile';
 
-const MESSAGES = { 'wrong-credentials': 'That isn’t your current password.' };
+const getMessages = () => ({ 'wrong-credentials': t('That isn’t your current password.') });
 const FIELD_NAMES_BY_ERROR_CODE = {
   'wrong-credentials': 'currentPassword',
   'weak-password': 'newPassword',
@@ -28,7 +29,7 @@ export function useCredentialChange(form, applyChange) {
   function showFieldError(error) {
     const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code];
     if (!fieldName || !isMounted.current) throw error;
-    form.setError(fieldName, { message: getErrorMessage(error, MESSAGES) });
+    form.setError(fieldName, { message: getErrorMessage(error, getMessages()) });
   }
 
   async function requestCode(values) {
@@ -45,7 +46,7 @@ export function useCredentialChange(form, applyChange) {
     (values) => (needsCode ? requestCode(values) : applyChange(values)).catch(showFieldError),
     {
       isErrorInline: true,
-      messages: MESSAGES,
+      messages: getMessages(),
     },
   );
 

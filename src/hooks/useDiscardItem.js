@@ -6,15 +6,16 @@ import { useConfirm } from './useConfirm';
 
 // The outbox keeps sending behind the dialog, so this must stay true if the item arrives meanwhile.
 // No text names the manager, because the item can be a report, which is the tenant's own record.
-const DISCARD_MESSAGE = 'If it hasn’t gone yet, it will be removed and never sent.';
+const getDiscardMessage = () => t('If it hasn’t gone yet, it will be removed and never sent.');
 
-const UNKNOWN_OUTCOME_PROMPT = {
-  title: 'It may already have been sent',
-  message:
+const getUnknownOutcomePrompt = () => ({
+  title: t('It may already have been sent'),
+  message: t(
     'We can’t check until you’re back online. If it was sent, removing it from this phone won’t take it back.',
-  confirmLabel: 'Remove anyway',
-  cancelLabel: 'Keep it',
-};
+  ),
+  confirmLabel: t('Remove anyway'),
+  cancelLabel: t('Keep it'),
+});
 
 /**
  * Returns the action that confirms, discards an outbox item and reports the outcome. `prompt` has the dialog's
@@ -24,10 +25,11 @@ export function useDiscardItem(itemId, { prompt, includesQueue, onRemoved }) {
   const { outbox } = useTenantStores();
   const askConfirmation = useConfirm();
   return useAction(async () => {
-    if (!(await askConfirmation({ ...prompt, message: DISCARD_MESSAGE, cancelLabel: t('Keep it') }))) return;
+    if (!(await askConfirmation({ ...prompt, message: getDiscardMessage(), cancelLabel: t('Keep it') })))
+      {return;}
     let outcome = await outbox.discardItem(itemId, { includesQueue });
     if (outcome === 'unknown') {
-      if (!(await askConfirmation(UNKNOWN_OUTCOME_PROMPT))) return;
+      if (!(await askConfirmation(getUnknownOutcomePrompt()))) return;
       outcome = await outbox.discardItem(itemId, { includesQueue, removesUnknown: true });
     }
     if (outcome === 'sent') showToast(t('It had already been sent, so it wasn’t discarded.'));

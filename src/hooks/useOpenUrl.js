@@ -1,3 +1,4 @@
+import { t } from '../../functions/domain/translation';
 import { useServices } from '../context/AppContext';
 import { showToast } from '../services/toasts';
 
@@ -16,7 +17,12 @@ export function useOpenUrl() {
   return {
     openUrl,
     /** `callPhone` and `sendEmail` take a result of `findPhoneNumber` and `findEmailAddress`. */
-    callPhone: ({ label, url }) => openUrl(url, `This device can’t place the call. The number is ${label}.`),
-    sendEmail: ({ label, url }) => openUrl(url, `No email app is set up. The address is ${label}.`),
+    callPhone: ({ label, url }) =>
+      openUrl(
+        url,
+        t('This device can’t place the call. The number is {{phoneNumber}}.', { phoneNumber: label }),
+      ),
+    sendEmail: ({ label, url }) =>
+      openUrl(url, t('No email app is set up. The address is {{address}}.', { address: label })),
   };
 }

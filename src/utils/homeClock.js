@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { formatWeekdayDate } from '../../functions/domain/calendarDate';
+import { formatDate, formatWeekdayDate } from '../../functions/domain/calendarDate';
 import { t } from '../../functions/domain/translation';
 
 const MINUTE_MS = 60_000;
@@ -27,7 +26,7 @@ export function createClock(periods = []) {
 
   function formatBareTime(instant) {
     const wallTime = toWallTime(instant);
-    return format(new Date(2000, 0, 1, wallTime.getUTCHours(), wallTime.getUTCMinutes()), t('h:mm a'));
+    return formatDate(new Date(2000, 0, 1, wallTime.getUTCHours(), wallTime.getUTCMinutes()), t('h:mm a'));
   }
 
   /** Adds the zone's name when the phone's clock reads differently. */
@@ -38,7 +37,7 @@ export function createClock(periods = []) {
 
   /** For a record that is read away from this phone. */
   const formatTimeWithZone = (instant) =>
-    `${formatBareTime(instant)} ${getPeriod(instant)?.name ?? format(instant, 'O')}`;
+    `${formatBareTime(instant)} ${getPeriod(instant)?.name ?? formatDate(instant, 'O')}`;
 
   return {
     getDate,
@@ -47,7 +46,10 @@ export function createClock(periods = []) {
 
     /** Without periods the zone may not be the property's, so it is named. */
     formatVisitTime: (instant) =>
-      `${formatWeekdayDate(getDate(instant))} at ${(periods.length > 0 ? formatTime : formatTimeWithZone)(instant)}`,
+      t('{{date}} at {{time}}', {
+        date: formatWeekdayDate(getDate(instant)),
+        time: (periods.length > 0 ? formatTime : formatTimeWithZone)(instant),
+      }),
   };
 }
 

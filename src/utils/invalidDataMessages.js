@@ -1,27 +1,33 @@
-import { t } from '../../functions/domain/translation';
+import { formatList, t } from '../../functions/domain/translation';
 
 const TENANCY_MESSAGES = {
-  currency: 'Your rent has no valid currency.',
-  rentAmountCents: 'Your monthly rent amount isn’t valid.',
-  dueDay: 'The day your rent is due isn’t valid.',
+  currency: () => t('Your rent has no valid currency.'),
+  rentAmountCents: () => t('Your monthly rent amount isn’t valid.'),
+  dueDay: () => t('The day your rent is due isn’t valid.'),
 };
 
 const CHARGE_FIELD_NAMES = {
-  amountCents: 'amount',
-  paidCents: 'amount paid',
-  dueDate: 'due date',
-  status: 'status',
-  tenancyId: 'tenancy',
+  amountCents: () => t('amount'),
+  paidCents: () => t('amount paid'),
+  dueDate: () => t('due date'),
+  status: () => t('status'),
+  tenancyId: () => t('tenancy'),
 };
 
 export const getInvalidDataTitle = () => t('Your landlord needs to fix your rent details');
 
 function describeInvalidCharge({ label, status, invalidFields }) {
   if (status === 'partially_paid' && invalidFields.join() === 'paidCents') {
-    return `${label} is marked as partly paid, with no valid amount. Ask your landlord for the remainder.`;
+    return t(
+      '{{label}} is marked as partly paid, with no valid amount. Ask your landlord for the remainder.',
+      { label },
+    );
   }
-  const fieldNames = invalidFields.map((field) => CHARGE_FIELD_NAMES[field]).join(' or ');
-  return `${label} has no valid ${fieldNames}, so it can’t be paid yet.`;
+  const fieldNames = formatList(
+    invalidFields.map((field) => CHARGE_FIELD_NAMES[field]()),
+    'disjunction',
+  );
+  return t('{{label}} has no valid {{fieldNames}}, so it can’t be paid yet.', { label, fieldNames });
 }
 
 function describeInvalidHome(unit, property) {
@@ -41,7 +47,7 @@ export function describeInvalidData({ tenancy, unit, property, invalidCharges })
   return {
     messages: [
       homeMessage,
-      ...tenancy.invalidFields.map((field) => TENANCY_MESSAGES[field]),
+      ...tenancy.invalidFields.map((field) => TENANCY_MESSAGES[field]?.()),
       ...invalidCharges.map(describeInvalidCharge),
     ].filter(Boolean),
     isPaymentBlocked: homeMessage !== null || tenancy.invalidFields.includes('currency'),

@@ -11,6 +11,9 @@ test.each([
   ['REMINDER: your invite code is qwhzkmpx', 'QWHZKMPX'],
   ['Saturday is move-in. Enter QWHZKMPX in the app.', 'QWHZKMPX'],
   ['Call 555-010-0142. Your code is 23456789', '23456789'],
+  ['RECUERDE: su código es qwhzkmpx', 'QWHZKMPX'],
+  ['Llame al 555-010-0142. Su código de invitación es 23456789', '23456789'],
+  ['Su codigo de acceso: qwhzkmpx. ¡Gracias!', 'QWHZKMPX'],
   ['Join at https://alder.example/join?code=K7M2QX9P', 'K7M2QX9P'],
 ])('the first candidate in %j is %s', (message, expected) => {
   expect(findInviteCodes(message)[0]).toBe(expected);

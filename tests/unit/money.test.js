@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { formatMoney, parseMoney } from '../../functions/domain/money';
 import { parsePaymentSettings } from '../../functions/domain/paymentSettings';
 import { calculateSurchargeCents } from '../../functions/domain/surcharge';
+import { withLanguage } from '../../functions/domain/translation';
 import { createMoneyChange, createMoneyFields } from '../../functions/services/charges/chargeMoney';
 import { createCharge } from '../support/charges';
 
@@ -61,6 +62,35 @@ describe('typed amounts', () => {
       expect(parseMoney(input, 'USD')).toBeNull();
     },
   );
+
+  test.each([
+    ['1.400,50', 140_050],
+    ['1400,5', 140_050],
+    ['1 400,50', 140_050],
+    ['1\u00a0400,50\u00a0US$', 140_050],
+    ['US$1,400.50', 140_050],
+    ['us$ 1.400,50', 140_050],
+    ['1.400.000,00', 140_000_000],
+    [',5', 50],
+  ])('%j is %i cents in Spanish', (input, expectedCents) => {
+    expect(withLanguage('es', () => parseMoney(input, 'USD'))).toBe(expectedCents);
+  });
+
+  test.each(['1.400', 'US$ 1.400', '1400,500', '1400 50', 'US$'])('%j is refused in Spanish', (input) => {
+    expect(withLanguage('es', () => parseMoney(input, 'USD'))).toBeNull();
+  });
+
+  test.each(['USD', 'EUR', 'CAD', 'MXN', 'JPY'])(
+    'an amount in %s formatted in Spanish parses to itself',
+    (currency) => {
+      expect(withLanguage('es', () => parseMoney(formatMoney(140_050, currency), currency))).toBe(140_050);
+    },
+  );
+
+  test('a change of language changes the format of an amount', () => {
+    expect(formatMoney(140_050, 'CAD')).toBe('CA$1,400.50');
+    expect(withLanguage('es', () => formatMoney(140_050, 'CAD'))).toBe('CAD\u00a01,400.50');
+  });
 
   test('an amount can start with its decimal mark', () => {
     expect(parseMoney('.50', 'USD')).toBe(50);

@@ -1,8 +1,8 @@
-import { t } from '../translation.js';
+import { getLanguage, t } from '../translation.js';
 import { renderMarkup } from './html.js';
 
 const STYLESHEET = renderMarkup`
-  @page { margin: 18mm 16mm; @bottom-center { content: "Page " counter(page) " of " counter(pages); color: #526077; font: 8pt sans-serif; } }
+  @page { margin: 18mm 16mm; }
   * { box-sizing: border-box; }
   body { margin: 0; color: #0d1b32; background: #fff; font: 14px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
   @media screen { body { padding: 24px 20px; } }
@@ -31,6 +31,18 @@ const STYLESHEET = renderMarkup`
   .note { margin: 0 0 20px; color: #526077; font-size: .85em; }
 `;
 
+/** Each placeholder closes the CSS string, inserts a counter and reopens the string. */
+function renderPageFooterRule() {
+  const insertCounter = (name) => `" counter(${name}) "`;
+  const footer = t('Page {{pageNumber}} of {{pageCount}}', {
+    pageNumber: insertCounter('page'),
+    pageCount: insertCounter('pages'),
+  });
+  // Passed as a literal, because a style element does not decode escaped quotes.
+  const content = renderMarkup([footer]);
+  return renderMarkup`@page { @bottom-center { content: "${content}"; color: #526077; font: 8pt sans-serif; } }`;
+}
+
 /** `facts` is a list of `[term, value]` pairs. A pair without a value is omitted. */
 export function renderFacts(facts) {
   const factItems = facts
@@ -44,10 +56,10 @@ export function renderFacts(facts) {
  * `note` goes above the content, where it cannot be left alone on a last page. `stylesheet` adds the page's own rules.
  */
 export function renderPage({ title, subtitle, warning, facts, note, stylesheet, content }) {
-  return renderMarkup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+  return renderMarkup`<!doctype html><html lang="${getLanguage()}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title}</title><style>${STYLESHEET}${stylesheet}</style></head><body>
+<title>${title}</title><style>${STYLESHEET}${renderPageFooterRule()}${stylesheet}</style></head><body>
 <header><h1>${title}</h1><span class="secondary">${subtitle}</span></header>
 ${warning && renderMarkup`<p class="warning">${warning}</p>`}
 ${renderFacts(facts)}<p class="note">${note}</p>${content}</body></html>`.source;
@@ -57,6 +69,6 @@ export function listPartyFacts({ tenantName, landlordName, unitLabel, addressLin
   return [
     [t('Tenant'), tenantName],
     [t('Landlord'), landlordName],
-    [t('Home'), [unitLabel, addressLine].filter(Boolean).join(', ')],
+    [t('Home', { context: 'dwelling' }), [unitLabel, addressLine].filter(Boolean).join(', ')],
   ];
 }

@@ -14,12 +14,13 @@ import {
   requiredId,
   text,
 } from '../recordFields.js';
+import { t } from '../translation.js';
 
 export const DOCUMENT_ENTRIES = {
   documents: {
     tenancyId: id,
     kind: v.fallback(v.picklist(['receipt', 'shared', 'insurance']), 'shared'),
-    title: createTextSchema('Document'),
+    title: createTextSchema(() => t('Document')),
     fileUrl: text,
     fileVersion: integer,
     mimeType: text,

@@ -10,6 +10,7 @@ import {
   requiredInteger,
   text,
 } from '../recordFields.js';
+import { t } from '../translation.js';
 
 export const HOME_ENTRIES = {
   tenancies: {
@@ -23,7 +24,7 @@ export const HOME_ENTRIES = {
     leaseDocumentId: optionalId,
     joinedAt: optionalInstant,
   },
-  units: { propertyId: optionalId, label: createTextSchema('Your home'), addressLine: text },
+  units: { propertyId: optionalId, label: createTextSchema(() => t('Your home')), addressLine: text },
   properties: { name: text },
   landlordContacts: {
     name: optionalText,

@@ -19,13 +19,14 @@ import {
   requiredInteger,
   text,
 } from '../recordFields.js';
+import { t } from '../translation.js';
 
 const methodEntries = { kind: text, brand: optionalText, last4: text, providerRef: optionalText };
 
 export const MONEY_ENTRIES = {
   charges: {
     kind: text,
-    label: createTextSchema('Charge'),
+    label: createTextSchema(() => t('Charge')),
     createdAt: optionalInstant,
     paidDate: optionalDate,
     paidMethod: optionalText,
@@ -59,7 +60,7 @@ export const MONEY_ENTRIES = {
     source: text,
     chargeIds: createListSchema(id),
     items: createListSchema(
-      v.object({ chargeId: id, label: createTextSchema('Charge'), amountCents: integer }),
+      v.object({ chargeId: id, label: createTextSchema(() => t('Charge')), amountCents: integer }),
     ),
     surchargeCents: integer,
     totalCents: integer,

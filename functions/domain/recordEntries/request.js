@@ -12,12 +12,13 @@ import {
   requiredInstant,
   text,
 } from '../recordFields.js';
+import { t } from '../translation.js';
 
 export const REQUEST_ENTRIES = {
   maintenanceRequests: {
     tenancyId: id,
     category: text,
-    title: createTextSchema('Repair request'),
+    title: createTextSchema(() => t('Repair request')),
     description: text,
     entryAllowed: flag,
     preferredTime: optionalText,

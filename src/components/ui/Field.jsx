@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
+import { t } from '../../../functions/domain/translation';
 import { useColors, useStyles } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { DEFAULT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
@@ -78,7 +79,11 @@ export function TextField({
         {isSecret && (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={`${isRevealed ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
+            label={
+              isRevealed
+                ? t('Hide {{fieldLabel}}', { fieldLabel: label })
+                : t('Show {{fieldLabel}}', { fieldLabel: label })
+            }
             size={22}
             onPress={() => setIsRevealed(!isRevealed)}
             style={styles.revealButton}

@@ -5,35 +5,35 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLandlordContact } from '../../hooks/useProperty';
 import { findEmergencyPhoneNumber, findPhoneNumber } from '../../utils/contactLinks';
 
-const GUIDANCE = [
+const getGuidance = () => [
   {
     icon: 'cloud-outline',
     tone: 'warning',
-    title: 'You smell gas',
+    title: t('You smell gas'),
     steps: [
-      'Get everyone outside now.',
-      'Don’t use switches, flames or your phone indoors.',
-      `Call ${EMERGENCY_SERVICES_PHONE} from outside.`,
+      t('Get everyone outside now.'),
+      t('Don’t use switches, flames or your phone indoors.'),
+      t('Call {{phoneNumber}} from outside.', { phoneNumber: EMERGENCY_SERVICES_PHONE }),
     ],
   },
   {
     icon: 'flame-outline',
     tone: 'danger',
-    title: 'Fire or smoke',
+    title: t('Fire or smoke'),
     steps: [
-      'Get out, closing doors behind you. Take the stairs.',
-      `Call ${EMERGENCY_SERVICES_PHONE} from outside.`,
-      'Don’t go back in.',
+      t('Get out, closing doors behind you. Take the stairs.'),
+      t('Call {{phoneNumber}} from outside.', { phoneNumber: EMERGENCY_SERVICES_PHONE }),
+      t('Don’t go back in.'),
     ],
   },
   {
     icon: 'water-outline',
     tone: 'info',
-    title: 'Flooding',
+    title: t('Flooding'),
     steps: [
-      'Shut off the water if you can reach the valve safely.',
-      'Stay out of water near outlets or appliances.',
-      'Call your landlord.',
+      t('Shut off the water if you can reach the valve safely.'),
+      t('Stay out of water near outlets or appliances.'),
+      t('Call your landlord.'),
     ],
   },
 ];
@@ -64,14 +64,14 @@ export default function EmergencyScreen() {
       footer={
         <>
           <Button
-            label={`Call ${EMERGENCY_SERVICES_PHONE}`}
+            label={t('Call {{phoneNumber}}', { phoneNumber: EMERGENCY_SERVICES_PHONE })}
             icon="call"
             variant="danger"
             onPress={() => callPhone(findPhoneNumber(EMERGENCY_SERVICES_PHONE))}
           />
           {landlordPhone && (
             <Button
-              label={`Call ${landlordPhone.label}`}
+              label={t('Call {{phoneNumber}}', { phoneNumber: landlordPhone.label })}
               icon="call-outline"
               variant="outline"
               onPress={() => callPhone(landlordPhone)}
@@ -84,7 +84,7 @@ export default function EmergencyScreen() {
         {t('If anyone is in danger, call first. A repair request may not be read right away.')}
       </Text>
       <LandlordPhones contact={contact} />
-      {GUIDANCE.map(({ icon, tone, title, steps }) => (
+      {getGuidance().map(({ icon, tone, title, steps }) => (
         <Card key={title}>
           <Row>
             <IconTile name={icon} tone={tone} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { formatCount } from '../../../functions/domain/text';
 import { t } from '../../../functions/domain/translation';
 import { AutopaySummary } from '../../components/AutopaySummary';
 import { EmergencyRow } from '../../components/EmergencyRow';
@@ -37,7 +36,7 @@ function InboxButton({ onPress }) {
   return (
     <HeaderButton
       icon="notifications-outline"
-      label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : t('Inbox')}
+      label={unreadCount > 0 ? t('Inbox, {{count}} unread', { count: unreadCount }) : t('Inbox')}
       onPress={onPress}
     >
       <CountBadge count={unreadCount} style={{ position: 'absolute', top: -5, right: -5 }} />
@@ -58,7 +57,7 @@ function OpenRequests({ requests, navigation }) {
   return (
     <>
       <SectionHeading
-        title={requests.length > 0 ? formatCount(requests.length, t('open request')) : t('Repairs')}
+        title={requests.length > 0 ? t('{{count}} open requests', { count: requests.length }) : t('Repairs')}
         action={newRequestButton}
       />
       {requests.length === 0 && (
@@ -76,7 +75,7 @@ function OpenRequests({ requests, navigation }) {
       ))}
       {requests.length > MAX_REQUEST_CARDS && (
         <Button
-          label={`See all ${requests.length}`}
+          label={t('See all {{requestCount}}', { requestCount: requests.length })}
           variant="plain"
           onPress={() => navigation.navigate('Requests')}
         />
@@ -113,7 +112,12 @@ export default function HomeTab({ navigation }) {
       subtitle={unit?.addressLine ?? ' '}
       titleMenu={
         hasOtherHomes
-          ? { label: `Switch home, ${homeName ?? 'Home'}`, onPress: () => setIsSwitcherOpen(true) }
+          ? {
+              label: t('Switch home, {{homeName}}', {
+                homeName: homeName ?? t('Home', { context: 'dwelling' }),
+              }),
+              onPress: () => setIsSwitcherOpen(true),
+            }
           : undefined
       }
       action={<InboxButton onPress={() => navigation.navigate('Inbox')} />}

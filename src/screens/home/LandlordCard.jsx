@@ -28,7 +28,7 @@ export const LandlordCard = memo(function LandlordCard({ contact }) {
         <Row isWrapping>
           {phoneNumber && (
             <Button
-              label={`Call ${phoneNumber.label}`}
+              label={t('Call {{phoneNumber}}', { phoneNumber: phoneNumber.label })}
               icon="call-outline"
               variant="outline"
               onPress={() => callPhone(phoneNumber)}
@@ -37,7 +37,7 @@ export const LandlordCard = memo(function LandlordCard({ contact }) {
           )}
           {emailAddress && (
             <Button
-              label={t('Email')}
+              label={t('Email', { context: 'action' })}
               icon="mail-outline"
               variant="outline"
               onPress={() => sendEmail(emailAddress)}
