@@ -25,8 +25,9 @@ export function useDiscardItem(itemId, { prompt, includesQueue, onRemoved }) {
   const { outbox } = useTenantStores();
   const askConfirmation = useConfirm();
   return useAction(async () => {
-    if (!(await askConfirmation({ ...prompt, message: getDiscardMessage(), cancelLabel: t('Keep it') })))
-      {return;}
+    if (!(await askConfirmation({ ...prompt, message: getDiscardMessage(), cancelLabel: t('Keep it') }))) {
+      return;
+    }
     let outcome = await outbox.discardItem(itemId, { includesQueue });
     if (outcome === 'unknown') {
       if (!(await askConfirmation(getUnknownOutcomePrompt()))) return;
