@@ -2,4 +2,3 @@
 
 export const countCharacters = (text) => [...text].length;
 export const truncateText = (text, maxLength) => [...text].slice(0, maxLength).join('');
-export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
