@@ -69,7 +69,15 @@ export default defineConfig([
   {
     files: ['src/**', 'functions/domain/**'],
     ignores: ['src/services/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: FIREBASE_IMPORTS }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: FIREBASE_IMPORTS,
+          paths: [{ name: 'react', importNames: ['memo'], message: 'Use withLanguageUpdates.' }],
+        },
+      ],
+    },
   },
   { files: ['src/**', 'functions/**'], rules: { 'no-restricted-globals': ['error', '__DEV__'] } },
   {

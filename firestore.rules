@@ -146,10 +146,17 @@ service cloud.firestore {
         && data.notificationPreferences.values().hasOnly([true, false]);
     }
 
+    // Checks only the shape, so that a new catalogue needs no change here. An unknown code reads as English.
+    function isLanguageCode(value) {
+      return value == null || (value is string && value.matches('[a-z]{2,3}'));
+    }
+
     match /tenants/{uid} {
       allow get: if isOwner(uid);
-      allow update: if isOwner(uid) && changesOnly(['fullName', 'phone', 'notificationPreferences'])
-        && isProfile(request.resource.data);
+      allow update: if isOwner(uid) && changesOnly(['fullName', 'phone', 'notificationPreferences', 'language', 'chosenLanguage'])
+        && isProfile(request.resource.data)
+        && isLanguageCode(request.resource.data.get('language', null))
+        && isLanguageCode(request.resource.data.get('chosenLanguage', null));
     }
 
     match /tenancies/{tenancyId} {

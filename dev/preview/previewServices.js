@@ -25,6 +25,14 @@ const connectivity = {
   },
 };
 
+const locales = {
+  getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+  subscribe(listener) {
+    window.addEventListener('languagechange', listener);
+    return () => window.removeEventListener('languagechange', listener);
+  },
+};
+
 const notifications = {
   configure: noop,
   dismissAll: noop,
@@ -66,6 +74,7 @@ export function createPreviewServices() {
     files,
     backgroundTask: { define: noop, setRegistered: noop },
     connectivity,
+    locales,
     notifications,
     qrCodes,
     sharing,

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { DEFAULT_MAX_FONT_SCALE, MAX_FONT_SCALES, TYPOGRAPHY } from '../../src/theme/tokens.js';
 import { PHONE_VIEWPORT } from '../browser/launch.js';
+import { setBrowserLanguage, showRetainedTextsIn } from './language.js';
 
 const LARGE_PHONE = { name: '390', viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { name: '320', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
@@ -43,23 +44,42 @@ export async function createCapture(page, outputDirectory) {
     await waitForLayout(page);
   }
 
+  async function scrollToElement(element) {
+    await element?.evaluate((target) => target.scrollIntoView({ block: 'center' }));
+    await waitForLayout(page);
+  }
+
+  const findText = (text) => text && page.getByText(text).filter({ visible: true }).last().elementHandle();
+
+  const writeScreenshot = (name, suffix) =>
+    page.screenshot({ path: join(outputDirectory, `${name}.${suffix}.png`) });
+
+  /** Scenes name text in English, so the scroll target is found before the language changes. */
+  async function captureSpanish(name, scrollToText) {
+    await applyVariant({ phone: SMALL_PHONE, colorScheme: 'light' });
+    const scrollTarget = await findText(scrollToText);
+    await setBrowserLanguage(page, 'es');
+    await waitForLayout(page);
+    const restoreTexts = await showRetainedTextsIn(page, 'es');
+    await scrollToElement(scrollTarget);
+    await writeScreenshot(name, `${SMALL_PHONE.name}-spanish`);
+    await restoreTexts();
+    await setBrowserLanguage(page, 'en');
+  }
+
   await applyVariant(VARIANTS[0]);
   return async function captureState(name, { scrollToText } = {}) {
     for (const variant of VARIANTS) {
       const styleTag = variant.hasLargeText && (await page.addStyleTag({ content: createLargeTextCss() }));
       await applyVariant(variant);
-      if (scrollToText) {
-        await page
-          .getByText(scrollToText)
-          .filter({ visible: true })
-          .last()
-          .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-        await waitForLayout(page);
-      }
-      const suffix = `${variant.phone.name}-${variant.hasLargeText ? 'large-text' : variant.colorScheme}`;
-      await page.screenshot({ path: join(outputDirectory, `${name}.${suffix}.png`) });
+      if (scrollToText) await scrollToElement(await findText(scrollToText));
+      await writeScreenshot(
+        name,
+        `${variant.phone.name}-${variant.hasLargeText ? 'large-text' : variant.colorScheme}`,
+      );
       if (styleTag) await styleTag.evaluate((element) => element.remove());
     }
+    await captureSpanish(name, scrollToText);
     await applyVariant(VARIANTS[0]);
   };
 }

@@ -12,6 +12,7 @@ import {
   LIMITS,
   REQUEST_CHANGE_ENTRIES,
 } from '../domain/schemas.js';
+import { CATALOGUES, DEFAULT_LANGUAGE } from '../domain/translation.js';
 import { getAccessState, getSignOutReason } from '../services/accounts/access.js';
 import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { checkDailyLimit } from '../services/accounts/dailyLimits.js';
@@ -91,7 +92,11 @@ const CALLABLES = {
   },
   redeemInvite: {
     authorizeCaller: allowTenantOrNewUser,
-    schema: v.object({ code: codeSchema, fullName: v.nullish(fullNameSchema) }),
+    schema: v.object({
+      code: codeSchema,
+      fullName: v.nullish(fullNameSchema),
+      language: v.fallback(v.picklist(Object.keys(CATALOGUES)), DEFAULT_LANGUAGE),
+    }),
     runService: redeemInvite,
   },
   getAccessState: { authorizeCaller: allowSignedIn, runService: getAccessState },

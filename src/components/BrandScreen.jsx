@@ -6,8 +6,8 @@ import { SPACING } from '../theme/tokens';
 import { HouseIllustration } from './HouseIllustration';
 import { Column, Text } from './ui';
 
-/** A full navy screen for the moments outside a home. `children` are its actions. */
-export function BrandScreen({ title, message, children }) {
+/** A full navy screen for the moments outside a home. `children` are its actions, and `accessory` is beside the name. */
+export function BrandScreen({ title, message, accessory, children }) {
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom + SPACING.xl };
   return (
@@ -15,9 +15,12 @@ export function BrandScreen({ title, message, children }) {
       style={{ backgroundColor: useColors().backdrop }}
       contentContainerStyle={[styles.content, padding]}
     >
-      <Text variant="title" color="accent">
-        {t('Porchlight')}
-      </Text>
+      <View style={styles.header}>
+        <Text variant="title" color="accent">
+          {t('Porchlight')}
+        </Text>
+        {accessory}
+      </View>
       <View style={styles.illustration}>
         <HouseIllustration style={styles.drawing} />
       </View>
@@ -34,6 +37,13 @@ export function BrandScreen({ title, message, children }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.xxl },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   illustration: { flexGrow: 1, minHeight: 110 },
   drawing: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { t } from '../../functions/domain/translation';
 import { useTenancy } from '../context/AppContext';
 import { useToday } from '../hooks/useClock';
 import { useInsurancePolicy } from '../hooks/useInsurancePolicy';
 import { getCoverageStatus } from '../utils/insuranceStatus';
 import { ListRow, RowGroup } from './ui';
+import { withLanguageUpdates } from './withLanguageUpdates';
 
-export const InsuranceRow = memo(function InsuranceRow() {
+export const InsuranceRow = withLanguageUpdates(function InsuranceRow() {
   const navigation = useNavigation();
   const hasEnded = useTenancy().status === 'ended';
   const policies = useInsurancePolicy().data;

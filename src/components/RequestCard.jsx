@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
 import { t } from '../../functions/domain/translation';
@@ -11,6 +10,7 @@ import { useUnreadCount } from '../hooks/useUnread';
 import { RADII } from '../theme/tokens';
 import { describeRequestActivity, describeRequestIcon } from '../utils/requestPresentation';
 import { Card, CountBadge, describeRow, Row, RowContent, Text } from './ui';
+import { withLanguageUpdates } from './withLanguageUpdates';
 
 function StageBar({ status }) {
   const styles = useStyles(buildStyles);
@@ -32,7 +32,7 @@ function describePreview({ lastMessage }, unsentCount, unreadCount) {
   return unreadCount > 0 ? { prefix: t('New'), text: t('The status changed') } : null;
 }
 
-export const RequestCard = memo(function RequestCard({ request }) {
+export const RequestCard = withLanguageUpdates(function RequestCard({ request }) {
   const navigation = useNavigation();
   const now = useNow();
   const clock = useHomeClock();

@@ -27,4 +27,5 @@ export const useTenancy = () => use(TenancyContext);
 export const useScreenHomeName = () => use(ScreenHomeNameContext);
 
 export const useSession = (selector) => useStore(useAppStores().session, selector);
+export const useLanguage = () => useStore(useAppStores().languageStore, (state) => state.language);
 export const useDevice = (selector) => useStore(useAppStores().device, selector);

@@ -5,10 +5,11 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { DialogProvider } from '../components/ui/Dialog';
 import { useAppStores, useDevice } from '../context/AppContext';
 import { useColors, useIsMotionReduced } from '../context/AppearanceContext';
+import { createScreenComponent } from './createScreenComponent';
 import { getRouteForLink, openRoute } from './links';
 
 const Stack = createNativeStackNavigator();
@@ -29,6 +30,11 @@ export function AppStack({ screens, screenLayout, isLinkReady = () => true, onLi
   const pendingLink = useDevice((state) => state.pendingLink);
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+
+  const components = useMemo(
+    () => Object.entries(screens).map(([name, getComponent]) => [name, createScreenComponent(getComponent)]),
+    [screens],
+  );
 
   const followLink = useEffectEvent((link) => {
     const route = getRouteForLink(link);
@@ -55,8 +61,8 @@ export function AppStack({ screens, screenLayout, isLinkReady = () => true, onLi
           screenLayout={screenLayout}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         >
-          {Object.entries(screens).map(([name, getComponent]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} getId={getScreenId} />
+          {components.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { TenantStoresContext, useServices, useSession } from '../context/AppContext';
+import { TenantStoresContext, useLanguage, useServices, useSession } from '../context/AppContext';
 import CodeStepScreen from '../screens/auth/CodeStepScreen';
 import ConnectingScreen from '../screens/auth/ConnectingScreen';
 import { isConnectionFailure } from '../utils/errors';
@@ -14,6 +14,8 @@ export default function RootNavigator() {
   const status = useSession((state) => state.status);
   const tenantStores = useSession((state) => state.tenantStores);
   const checkError = useSession((state) => state.checkError);
+  // ConnectingScreen is shown outside a stack, so it renders again from here.
+  useLanguage();
   const isLoading = status === 'loading';
 
   useEffect(() => {

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { t } from '../../functions/domain/translation';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
+import { withLanguageUpdates } from '../components/withLanguageUpdates';
 import { useStyles } from '../context/AppearanceContext';
 import { useUnreadCount } from '../hooks/useUnread';
 import AccountTab from '../screens/account/AccountTab';
@@ -9,6 +11,7 @@ import HomeTab from '../screens/home/HomeTab';
 import PayTab from '../screens/pay/PayTab';
 import RequestsTab from '../screens/requests/RequestsTab';
 import { RADII, SPACING } from '../theme/tokens';
+import { createScreenComponent } from './createScreenComponent';
 import { HomeNameScope } from './HomeNameScope';
 
 const Tabs = createBottomTabNavigator();
@@ -17,31 +20,50 @@ const renderHomeLayout = ({ children }) => <HomeNameScope>{children}</HomeNameSc
 
 // `kinds` are the notification kinds that the tab's badge counts.
 const TABS = {
-  Home: { getComponent: () => HomeTab, icon: 'home', kinds: [] },
+  Home: {
+    component: createScreenComponent(() => HomeTab),
+    getLabel: () => t('Home', { context: 'tab' }),
+    icon: 'home',
+    kinds: [],
+  },
   Requests: {
-    getComponent: () => RequestsTab,
+    component: createScreenComponent(() => RequestsTab),
+    getLabel: () => t('Requests', { context: 'tab' }),
     icon: 'construct',
     kinds: ['repairs', 'messages'],
     layout: renderHomeLayout,
   },
-  Pay: { getComponent: () => PayTab, icon: 'card', kinds: ['payments'], layout: renderHomeLayout },
+  Pay: {
+    component: createScreenComponent(() => PayTab),
+    getLabel: () => t('Pay', { context: 'tab' }),
+    icon: 'card',
+    kinds: ['payments'],
+    layout: renderHomeLayout,
+  },
   Documents: {
-    getComponent: () => DocumentsTab,
+    component: createScreenComponent(() => DocumentsTab),
+    getLabel: () => t('Documents', { context: 'tab' }),
     icon: 'folder',
     kinds: ['documents', 'insurance'],
     layout: renderHomeLayout,
   },
-  Account: { getComponent: () => AccountTab, icon: 'person', kinds: [] },
+  Account: {
+    component: createScreenComponent(() => AccountTab),
+    getLabel: () => t('Account', { context: 'tab' }),
+    icon: 'person',
+    kinds: [],
+  },
 };
 
 function TabButton({ name, isSelected, onPress }) {
   const styles = useStyles(buildStyles);
-  const { icon, kinds } = TABS[name];
+  const { icon, kinds, getLabel } = TABS[name];
+  const label = getLabel();
   const unreadCount = useUnreadCount(({ kind }) => kinds.includes(kind));
   return (
     <Touchable
       role="tab"
-      label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
+      label={unreadCount > 0 ? t('{{label}}, {{count}} unread', { label, count: unreadCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -55,13 +77,13 @@ function TabButton({ name, isSelected, onPress }) {
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
       <Text variant="tab" color={isSelected ? 'text' : 'textSecondary'} isBold={isSelected} numberOfLines={1}>
-        {name}
+        {label}
       </Text>
     </Touchable>
   );
 }
 
-function TabBar({ state, navigation, insets }) {
+const TabBar = withLanguageUpdates(function TabBar({ state, navigation, insets }) {
   const styles = useStyles(buildStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
@@ -75,15 +97,15 @@ function TabBar({ state, navigation, insets }) {
       ))}
     </View>
   );
-}
+});
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {Object.entries(TABS).map(([name, { getComponent, layout }]) => (
-        <Tabs.Screen key={name} name={name} getComponent={getComponent} layout={layout} />
+      {Object.entries(TABS).map(([name, { component, layout }]) => (
+        <Tabs.Screen key={name} name={name} component={component} layout={layout} />
       ))}
     </Tabs.Navigator>
   );

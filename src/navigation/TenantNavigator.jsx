@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { formatHomeName } from '../../functions/domain/homeName';
+import { t } from '../../functions/domain/translation';
 import { TenancyContext, useAppStores, useSession } from '../context/AppContext';
 import { useTenancies } from '../hooks/useHomes';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -29,7 +30,7 @@ function useSwitchAnnouncement(tenancy) {
   useEffect(() => {
     if (announcedId.current === tenancy.id || !unit) return;
     announcedId.current = tenancy.id;
-    showToast(`Switched to ${formatHomeName(unit)}`);
+    showToast(t('Switched to {{homeName}}', { homeName: formatHomeName(unit) }));
   }, [tenancy.id, unit]);
 }
 

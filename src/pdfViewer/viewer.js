@@ -1,6 +1,6 @@
 // Runs inside the WebView, after pdf.js. `npm run generate` inlines it into the viewer page.
 //
-// From the app: { type: 'chunk', base64 }, { type: 'open', pageNumber }, { type: 'zoom', zoom },
+// From the app: { type: 'chunk', base64 }, { type: 'open', pageNumber, texts }, { type: 'zoom', zoom },
 // { type: 'password', password }.
 // To the app: { type: 'ready' }, { type: 'position', pageNumber, pageCount }, { type: 'error', reason },
 // { type: 'password-required', isIncorrect }.
@@ -14,6 +14,7 @@ const LETTER_PAGE_SIZE = { width: 612, height: 792 };
 const container = document.querySelector('main');
 const chunks = [];
 let pdf = null;
+let texts = null;
 let submitPassword = null;
 let reportedPageNumber = null;
 let renderQueue = Promise.resolve();
@@ -65,14 +66,14 @@ async function renderPage(element) {
   await page.render({ canvas, viewport }).promise;
   if (isNearViewport(element)) element.replaceChildren(canvas);
   // A screen reader reads the canvas's fallback content.
-  canvas.textContent = await extractText(page).catch(() => 'The text of this page can’t be read aloud.');
+  canvas.textContent = await extractText(page).catch(() => texts.unreadableText);
   // Releases the page's decoded images, which pdf.js would otherwise keep.
   page.cleanup();
 }
 
 function showPageError(element) {
   const message = document.createElement('p');
-  message.textContent = `Page ${getPageNumber(element)} can’t be shown. Share this file to open it in another app.`;
+  message.textContent = texts.pageError.replace('{{pageNumber}}', getPageNumber(element));
   element.replaceChildren(message);
 }
 
@@ -119,7 +120,8 @@ function scrollToPage(pageNumber) {
   scrollTo(0, ((pageNumber - 0.5) / pdf.numPages) * (document.documentElement.scrollHeight - innerHeight));
 }
 
-async function openDocument(initialPageNumber) {
+async function openDocument({ pageNumber: initialPageNumber, texts: translatedTexts }) {
+  texts = translatedTexts;
   const data = await new Blob(chunks.splice(0)).arrayBuffer();
   const loadingTask = globalThis.pdfjsLib.getDocument({
     data,
@@ -155,7 +157,7 @@ function applyZoom(zoom) {
 function handleMessage({ data }) {
   const message = JSON.parse(data);
   if (message.type === 'chunk') chunks.push(decodeBase64(message.base64));
-  if (message.type === 'open') openDocument(message.pageNumber).catch(reportError);
+  if (message.type === 'open') openDocument(message).catch(reportError);
   if (message.type === 'password') submitPassword(message.password);
   if (message.type === 'zoom') applyZoom(message.zoom);
 }

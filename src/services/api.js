@@ -1,4 +1,5 @@
 import { AppError } from '../../functions/domain/errors';
+import { getLanguage } from '../../functions/domain/translation';
 
 /** @typedef {ReturnType<typeof createApi>} Api */
 
@@ -50,7 +51,8 @@ export function createApi({ callFunction, database }, onError) {
     /** @returns {Promise<{code: string, email: string, propertyName: string, unitLabel: string, addressLine: string}>} */
     validateInvite: (code) => callServer('validateInvite', { code }),
     /** `fullName` is required for a first home. @returns {Promise<{tenancyId: string}>} */
-    redeemInvite: ({ code, fullName }) => callServer('redeemInvite', { code, fullName }),
+    redeemInvite: ({ code, fullName }) =>
+      callServer('redeemInvite', { code, fullName, language: getLanguage() }),
     /** @returns {Promise<{state: 'ready' | 'needs-invite' | 'needs-code' | 'ended' | 'closed', reason?: string}>} */
     getAccessState: () => callServer('getAccessState'),
     /** Needs no sign-in. @returns {Promise<{reason: import('../stores/session/sessionStore').SignOutReason}>} */
@@ -77,6 +79,8 @@ export function createApi({ callFunction, database }, onError) {
 
     /** @param {{fullName?: string, phone?: ?string}} changes */
     updateProfile: (uid, changes) => observeFailure(database.updateProfile(uid, changes)),
+    /** Offline, the write waits in the Firestore SDK's queue. @param {{language: string, chosenLanguage?: ?string}} changes */
+    setProfileLanguage: (uid, changes) => observeFailure(database.setProfileLanguage(uid, changes)),
     setPushEnabled: (uid, kind, isEnabled) => observeFailure(database.setPushEnabled(uid, kind, isEnabled)),
     /** @returns {Promise<{periods: import('../utils/homeClock').OffsetPeriod[]}>} */
     getUtcOffsets: (timeZone) => callServer('getUtcOffsets', { timeZone }),

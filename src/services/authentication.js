@@ -9,6 +9,7 @@ import {
   verifyBeforeUpdateEmail,
 } from 'firebase/auth';
 import { AppError } from '../../functions/domain/errors';
+import { getLanguage } from '../../functions/domain/translation';
 import { applyTimeout } from './timeout';
 
 const ERROR_CODES = {
@@ -51,6 +52,7 @@ export function createAuthentication(auth, confirmationAuth) {
     signOut: () => signOut(auth),
 
     async sendPasswordReset(email) {
+      auth.languageCode = getLanguage();
       try {
         await runAuthRequest(sendPasswordResetEmail(auth, email));
       } catch (error) {
@@ -71,8 +73,10 @@ export function createAuthentication(auth, confirmationAuth) {
       await signOut(confirmationAuth);
       return {
         updatePassword: (newPassword) => runAuthRequest(updatePassword(user, newPassword)),
-        sendEmailChangeLink: (newEmail) =>
-          runAuthRequest(verifyBeforeUpdateEmail(user, newEmail), EMAIL_CHANGE_ERROR_CODES),
+        sendEmailChangeLink: (newEmail) => {
+          confirmationAuth.languageCode = getLanguage();
+          return runAuthRequest(verifyBeforeUpdateEmail(user, newEmail), EMAIL_CHANGE_ERROR_CODES);
+        },
       };
     },
   };

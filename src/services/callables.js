@@ -29,6 +29,7 @@ export async function callFunction(functions, name, input) {
     return (await applyTimeout(sendRequest(input), CALL_TIMEOUT_MS)).data;
   } catch (error) {
     const code = getErrorCode(error);
+    // eslint-disable-next-line no-restricted-syntax -- An error's message is for developers.
     const message = `Callable ${name} failed: ${error.message}`;
     throw code ? new AppError(code, message, error.details) : new Error(message, { cause: error });
   }

@@ -97,6 +97,8 @@ export function createDatabase(firestore, firestoreLite) {
         sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), { [`notificationPreferences.${kind}`]: isEnabled }),
       ),
 
+    setProfileLanguage: (uid, changes) => sdk.updateDoc(sdk.doc(firestore, 'tenants', uid), changes),
+
     markNotificationRead: (id) =>
       sdk.updateDoc(sdk.doc(firestore, 'notifications', id), { readAt: sdk.serverTimestamp() }),
 

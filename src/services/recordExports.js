@@ -1,10 +1,12 @@
 import { listReportPhotos } from '../../functions/domain/conditionReports';
+import { t } from '../../functions/domain/translation';
 import { renderConditionReport, renderReportComparison } from '../printing/conditionReport';
 import { renderRentStatement } from '../printing/rentStatement';
 import { renderQuestionRecord, renderRepairRecord } from '../printing/repairRecord';
 import { listRepairChain } from '../utils/repairChain';
 import { listRepairs } from '../utils/reportComparison';
 import { getReportTitle } from '../utils/sentReportPresentation';
+import { DEFAULT_PERIOD_VALUE } from '../utils/statementPeriods';
 import { createPhotoEmbedder } from './printPhotos';
 import { getAllChargesQuery, getAllRequestsQuery, getMessagesQuery, getPaymentsQuery } from './queries';
 
@@ -14,6 +16,12 @@ const listPhotoUrls = ({ photos, messages }) => [
 ];
 
 const listReportPhotoUrls = (report) => listReportPhotos(report).map((photo) => photo.fileUrl);
+
+function getStatementFileTitle({ value, label, period }) {
+  if (!period) return t('Rent statement - whole tenancy');
+  if (value === DEFAULT_PERIOD_VALUE) return t('Rent statement - past 12 months');
+  return t('Rent statement - {{year}}', { year: label });
+}
 
 /**
  * Builds the tenant's records from the full history on the server, and shares them as PDF. Nothing is shared
@@ -39,7 +47,9 @@ export function createRecordExports({ readHistory, getCurrentTime }, userFiles, 
       const renderRecord = isQuestion ? renderQuestionRecord : renderRepairRecord;
       return userFiles.shareHtmlAsPdf({
         html: renderRecord({ ...record, parties, clock, now: getCurrentTime() }),
-        title: isQuestion ? `Question record - ${title}` : `Repair record - ${title}`,
+        title: isQuestion
+          ? t('Question record - {{title}}', { title })
+          : t('Repair record - {{title}}', { title }),
         signal,
       });
     },
@@ -67,7 +77,7 @@ export function createRecordExports({ readHistory, getCurrentTime }, userFiles, 
     shareComparisonRecord({ record, parties, clock, signal }) {
       return userFiles.shareHtmlAsPdf({
         html: renderReportComparison({ ...record, parties, clock, now: getCurrentTime() }),
-        title: `Move-in and move-out - ${clock.getDate(record.moveOut.createdAt)}`,
+        title: t('Move-in and move-out - {{date}}', { date: clock.getDate(record.moveOut.createdAt) }),
         signal,
       });
     },
@@ -81,7 +91,7 @@ export function createRecordExports({ readHistory, getCurrentTime }, userFiles, 
     },
 
     shareRentStatement(statement, signal) {
-      const title = `Rent statement - ${statement.periodOption.label.toLowerCase()}`;
+      const title = getStatementFileTitle(statement.periodOption);
       return userFiles.shareHtmlAsPdf({ html: renderRentStatement(statement), title, signal });
     },
   };

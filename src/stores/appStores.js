@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApi } from '../services/api';
 import { createErrorReporter } from '../services/errorReporter';
 import { createLocalStore } from '../services/localStore';
+import { createLanguageStore } from './languageStore';
 import { createOutboxScheduler, subscribeScheduler } from './outbox/outboxScheduler';
 import { claimOutboxTask } from './outbox/outboxTask';
 import { createSecurityActions } from './session/securityActions';
@@ -51,6 +52,7 @@ export function createAppStores(services) {
     reportError(error);
     if (ACCESS_REFUSAL_CODES.includes(error.code)) session.handleRefusal();
   });
+  const languageStore = createLanguageStore({ services, localStore, reportError });
   const session = createSessionStore({
     services,
     api,
@@ -63,6 +65,7 @@ export function createAppStores(services) {
         api,
         reportError,
         localStore,
+        languageStore,
         isOnline: () => device.getState().isOnline,
         onAccessDenied: session.handleRefusal,
       }),
@@ -104,6 +107,10 @@ export function createAppStores(services) {
     openLink(notification.data);
   }
 
+  function renameChannels({ language }, previousState) {
+    if (language !== previousState.language) services.notifications.configure().catch(reportError);
+  }
+
   function handleAppState(appState) {
     device.setState({ isForeground: appState === 'active' });
     if (appState !== 'active') return;
@@ -114,6 +121,7 @@ export function createAppStores(services) {
   return {
     device,
     session,
+    languageStore,
     security: createSecurityActions(services, api, session),
     twoFactor: createTwoFactorActions({ services, api, session, localStore }),
     api,
@@ -133,6 +141,9 @@ export function createAppStores(services) {
       // An unreadable store leaves the app usable online, and nothing in it is deleted.
       const storeLoaded = localStore.load().catch(reportError);
       await storeLoaded;
+      languageStore.restoreChoice();
+      // Subscribed first, so that `handleAppState` sees the phone's new language.
+      const unsubscribeFromLocales = languageStore.subscribeToPhone();
       if (APPEARANCES.includes(localStore.get(APPEARANCE_KEY))) {
         applyAppearance(localStore.get(APPEARANCE_KEY));
       }
@@ -142,6 +153,8 @@ export function createAppStores(services) {
       const stopFunctions = [
         () => clearInterval(clockTimer),
         () => appStateSubscription.remove(),
+        unsubscribeFromLocales,
+        languageStore.subscribe(renameChannels),
         services.connectivity.subscribe(handleNetwork),
         services.links.onOpen((url) => openLink({ url })),
         services.notifications.onOpen(openLink),

@@ -5,6 +5,7 @@ import { createUserFiles } from '../services/userFiles';
 import { createCheckoutStore } from './checkoutStore';
 import { createDraftStore } from './draftStore';
 import { createInboxStore } from './inboxStore';
+import { createLanguageSync } from './languageSync';
 import { createLeaseFileStore } from './leaseFileStore';
 import { createMessageReceiptStore } from './messageReceiptStore';
 import { createOutboxStore } from './outbox/outboxStore';
@@ -24,6 +25,7 @@ export function createTenantStores({
   api,
   reportError,
   localStore,
+  languageStore,
   isOnline,
   onAccessDenied,
 }) {
@@ -76,6 +78,7 @@ export function createTenantStores({
     isOnline,
     storage: getStorage('report-suggestions'),
   });
+  const languageSync = createLanguageSync({ uid, api, queries, languageStore });
   const push = createPushStore({ services, api, reportError });
 
   /** Resumes whatever is waiting. Runs on reconnection, on return to the foreground and on pull to refresh. */
@@ -83,6 +86,7 @@ export function createTenantStores({
     if (!isStarted) return;
     queries.retryFailedQueries();
     leaseFiles.syncFiles();
+    languageSync.reportPhoneLanguage();
     await Promise.all([
       outbox.sendQueuedItems(),
       checkout.checkUnknownPayments(),
@@ -128,10 +132,12 @@ export function createTenantStores({
       push.start();
       timeZones.start();
       leaseFiles.start();
+      languageSync.start();
     },
 
     stop() {
       isStarted = false;
+      languageSync.stop();
       leaseFiles.stop();
       queries.stop();
       downloads.stop();

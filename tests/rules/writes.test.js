@@ -197,6 +197,8 @@ describe('updating a profile', () => {
       await updateAs('owner', 'tenants/owner', {
         fullName: 'Maya O',
         phone: '555 0100',
+        language: 'es',
+        chosenLanguage: 'es',
         'notificationPreferences.messages': false,
         'notificationPreferences.lease': false,
       }),
@@ -206,6 +208,10 @@ describe('updating a profile', () => {
   test.each([
     { fullName: '' },
     { phone: 5550100 },
+    { language: 1 },
+    { language: 'Spanish' },
+    { chosenLanguage: true },
+    { chosenLanguage: '' },
     { twoFactorEnabled: true },
     { email: 'new@tenant.example' },
     { 'notificationPreferences.security': false },

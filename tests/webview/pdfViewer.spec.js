@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { createScannedPdf } from '../../dev/seed/pdfs.js';
+import { getViewerTexts } from '../../src/pdfViewer/viewerTexts.js';
 import { ENCRYPTED_PDF_PASSWORD, readEncryptedPdf } from '../fixtures/encryptedPdf/index.js';
 import { test } from '../support/webview/fixtures.js';
 
@@ -93,7 +94,7 @@ async function openPdf(webView, bytes, { pageNumber = 1, setupScripts = [], faul
   await expect.poll(() => readMessages(webView)).toEqual([{ type: 'ready' }]);
   if (fault) await webView.runScript(injectPageFault, fault);
   await sendMessage(webView, { type: 'chunk', base64: bytes.toString('base64') });
-  await sendMessage(webView, { type: 'open', pageNumber });
+  await sendMessage(webView, { type: 'open', pageNumber, texts: getViewerTexts() });
 }
 
 const expectPage = (webView, pageNumber, expected) =>

@@ -3,6 +3,10 @@ import { TEST_INVITES, TEST_LOGINS, TEST_PASSWORD } from '../../seed/logins.js';
 export async function captureJoining({ app, captureState }) {
   await app.waitForText('Join with an invite');
   await captureState('welcome');
+  await app.pressControl('Language');
+  await app.waitForText('Español');
+  await captureState('language-sheet');
+  await app.pressControl('Phone’s language');
   await app.pressControl('Join with an invite');
   await app.fillFields({ 'Invite code': TEST_INVITES.expired });
   await app.pressControl('Continue');

@@ -15,6 +15,8 @@ export const ACCOUNT_ENTRIES = {
     fullName: text,
     email: text,
     phone: optionalText,
+    language: optionalText,
+    chosenLanguage: optionalText,
     twoFactorEnabled: flag,
     dismissedReportTenancyIds: createListSchema(id),
     notificationPreferences: v.fallback(v.record(v.string(), v.boolean()), {}),

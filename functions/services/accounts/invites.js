@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
 import { AppError } from '../../domain/errors.js';
 import { parseInviteCode } from '../../domain/inviteCode.js';
+import { DEFAULT_LANGUAGE } from '../../domain/translation.js';
 import { readDocument } from '../firestore.js';
 import { hashValue } from '../hashing.js';
 import { findTenancy, getTenancyOwnerReference, readHome } from '../homes/homes.js';
@@ -86,7 +87,7 @@ export async function validateInvite(context, caller, { code }) {
   };
 }
 
-export function redeemInvite(context, caller, { code, fullName }) {
+export function redeemInvite(context, caller, { code, fullName, language = DEFAULT_LANGUAGE }) {
   const { firestore, getCurrentTime } = context;
   const { uid } = caller;
   return runInviteTransaction(context, caller, code, async (transaction, invite) => {
@@ -104,6 +105,7 @@ export function redeemInvite(context, caller, { code, fullName }) {
         email: caller.token.email,
         fullName,
         phone: null,
+        language,
         twoFactorEnabled: false,
         notificationPreferences: {},
         createdAt: getCurrentTime(),

@@ -21,7 +21,12 @@ export function Field({ label, hint, error, children, ...props }) {
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error || hint ? (
-        <Text variant="secondary" tone={error ? 'danger' : undefined} isBold={Boolean(error)}>
+        <Text
+          testID="field-note"
+          variant="secondary"
+          tone={error ? 'danger' : undefined}
+          isBold={Boolean(error)}
+        >
           {error || hint}
         </Text>
       ) : null}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLanguage } from '../../context/AppContext';
 import { SPACING } from '../../theme/tokens';
 import { Column } from './Layout';
 import { useBottomInset } from './ScreenFrame';
@@ -11,6 +12,7 @@ const getItemKey = (item) => item.id;
 export function ScreenList({ header, onRefresh, ...listProps }) {
   return (
     <FlashList
+      extraData={useLanguage()}
       keyExtractor={getItemKey}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -28,7 +28,7 @@ function Toast({ message: toast }) {
       style={[styles.toast, { marginTop }]}
     >
       <Icon size={22} {...getToastIcon(toast)} />
-      <View style={styles.text}>
+      <View testID="toast-text" style={styles.text}>
         <Text variant="strong" numberOfLines={toast.isError ? undefined : 3}>
           {toast.message}
         </Text>

@@ -7,6 +7,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useUnit } from '../../hooks/useProperty';
 import { AppearanceRow } from './AppearanceRow';
 import { Avatar } from './Avatar';
+import { LanguageRow } from './LanguageRow';
 import { NotificationSwitches } from './NotificationSwitches';
 import { SignOutButton } from './SignOutButton';
 import { SignOutOtherPhonesRow } from './SignOutOtherPhonesRow';
@@ -71,6 +72,7 @@ export default function AccountTab({ navigation }) {
       )}
       <SectionHeading title={t('App')} />
       <RowGroup>
+        <LanguageRow />
         <AppearanceRow />
       </RowGroup>
       <SignOutButton />

@@ -2,6 +2,7 @@ import { t } from '../../../functions/domain/translation';
 import { BrandScreen } from '../../components/BrandScreen';
 import { Banner, Button } from '../../components/ui';
 import { useSession } from '../../context/AppContext';
+import { LanguageButton } from './LanguageButton';
 
 const getSignOutMessages = () => ({
   expired: t('You were signed out. Sign in again to pick up where you left off.'),
@@ -17,6 +18,7 @@ export default function WelcomeScreen({ navigation }) {
   const signOutMessage = getSignOutMessages()[useSession((state) => state.signOutReason)];
   return (
     <BrandScreen
+      accessory={<LanguageButton />}
       title={t('Rent, repairs and paperwork, sorted.')}
       message={t('Your landlord sends the invite. Free for tenants, with no ads.')}
     >

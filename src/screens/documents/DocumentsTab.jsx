@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState } from 'react';
-import { t } from '../../../functions/domain/translation';
+import { useMemo, useState } from 'react';
+import { t, withLanguage } from '../../../functions/domain/translation';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { LeaseDocumentRow, LeaseRow } from '../../components/LeaseRows';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
@@ -15,7 +15,8 @@ import {
   ScreenList,
   TextField,
 } from '../../components/ui';
-import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
+import { useLanguage, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useArchiveState } from '../../hooks/useInsurancePolicy';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -52,7 +53,7 @@ const getDocumentFilters = () => [
   },
 ];
 
-const DocumentRow = memo(function DocumentRow({ record, groupTitle, isLastInGroup }) {
+const DocumentRow = withLanguageUpdates(function DocumentRow({ record, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const { currency } = useTenancy();
   const clock = useHomeClock();
@@ -109,13 +110,14 @@ export default function DocumentsTab() {
   const isLeaseShown = !isSearching && (kind === null || kind === 'shared');
   const pinnedDocument = isLeaseShown ? leaseDocument : null;
   const filter = getDocumentFilters().find(({ value }) => value === kind);
+  const language = useLanguage();
   const rows = useMemo(() => {
     const matches = searchDocuments(documents ?? [], searchText, leaseDocument?.id);
     return groupRows(
       matches.filter(({ id }) => id !== pinnedDocument?.id),
-      () => t('Newest first'),
+      () => withLanguage(language, () => t('Newest first')),
     );
-  }, [documents, searchText, leaseDocument, pinnedDocument]);
+  }, [documents, searchText, leaseDocument, pinnedDocument, language]);
   // Once every document is on the phone, a filter needs no answer of its own.
   const allResult = usePagedQuery(getDocumentsQuery(tenancy.id));
   const isComplete = (result.data && !result.isLoadingMore) || (allResult.data && !allResult.hasMore);

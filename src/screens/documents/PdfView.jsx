@@ -6,6 +6,7 @@ import { IconButton, Row, Text } from '../../components/ui';
 import { useServices } from '../../context/AppContext';
 import { useStyles } from '../../context/AppearanceContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { getViewerTexts } from '../../pdfViewer/viewerTexts';
 import { SPACING } from '../../theme/tokens';
 import { IsolatedWebView } from './IsolatedWebView';
 import { PdfPasswordForm } from './PdfPasswordForm';
@@ -20,7 +21,7 @@ function sendDocument(webView, base64, pageNumber) {
   for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
     postMessage(webView, { type: 'chunk', base64: base64.slice(offset, offset + CHUNK_LENGTH) });
   }
-  postMessage(webView, { type: 'open', pageNumber });
+  postMessage(webView, { type: 'open', pageNumber, texts: getViewerTexts() });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
-import { t } from '../../../functions/domain/translation';
+import { t, withLanguage } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
 import {
   Banner,
@@ -11,7 +11,7 @@ import {
   ScreenFrame,
   ScreenList,
 } from '../../components/ui';
-import { useTenancy, useTenantStores } from '../../context/AppContext';
+import { useLanguage, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useHomeClock, useToday } from '../../hooks/useClock';
 import { useFocusSignal } from '../../hooks/useFocusSignal';
@@ -101,9 +101,14 @@ export default function RentStatementScreen() {
   const today = useToday();
   const { history, error, reload } = useRentHistory();
   const [periodValue, setPeriodValue] = useState(DEFAULT_PERIOD_VALUE);
+  const language = useLanguage();
   const statement = useMemo(
-    () => history && buildStatement({ history, periodValue, tenancy, today, clock }),
-    [history, periodValue, tenancy, today, clock],
+    () =>
+      withLanguage(
+        language,
+        () => history && buildStatement({ history, periodValue, tenancy, today, clock }),
+      ),
+    [history, periodValue, tenancy, today, clock, language],
   );
   const hasFigures = statement && (statement.rows.length > 0 || statement.ledger.openingCents !== 0);
 

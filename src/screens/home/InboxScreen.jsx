@@ -1,9 +1,9 @@
-import { memo } from 'react';
 import { useStore } from 'zustand';
 import { t } from '../../../functions/domain/translation';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { NextPageIndicator, QueryPlaceholder, StaleBanner } from '../../components/QueryStates';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useAppStores, useTenantStores } from '../../context/AppContext';
 import { useNow } from '../../hooks/useClock';
 import { useHomeName, useTenancies } from '../../hooks/useHomes';
@@ -26,7 +26,7 @@ const KIND_ICONS = {
   security: { icon: 'lock-closed-outline', tone: 'danger' },
 };
 
-const NotificationRow = memo(function NotificationRow({ record, groupTitle, isLastInGroup }) {
+const NotificationRow = withLanguageUpdates(function NotificationRow({ record, groupTitle, isLastInGroup }) {
   const { inbox } = useTenantStores();
   const isRead = useStore(inbox, (state) => isNotificationRead(state, record));
   const { openLink } = useAppStores();

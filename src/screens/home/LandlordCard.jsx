@@ -1,12 +1,12 @@
-import { memo } from 'react';
 import { t } from '../../../functions/domain/translation';
 import { Button, Card, Row, RowContent } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { findEmailAddress, findPhoneNumber } from '../../utils/contactLinks';
 
 const BUTTON_STYLE = { flexGrow: 1, flexBasis: 'auto', minWidth: '40%', maxWidth: '100%' };
 
-export const LandlordCard = memo(function LandlordCard({ contact }) {
+export const LandlordCard = withLanguageUpdates(function LandlordCard({ contact }) {
   const { callPhone, sendEmail } = useOpenUrl();
   const { name, phone, email, officeHours } = contact ?? {};
   const phoneNumber = findPhoneNumber(phone);

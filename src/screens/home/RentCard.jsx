@@ -1,16 +1,16 @@
-import { memo } from 'react';
 import { allocatePayment } from '../../../functions/domain/paymentQuote';
 import { t } from '../../../functions/domain/translation';
 import { BalanceCard } from '../../components/BalanceCard';
 import { InvalidDataBanner } from '../../components/InvalidDataBanner';
 import { PayButton } from '../../components/PayButton';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useTenancy } from '../../context/AppContext';
 import { useToday } from '../../hooks/useClock';
 import { useInvalidData } from '../../hooks/useInvalidData';
 import { useStartPayment } from '../../hooks/useStartPayment';
 import { describeHomeBalance, listPreselectedChargeIds } from '../../utils/balancePresentation';
 
-export const RentCard = memo(function RentCard({ balance, isOnlineEnabled }) {
+export const RentCard = withLanguageUpdates(function RentCard({ balance, isOnlineEnabled }) {
   const { currency } = useTenancy();
   const startPayment = useStartPayment();
   const invalidData = useInvalidData(balance);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels } from '../../../functions/domain/payments';
 import { t } from '../../../functions/domain/translation';
@@ -7,6 +6,7 @@ import { isLoaded, NextPageIndicator, QueryPlaceholder, StaleBanner } from '../.
 import { RentStatementRow } from '../../components/RentStatementRow';
 import { EmptyView, GroupedRow, HeaderButton, ListRow, ScreenFrame, ScreenList } from '../../components/ui';
 import { UnknownPaymentBanner } from '../../components/UnknownPaymentBanner';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useTenancy, useTenantStores } from '../../context/AppContext';
 import { useBalance } from '../../hooks/useBalance';
 import { useHomeClock, useToday } from '../../hooks/useClock';
@@ -19,7 +19,7 @@ import { groupRows } from '../../utils/groupedRows';
 import { describePayment, getPaymentState } from '../../utils/paymentPresentation';
 import { BalanceSection } from './BalanceSection';
 
-const PaymentRow = memo(function PaymentRow({ record: payment, groupTitle, isLastInGroup }) {
+const PaymentRow = withLanguageUpdates(function PaymentRow({ record: payment, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const { icon, tone } = getPaymentState(payment);
   const startDate = useHomeClock().getDate(payment.createdAt);

@@ -1,10 +1,11 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { t } from '../../../functions/domain/translation';
 import { AttachmentSheet } from '../../components/AttachmentSheet';
 import { Field, IconButton, Row } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useServices, useTenancy, useTenantStores } from '../../context/AppContext';
 import { useColors, useStyles } from '../../context/AppearanceContext';
 import { useDraftAttachments, useIsImportingPhotos, useSendDraft } from '../../hooks/useDraft';
@@ -19,7 +20,7 @@ function parseDraft(text, hasPhoto) {
   return { body, errorMessage: issues?.[0].message, isSendable: !issues && (Boolean(body) || hasPhoto) };
 }
 
-export const Composer = memo(function Composer({ requestId }) {
+export const Composer = withLanguageUpdates(function Composer({ requestId }) {
   const colors = useColors();
   const styles = useStyles(buildStyles);
   const { haptics } = useServices();

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Row, Touchable } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useHomeClock } from '../../hooks/useClock';
 import { describeCategory } from '../../utils/requestPresentation';
 import { Bubble } from './Bubble';
 import { QueuedPhoto } from './QueuedPhoto';
 
 /** The request's own text and photos, as the first message of its thread. */
-export const ReportBubble = memo(function ReportBubble({ request }) {
+export const ReportBubble = withLanguageUpdates(function ReportBubble({ request }) {
   const navigation = useNavigation();
   const time = useHomeClock().formatTime(request.createdAt);
   const { id, photos, attachments = [] } = request;

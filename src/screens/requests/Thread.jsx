@@ -1,8 +1,9 @@
-import { createContext, memo, use, useMemo, useRef, useState } from 'react';
+import { createContext, use, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../../../functions/domain/translation';
+import { t, withLanguage } from '../../../functions/domain/translation';
 import { Button, ErrorBanner, ScreenList, Skeleton, Text } from '../../components/ui';
-import { useTenantStores } from '../../context/AppContext';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
+import { useLanguage, useTenantStores } from '../../context/AppContext';
 import { useHomeClock } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOutboxItems } from '../../hooks/useOutbox';
@@ -48,7 +49,13 @@ const renderRow = ({ item }) =>
 const getRowType = (row) => row.type;
 
 /** The report, and what lies between it and the first row. Loading earlier messages does not change its height. */
-const ThreadStart = memo(function ThreadStart({ request, firstMessage, hasMore, isLoadingMore, loadMore }) {
+const ThreadStart = withLanguageUpdates(function ThreadStart({
+  request,
+  firstMessage,
+  hasMore,
+  isLoadingMore,
+  loadMore,
+}) {
   const clock = useHomeClock();
   const [hasPaged, setHasPaged] = useState(false);
   const isPaged = hasMore || hasPaged;
@@ -111,9 +118,13 @@ export function Thread({ request, summary }) {
   const clock = useHomeClock();
   const { messages, opening, isLoading, hasFailed, earlier, later, gapBeforeId } = useThreadMessages(request);
   const queuedItems = useOutboxItems((item) => item.kind === 'message' && item.requestId === request.id);
+  const language = useLanguage();
   const rows = useMemo(
-    () => buildThreadRows(messages, queuedItems, clock, { unread: opening?.unread, gapBeforeId }),
-    [messages, queuedItems, clock, opening, gapBeforeId],
+    () =>
+      withLanguage(language, () =>
+        buildThreadRows(messages, queuedItems, clock, { unread: opening?.unread, gapBeforeId }),
+      ),
+    [messages, queuedItems, clock, opening, gapBeforeId, language],
   );
   const { isPositioned, ...scrollProps } = useThreadScroll(listRef, rows, Boolean(opening));
   const receipts = useReadReceipts({ requestId: request.id, listRef, messages, opening, isPositioned });

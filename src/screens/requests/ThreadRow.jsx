@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Text, Touchable } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useHomeClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/tokens';
 import { Bubble } from './Bubble';
@@ -52,7 +52,7 @@ const ROW_COMPONENTS = {
   queued: QueuedMessage,
 };
 
-export const ThreadRow = memo(function ThreadRow({ type, record, hasReceipt }) {
+export const ThreadRow = withLanguageUpdates(function ThreadRow({ type, record, hasReceipt }) {
   const RowComponent = ROW_COMPONENTS[type];
   return <RowComponent record={record} hasReceipt={hasReceipt} />;
 });

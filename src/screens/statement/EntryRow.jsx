@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { formatMonthDay } from '../../../functions/domain/calendarDate';
 import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../../functions/domain/translation';
 import { GroupedRow } from '../../components/ui';
+import { withLanguageUpdates } from '../../components/withLanguageUpdates';
 import { useTenancy } from '../../context/AppContext';
 import { describeEntry, isEntryUndated } from '../../utils/ledgerPresentation';
 import { formatMonthYear } from '../../utils/statementPeriods';
@@ -15,7 +15,7 @@ function getEntryRoute({ payment, charge }) {
 }
 
 /** `groupTitle` is a month as `YYYY-MM`. */
-export const EntryRow = memo(function EntryRow({ record: entry, groupTitle, isLastInGroup }) {
+export const EntryRow = withLanguageUpdates(function EntryRow({ record: entry, groupTitle, isLastInGroup }) {
   const navigation = useNavigation();
   const tenancy = useTenancy();
   const { title, detail, dueNote, icon, tone } = describeEntry(entry, tenancy);

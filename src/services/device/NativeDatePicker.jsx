@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback } from 'react';
 import { Platform } from 'react-native';
+import { getCatalogue } from '../../../functions/domain/translation';
 
 /** Android's picker is a dialog of its own. The iOS picker is inline, so `renderInSheet` presents it. */
 export default function NativeDatePicker({ value, accentColor, onSelect, onClose, renderInSheet }) {
@@ -17,6 +18,7 @@ export default function NativeDatePicker({ value, accentColor, onSelect, onClose
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       value={value}
+      locale={getCatalogue().intlLocale}
       accentColor={accentColor}
       onValueChange={handleValueChange}
       onDismiss={onClose}

@@ -11,6 +11,7 @@ import { connectivity } from './connectivity';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
+import { locales } from './locales';
 import NativeDatePicker from './NativeDatePicker';
 import { notifications } from './notifications';
 import { loadPdfViewerPage } from './pdfViewerPage';
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     files,
     haptics,
     links,
+    locales,
     notifications,
     pickers,
     qrCodes,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { REPORT_KINDS } from '../../../functions/domain/conditionReports';
+import { t } from '../../../functions/domain/translation';
 import { toReportFields } from '../../utils/reportContent';
 import { formatReportText } from '../../utils/reportDraftPresentation';
 
@@ -14,7 +15,8 @@ import { formatReportText } from '../../utils/reportDraftPresentation';
  * @property {string} [refusalCode] One of `REFUSAL_CODES`.
  *
  * @typedef {object} OutboxKind
- * @property {string} label The tenant's word for an item.
+ * @property {() => string} getWaitingTitle The reminder's title for one item that will be retried.
+ * @property {() => string} getFailureTitle The reminder's title for one item that needs the tenant.
  * @property {(item: OutboxItem) => string} getLinkPath The deep link to the screen that shows the item.
  * @property {(item: OutboxItem) => string} getText What the tenant wrote, to show and copy after a refusal.
  * @property {object} schema Validates what a stored item has beyond the common fields.
@@ -29,7 +31,8 @@ import { formatReportText } from '../../utils/reportDraftPresentation';
 /** @type {Record<string, OutboxKind>} */
 export const OUTBOX_KINDS = {
   request: {
-    label: 'request',
+    getWaitingTitle: () => t('Your request is waiting to send'),
+    getFailureTitle: () => t('Your request couldn’t be sent'),
     getLinkPath: (item) => `requests/${item.id}`,
     schema: v.object({ fields: v.object({ title: v.string(), description: v.string() }) }),
     getQueueId: (item) => item.id,
@@ -50,7 +53,8 @@ export const OUTBOX_KINDS = {
   },
 
   message: {
-    label: 'message',
+    getWaitingTitle: () => t('Your message is waiting to send'),
+    getFailureTitle: () => t('Your message couldn’t be sent'),
     getLinkPath: (item) => `requests/${item.requestId}`,
     schema: v.object({ requestId: v.string(), fields: v.object({ body: v.string() }) }),
     getQueueId: (item) => item.requestId,
@@ -67,7 +71,8 @@ export const OUTBOX_KINDS = {
   },
 
   report: {
-    label: 'report',
+    getWaitingTitle: () => t('Your report is waiting to send'),
+    getFailureTitle: () => t('Your report couldn’t be sent'),
     getLinkPath: () => 'lease',
     schema: v.object({
       fields: v.object({

@@ -2,6 +2,7 @@ import { createApi } from '../../services/api';
 import { createErrorReporter } from '../../services/errorReporter';
 import { createLocalStore } from '../../services/localStore';
 import { applyTimeout } from '../../services/timeout';
+import { createLanguageStore } from '../languageStore';
 import { createSessionStorage } from '../session/sessionStorage';
 import { createTenantStores } from '../tenantStores';
 import { createOutboxScheduler } from './outboxScheduler';
@@ -41,6 +42,8 @@ async function runHeadless(services, reportError, signal) {
     localStore.load(),
   ]);
   if (signal.aborted || !isOnline) return;
+  const languageStore = createLanguageStore({ services, localStore, reportError });
+  languageStore.restoreChoice();
   const scheduler = createOutboxScheduler({ services, localStore, reportError });
   const uid = createSessionStorage({ services, localStore, reportError }).getSession()?.user.uid;
   if (!uid) return scheduler.update(null, { isForeground: false });
@@ -52,6 +55,7 @@ async function runHeadless(services, reportError, signal) {
     api,
     reportError,
     localStore,
+    languageStore,
     isOnline: () => true,
   });
   signal.addEventListener('abort', tenantStores.stop);

@@ -4,6 +4,7 @@ const { setTimeout } = require('node:timers/promises');
 const { TestEnvironment } = require('jest-environment-node');
 
 const POLL_INTERVAL_MS = 50;
+const INTL_CLASSES_MISSING_FROM_HERMES = ['PluralRules', 'ListFormat', 'Locale'];
 
 /** Resolves once the triggers of the deletions, and of any earlier test, have been dispatched. */
 async function clearFirestore({ firestore, profile: { projectId, ports } }) {
@@ -23,6 +24,7 @@ module.exports = class AppEnvironment extends TestEnvironment {
     this.customExportConditions = ['node', 'require', 'react-native'];
     // Jest runs setupFiles before setup(), so this is assigned in the constructor.
     this.global.nodeFetch = fetch;
+    for (const name of INTL_CLASSES_MISSING_FROM_HERMES) delete this.global.Intl[name];
   }
 
   async setup() {

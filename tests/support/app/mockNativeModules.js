@@ -89,6 +89,9 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: require('../../../app.json').expo },
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => mockPhone.languageCodes.map((languageCode) => ({ languageCode })),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('react-native-webview', () => require('./mocks/webView'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

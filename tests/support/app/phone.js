@@ -14,6 +14,7 @@ export function resetPhone() {
     isConnected: true,
     networkType: 'wifi',
     isMotionReduced: true,
+    languageCodes: ['en'],
     /** Requests whose URL matches fail. `lostResponses` reach the server first, and `stalledRequests` never end. */
     blockedRequests: null,
     lostResponses: null,
@@ -45,6 +46,7 @@ export function resetPhone() {
     sharedFiles: [],
     calendarEvents: [],
     channels: [],
+    channelNames: {},
     channelError: null,
     /** Local notifications by identifier. `scheduledCount` includes those that were replaced or cancelled. */
     scheduledNotifications: new Map(),

@@ -5,9 +5,10 @@ export const AndroidNotificationVisibility = { PRIVATE: 2 };
 export const SchedulableTriggerInputTypes = { TIME_INTERVAL: 'timeInterval' };
 
 export const setNotificationHandler = () => {};
-export async function setNotificationChannelAsync(id) {
+export async function setNotificationChannelAsync(id, { name }) {
   if (phone.channelError) throw phone.channelError;
   phone.channels.push(id);
+  phone.channelNames[id] = name;
 }
 export const getPermissionsAsync = async () => phone.notificationPermission;
 export const requestPermissionsAsync = async () => (phone.notificationPermission = { granted: true });
