@@ -37,15 +37,13 @@ const messages = {
   '{{count}} photos_one': '{{count}} photo',
   '{{count}} problems_one': '{{count}} problem',
   '{{count}} recovery codes left_one': '{{count}} recovery code left',
+  '{{count}} things you wrote are waiting to send_one': '{{count}} thing you wrote is waiting to send',
+  '{{count}} things you wrote couldn’t be sent_one': '{{count}} thing you wrote couldn’t be sent',
   '{{count}} tries left._one': '{{count}} try left.',
   '{{count}}+ new_one': '{{count}}+ new',
   '{{doneCount}} of {{count}} rooms done_one': '{{doneCount}} of {{count}} room done',
-  '{{summary}}, {{count}} unread_one': '{{summary}}, {{count}} unread',
-  '{{count}} things you wrote are waiting to send_one': '{{count}} thing you wrote is waiting to send',
-  '{{count}} things you wrote couldn’t be sent_one': '{{count}} thing you wrote couldn’t be sent',
-  '{{count}}+ new_one': '{{count}}+ new',
-  '{{doneCount}} of {{count}} rooms done_one': '{{doneCount}} of {{count}} room done',
   '{{label}}, {{count}} unread_one': '{{label}}, {{count}} unread',
+  '{{summary}}, {{count}} unread_one': '{{summary}}, {{count}} unread',
   '{{uploadedCount}} of {{count}} photos uploaded_one': '{{uploadedCount}} of {{count}} photo uploaded',
 };
 
