@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { CATALOGUES, formatList, t, withLanguage } from '../../functions/domain/translation';
-import { expectText, findControl, pressControl } from '../support/app/controls';
-import { openHome, submitSignIn } from '../support/app/flows';
+import { expectText, fillFields, findControl, pressControl } from '../support/app/controls';
+import { fillRequest, openHome, submitSignIn, waitForHome } from '../support/app/flows';
 import { launchApp, restartApp, waitForSync } from '../support/app/lifecycle';
 import { manager } from '../support/app/manager';
 import { phone, setConnected } from '../support/app/phone';
@@ -72,6 +72,30 @@ test('a phone reports its own language once, and does not answer the report of a
   await pressControl('Messages');
   await waitForProfile(tenant.uid, { notificationPreferences: { messages: false } });
   expect(await manager.readRecord(`tenants/${tenant.uid}`)).toMatchObject({ language: 'es' });
+});
+
+test('a change of the phone’s language applies on return to the app, and keeps typed text', async () => {
+  const { uid } = await openHome();
+  await fillRequest({ title: 'Gotea el fregadero' });
+  phone.emit('app-state', 'background');
+  phone.languageCodes = ['es'];
+  phone.emit('app-state', 'active');
+  expect((await findControl('Título')).props.value).toBe('Gotea el fregadero');
+  await waitForProfile(uid, { language: 'es' });
+});
+
+test('a choice outlives sign-out, but does not reach the next tenant', async () => {
+  const nextTenant = await manager.createTenant();
+  await openHome();
+  await chooseSpanishInAccount();
+  await pressControl('Cerrar sesión');
+  await pressControl('Sí, cerrar sesión');
+  await findControl('Idioma, Español');
+  await pressControl('Iniciar sesión');
+  await fillFields({ Correo: nextTenant.email, Contraseña: nextTenant.password });
+  await pressControl('Iniciar sesión');
+  await waitForHome();
+  expect(await manager.readRecord(`tenants/${nextTenant.uid}`)).toMatchObject({ language: 'en' });
 });
 
 test('plurals and lists work in every language without the Intl classes that Hermes lacks', async () => {
