@@ -13,14 +13,17 @@ function translateRetainedTexts({ selector, messages }) {
     const literalLength = escapedText.replace(/\{\{\w+\}\}/g, '').length;
     return { pattern: new RegExp(`^${pattern}$`), translation, literalLength };
   });
-  entries.sort((left, right) => right.literalLength - left.literalLength);
+  // The most specific key wins, and a key that is only a placeholder would match any text.
+  const rankedEntries = entries
+    .filter(({ literalLength }) => literalLength > 0)
+    .sort((left, right) => right.literalLength - left.literalLength);
 
   const originalTexts = new Map();
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const entry =
-      node.parentElement.closest(selector) && entries.find(({ pattern }) => pattern.test(node.data));
+      node.parentElement.closest(selector) && rankedEntries.find(({ pattern }) => pattern.test(node.data));
     if (!entry) continue;
     const { groups } = entry.pattern.exec(node.data);
     const text = entry.translation.replace(/\{\{(\w+)\}\}/g, (match, name) => groups[name]);

@@ -76,9 +76,16 @@ function TabButton({ name, isSelected, onPress }) {
         )}
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
-      <Text variant="tab" color={isSelected ? 'text' : 'textSecondary'} isBold={isSelected} numberOfLines={1}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          variant="tab"
+          color={isSelected ? 'text' : 'textSecondary'}
+          isBold={isSelected}
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -120,6 +127,8 @@ const buildStyles = (colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', gap: 3 },
+  // At 320 points, "Documentos" is wider than its tab.
+  label: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -6 },
   pill: { width: 54, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   selectedPill: { backgroundColor: colors.tones.accent.fill },
   badge: { position: 'absolute', top: -5, right: -1 },

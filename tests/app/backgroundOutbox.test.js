@@ -99,6 +99,14 @@ describe('after the app is killed with a request queued', () => {
     expect(listReminders()).toMatchObject([{ title: 'Your request couldn’t be sent' }]);
   });
 
+  test('the reminder is in the language of the phone', async () => {
+    setConnected(true);
+    phone.failingRequests = /uploadMedia/;
+    phone.languageCodes = ['es'];
+    await launchHeadless();
+    expect(listReminders()).toMatchObject([{ title: 'No se pudo enviar su solicitud' }]);
+  });
+
   test('without Firebase credentials the item stays and the reminder reports a failure', async () => {
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith('firebase:authUser')));
