@@ -59,6 +59,7 @@ export function applyProviderTimeouts(providers, milliseconds = PROVIDER_TIMEOUT
       (...parameters) =>
         pTimeout(providers[providerName][methodName](...parameters), {
           milliseconds,
+          // eslint-disable-next-line no-restricted-syntax -- An error message for the log.
           message: `${providerName}.${methodName} gave no response in ${milliseconds} ms`,
         }),
     ];

@@ -107,10 +107,17 @@ async function seedInbox(manager, tenant, { sinkId, noticeId, nextDueDate }) {
       isRead: true,
     },
   ];
-  for (const { daysAgo, isRead, ...row } of rows) {
+  for (const { daysAgo, isRead, title, body, ...row } of rows) {
     const id = randomUUID();
     const createdAt = addDays(manager.getCurrentTime(), -daysAgo);
-    await notifyTenant(manager, { id, tenantId: tenant.uid, tenancyId: tenant.tenancyId, createdAt, ...row });
+    await notifyTenant(manager, {
+      id,
+      tenantId: tenant.uid,
+      tenancyId: tenant.tenancyId,
+      createdAt,
+      createText: () => ({ title, body }),
+      ...row,
+    });
     if (isRead) await manager.updateRecord(`notifications/${id}`, { readAt: createdAt });
   }
 }

@@ -1,11 +1,12 @@
 import { allocateCents, sumLines } from './balance.js';
+import { createOverpaymentLabelFields, formatChargeLabel, getLabelFields } from './chargeLabels.js';
 import { calculateSurchargeCents } from './surcharge.js';
-import { t } from './translation.js';
 
 /**
  * @typedef {object} PaymentItem
  * @property {string} chargeId
  * @property {string} label
+ * @property {string} [overpaidLabel] Set if `label` was generated for an overpayment.
  * @property {number} amountCents Negative for credit that the payment uses.
  *
  * @typedef {object} Allocation
@@ -14,18 +15,20 @@ import { t } from './translation.js';
  * @property {number} baseCents What the bank or card pays, before any surcharge.
  */
 
-const toItems = (lines, amounts, getLabel) =>
+const toItems = (lines, amounts, selectLabelFields) =>
   lines
     .map(({ charge }, index) => ({
       chargeId: charge.id,
-      label: getLabel(charge),
+      ...selectLabelFields(charge),
       amountCents: amounts[index],
     }))
     .filter(({ amountCents }) => amountCents !== 0);
 
 /** Credit is a charge with a negative amount, or what was paid beyond a charge. */
-export const getCreditLabel = (charge) =>
-  charge.amountCents < 0 ? charge.label : t('Overpayment of {{label}}', { label: charge.label });
+const getCreditLabelFields = (charge) =>
+  charge.amountCents < 0 ? getLabelFields(charge) : createOverpaymentLabelFields(charge.label);
+
+export const getCreditLabel = (charge) => formatChargeLabel(getCreditLabelFields(charge));
 
 /**
  * Spreads the open credit and the tenant's money over the payable charges among `chargeIds`, oldest first. Review
@@ -43,11 +46,11 @@ export function allocatePayment({ balance, chargeIds, partCents = null }) {
   if (owedCents <= 0) return { items: [], owedCents: 0, baseCents: 0 };
   const baseCents = Math.min(partCents ?? owedCents, owedCents);
   const items = [
-    ...toItems(lines, allocateCents(lines, baseCents + balance.creditCents), ({ label }) => label),
+    ...toItems(lines, allocateCents(lines, baseCents + balance.creditCents), getLabelFields),
     ...toItems(
       balance.credits,
       balance.credits.map(({ amountCents }) => -amountCents),
-      getCreditLabel,
+      getCreditLabelFields,
     ),
   ];
   return { items, owedCents, baseCents };

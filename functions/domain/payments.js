@@ -1,3 +1,4 @@
+import { formatChargeLabel } from './chargeLabels.js';
 import { formatList, t } from './translation.js';
 
 /** Returns `returned` or `refunded` for a payment that succeeded and was then reversed, otherwise null. */
@@ -19,7 +20,7 @@ export function formatPaymentMethod({ kind, brand, last4 }) {
 /** Summarizes the labels of charges or payment items in one line. Credit is named only if there is nothing else. */
 export function formatChargeLabels(items) {
   const chargeItems = items.filter(({ amountCents }) => amountCents > 0);
-  const labels = (chargeItems.length > 0 ? chargeItems : items).map((item) => item.label);
+  const labels = (chargeItems.length > 0 ? chargeItems : items).map(formatChargeLabel);
   return labels.length <= 2
     ? formatList(labels)
     : t('{{label}} and {{otherCount}} more', { label: labels[0], otherCount: labels.length - 1 });

@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import { formatVisitTime, toCalendarDate } from '../domain/calendarDate.js';
 
 // Server only: Hermes has rejected valid IANA zones in Intl.
@@ -6,6 +7,10 @@ import { formatVisitTime, toCalendarDate } from '../domain/calendarDate.js';
 export const getZonedDate = (instant, timeZone) => toCalendarDate(new TZDate(instant, timeZone));
 
 export const formatZonedVisitTime = (instant, timeZone) => formatVisitTime(new TZDate(instant, timeZone));
+
+/** Returns `YYYY-MM-DDTHH:mm` in `timeZone`, or null if either argument is missing. */
+export const getZonedDateTime = (instant, timeZone) =>
+  instant && timeZone ? format(new TZDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm") : null;
 
 /** Returns the instant at which the wall clock in `timeZone` reads `hour`:00 on `date`. */
 export function getZonedInstant(date, hour, timeZone) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { formatMessageBody } from '../../functions/domain/messageEvents';
 import { CLOSED_REQUEST_STATUSES, REQUEST_STAGES } from '../../functions/domain/requests';
 import { t } from '../../functions/domain/translation';
 import { useStyles } from '../context/AppearanceContext';
@@ -27,7 +28,10 @@ function StageBar({ status }) {
 function describePreview({ lastMessage }, unsentCount, unreadCount) {
   if (unsentCount > 0) return { prefix: t('Unsent'), text: t('{{count}} messages', { count: unsentCount }) };
   if (lastMessage) {
-    return { prefix: lastMessage.senderRole === 'tenant' ? t('You') : t('Manager'), text: lastMessage.body };
+    return {
+      prefix: lastMessage.senderRole === 'tenant' ? t('You') : t('Manager'),
+      text: formatMessageBody(lastMessage),
+    };
   }
   return unreadCount > 0 ? { prefix: t('New'), text: t('The status changed') } : null;
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween, formatDayCount, formatFullDate } from '../../functions/domain/calendarDate';
+import { formatMessageBody } from '../../functions/domain/messageEvents';
 import { renderMarkup } from '../../functions/domain/printing/html';
 import { listPartyFacts, renderFacts, renderPage } from '../../functions/domain/printing/layout';
 import { CLOSED_REQUEST_STATUSES, getRequestStatusLabel } from '../../functions/domain/requests';
@@ -64,7 +65,7 @@ function renderThread(request, firstEntry, { photoDataUris, clock }) {
     renderMarkup`<figure>${renderPhoto(photoDataUris[photo.fileUrl])}<figcaption class="secondary">${t('Photo {{number}}', { number: index + 1 })}</figcaption></figure>`;
   const entries = [
     { createdAt: request.createdAt, senderRole: 'system', body: firstEntry },
-    ...request.messages,
+    ...request.messages.map((message) => ({ ...message, body: formatMessageBody(message) })),
   ];
   return renderMarkup`<h2 dir="auto">${request.title}</h2><p class="text" dir="auto">${request.description}</p>
 ${request.photos.length > 0 && renderMarkup`<h2>${t('Photos')}</h2>${request.photos.map(renderFigure)}`}

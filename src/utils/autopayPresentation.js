@@ -1,4 +1,5 @@
 import { countDaysBetween, formatDayCount, formatWeekdayDate } from '../../functions/domain/calendarDate';
+import { formatChargeLabel } from '../../functions/domain/chargeLabels';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels } from '../../functions/domain/payments';
 import { t } from '../../functions/domain/translation';
@@ -70,7 +71,8 @@ export function describeAutopayRow({ autopay, forecast, isPaused, currency }) {
 }
 
 function listDebitParts({ runDate, quote, lateLines }, currency) {
-  const parts = quote.items.map(({ chargeId, label, amountCents }) => {
+  const parts = quote.items.map(({ chargeId, amountCents, ...labelFields }) => {
+    const label = formatChargeLabel(labelFields);
     const lateLine = lateLines.find(({ charge }) => charge.id === chargeId);
     return {
       label: lateLine ? `${label} · ${formatDaysLate(lateLine.charge.dueDate, runDate)}` : label,

@@ -1,3 +1,4 @@
+import { formatChargeLabel } from '../../functions/domain/chargeLabels';
 import { getAppliedCents } from '../../functions/domain/charges';
 import { sumCents } from '../../functions/domain/money';
 import { isRecordedPayment } from '../../functions/domain/payments';
@@ -19,9 +20,10 @@ export const getPaymentDate = (payment, clock) =>
 export function groupItemsByCharge(payments) {
   const itemsByChargeId = new Map();
   for (const payment of payments) {
-    for (const { chargeId, label, amountCents } of payment.items) {
+    for (const item of payment.items) {
+      const { chargeId, amountCents } = item;
       if (!itemsByChargeId.has(chargeId)) itemsByChargeId.set(chargeId, []);
-      itemsByChargeId.get(chargeId).push({ payment, label, amountCents });
+      itemsByChargeId.get(chargeId).push({ payment, label: formatChargeLabel(item), amountCents });
     }
   }
   return itemsByChargeId;

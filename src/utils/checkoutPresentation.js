@@ -1,3 +1,4 @@
+import { formatFailureReason } from '../../functions/domain/failureReasons';
 import { t } from '../../functions/domain/translation';
 
 const getResults = () => ({
@@ -57,7 +58,7 @@ export function describeCheckoutResult(payment, checkout) {
   const results = getResults();
   const status = [payment?.status, checkout?.outcome].find((candidate) => candidate in results) ?? 'unknown';
   const sentences = [
-    payment?.failureReason ?? checkout?.failureReason,
+    formatFailureReason(payment?.failureReason ?? checkout?.failureReason),
     status === 'processing' && describeClearingTime(payment),
     results[status].message,
   ];

@@ -1,3 +1,4 @@
+import { formatDocumentTitle } from '../../functions/domain/documentTitles';
 import { formatMoney } from '../../functions/domain/money';
 import { t } from '../../functions/domain/translation';
 import { formatShortDate } from './dates';
@@ -78,7 +79,7 @@ function getKindKeywords({ id, kind }, leaseDocumentId) {
 export function searchDocuments(documents, searchText, leaseDocumentId = null) {
   const words = foldText(searchText).split(/\s+/);
   return documents.filter((document) => {
-    const titleText = foldText(document.title);
+    const titleText = foldText(formatDocumentTitle(document));
     const keywords = foldText(getKindKeywords(document, leaseDocumentId) ?? '').split(' ');
     return words.every(
       (word) => titleText.includes(word) || keywords.some((keyword) => keyword.startsWith(word)),

@@ -1,4 +1,5 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
+import { formatChargeLabel } from '../../functions/domain/chargeLabels';
 import { isRentCharge } from '../../functions/domain/charges';
 import { formatMoney } from '../../functions/domain/money';
 import { formatChargeLabels, getReversal, isRecordedPayment } from '../../functions/domain/payments';
@@ -50,9 +51,11 @@ export function describeLandlordAmount({ amountCents, isCredit, method }) {
 }
 
 function describeChargeEntry({ charge, date }, tenancy) {
-  if (charge.amountCents < 0) return { title: charge.label, detail: t('Credit'), ...CREDIT_STYLE };
+  if (charge.amountCents < 0) {
+    return { title: formatChargeLabel(charge), detail: t('Credit'), ...CREDIT_STYLE };
+  }
   return {
-    title: charge.label,
+    title: formatChargeLabel(charge),
     dueNote:
       charge.dueDate > date
         ? t('Due {{date}}', { date: formatUnbrokenDate(charge.dueDate), context: 'history' })
@@ -101,20 +104,20 @@ const ENTRY_DESCRIBERS = {
   closedCredit: ({ chargedCents }) => describeLandlordAmount({ amountCents: -chargedCents, isCredit: true }),
   undated: ({ charge, chargedCents, paidCents }) => ({
     ...describeLandlordAmount({ amountCents: paidCents - chargedCents, isCredit: charge.amountCents < 0 }),
-    detail: charge.label,
+    detail: formatChargeLabel(charge),
   }),
   settlement: ({ charge }) => ({
     title: t('Marked as settled by your landlord'),
-    detail: charge.label,
+    detail: formatChargeLabel(charge),
     ...CREDIT_STYLE,
   }),
   removedCharge: ({ charge }) => ({
-    title: charge.label,
+    title: formatChargeLabel(charge),
     detail: t('Removed by your landlord, shown at what was paid'),
     ...CORRECTION_STYLE,
   }),
   invalidCharge: ({ charge }) => ({
-    title: charge.label,
+    title: formatChargeLabel(charge),
     detail: t('Your landlord needs to fix it, shown at what was paid'),
     ...CORRECTION_STYLE,
   }),

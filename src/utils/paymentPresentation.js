@@ -1,5 +1,6 @@
 import { isExpiredOn } from '../../functions/domain/autopayPlan';
 import { addCalendarDays } from '../../functions/domain/calendarDate';
+import { formatFailureReason } from '../../functions/domain/failureReasons';
 import { formatMoney } from '../../functions/domain/money';
 import { formatPaymentMethod, getReversal, isRecordedPayment } from '../../functions/domain/payments';
 import { t } from '../../functions/domain/translation';
@@ -104,7 +105,10 @@ export function describeLastDecline(method, payments) {
   const payment = payments.find(({ methodId }) => methodId === method.id);
   const isDeclined = payment?.status === 'failed' && payment.isDeclined && !payment.paidAt;
   return isDeclined
-    ? { label: t('Last time: {{reason}}', { reason: payment.failureReason }), tone: 'danger' }
+    ? {
+        label: t('Last time: {{reason}}', { reason: formatFailureReason(payment.failureReason) }),
+        tone: 'danger',
+      }
     : null;
 }
 

@@ -1,4 +1,5 @@
 import { formatMonthDay } from '../../functions/domain/calendarDate';
+import { formatChargeLabel } from '../../functions/domain/chargeLabels';
 import { isChargeValid } from '../../functions/domain/charges';
 import {
   getRequestStatusLabel,
@@ -80,7 +81,9 @@ export function formatChargeSubject(charge) {
     isChargeValid(charge)
       ? t('Question about {{label}} (due {{date}})', { label, date: formatMonthDay(charge.dueDate) })
       : t('Question about {{label}}', { label });
-  return formatSubject(truncateText(charge.label, LIMITS.titleLength - formatSubject('').length));
+  return formatSubject(
+    truncateText(formatChargeLabel(charge), LIMITS.titleLength - formatSubject('').length),
+  );
 }
 
 export function describeRequestActivity(request, now, clock) {

@@ -13,6 +13,7 @@ const messages = {
   'Share without {{count}} photos_one': 'Share without {{count}} photo',
   'You have {{count}} unsent items_one': 'You have {{count}} unsent item',
   'Your landlord needs to fix {{charges}}. Until then, the balance leaves out anything unpaid on them._one': 'Your landlord needs to fix {{charges}}. Until then, the balance leaves out anything unpaid on it.',
+  'Your renters insurance expires in {{count}} days_one': 'Your renters insurance expires in {{count}} day',
   '{{charges}} are left out, and still yours to pay._one': '{{charges}} is left out, and still yours to pay.',
   '{{charges}} are still due._one': '{{charges}} is still due.',
   '{{charges}} are still yours to pay._one': '{{charges}} is still yours to pay.',

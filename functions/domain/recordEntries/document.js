@@ -21,6 +21,10 @@ export const DOCUMENT_ENTRIES = {
     tenancyId: id,
     kind: v.fallback(v.picklist(['receipt', 'shared', 'insurance']), 'shared'),
     title: createTextSchema(() => t('Document')),
+    policy: createOptionalSchema({ insurer: text, policyNumber: text }),
+    items: createListSchema(
+      v.object({ label: text, overpaidLabel: v.optional(optionalText), amountCents: integer }),
+    ),
     fileUrl: text,
     fileVersion: integer,
     mimeType: text,

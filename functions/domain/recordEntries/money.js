@@ -52,6 +52,7 @@ export const MONEY_ENTRIES = {
       writeVersion: text,
     }),
     overpaidChargeId: optionalId,
+    overpaidLabel: optionalText,
   },
   payments: {
     tenancyId: id,
@@ -60,7 +61,12 @@ export const MONEY_ENTRIES = {
     source: text,
     chargeIds: createListSchema(id),
     items: createListSchema(
-      v.object({ chargeId: id, label: createTextSchema(() => t('Charge')), amountCents: integer }),
+      v.object({
+        chargeId: id,
+        label: createTextSchema(() => t('Charge')),
+        overpaidLabel: v.optional(optionalText),
+        amountCents: integer,
+      }),
     ),
     surchargeCents: integer,
     totalCents: integer,
@@ -131,6 +137,11 @@ export const MONEY_ENTRIES = {
       onTimeChargeIds: createListSchema(id),
       version: text,
     }),
-    expiringCard: createOptionalSchema({ methodId: requiredId, name: text, expiryMonth: text }),
+    expiringCard: createOptionalSchema({
+      methodId: requiredId,
+      brand: optionalText,
+      last4: text,
+      expiryMonth: text,
+    }),
   },
 };

@@ -102,6 +102,7 @@ async function anonymizeProfile({ firestore, getCurrentTime }, uid) {
   }
   await profile.ref.update({
     email: '',
+    // eslint-disable-next-line no-restricted-syntax -- Only the manager console shows it.
     fullName: 'Former tenant',
     phone: null,
     twoFactorEnabled: false,

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { AppError } from '../../domain/errors.js';
+import { t } from '../../domain/translation.js';
 import { findTotpStep, hashRecoveryCode } from './oneTimeCodes.js';
 import { sendSecurityAlert } from './sessions.js';
 import { getAuthTime, getSecretReference, hasPassedCodeStep, readEnrollment } from './twoFactorState.js';
@@ -43,10 +44,16 @@ function evaluateCode({ state, caller, code, now }) {
 function sendLockoutAlert(context, caller, { state, lockedUntil }) {
   return sendSecurityAlert(context, caller.uid, {
     id: `lockout-${caller.uid}-${lockedUntil.getTime()}`,
-    title: `Sign-in is locked for ${LOCKOUT_MINUTES} minutes`,
-    body: hasPassedCodeStep(state, caller)
-      ? 'Five wrong codes were entered on a phone that is already signed in. If it wasn’t you, sign out other phones.'
-      : 'Someone entered your password and then five wrong codes. If it wasn’t you, change your password.',
+    createText: () => ({
+      title: t('Sign-in is locked for {{minutes}} minutes', { minutes: LOCKOUT_MINUTES }),
+      body: hasPassedCodeStep(state, caller)
+        ? t(
+            'Five wrong codes were entered on a phone that is already signed in. If it wasn’t you, sign out other phones.',
+          )
+        : t(
+            'Someone entered your password and then five wrong codes. If it wasn’t you, change your password.',
+          ),
+    }),
   });
 }
 

@@ -5,6 +5,7 @@ import { hashValue } from '../hashing.js';
 
 const RECOVERY_CODE_COUNT = 8;
 
+// eslint-disable-next-line no-restricted-syntax -- A brand name.
 const createTotp = (secret, label) => new TOTP({ issuer: 'Porchlight', label, secret });
 
 export const createTotpSecret = () => new Secret({ size: 20 }).base32;

@@ -1,3 +1,4 @@
+import { t } from '../../domain/translation.js';
 import { readDocument } from '../firestore.js';
 import { hashValue } from '../hashing.js';
 import { consumeCode } from './codeAttempts.js';
@@ -49,8 +50,12 @@ export async function replaceRecoveryCodes(context, caller, { idempotencyKey, co
   });
   await sendSecurityAlert(context, caller.uid, {
     id: `recovery-codes-${hashValue(`${caller.uid}:${idempotencyKey}`)}`,
-    title: 'New recovery codes were made',
-    body: 'Your earlier codes no longer work. If it wasn’t you, change your password and make new codes.',
+    createText: () => ({
+      title: t('New recovery codes were made'),
+      body: t(
+        'Your earlier codes no longer work. If it wasn’t you, change your password and make new codes.',
+      ),
+    }),
   });
   return { recoveryCodes: deriveRecoveryCodes(previousState.secret, idempotencyKey) };
 }

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { t } from '../../domain/translation.js';
 import { readDocument } from '../firestore.js';
 import { hashValue } from '../hashing.js';
 import { pruneDeviceTokens } from '../notifications/deviceTokens.js';
@@ -10,14 +11,14 @@ import { getCredentialChanges } from './sessionValidity.js';
 const ALERT_FIELDS = { tenancyId: null, kind: 'security', path: 'account' };
 
 const CREDENTIAL_ALERTS = {
-  'password-changed': {
-    title: 'Your password was changed',
-    body: 'Your other phones were signed out. If it wasn’t you, reset your password now.',
-  },
-  'email-changed': {
-    title: 'Your email was changed',
-    body: 'Sign in with the new address. If it wasn’t you, tell your landlord now.',
-  },
+  'password-changed': () => ({
+    title: t('Your password was changed'),
+    body: t('Your other phones were signed out. If it wasn’t you, reset your password now.'),
+  }),
+  'email-changed': () => ({
+    title: t('Your email was changed'),
+    body: t('Sign in with the new address. If it wasn’t you, tell your landlord now.'),
+  }),
 };
 
 /**
@@ -46,8 +47,8 @@ export function endOtherSessions({ firestore }, transaction, { uid, token }) {
 }
 
 /** Idempotent for one `id`. The change that it reports is committed, so a failed alert must not fail the call. */
-export function sendSecurityAlert(context, uid, { id, title, body }) {
-  return notifyTenant(context, { ...ALERT_FIELDS, id, tenantId: uid, title, body }).catch((error) =>
+export function sendSecurityAlert(context, uid, { id, createText }) {
+  return notifyTenant(context, { ...ALERT_FIELDS, id, tenantId: uid, createText }).catch((error) =>
     logger.error(`Security alert ${id} failed`, error),
   );
 }
@@ -73,8 +74,13 @@ export async function reconcileCredentials(context, account, credentials) {
     updateSessions(firestore, transaction, uid, changes, { email });
     // With no recorded credentials, the change can be arbitrarily old.
     if (storedAccount.credentials) {
-      const alert = CREDENTIAL_ALERTS[changes.sessionsEndedBy];
-      queueNotification(context, transaction, { ...ALERT_FIELDS, ...alert, id: alertId, tenantId: uid });
+      const createText = CREDENTIAL_ALERTS[changes.sessionsEndedBy];
+      await queueNotification(context, transaction, {
+        ...ALERT_FIELDS,
+        createText,
+        id: alertId,
+        tenantId: uid,
+      });
     }
     return { ...storedAccount, ...changes };
   });

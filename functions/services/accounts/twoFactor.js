@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '../../domain/errors.js';
+import { t } from '../../domain/translation.js';
 import { readDocument } from '../firestore.js';
 import { consumeCode } from './codeAttempts.js';
 import { createTotpSecret, deriveRecoveryCodes, findTotpStep, getTotpUri } from './oneTimeCodes.js';
@@ -60,8 +61,12 @@ export async function confirmTwoFactorSetup(context, caller, { code, idempotency
   });
   await sendSecurityAlert(context, caller.uid, {
     id: `two-factor-on-${enrollmentId}`,
-    title: 'Two-factor authentication was turned on',
-    body: 'Signing in now needs a code, and other phones were signed out. If it wasn’t you, tell your manager.',
+    createText: () => ({
+      title: t('Two-factor authentication was turned on'),
+      body: t(
+        'Signing in now needs a code, and other phones were signed out. If it wasn’t you, tell your manager.',
+      ),
+    }),
   });
   return { customToken, recoveryCodes: deriveRecoveryCodes(secret, idempotencyKey) };
 }
@@ -71,8 +76,10 @@ export async function verifyTwoFactorCode(context, caller, { code }) {
   if (changes.lastRecoveryCode) {
     await sendSecurityAlert(context, caller.uid, {
       id: `last-recovery-code-${randomUUID()}`,
-      title: 'Your last recovery code was used',
-      body: 'Make new ones in Account, under Two-factor authentication, before you sign out.',
+      createText: () => ({
+        title: t('Your last recovery code was used'),
+        body: t('Make new ones in Account, under Two-factor authentication, before you sign out.'),
+      }),
     });
   }
   return { customToken: await createSessionToken(context, caller.uid, state.enrollmentId) };
@@ -88,7 +95,11 @@ export async function disableTwoFactor(context, caller, { code }) {
   });
   await sendSecurityAlert(context, caller.uid, {
     id: `two-factor-off-${state.enrollmentId}`,
-    title: 'Two-factor authentication was turned off',
-    body: 'Signing in now needs only your password, and other phones were signed out. If it wasn’t you, change your password.',
+    createText: () => ({
+      title: t('Two-factor authentication was turned off'),
+      body: t(
+        'Signing in now needs only your password, and other phones were signed out. If it wasn’t you, change your password.',
+      ),
+    }),
   });
 }

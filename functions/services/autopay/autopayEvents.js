@@ -1,29 +1,35 @@
 import { formatWeekdayDate } from '../../domain/calendarDate.js';
 import { getAvailableCents, getNetCents } from '../../domain/charges.js';
+import { FAILURE_REASONS } from '../../domain/failureReasons.js';
 import { formatMoney } from '../../domain/money.js';
+import { t } from '../../domain/translation.js';
 import { readDocument, updateIfUnchanged } from '../firestore.js';
 import { findTenancy, requireCurrency } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { sendQueuedPush } from '../notifications/queuedNotifications.js';
-import { FAILURE_REASONS } from '../payments/paymentSettlement.js';
 import { waitForAll } from '../promises.js';
 import { getAutopayReference } from './autopayInputs.js';
 import { reconcileAutopay, reconcileAutopays } from './autopayReconciliation.js';
 import { announceCardExpiry } from './cardExpiry.js';
 
 const DISABLED_SENTENCES = {
-  'method-removed': 'Its payment method was removed. Pay from the Pay tab, or set up autopay again.',
-  'tenancy-ended': 'Your tenancy has ended, so no more payments will be taken.',
+  'method-removed': () => t('Its payment method was removed. Pay from the Pay tab, or set up autopay again.'),
+  'tenancy-ended': () => t('Your tenancy has ended, so no more payments will be taken.'),
 };
 
 // The payment's own notification announces `failed`, `cancelled` and `refunded`.
 const UNPAID_RUN_SENTENCES = {
-  skipped: (amount) => `You skipped this payment, so ${amount} is still due. Pay it from the Pay tab.`,
-  paused: (amount) => `Online payments are off, so ${amount} is still due. Ask your landlord how to pay.`,
+  skipped: (amount) =>
+    t('You skipped this payment, so {{amount}} is still due. Pay it from the Pay tab.', { amount }),
+  paused: (amount) =>
+    t('Online payments are off, so {{amount}} is still due. Ask your landlord how to pay.', { amount }),
   'over-limit': (amount) =>
-    `The total was above your limit, so ${amount} is still due. Pay it from the Pay tab.`,
+    t('The total was above your limit, so {{amount}} is still due. Pay it from the Pay tab.', { amount }),
   missed: (amount, date) =>
-    `We couldn’t run it on ${date}, so ${amount} is still due. Pay it from the Pay tab.`,
+    t('We couldn’t run it on {{date}}, so {{amount}} is still due. Pay it from the Pay tab.', {
+      date,
+      amount,
+    }),
 };
 
 async function notifyAutopayTenant(context, { after, time }, id, describeEvent) {
@@ -33,7 +39,7 @@ async function notifyAutopayTenant(context, { after, time }, id, describeEvent) 
     id: `autopay-${after.id}-${id}`,
     tenantId: after.tenantId,
     kind: 'payments',
-    ...describeEvent(tenancy),
+    createText: () => describeEvent(tenancy),
     path: 'autopay',
     createdAt: time,
   });
@@ -41,8 +47,12 @@ async function notifyAutopayTenant(context, { after, time }, id, describeEvent) 
 
 async function announceDisabling(context, change) {
   const { before, after, id } = change;
-  const body = before?.enabled && !after.enabled && DISABLED_SENTENCES[after.disabledReason];
-  if (body) await notifyAutopayTenant(context, change, id, () => ({ title: 'Autopay is off', body }));
+  const describeReason = before?.enabled && !after.enabled && DISABLED_SENTENCES[after.disabledReason];
+  if (!describeReason) return;
+  await notifyAutopayTenant(context, change, id, () => ({
+    title: t('Autopay is off'),
+    body: describeReason(),
+  }));
 }
 
 async function announceUnpaidRun(context, change) {
@@ -51,7 +61,7 @@ async function announceUnpaidRun(context, change) {
   const isNewRun = lastRun?.runDate !== change.before?.lastRun?.runDate;
   if (!describeRun || !isNewRun || lastRun.chargeIds.length === 0) return;
   await notifyAutopayTenant(context, change, `${lastRun.runDate}-unpaid`, (tenancy) => ({
-    title: 'Autopay took nothing this time',
+    title: t('Autopay took nothing this time'),
     body: describeRun(
       formatMoney(lastRun.baseCents, requireCurrency(tenancy)),
       formatWeekdayDate(lastRun.runDate),

@@ -8,7 +8,7 @@ import { runMigration } from '../migrations.js';
 import { getWriteVersion } from '../payments/recordedPayments.js';
 import { createDisabledFields, createScheduleFields } from './autopayFields.js';
 import { getAutopayReference, readAutopayInputs } from './autopayInputs.js';
-import { announcePlan, getPlanTerms, listNoticeTimes, selectNoticeTitle } from './autopayNotices.js';
+import { announcePlan, getPlanTerms, listNoticeTimes, selectNoticeType } from './autopayNotices.js';
 import { resolveRunDate } from './autopaySchedule.js';
 import { getExpiringCard, getExpiryNoticeAt } from './cardExpiry.js';
 
@@ -28,11 +28,11 @@ async function replanAutopay(context, transaction, autopay, readTime) {
   // This read follows `readTime`, and the trigger of any later write to a charge plans again.
   const charges = await readBalanceCharges(context, autopay.id);
   const plan = planAutopay({ ...inputs, autopay: scheduledAutopay, charges });
-  const title = selectNoticeTitle({ autopay, plan, home, now });
+  const noticeType = selectNoticeType({ autopay, plan, home, now });
   return {
     ...createScheduleFields(scheduledAutopay, timeZone),
-    ...(title && {
-      lastNotice: announcePlan(context, transaction, { ...inputs, plan, title }),
+    ...(noticeType && {
+      lastNotice: await announcePlan(context, transaction, { ...inputs, plan, noticeType }),
       isPaused: plan.blocker === 'paused',
     }),
     nextNoticeAt: getNextNoticeAt({ runDate: plan.runDate, paymentMethod, timeZone, now }),

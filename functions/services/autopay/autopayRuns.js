@@ -7,7 +7,7 @@ import { synchronizePayment } from '../payments/paymentSettlement.js';
 import { getZonedDate } from '../timeZone.js';
 import { createScheduleFields } from './autopayFields.js';
 import { getAutopayReference, readAutopayInputs } from './autopayInputs.js';
-import { announcePlan, NOTICE_TITLES } from './autopayNotices.js';
+import { announcePlan } from './autopayNotices.js';
 import { reconcileAutopay } from './autopayReconciliation.js';
 import { findDueRunDate, getFollowingRunDate, isRunMissed, resolveRunDate } from './autopaySchedule.js';
 
@@ -68,7 +68,7 @@ async function recordDueRun(context, transaction, tenancyId) {
   transaction.update(reference, {
     ...createScheduleFields({ ...autopay, nextRunDate: getFollowingRunDate(runDate) }, timeZone),
     ...(needsNotice(lastRun, autopay.lastNotice, home.tenancy) && {
-      lastNotice: announcePlan(context, transaction, { ...inputs, plan, title: NOTICE_TITLES.regular }),
+      lastNotice: await announcePlan(context, transaction, { ...inputs, plan, noticeType: 'regular' }),
     }),
     lastRun,
     // The notice job plans the following run.

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { formatMoney } from '../../domain/money.js';
+import { t } from '../../domain/translation.js';
 import { readDocument } from '../firestore.js';
 import { findTenancy } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
@@ -16,8 +17,13 @@ export async function announceDelayedDebit(context, paymentId) {
   await notifyTenancy(context, tenancy, {
     id: `payment-${paymentId}-delayed`,
     kind: 'payments',
-    title: 'Your payment is delayed',
-    body: `We can’t reach the payment service to take ${formatMoney(payment.totalCents, payment.currency)}. We’ll keep trying and tell you how it ends, so don’t pay it again.`,
+    createText: () => ({
+      title: t('Your payment is delayed'),
+      body: t(
+        'We can’t reach the payment service to take {{amount}}. We’ll keep trying and tell you how it ends, so don’t pay it again.',
+        { amount: formatMoney(payment.totalCents, payment.currency) },
+      ),
+    }),
     path: 'autopay',
   });
 }

@@ -26,7 +26,8 @@ async function announceRemoval(context, { before, id }, overpaymentCents = 0) {
   await notifyTenancy(context, tenancy, {
     kind: 'payments',
     id: `charge-${before.id}-${id}-removed`,
-    ...describeRemoval(before, overpaymentCents, tenancy.currency),
+    createText: () => describeRemoval(before, overpaymentCents, tenancy.currency),
+    path: 'pay',
   });
 }
 
@@ -48,13 +49,15 @@ export async function handleChargeChange(context, change) {
   await clearPaidDate(context, change);
   await storeAmountWhenDue(context, change);
   if (before && before.tenancyId !== after.tenancyId) await announceRemoval(context, change);
-  const describeNotice = selectChargeNotice(change, entry, redatedEntry);
-  if (!describeNotice) return;
+  const notice = selectChargeNotice(change, entry, redatedEntry);
+  if (!notice) return;
   const tenancy = await readTenancy(context, after.tenancyId);
+  const currency = requireCurrency(tenancy);
   await notifyTenancy(context, tenancy, {
     kind: 'payments',
     id: `charge-${after.id}-${id}`,
-    ...describeNotice(requireCurrency(tenancy)),
+    createText: () => notice.createText(currency),
+    path: notice.path,
     createdAt: time,
   });
 }

@@ -3,6 +3,7 @@ import { calculateBalance } from '../../domain/balance.js';
 import { addCalendarDays, formatWeekdayDate } from '../../domain/calendarDate.js';
 import { getNetCents } from '../../domain/charges.js';
 import { formatMoney } from '../../domain/money.js';
+import { t } from '../../domain/translation.js';
 import { getAutopayReference, readAutopayInputs } from '../autopay/autopayInputs.js';
 import { resolveRunDate } from '../autopay/autopaySchedule.js';
 import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
@@ -40,16 +41,30 @@ async function readAutopayPlan(context, tenancyId, charges) {
 const includesCharge = (lines, { id }) => lines.some(({ charge }) => charge.id === id);
 
 function describeAutopay(plan, charge, today) {
-  if (!plan) return '';
-  if (includesCharge(plan.unpaidLines, charge)) return ' Autopay won’t pay this.';
-  if (plan.isCardExpired) return ' Your autopay card won’t be valid for this.';
+  if (!plan) return null;
+  if (includesCharge(plan.unpaidLines, charge)) return t('Autopay won’t pay this.');
+  if (plan.isCardExpired) return t('Your autopay card won’t be valid for this.');
   return includesCharge(plan.lateLines, charge) && plan.runDate >= today
-    ? ` Autopay won’t pay this until ${formatWeekdayDate(plan.runDate)}.`
-    : ' Autopay won’t pay this on time.';
+    ? t('Autopay won’t pay this until {{date}}.', { date: formatWeekdayDate(plan.runDate) })
+    : t('Autopay won’t pay this on time.');
+}
+
+function describeReminder(charge, { amountCents, plan }, { currency, today }) {
+  const { label } = charge;
+  const amount = formatMoney(amountCents, currency);
+  const date = formatWeekdayDate(charge.dueDate);
+  const isOverdue = charge.dueDate < today;
+  const dueText = isOverdue
+    ? t('{{amount}} was due {{date}}.', { amount, date })
+    : t('{{amount}} is due {{date}}.', { amount, date });
+  return {
+    title: isOverdue ? t('{{label}} is overdue', { label }) : t('{{label}} is due soon', { label }),
+    body: [dueText, describeAutopay(plan, charge, today)].filter(Boolean).join(' '),
+  };
 }
 
 /**
- * Maps the id of each charge that needs reminders to their amount and their sentence about autopay. A charge needs
+ * Maps the id of each charge that needs reminders to their amount and the autopay's `plan`. A charge needs
  * none while a payment has reserved it, credit covers it, or autopay is going to pay it by its due date.
  */
 async function readReminderDetails(context, tenancyId, today) {
@@ -60,10 +75,7 @@ async function readReminderDetails(context, tenancyId, today) {
     ({ charge, uncoveredCents }) => uncoveredCents > 0 && !includesCharge(onTimeLines, charge),
   );
   return new Map(
-    lines.map(({ charge, uncoveredCents }) => [
-      charge.id,
-      { amountCents: uncoveredCents, autopayText: describeAutopay(plan, charge, today) },
-    ]),
+    lines.map(({ charge, uncoveredCents }) => [charge.id, { amountCents: uncoveredCents, plan }]),
   );
 }
 
@@ -84,12 +96,11 @@ async function sendRentReminder(context, charge, detailsByTenancy) {
   }
   const details = (await detailsByTenancy.get(tenancy.id)).get(charge.id);
   if (details) {
-    const amount = formatMoney(details.amountCents, requireCurrency(tenancy));
+    const currency = requireCurrency(tenancy);
     await notifyTenancy(context, tenancy, {
       id: `charge-${charge.id}-${charge.dueDate}-${isOverdue ? 'overdue' : 'due-soon'}`,
       kind: 'payments',
-      title: `${charge.label} is ${isOverdue ? 'overdue' : 'due soon'}`,
-      body: `${amount} ${isOverdue ? 'was' : 'is'} due ${formatWeekdayDate(charge.dueDate)}.${details.autopayText}`,
+      createText: () => describeReminder(charge, details, { currency, today }),
       path: getChargePath(charge),
     });
     return isOverdue ? null : getReminderInstant(addCalendarDays(charge.dueDate, 1), timeZone);

@@ -1,3 +1,4 @@
+import { createOverpaymentLabelFields } from '../../domain/chargeLabels.js';
 import { getAvailableCents } from '../../domain/charges.js';
 import { hashValue } from '../hashing.js';
 
@@ -13,7 +14,7 @@ export function createOverpaymentCredit({ firestore }, { charge, writeId, overpa
     transaction.create(reference, {
       tenancyId: charge.tenancyId,
       kind: 'other',
-      label: `Overpayment of ${charge.label}`,
+      ...createOverpaymentLabelFields(charge.label),
       amountCents: -overpaymentCents,
       dueDate: charge.dueDate,
       status: 'open',

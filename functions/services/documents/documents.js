@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors.js';
+import { t } from '../../domain/translation.js';
 import { processQuery, readDocument } from '../firestore.js';
 import { readOwnTenancy, readTenancy } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
@@ -39,8 +40,10 @@ async function announceDocument(context, { before, after, id, time }) {
   await notifyTenancy(context, await readTenancy(context, after.tenancyId), {
     id: before ? `document-${after.id}-${id}` : `document-${after.id}`,
     kind: 'documents',
-    title: before ? 'Your landlord updated a document' : 'Your landlord shared a document',
-    body: after.title,
+    createText: () => ({
+      title: before ? t('Your landlord updated a document') : t('Your landlord shared a document'),
+      body: after.title,
+    }),
     path: `documents/${after.id}`,
     createdAt: time,
   });

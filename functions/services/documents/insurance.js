@@ -6,7 +6,7 @@ import { readDocument } from '../firestore.js';
 import { findHome, readOwnActiveTenancy, readOwnTenancy } from '../homes/homes.js';
 import { getLedgerTimeZone, getZonedDate } from '../timeZone.js';
 import { attemptFileRemoval, getFileRemovalReference, queueFileRemoval } from './fileRemovals.js';
-import { formatPolicyTitle, readPolicyState, writePolicies } from './policyRecords.js';
+import { createTitleFields, readPolicyState, writePolicies } from './policyRecords.js';
 
 /** Runs `applyChange(transaction, state)` with the tenancy's policy state as of the property's current date. */
 async function runPolicyTransaction(context, tenancyId, applyChange) {
@@ -55,7 +55,7 @@ export async function saveInsurancePolicy(context, caller, { tenancyId, uploadId
     transaction.set(documentReference, {
       tenancyId,
       kind: 'insurance',
-      title: formatPolicyTitle(policy),
+      ...createTitleFields(policy),
       fileUrl,
       mimeType,
       paymentId: null,

@@ -1,11 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  addCalendarDays,
-  countDaysBetween,
-  formatDayCount,
-  formatFullDate,
-} from '../../domain/calendarDate.js';
+import { addCalendarDays, countDaysBetween, formatFullDate } from '../../domain/calendarDate.js';
 import { isRenewedWithoutGap, promoteRenewal, splitPolicyRecord } from '../../domain/insurance.js';
+import { t } from '../../domain/translation.js';
 import { processDueRecords } from '../firestore.js';
 import { readHome, requireTimeZone } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
@@ -23,19 +19,31 @@ function getNextReminderAt({ current, renewal }, today, timeZone) {
   return nextDate ? getReminderInstant(nextDate, timeZone) : null;
 }
 
-function notifyExpiry(context, tenancy, { policies: { current, renewal }, today, reminderDays }) {
+function describeExpiry({ current, renewal }, today) {
   const daysLeft = countDaysBetween(today, current.expiryDate);
-  const expiryDate = formatFullDate(current.expiryDate);
+  const { insurer } = current;
+  const endDate = formatFullDate(current.expiryDate);
+  return {
+    title:
+      daysLeft === 0
+        ? t('Your renters insurance expires today')
+        : t('Your renters insurance expires in {{count}} days', { count: daysLeft }),
+    body: renewal
+      ? t('Your {{insurer}} policy ends {{endDate}}, and your renewal doesn’t start until {{startDate}}.', {
+          insurer,
+          endDate,
+          startDate: formatFullDate(renewal.startDate),
+        })
+      : t('Your {{insurer}} policy ends {{endDate}}. Add the new one when you renew.', { insurer, endDate }),
+  };
+}
+
+function notifyExpiry(context, tenancy, { policies, today, reminderDays }) {
+  const { current } = policies;
   return notifyTenancy(context, tenancy, {
     id: `${current.documentId}-${current.expiryDate}-${reminderDays}`,
     kind: 'insurance',
-    title:
-      daysLeft === 0
-        ? 'Your renters insurance expires today'
-        : `Your renters insurance expires in ${formatDayCount(daysLeft)}`,
-    body: renewal
-      ? `Your ${current.insurer} policy ends ${expiryDate}, and your renewal doesn’t start until ${formatFullDate(renewal.startDate)}.`
-      : `Your ${current.insurer} policy ends ${expiryDate}. Add the new one when you renew.`,
+    createText: () => describeExpiry(policies, today),
     path: 'insurance',
   });
 }

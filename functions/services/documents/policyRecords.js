@@ -1,10 +1,15 @@
+import { formatPolicyTitle } from '../../domain/documentTitles.js';
 import { findPolicy, listPolicies, promoteRenewal, splitPolicyRecord } from '../../domain/insurance.js';
 import { readDocument, readDocuments } from '../firestore.js';
 
 // The tenancy id is the record's key, so concurrent uploads cannot leave two current policies.
 const getPolicyReference = (firestore, tenancyId) => firestore.doc(`insurancePolicies/${tenancyId}`);
 
-export const formatPolicyTitle = ({ insurer, policyNumber }) => `${insurer} policy ${policyNumber}`;
+/** Returns a policy document's English `title`, and the `policy` from which the app derives a translated one. */
+export function createTitleFields({ insurer, policyNumber }) {
+  const policy = { insurer, policyNumber };
+  return { title: formatPolicyTitle(policy), policy };
+}
 
 /**
  * Resolves to the state that `writePolicies` takes: the stored `record`, the `documents` that it names, and
@@ -32,7 +37,7 @@ export function writePolicies(
   const { current, renewal } = promoteRenewal(policies, today);
   for (const { id } of documents) {
     const policy = findPolicy({ current, renewal }, id);
-    const changes = policy ? { title: formatPolicyTitle(policy) } : { isArchived: true };
+    const changes = policy ? createTitleFields(policy) : { isArchived: true };
     transaction.update(firestore.doc(`documents/${id}`), changes);
   }
   const reference = getPolicyReference(firestore, tenancyId);

@@ -1,3 +1,4 @@
+import { t } from '../../domain/translation.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 import { processPropertyTenancies } from './homeNotices.js';
 
@@ -9,8 +10,10 @@ export async function handleContactChange(context, { before, after, id, time }) 
     notifyTenancy(context, tenancy, {
       id: `contact-${tenancy.id}-${id}`,
       kind: 'contact',
-      title: 'Your landlord’s contact details changed',
-      body: 'The new details are on your Home tab.',
+      createText: () => ({
+        title: t('Your landlord’s contact details changed'),
+        body: t('The new details are on your Home tab.'),
+      }),
       path: 'home',
       createdAt: time,
     }),

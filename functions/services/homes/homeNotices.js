@@ -1,4 +1,5 @@
 import { formatMoney } from '../../domain/money.js';
+import { t } from '../../domain/translation.js';
 import { processQuery, readDocument } from '../firestore.js';
 import { notifyTenancy } from '../notifications/notifications.js';
 
@@ -20,14 +21,17 @@ export function processPropertyTenancies({ firestore }, { propertyId, time }, pr
 function describeTerms(before, after) {
   if (after.invalidFields.length > 0) {
     return {
-      title: 'Your landlord needs to fix your rent details',
-      body: 'They are incomplete. Ask your landlord to correct them.',
+      title: t('Your landlord needs to fix your rent details'),
+      body: t('They are incomplete. Ask your landlord to correct them.'),
     };
   }
   const isSameRent = before.rentAmountCents === after.rentAmountCents && before.currency === after.currency;
   return {
-    title: isSameRent ? 'Your rent’s due day changed' : 'Your rent changed',
-    body: `Rent is now ${formatMoney(after.rentAmountCents, after.currency)}, due on day ${after.dueDay} of each month.`,
+    title: isSameRent ? t('Your rent’s due day changed') : t('Your rent changed'),
+    body: t('Rent is now {{amount}}, due on day {{day}} of each month.', {
+      amount: formatMoney(after.rentAmountCents, after.currency),
+      day: after.dueDay,
+    }),
   };
 }
 
@@ -37,7 +41,7 @@ export async function announceTermsChange(context, { before, after, id, time }) 
   await notifyTenancy(context, after, {
     id: `terms-${after.id}-${id}`,
     kind: 'payments',
-    ...describeTerms(before, after),
+    createText: () => describeTerms(before, after),
     path: 'home',
     createdAt: time,
   });
@@ -49,8 +53,8 @@ function describeSurcharge({ cardSurchargePercent, cardSurchargeFixedCents }, cu
     cardSurchargeFixedCents > 0 && formatMoney(cardSurchargeFixedCents, currency),
   ].filter(Boolean);
   return parts.length > 0
-    ? `Paying by credit card costs ${parts.join(' + ')}.`
-    : 'Paying by card costs nothing extra.';
+    ? t('Paying by credit card costs {{surcharge}}.', { surcharge: parts.join(' + ') })
+    : t('Paying by card costs nothing extra.');
 }
 
 const hasNewSurcharge = (before, after) =>
@@ -58,20 +62,20 @@ const hasNewSurcharge = (before, after) =>
 
 const describePartPayments = ({ partPaymentsEnabled }) =>
   partPaymentsEnabled
-    ? { title: 'Part payments are on', body: 'You can now pay part of what you owe.' }
-    : { title: 'Part payments are off', body: 'Each charge now has to be paid in full.' };
+    ? { title: t('Part payments are on'), body: t('You can now pay part of what you owe.') }
+    : { title: t('Part payments are off'), body: t('Each charge now has to be paid in full.') };
 
 function describeSettings(before, after, currency) {
   if (!after.onlineEnabled) {
-    return { title: 'Online payments are off', body: 'Ask your landlord how to pay.' };
+    return { title: t('Online payments are off'), body: t('Ask your landlord how to pay.') };
   }
   const surchargeText = describeSurcharge(after, currency);
-  if (!before.onlineEnabled) return { title: 'You can now pay online', body: surchargeText };
+  if (!before.onlineEnabled) return { title: t('You can now pay online'), body: surchargeText };
   if (!hasNewSurcharge(before, after)) return describePartPayments(after);
   const partPaymentsText =
     before.partPaymentsEnabled !== after.partPaymentsEnabled && describePartPayments(after).body;
   return {
-    title: 'The card surcharge changed',
+    title: t('The card surcharge changed'),
     body: [surchargeText, partPaymentsText].filter(Boolean).join(' '),
   };
 }
@@ -87,7 +91,7 @@ export async function announceSettingsChange(context, { before, after, id, time 
     await notifyTenancy(context, tenancy, {
       id: `settings-${tenancy.id}-${id}`,
       kind: 'payments',
-      ...describeSettings(before, after, tenancy.currency),
+      createText: () => describeSettings(before, after, tenancy.currency),
       path: 'pay',
       createdAt: time,
     });

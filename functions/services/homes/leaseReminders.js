@@ -1,5 +1,6 @@
 import { addCalendarDays, formatFullDate } from '../../domain/calendarDate.js';
 import { getNoticeDeadline } from '../../domain/lease.js';
+import { t } from '../../domain/translation.js';
 import { processDueRecords, updateIfUnchanged } from '../firestore.js';
 import { runMigration } from '../migrations.js';
 import { notifyTenancy } from '../notifications/notifications.js';
@@ -8,6 +9,7 @@ import { findTenancy, readHome, requireTimeZone } from './homes.js';
 
 const REMINDER_LEAD_DAYS = 14;
 // UTC+14. The job applies the property's zone, so a change of zone needs no rescheduling.
+// eslint-disable-next-line no-restricted-syntax -- An IANA zone name.
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 const getReminderReference = ({ firestore }, tenancyId) => firestore.doc(`leaseReminders/${tenancyId}`);
@@ -55,8 +57,12 @@ async function sendLeaseReminder(context, { id: tenancyId, deadline }) {
     await notifyTenancy(context, tenancy, {
       id: `lease-notice-${tenancyId}-${deadline}`,
       kind: 'lease',
-      title: `Moving out? Give notice by ${formatFullDate(deadline)}`,
-      body: `Your lease ends ${formatFullDate(tenancy.endDate)}. If you want to stay, ask your manager about renewing.`,
+      createText: () => ({
+        title: t('Moving out? Give notice by {{date}}', { date: formatFullDate(deadline) }),
+        body: t('Your lease ends {{date}}. If you want to stay, ask your manager about renewing.', {
+          date: formatFullDate(tenancy.endDate),
+        }),
+      }),
       path: 'lease',
     });
   }

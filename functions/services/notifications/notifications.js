@@ -1,6 +1,7 @@
 import { formatHomeName } from '../../domain/homeName.js';
 import { isPushEnabled } from '../../domain/notificationKinds.js';
 import { countCharacters, truncateText } from '../../domain/text.js';
+import { withLanguage } from '../../domain/translation.js';
 import { readDocument, readQuery } from '../firestore.js';
 import { findUnit, getTenanciesQuery } from '../homes/homes.js';
 import { getDeviceTokenReference, getDeviceTokensQuery, pruneDeviceTokens } from './deviceTokens.js';
@@ -10,6 +11,14 @@ const MAX_PREVIEW_LENGTH = 240;
 /** Shortens `text` to fit a push payload. */
 export function truncatePreview(text) {
   return countCharacters(text) > MAX_PREVIEW_LENGTH ? `${truncateText(text, MAX_PREVIEW_LENGTH)}…` : text;
+}
+
+export const readProfile = ({ firestore }, tenantId) => readDocument(firestore.doc(`tenants/${tenantId}`));
+
+/** Calls `createText` in the language of `tenant`, a profile or null, and returns the row's `title` and `body`. */
+export function renderNotificationText(tenant, createText) {
+  const { title, body } = withLanguage(tenant?.language, createText);
+  return { title: truncatePreview(title), body: truncatePreview(body) };
 }
 
 /** Prefixes the row's body with its home's name if the recipient has several tenancies. */
@@ -30,9 +39,8 @@ async function listRecipientDevices(context, { tenantId, kind }) {
   return devices;
 }
 
-async function sendPush(context, id, row) {
+async function sendPush(context, tenant, id, row) {
   const { firestore, pushService } = context;
-  const tenant = await readDocument(firestore.doc(`tenants/${row.tenantId}`));
   if (!isPushEnabled(tenant?.notificationPreferences, row.kind)) return;
   const devices = (await listRecipientDevices(context, row)).map(({ token, platform }) => ({
     token,
@@ -51,15 +59,19 @@ async function sendPush(context, id, row) {
 /**
  * Writes the inbox row and sends its push, once per `id`. A repeated call sends again only if the push
  * provider failed. `path` is an entry of the app's deep link table. A row with `readAt` adds no unread badge.
+ *
+ * `createText` synchronously returns `{ title, body }`. It runs in the recipient's language, so it must also format
+ * the dates, amounts and lists.
  */
 export async function notifyTenant(
   context,
-  { id, tenantId, tenancyId = null, kind, title, body, path, createdAt, readAt = null },
+  { id, tenantId, tenancyId = null, kind, createText, path, createdAt, readAt = null },
 ) {
   if (!tenantId) return;
   const { firestore } = context;
   const reference = firestore.doc(`notifications/${id}`);
-  const row = { tenantId, tenancyId, kind, title: truncatePreview(title), body: truncatePreview(body), path };
+  const tenant = await readProfile(context, tenantId);
+  const row = { tenantId, tenancyId, kind, ...renderNotificationText(tenant, createText), path };
   const isPushDue = await firestore.runTransaction(async (transaction) => {
     const account = await readDocument(firestore.doc(`accounts/${tenantId}`), transaction);
     const existingRow = await readDocument(reference, transaction);
@@ -76,7 +88,7 @@ export async function notifyTenant(
   });
   if (!isPushDue) return;
   try {
-    await sendPush(context, id, row);
+    await sendPush(context, tenant, id, row);
   } catch (error) {
     if (error.code === 'provider-not-configured') return;
     await reference.update({ hasPushFailed: true });

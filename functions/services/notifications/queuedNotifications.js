@@ -1,11 +1,15 @@
 import { readDocument } from '../firestore.js';
-import { notifyTenant, truncatePreview } from './notifications.js';
+import { notifyTenant, readProfile, renderNotificationText } from './notifications.js';
 
-/** Writes an inbox row atomically with the rest of `transaction`. Its push is outstanding until `sendQueuedPush`. */
-export function queueNotification(context, transaction, { id, body, ...row }) {
+/**
+ * Writes an inbox row atomically with the rest of `transaction`. Its push is outstanding until `sendQueuedPush`.
+ * Reads the recipient's language outside `transaction`, so the call can follow other writes.
+ */
+export async function queueNotification(context, transaction, { id, createText, ...row }) {
+  const tenant = await readProfile(context, row.tenantId);
   transaction.set(context.firestore.doc(`notifications/${id}`), {
     ...row,
-    body: truncatePreview(body),
+    ...renderNotificationText(tenant, createText),
     createdAt: context.getCurrentTime(),
     readAt: null,
     hasPushFailed: true,
@@ -15,5 +19,6 @@ export function queueNotification(context, transaction, { id, body, ...row }) {
 /** Idempotent. */
 export async function sendQueuedPush(context, notificationId) {
   const row = await readDocument(context.firestore.doc(`notifications/${notificationId}`));
-  if (row) await notifyTenant(context, row);
+  if (!row) return;
+  await notifyTenant(context, { ...row, createText: () => ({ title: row.title, body: row.body }) });
 }

@@ -1,16 +1,9 @@
+import { FAILURE_REASONS } from '../../domain/failureReasons.js';
 import { isRecordedPayment } from '../../domain/payments.js';
 import { isDebitStillPlanned } from '../autopay/debitAuthorization.js';
 import { announceDelayedDebit } from '../autopay/delayedDebits.js';
 import { processDueRecords, readDocument, updateIfUnchanged } from '../firestore.js';
 import { applyIntentStatus } from './paymentStatusChanges.js';
-
-export const FAILURE_REASONS = {
-  notConfigured: 'Payments are not available yet.',
-  notPlanned: 'Autopay cancelled this payment because it was delayed, or your charges or settings changed.',
-  notVerified: 'The check that your bank asked for wasn’t completed.',
-  autopayCannotVerify:
-    'Your bank asked you to approve this payment, and autopay can’t do that for you. Pay it from the Pay tab.',
-};
 
 const getPaymentReference = ({ firestore }, paymentId) => firestore.doc(`payments/${paymentId}`);
 

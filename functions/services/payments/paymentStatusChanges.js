@@ -1,11 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { FAILURE_REASONS } from '../../domain/failureReasons.js';
 import { applyMoneyChange } from '../charges/chargeMoney.js';
 import { readDocument, readDocuments } from '../firestore.js';
 import { getLedgerTimeZone, getZonedDate } from '../timeZone.js';
 import { getNextPaymentStatus } from './paymentTransitions.js';
-
-const DEFAULT_FAILURE_REASON = 'The payment was not completed.';
 
 // A bank can return a debit for 60 days. A weekly check in that window covers a webhook that never arrives.
 const RETURN_WINDOW_DAYS = 60;
@@ -36,7 +35,7 @@ async function updateCharges(context, transaction, payment, nextStatus) {
 
 function getPaymentChanges({ payment, nextStatus, reading, now }) {
   const today = getZonedDate(now, getLedgerTimeZone(payment.timeZone));
-  const failureReason = reading.failureReason ?? payment.cancellationReason ?? DEFAULT_FAILURE_REASON;
+  const failureReason = reading.failureReason ?? payment.cancellationReason ?? FAILURE_REASONS.notCompleted;
   return {
     status: nextStatus,
     ...(nextStatus === 'succeeded' && { paidAt: now, paidDate: today, cancellationReason: null }),

@@ -1,24 +1,24 @@
 import { getMediaPrefix } from '../../domain/media.js';
 import { formatChargeLabels, getReceiptId, getReversal } from '../../domain/payments.js';
+import { withLanguage } from '../../domain/translation.js';
 import { readDocument, readDocumentById } from '../firestore.js';
 import { findHome } from '../homes/homes.js';
 import { requireRecord } from '../invalidRecords.js';
 import { renderReceipt } from './receiptPage.js';
 
-/** Deletion sets `payerName` before it anonymizes the profile, so the payment is read after the profile. */
-async function readPayerName({ firestore }, payment) {
-  const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
+/** Deletion sets `payerName` before it anonymizes the profile, so the payment is read after `tenant`. */
+async function readPayerName({ firestore }, payment, tenant) {
   const currentPayment = await readDocument(firestore.doc(`payments/${payment.id}`));
   return currentPayment.payerName ?? tenant.fullName;
 }
 
 /** A receipt proves a payment, so it is issued without the names of records that no longer exist. */
-async function readParties(context, payment) {
+async function readParties(context, payment, tenant) {
   const { firestore } = context;
   const { unit, property } = await findHome(context, payment.tenancyId);
   const contact = await readDocumentById(firestore.collection('landlordContacts'), unit?.propertyId);
   return {
-    tenantName: await readPayerName(context, payment),
+    tenantName: await readPayerName(context, payment, tenant),
     landlordName: contact?.name ?? property?.name,
     unitLabel: unit?.label,
     addressLine: unit?.addressLine,
@@ -30,7 +30,9 @@ export async function storeReceipt(context, paymentId) {
   const { firestore, mediaStore } = context;
   const paymentReference = firestore.doc(`payments/${paymentId}`);
   const payment = requireRecord(await readDocument(paymentReference), paymentReference.path);
-  const html = renderReceipt({ payment, parties: await readParties(context, payment) });
+  const tenant = await readDocument(firestore.doc(`tenants/${payment.tenantId}`));
+  const parties = await readParties(context, payment, tenant);
+  const html = withLanguage(tenant?.language, () => renderReceipt({ payment, parties }));
   // Each state has its own path, so a phone that cached the paid receipt downloads the reversed one.
   const path = `${getMediaPrefix(payment.tenantId, 'receipts')}${paymentId}-${payment.status}.html`;
   const { url } = await mediaStore.upload({ bytes: Buffer.from(html), mimeType: 'text/html' }, path);
@@ -41,6 +43,7 @@ export async function storeReceipt(context, paymentId) {
       tenancyId: payment.tenancyId,
       kind: 'receipt',
       title: formatChargeLabels(payment.items),
+      items: payment.items,
       fileUrl: url,
       mimeType: 'text/html',
       paymentId,

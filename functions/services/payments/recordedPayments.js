@@ -1,3 +1,4 @@
+import { getLabelFields } from '../../domain/chargeLabels.js';
 import { getAppliedCents } from '../../domain/charges.js';
 import { sumCents } from '../../domain/money.js';
 import { sumAppliedCents } from '../charges/chargeMoney.js';
@@ -32,7 +33,7 @@ export function createRecordedPayment(
     source: 'landlord',
     status: 'succeeded',
     chargeIds: [charge.id],
-    items: [{ chargeId: charge.id, label: charge.label, amountCents }],
+    items: [{ chargeId: charge.id, ...getLabelFields(charge), amountCents }],
     baseCents: amountCents,
     surchargeCents: 0,
     totalCents: amountCents,

@@ -1,23 +1,16 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '../../domain/errors.js';
+import { formatMessageEvent } from '../../domain/messageEvents.js';
 import { CLOSED_REQUEST_STATUSES, getVisitTime } from '../../domain/requests.js';
 import { consumeDailyLimit } from '../accounts/dailyLimits.js';
 import { readDocument } from '../firestore.js';
 import { findHome, readOwnActiveTenancy } from '../homes/homes.js';
-import { formatZonedVisitTime } from '../timeZone.js';
+import { getZonedDateTime } from '../timeZone.js';
 import { getMessageCreationId } from './requestEvents.js';
-
-const CHANGE_FORMATTERS = {
-  isUrgent: (isUrgent) => (isUrgent ? 'This is now urgent.' : 'This is no longer urgent.'),
-  entryAllowed: (isAllowed) =>
-    isAllowed ? 'It’s now OK to enter if I’m out.' : 'Please enter only when I’m home.',
-  preferredTime: (time) =>
-    time ? `My preferred time is now: ${time}` : 'I no longer have a preferred time.',
-};
 
 /**
  * Applies a change to the caller's open repair, once per `changeId`. `planChange(request, property)` returns the
- * `fields` to update and the `body` of the thread entry, or null if the request needs no update.
+ * `fields` to update and the `event` of the thread entry, or null if the request needs no update.
  *
  * The entry is a tenant message, so it counts towards the daily limit, and its trigger sets `lastMessage`.
  */
@@ -46,7 +39,8 @@ async function applyChange(context, caller, { requestId, changeId }, planChange)
       requestId,
       senderRole: 'tenant',
       senderId: caller.uid,
-      body: change.body,
+      event: change.event,
+      body: formatMessageEvent(change.event),
       photoUrl: null,
       createdAt: FieldValue.serverTimestamp(),
       readAt: null,
@@ -57,13 +51,11 @@ async function applyChange(context, caller, { requestId, changeId }, planChange)
 /** Updates only the fields in `changes`, so concurrent changes to other fields are kept. */
 export function changeRequest(context, caller, { changes, ...ids }) {
   return applyChange(context, caller, ids, (request) => {
-    const changedNames = Object.keys(CHANGE_FORMATTERS).filter(
-      (name) => name in changes && changes[name] !== request[name],
-    );
-    if (changedNames.length === 0) return null;
+    const changedEntries = Object.entries(changes).filter(([name, value]) => value !== request[name]);
+    if (changedEntries.length === 0) return null;
     return {
       fields: changes,
-      body: changedNames.map((name) => CHANGE_FORMATTERS[name](changes[name])).join('\n'),
+      event: { type: 'request-changed', changes: Object.fromEntries(changedEntries) },
     };
   });
 }
@@ -74,12 +66,10 @@ export function declineVisit(context, caller, { scheduledFor, availableTimes, ..
     if (getVisitTime(request) !== scheduledFor) {
       throw new AppError('visit-changed', `Request ${request.id} has no visit at ${scheduledFor}`);
     }
-    const firstLine = property?.timeZone
-      ? `I can’t make the visit on ${formatZonedVisitTime(scheduledFor, property.timeZone)}.`
-      : 'I can’t make the scheduled visit.';
+    const visitTime = getZonedDateTime(scheduledFor, property?.timeZone);
     return {
       fields: { declinedVisit: { scheduledFor: new Date(scheduledFor), availableTimes } },
-      body: `${firstLine}\nTimes that suit me: ${availableTimes}`,
+      event: { type: 'visit-declined', visitTime, availableTimes },
     };
   });
 }

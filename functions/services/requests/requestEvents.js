@@ -1,23 +1,24 @@
-import { getStatusLabel } from '../../domain/requests.js';
+import { formatMessageBody, formatMessageEvent } from '../../domain/messageEvents.js';
+import { t } from '../../domain/translation.js';
 import { countCreation } from '../accounts/dailyLimits.js';
 import { readDocument } from '../firestore.js';
 import { findHome, findTenancy, readTenancy } from '../homes/homes.js';
 import { requireRecord } from '../invalidRecords.js';
 import { notifyTenancy, truncatePreview } from '../notifications/notifications.js';
-import { formatZonedVisitTime } from '../timeZone.js';
+import { getZonedDateTime } from '../timeZone.js';
 
 const REPAIR_SENTENCES = {
-  acknowledged: 'Your manager has received your request.',
-  in_progress: 'Work has started.',
-  resolved: 'Your manager marked this as fixed.',
-  cancelled: 'This request was cancelled.',
+  acknowledged: () => t('Your manager has received your request.'),
+  in_progress: () => t('Work has started.'),
+  resolved: () => t('Your manager marked this as fixed.'),
+  cancelled: () => t('This request was cancelled.'),
 };
 
 const QUESTION_SENTENCES = {
-  acknowledged: 'Your manager has received your question.',
-  in_progress: 'Your manager is looking into your question.',
-  resolved: 'Your manager closed your question. You can still reply.',
-  cancelled: 'This question was withdrawn.',
+  acknowledged: () => t('Your manager has received your question.'),
+  in_progress: () => t('Your manager is looking into your question.'),
+  resolved: () => t('Your manager closed your question. You can still reply.'),
+  cancelled: () => t('This question was withdrawn.'),
 };
 
 /** Returns a message's id in the daily limit's log. `messageId` is unique only within its request. */
@@ -41,12 +42,16 @@ export async function handleRequestChange(context, { before, after, id, time }) 
   const { firestore } = context;
   const { tenancy, property } = await findHome(context, after.tenancyId);
   requireRecord(tenancy, `tenancies/${after.tenancyId}`);
+  const visitTime = getZonedDateTime(visitMillis, property?.timeZone);
   // If a console books a visit for a question, its entry states the time as a repair's does.
-  const statusLabel = getStatusLabel({ status: after.status, isQuestion: after.isQuestion && !visitMillis });
-  const label = hasStatusChanged ? statusLabel : 'Rescheduled';
-  const timeZone = property?.timeZone;
-  const body =
-    visitMillis && timeZone ? `${label} for ${formatZonedVisitTime(visitMillis, timeZone)}` : label;
+  const event = hasStatusChanged
+    ? {
+        type: 'status-changed',
+        status: after.status,
+        isQuestion: after.isQuestion && !visitMillis,
+        visitTime,
+      }
+    : { type: 'visit-rescheduled', visitTime };
   const reference = firestore.doc(`maintenanceRequests/${after.id}`);
   await firestore.runTransaction(async (transaction) => {
     const request = requireRecord(await readDocument(reference, transaction), reference.path);
@@ -54,7 +59,8 @@ export async function handleRequestChange(context, { before, after, id, time }) 
       requestId: after.id,
       senderRole: 'system',
       senderId: 'system',
-      body,
+      event,
+      body: formatMessageEvent(event),
       photoUrl: null,
       createdAt: time,
       readAt: null,
@@ -68,8 +74,12 @@ export async function handleRequestChange(context, { before, after, id, time }) 
   await notifyTenancy(context, tenancy, {
     id: `status-${after.id}-${id}`,
     kind: 'repairs',
-    title: after.title,
-    body: (after.isQuestion ? QUESTION_SENTENCES : REPAIR_SENTENCES)[after.status] ?? `${body}.`,
+    createText: () => ({
+      title: after.title,
+      body:
+        (after.isQuestion ? QUESTION_SENTENCES : REPAIR_SENTENCES)[after.status]?.() ??
+        `${formatMessageEvent(event)}.`,
+    }),
     path: `requests/${after.id}`,
     createdAt: time,
     readAt: after.status === 'cancelled' && after.isCancelledByTenant ? time : null,
@@ -81,12 +91,13 @@ export async function handleMessageChange(context, { before, after, params, time
   if (before || after.senderRole === 'system') return;
   const { firestore } = context;
   const reference = firestore.doc(`maintenanceRequests/${params.requestId}`);
-  const preview = truncatePreview(after.body || 'Sent a photo');
+  const event = after.body ? after.event : { type: 'photo-sent' };
+  const formatPreview = () => truncatePreview(formatMessageBody({ event, body: after.body }));
   const request = await firestore.runTransaction(async (transaction) => {
     const current = requireRecord(await readDocument(reference, transaction), reference.path);
     if (!current.lastMessage || time.toMillis() >= current.lastMessage.createdAt) {
       transaction.update(reference, {
-        lastMessage: { senderRole: after.senderRole, body: preview, createdAt: time },
+        lastMessage: { senderRole: after.senderRole, event, body: formatPreview(), createdAt: time },
         ...createUpdateTimeField(current, time),
       });
     }
@@ -100,8 +111,10 @@ export async function handleMessageChange(context, { before, after, params, time
   await notifyTenancy(context, tenancy, {
     id: `message-${request.id}-${after.id}`,
     kind: 'messages',
-    title: request.title,
-    body: `Manager: ${preview}`,
+    createText: () => ({
+      title: request.title,
+      body: t('Manager: {{message}}', { message: formatPreview() }),
+    }),
     path: `requests/${request.id}`,
     createdAt: time,
   });

@@ -36,8 +36,11 @@ export async function updateRequestStatus(context, caller, { requestId, status, 
     const request = await readDocument(reference, transaction);
     if (request.status === status && !isScheduling) return;
     if (!roles.some((role) => isTransitionAllowed({ role, fromStatus: request.status, toStatus: status }))) {
-      const message = `A ${roles.join(' and ')} cannot move a request from ${request.status} to ${status}`;
-      throw new AppError('invalid-transition', message, { status: request.status });
+      throw new AppError(
+        'invalid-transition',
+        `A ${roles.join(' and ')} cannot move a request from ${request.status} to ${status}`,
+        { status: request.status },
+      );
     }
     const isNewVisit = isScheduling && scheduledFor !== request.scheduledFor;
     transaction.update(reference, {

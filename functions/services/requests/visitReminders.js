@@ -1,5 +1,6 @@
 import { addCalendarDays } from '../../domain/calendarDate.js';
 import { isVisitDeclined } from '../../domain/requests.js';
+import { t } from '../../domain/translation.js';
 import { processQuery } from '../firestore.js';
 import { findHome } from '../homes/homes.js';
 import { notifyTenancy } from '../notifications/notifications.js';
@@ -20,8 +21,11 @@ async function sendVisitReminder(context, request) {
   await notifyTenancy(context, tenancy, {
     id: `visit-${request.id}-${request.scheduledFor}`,
     kind: 'repairs',
-    title: getZonedDate(now, timeZone) === visitDate ? 'Your visit is today' : 'Your visit is tomorrow',
-    body: `${request.title}: ${formatZonedVisitTime(request.scheduledFor, timeZone)}`,
+    createText: () => ({
+      title:
+        getZonedDate(now, timeZone) === visitDate ? t('Your visit is today') : t('Your visit is tomorrow'),
+      body: `${request.title}: ${formatZonedVisitTime(request.scheduledFor, timeZone)}`,
+    }),
     path: `requests/${request.id}`,
   });
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatFullDate } from '../../../functions/domain/calendarDate';
+import { formatDocumentTitle } from '../../../functions/domain/documentTitles';
 import { t } from '../../../functions/domain/translation';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import {
@@ -90,7 +91,8 @@ function DocumentView({ document, onDeleted }) {
   const { value: content, error, reload, progress, isOffline } = useDocumentContent(document);
   const [renderProblem, setRenderProblem] = useState(null);
   const recovery = useViewerRecovery();
-  const { id: documentId, title } = document;
+  const documentId = document.id;
+  const title = formatDocumentTitle(document);
 
   const shouldMarkOpened = Boolean(content) && !isOffline && isNewDocument(document);
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { formatDocumentTitle } from '../../../functions/domain/documentTitles';
 import { t, withLanguage } from '../../../functions/domain/translation';
 import { InsuranceRow } from '../../components/InsuranceRow';
 import { LeaseDocumentRow, LeaseRow } from '../../components/LeaseRows';
@@ -61,7 +62,7 @@ const DocumentRow = withLanguageUpdates(function DocumentRow({ record, groupTitl
   return (
     <GroupedRow groupTitle={groupTitle} isLastInGroup={isLastInGroup}>
       <ListRow
-        title={record.title}
+        title={formatDocumentTitle(record)}
         {...describeDocument(record, { currency, clock, today })}
         onPress={() => navigation.navigate('DocumentViewer', { documentId: record.id })}
       />

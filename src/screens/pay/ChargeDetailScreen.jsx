@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatChargeLabel } from '../../../functions/domain/chargeLabels';
 import { isChargeValid } from '../../../functions/domain/charges';
 import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../../functions/domain/translation';
@@ -131,7 +132,7 @@ export default function ChargeDetailScreen({ route }) {
   const payment = balance && getChargePayment(charge, balance);
   return (
     <Screen
-      title={charge.label}
+      title={formatChargeLabel(charge)}
       footer={!invalidData.isPaymentBlocked && payment?.baseCents > 0 && <PayFooter payment={payment} />}
     >
       <StaleBanner result={result} />

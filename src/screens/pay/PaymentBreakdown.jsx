@@ -1,3 +1,4 @@
+import { formatChargeLabel } from '../../../functions/domain/chargeLabels';
 import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../../functions/domain/translation';
 import { DetailRow } from '../../components/DetailRow';
@@ -24,10 +25,10 @@ export function PaymentBreakdown({ items, surchargeCents, surchargeRate, totalCe
   const surchargeTerm = surchargeCents > 0 ? cardSurchargeTerm : t('Surcharge');
   return (
     <RowGroup>
-      {items.map(({ chargeId, label, amountCents }) => (
+      {items.map(({ chargeId, amountCents, ...labelFields }) => (
         <DetailRow
           key={chargeId}
-          term={label}
+          term={formatChargeLabel(labelFields)}
           value={formatMoney(amountCents, currency)}
           valueTone={amountCents < 0 && !isRecorded ? 'success' : undefined}
         />

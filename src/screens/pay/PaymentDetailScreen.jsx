@@ -1,3 +1,4 @@
+import { formatFailureReason } from '../../../functions/domain/failureReasons';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatChargeLabels, isRecordedPayment } from '../../../functions/domain/payments';
 import { t } from '../../../functions/domain/translation';
@@ -29,7 +30,9 @@ function describeRecordedPayment(payment) {
 function describeStatus(payment) {
   const { status, failureReason } = payment;
   if (status === 'succeeded') return null;
-  if (status === 'failed') return `${failureReason} ${t('The charges went back to your balance.')}`;
+  if (status === 'failed') {
+    return `${formatFailureReason(failureReason)} ${t('The charges went back to your balance.')}`;
+  }
   if (status === 'refunded') {
     return t('This payment was refunded, and its charges went back to your balance.');
   }

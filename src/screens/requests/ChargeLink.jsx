@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatChargeLabel } from '../../../functions/domain/chargeLabels';
 import { t } from '../../../functions/domain/translation';
 import { Banner, ListRow, RowGroup } from '../../components/ui';
 import { useLinkedCharge } from './useLinkedCharge';
@@ -12,7 +13,7 @@ export function ChargeLink({ chargeId }) {
       <ListRow
         icon="receipt-outline"
         title={t('See the charge')}
-        subtitle={charge?.label}
+        subtitle={charge ? formatChargeLabel(charge) : undefined}
         onPress={() => navigation.navigate('ChargeDetail', { chargeId }, { pop: true })}
       />
     </RowGroup>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { formatMessageBody } from '../../../functions/domain/messageEvents';
 import { t } from '../../../functions/domain/translation';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Text, Touchable } from '../../components/ui';
@@ -13,7 +14,7 @@ import { DayDivider, UnreadDivider } from './ThreadDividers';
 function SystemMessage({ record }) {
   return (
     <Text variant="secondary" isCentered style={styles.system}>
-      {`${useHomeClock().formatTime(record.createdAt)} · ${record.body}`}
+      {`${useHomeClock().formatTime(record.createdAt)} · ${formatMessageBody(record)}`}
     </Text>
   );
 }
@@ -36,7 +37,7 @@ function ConfirmedMessage({ record, hasReceipt }) {
   return (
     <Bubble
       isOwn={isOwn}
-      body={record.body}
+      body={formatMessageBody(record)}
       photo={photoButton}
       caption={isOwn ? ownCaption : `${t('Manager')} · ${time}`}
     />
