@@ -54,6 +54,27 @@ export function withLanguage(language, createText) {
 export const t = (text, values = {}) =>
   translator.t(text, { lng: currentLanguage, count: values.count, context: values.context, replace: values });
 
-/** Joins `items` as in "a, b, and c", or with `type` set to `disjunction` as in "a, b, or c". */
-export const formatList = (items, type = 'conjunction') =>
-  new Intl.ListFormat(getCatalogue().intlLocale, { type }).format(items);
+const joinListItems = (first, second) => t('{{first}}, {{second}}', { first, second, context: 'list' });
+
+/**
+ * Joins `items` as in "a, b, and c", or with `type` set to `disjunction` as in "a, b, or c". CLDR's patterns are in
+ * the catalogue, because Hermes has no Intl.ListFormat.
+ */
+export function formatList(items, type = 'conjunction') {
+  if (items.length < 2) return items[0] ?? '';
+  const start = items.slice(0, -1).reduce(joinListItems);
+  const last = items.at(-1);
+  const text = joinLastItem({ items, start, last, type });
+  return getCatalogue().correctList?.(text, last) ?? text;
+}
+
+function joinLastItem({ items, start, last, type }) {
+  if (type === 'disjunction') {
+    return items.length === 2
+      ? t('{{start}} or {{last}}', { start, last, context: 'list' })
+      : t('{{start}}, or {{last}}', { start, last, context: 'list' });
+  }
+  return items.length === 2
+    ? t('{{start}} and {{last}}', { start, last, context: 'list' })
+    : t('{{start}}, and {{last}}', { start, last, context: 'list' });
+}

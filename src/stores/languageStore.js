@@ -1,5 +1,6 @@
+// i18next selects plurals with Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules';
 import { createStore } from 'zustand/vanilla';
-import '../utils/intlPolyfills';
 import { DEFAULT_LANGUAGE, isLanguage, setLanguage } from '../../functions/domain/translation';
 
 const CHOICE_KEY = 'language';

@@ -1535,6 +1535,7 @@ const messages = {
   '{{doneCount}} of {{count}} rooms done_one': '{{doneCount}} de {{count}} habitación lista',
   '{{fileType}} · not saved on this phone yet': '{{fileType}} · aún no se guarda en este teléfono',
   '{{fileType}} · saved on this phone': '{{fileType}} · se guardó en este teléfono',
+  '{{first}}, {{second}}_list': '{{first}}, {{second}}',
   '{{insurer}} policy {{policyNumber}}': 'Póliza {{policyNumber}} de {{insurer}}',
   '{{label}} and {{otherCount}} more': '{{label}} y {{otherCount}} más',
   '{{label}} has no valid {{fieldNames}}, so it can’t be paid yet.': '{{label}} no tiene un valor válido en {{fieldNames}}, así que aún no se puede pagar.',
@@ -1553,10 +1554,22 @@ const messages = {
   '{{name}}, open photo {{number}} of {{total}}': '{{name}}, abrir foto {{number}} de {{total}}',
   '{{onTimeCount}} of {{knownCount}}': '{{onTimeCount}} de {{knownCount}}',
   '{{startDate}} to {{endDate}}': 'Del {{startDate}} al {{endDate}}',
+  '{{start}} and {{last}}_list': '{{start}} y {{last}}',
+  '{{start}} or {{last}}_list': '{{start}} o {{last}}',
+  '{{start}}, and {{last}}_list': '{{start}} y {{last}}',
+  '{{start}}, or {{last}}_list': '{{start}} o {{last}}',
   '{{summary}}, {{count}} unread': '{{summary}}, {{count}} sin leer',
   '{{summary}}, {{count}} unread_one': '{{summary}}, {{count}} sin leer',
   '{{uploadedCount}} of {{count}} photos uploaded': '{{uploadedCount}} de {{count}} fotos subidas',
   '{{uploadedCount}} of {{count}} photos uploaded_one': '{{uploadedCount}} de {{count}} foto subida',
 };
 
-export default { name: 'Español', intlLocale: 'es-US', dateLocale: es, messages };
+/** "y" becomes "e" before the sound i, and "o" becomes "u" before the sound o. */
+function correctList(text, lastItem) {
+  const start = text.slice(0, text.length - lastItem.length);
+  if (/^(i|hi(?![ae]))/i.test(lastItem)) return start.replace(/ y $/, ' e ') + lastItem;
+  if (/^(h?o|8)/i.test(lastItem)) return start.replace(/ o $/, ' u ') + lastItem;
+  return text;
+}
+
+export default { name: 'Español', intlLocale: 'es-US', dateLocale: es, messages, correctList };
