@@ -1526,7 +1526,7 @@ const messages = {
   '{{count}}+ new_one': '{{count}}+ nuevos',
   '{{date}} (estimated)': '{{date}} (fecha estimada)',
   '{{date}} at {{time}}': '{{date}}, {{time}}',
-  '{{date}} at 6:00 AM': '{{date}} a las 6:00 a.m.',
+  '{{date}} at 6:00 AM': '{{date}} a las 6:00 AM',
   '{{date}} rent': 'Renta del {{date}}',
   '{{date}}_afterVerb': 'el {{date}}',
   '{{delay}} late': '{{delay}} de atraso',
