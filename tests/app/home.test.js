@@ -100,10 +100,10 @@ test('a render error shows the recovery screen and is reported', async () => {
   await openHome();
   const reportError = jest.fn();
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  // React cannot render an object as text.
+  // An object with no prototype cannot be converted to text.
   await restartApp(() => ({
     ...createTestServices(),
-    appVersion: {},
+    appVersion: Object.create(null),
     crashReporter: { setUser() {}, reportError },
   }));
   await pressControl('Account');
