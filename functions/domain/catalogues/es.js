@@ -68,6 +68,7 @@ const messages = {
   'As things stand, nothing will be taken on {{date}}.': 'Por ahora, no se cobrará nada el {{date}}.',
   'Ask a question': 'Hacer una pregunta',
   'Ask a question instead': 'Hacer una pregunta',
+  'Ask a question_footer': 'Preguntar',
   'Ask about this charge': 'Preguntar sobre este cargo',
   'Ask for a new time': 'Pedir otro horario',
   'Ask them how they’d like to be paid.': 'Pregúntele cómo prefiere recibir el pago.',

@@ -81,7 +81,7 @@ export default function RequestsTab({ navigation }) {
       footer={
         <Row gap="sm" isWrapping>
           <Button
-            label={t('Ask a question')}
+            label={t('Ask a question', { context: 'footer' })}
             variant={isActive ? 'outline' : 'primary'}
             onPress={() => navigation.navigate('AskQuestion')}
             style={FOOTER_BUTTON_STYLE}
