@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
-import { formatMonthDay, formatVisitTime } from '../../functions/domain/calendarDate.js';
-import { getStatusLabel } from '../../functions/domain/requests.js';
+import { formatMonthDay } from '../../functions/domain/calendarDate.js';
+import { formatMessageEvent } from '../../functions/domain/messageEvents.js';
 import { uploadPhoto } from './photos.js';
 
 const RESOLUTION_EVENTS = [
@@ -109,10 +110,16 @@ export async function seedRepair(
   const state = { createdAt, statusTimes: {} };
   for (const [index, [event, body]] of events.entries()) {
     const time = addMinutes(createdAt, 95 + index * 23 + Math.floor(index / 2) * 24 * 60);
-    const statusText = `${getStatusLabel({ isQuestion: fields.isQuestion, status: event })}${event === 'scheduled' ? ` for ${formatVisitTime(visitTime)}` : ''}`;
+    const statusEvent = {
+      type: 'status-changed',
+      status: event,
+      isQuestion: Boolean(fields.isQuestion),
+      visitTime: event === 'scheduled' ? format(visitTime, "yyyy-MM-dd'T'HH:mm") : null,
+    };
     const senderRole = body ? event : 'system';
     const isUnread = index === events.length - 1;
-    await manager.sendMessage(id, body ?? statusText, {
+    await manager.sendMessage(id, body ?? formatMessageEvent(statusEvent), {
+      ...(!body && { event: statusEvent }),
       senderRole,
       senderId: event === 'tenant' ? tenant.uid : senderRole,
       createdAt: time,

@@ -2,10 +2,11 @@ import { useEffect } from 'react';
 import { t } from '../../functions/domain/translation';
 import { BrandScreen } from '../components/BrandScreen';
 import { Button } from '../components/ui';
-import { useServices } from '../context/AppContext';
+import { useLanguage, useServices } from '../context/AppContext';
 
 export default function RecoveryScreen({ resetErrorBoundary }) {
   const { hideSplashScreen } = useServices();
+  useLanguage();
   useEffect(() => void hideSplashScreen(), [hideSplashScreen]);
   return (
     <BrandScreen
